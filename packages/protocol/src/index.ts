@@ -1,0 +1,5 @@
+export * from './build';
+export * from './language';
+export * from './messages';
+export * from './program';
+export * from './run';

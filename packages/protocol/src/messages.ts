@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+import { buildMessageSchemas, buildRequestSchemas } from './build';
+import { languageMessageSchemas, languageRequestSchemas } from './language';
+import { runMessageSchemas, runRequestSchemas } from './run';
+
+export const engineRequestSchema = z.discriminatedUnion('type', [
+  ...buildRequestSchemas,
+  ...runRequestSchemas,
+  ...languageRequestSchemas,
+]);
+export type EngineRequest = z.infer<typeof engineRequestSchema>;
+export type RequestOf<Type extends EngineRequest['type']> = Extract<EngineRequest, { type: Type }>;
+
+export const engineMessageSchema = z.discriminatedUnion('type', [
+  ...buildMessageSchemas,
+  ...runMessageSchemas,
+  ...languageMessageSchemas,
+]);
+export type EngineMessage = z.infer<typeof engineMessageSchema>;
+export type MessageOf<Type extends EngineMessage['type']> = Extract<EngineMessage, { type: Type }>;
