@@ -1,0 +1,21 @@
+// Variables
+// Name a value and watch it appear beside the line.
+
+// Try: change the number of guests.
+var guests = 6;
+var slicesEach = 3;
+
+// The grey text is the value of each line.
+var slices = guests * slicesEach;
+
+// 8.0 keeps the fraction. 8 would drop it.
+var pizzas = Math.Ceiling(slices / 8.0);
+
+// Every value has a type. You can name it.
+decimal price = 9.50m;
+decimal bill = price * (int)pizzas;
+bool isParty = guests > 4;
+
+// $"..." puts values into text.
+Console.WriteLine($"Order {pizzas} pizzas.");
+Console.WriteLine($"That costs {bill}.");

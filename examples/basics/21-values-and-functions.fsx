@@ -1,0 +1,22 @@
+// Values and functions
+// Name values with let, then build functions from them.
+
+// Try: change the temperature.
+let celsius = 21.0
+
+// The grey text is the value of each line.
+let fahrenheit = celsius * 1.8 + 32.0
+
+// A function is a let with parameters.
+let toKelvin degrees = degrees + 273.15
+
+// Calling one needs no brackets.
+let kelvin = toKelvin celsius
+
+// if gives a value, like everything in F#.
+let advice =
+    if celsius < 12.0 then "Take a coat"
+    elif celsius < 24.0 then "Just right"
+    else "Find some shade"
+
+printfn "%.0f °F. %s." fahrenheit advice
