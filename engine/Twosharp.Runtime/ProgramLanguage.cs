@@ -1,0 +1,7 @@
+namespace Twosharp.Runtime;
+
+public enum ProgramLanguage
+{
+    CSharp,
+    FSharp,
+}
