@@ -30,6 +30,8 @@ export const buildRequestSchemas = [
     buildId: z.string().optional(),
     /** False builds for diagnostics only, and leaves the running program as it is. */
     run: z.boolean().optional(),
+    /** True compiles everything, and neither reads nor changes the state of incremental builds. */
+    fullBuild: z.boolean().optional(),
   }),
   /** Starts the compiler for `language` before the first request needs it. */
   z.object({ type: z.literal('warmUp'), language: languageSchema }),
@@ -44,7 +46,11 @@ export const buildMessageSchemas = [
     diagnostics: z.array(diagnosticSchema),
     inlineValues: z.array(inlineValueSchema),
     assemblyRef: z.string().nullable(),
+    /** How much the compiler reused, such as `full`, `unchanged`, `literalPatch` or `partial`. */
+    strategy: z.string().optional(),
   }),
+  /** Errors that are known before the build has finished. Its `built` follows. */
+  z.object({ type: z.literal('diagnostics'), buildId: z.string(), diagnostics: z.array(diagnosticSchema) }),
   /** Replaces the earlier list. */
   z.object({
     type: z.literal('inlineValues'),

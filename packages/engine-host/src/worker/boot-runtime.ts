@@ -1,0 +1,87 @@
+import { getAssemblyPath, MANIFEST_PATH, REFERENCES_PATH, type EngineManifest } from '../engine-manifest';
+import { readJsonFile, type EngineFiles, type WorkerRole } from '../platform';
+import { createDotnetRuntime, WORKER_ASSEMBLY_NAME, type DotnetRuntime } from './dotnet-runtime';
+import { REFERENCES_DIRECTORY, ROLE_SETTINGS } from './role-settings';
+
+export interface ServiceReply {
+  json: string;
+  payload: Uint8Array<ArrayBuffer> | null;
+}
+
+/** A .NET runtime that hosts one `IWorkerService`. */
+export interface ServiceRuntime {
+  /** Enters .NET synchronously. Rejects with the text of an exception that the service did not catch. */
+  call(method: string, json: string, payload?: Uint8Array): Promise<ServiceReply>;
+  /** The size of the WebAssembly memory in bytes. It never shrinks. */
+  getHeapSize(): number;
+}
+
+export interface BootOptions {
+  /** Receives each `WorkerEvents.Emit` synchronously. */
+  onEvent: (json: string) => void;
+  environmentVariables?: Record<string, string>;
+}
+
+interface PendingCall {
+  resolve(reply: ServiceReply): void;
+  reject(error: Error): void;
+}
+
+const EMPTY_PAYLOAD = new Uint8Array();
+
+function writeReferences(runtime: DotnetRuntime, manifest: EngineManifest, archive: Uint8Array): void {
+  runtime.Module.FS_createPath('/', REFERENCES_DIRECTORY, true, true);
+  let offset = 0;
+  for (const { fileName, byteLength } of manifest.references) {
+    const content = archive.subarray(offset, offset + byteLength);
+    runtime.Module.FS_createDataFile(REFERENCES_DIRECTORY, fileName, content, true, false, true);
+    offset += byteLength;
+  }
+}
+
+/** Starts .NET in the current worker and creates the service of `role`. */
+export async function bootRuntime(
+  { files }: { files: EngineFiles },
+  role: WorkerRole,
+  options: BootOptions,
+): Promise<ServiceRuntime> {
+  const settings = ROLE_SETTINGS[role];
+  const manifest = await readJsonFile<EngineManifest>(files, MANIFEST_PATH);
+  const [runtime, referenceArchive] = await Promise.all([
+    createDotnetRuntime(files, manifest, {
+      ...settings,
+      environmentVariables: { ...settings.environmentVariables, ...options.environmentVariables },
+    }),
+    role === 'runner' ? null : files.read(REFERENCES_PATH),
+  ]);
+  if (referenceArchive) writeReferences(runtime, manifest, referenceArchive);
+
+  const pendingCalls = new Map<number, PendingCall>();
+  const takeCall = (callId: number) => {
+    const call = pendingCalls.get(callId);
+    pendingCalls.delete(callId);
+    return call;
+  };
+  runtime.setModuleImports('bridge', {
+    readAssembly: (name) =>
+      manifest.assemblyNames.includes(name) ? files.readSync(getAssemblyPath(name)) : null,
+    emitEvent: (json) => {
+      if (json) options.onEvent(json);
+    },
+    completeCall: (callId, json, payload) => takeCall(callId)?.resolve({ json, payload }),
+    failCall: (callId, error) => takeCall(callId)?.reject(new Error(error)),
+  });
+  const bridge = (await runtime.getAssemblyExports(WORKER_ASSEMBLY_NAME)).Twosharp.Worker.Bridge;
+  bridge.BindImports();
+  bridge.CreateService(settings.serviceTypeName);
+
+  let lastCallId = 0;
+  return {
+    call: (method, json, payload = EMPTY_PAYLOAD) =>
+      new Promise((resolve, reject) => {
+        pendingCalls.set(++lastCallId, { resolve, reject });
+        bridge.BeginCall(lastCallId, method, json, payload);
+      }),
+    getHeapSize: () => runtime.localHeapViewU8().byteLength,
+  };
+}
