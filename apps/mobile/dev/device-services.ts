@@ -1,0 +1,5 @@
+import type { DeviceServices } from '@/services/device-services';
+
+export function createDevDeviceServices(): DeviceServices {
+  return {};
+}

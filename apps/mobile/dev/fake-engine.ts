@@ -1,0 +1,90 @@
+import type { EngineMessage, EngineRequest, RequestOf } from '@twosharp/protocol';
+import { z } from 'zod';
+
+import type { Engine } from '@/services/engine';
+
+export const fakeEngineModeSchema = z.enum([
+  'canned',
+  'slow',
+  'refusing',
+  'silent',
+  'starting',
+  'unavailable',
+]);
+export type FakeEngineMode = z.infer<typeof fakeEngineModeSchema>;
+
+const SLOW_REPLY_DELAY_MS = 3000;
+
+export interface FakeEngine extends Engine {
+  mode: FakeEngineMode;
+  /** Every request so far, oldest first. */
+  readonly requests: EngineRequest[];
+  emit(message: EngineMessage): void;
+}
+
+/** An engine with canned replies, for screen tests and for `?engine=<mode>` in the preview. */
+export function createFakeEngine(mode: FakeEngineMode): FakeEngine {
+  const listeners = new Set<(message: EngineMessage) => void>();
+  let isRunning = false;
+
+  function replyToCompile({ buildId = 'fake', files, run }: RequestOf<'compile'>): void {
+    const path = files[0]?.path ?? '';
+    if (engine.mode === 'refusing') {
+      const diagnostic = {
+        path,
+        line: 1,
+        column: 1,
+        severity: 'error',
+        code: 'CS1002',
+        message: '; expected',
+      } as const;
+      engine.emit({ type: 'built', buildId, diagnostics: [diagnostic], inlineValues: [], assemblyRef: null });
+      return;
+    }
+    const inlineValues = [{ path, line: 1, text: '5' }];
+    engine.emit({ type: 'built', buildId, diagnostics: [], inlineValues, assemblyRef: buildId });
+    if (run === false) return;
+    if (isRunning) engine.emit({ type: 'runState', state: 'stopped', error: null });
+    isRunning = true;
+    engine.emit({ type: 'runState', state: 'running', error: null, buildId });
+    engine.emit({ type: 'console', text: 'Hello from the fake engine\n' });
+    engine.emit({ type: 'entryPointReturned', buildId, exitCode: 0 });
+  }
+
+  function reply(request: EngineRequest): void {
+    if (engine.mode === 'silent') return;
+    if (engine.mode === 'starting') {
+      engine.emit({ type: 'compilerState', language: 'csharp', state: 'starting' });
+    } else if (engine.mode === 'unavailable') {
+      engine.emit({
+        type: 'engineUnavailable',
+        reason: 'noWebAssembly',
+        detail: 'WebAssembly is undefined.',
+      });
+    } else if (request.type === 'compile') {
+      replyToCompile(request);
+    } else if ('requestId' in request) {
+      engine.emit({
+        type: 'requestFailed',
+        requestId: request.requestId,
+        error: `The fake engine does not serve ${request.type}.`,
+      });
+    }
+  }
+
+  const engine: FakeEngine = {
+    mode,
+    requests: [],
+    compile: (request) => engine.send({ ...request, type: 'compile' }),
+    send(request) {
+      engine.requests.push(request);
+      setTimeout(() => reply(request), engine.mode === 'slow' ? SLOW_REPLY_DELAY_MS : 0);
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emit: (message) => listeners.forEach((listener) => listener(message)),
+  };
+  return engine;
+}

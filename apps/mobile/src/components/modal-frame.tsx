@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, motion } from '@/theme';
+
+import { useBackButton } from './use-back-button';
+
+const timing = { animationDuration: motion.enterMs, animationTimingFunction: 'ease-out' } as const;
+const fadeIn = { ...timing, animationName: { from: { opacity: 0 }, to: { opacity: 1 } } } as const;
+const slideIn = {
+  ...timing,
+  animationName: {
+    from: { opacity: 0, transform: [{ translateY: 40 }] },
+    to: { opacity: 1, transform: [{ translateY: 0 }] },
+  },
+} as const;
+
+interface ModalFrameProps {
+  label: string;
+  alignment: 'bottom' | 'center';
+  onClose: () => void;
+  /** The card's shape. */
+  style: StyleProp<ViewStyle>;
+  testID?: string;
+  children: ReactNode;
+}
+
+/** A backdrop and a card that stays above the keyboard. Render it inside an `Overlay`. */
+export function ModalFrame({ label, alignment, onClose, style, testID, children }: ModalFrameProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  useBackButton(onClose);
+  return (
+    <View style={StyleSheet.absoluteFill} accessibilityViewIsModal onAccessibilityEscape={onClose}>
+      <Animated.View style={[styles.backdrop, fadeIn]}>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          focusable={false}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView behavior="padding" style={styles.keyboardFrame}>
+        <View style={[styles.frame, styles[alignment], { paddingTop: insets.top + 12 }]}>
+          <Animated.View
+            role="dialog"
+            aria-label={label}
+            testID={testID}
+            style={[styles.card, style, isMotionReduced ? fadeIn : slideIn]}
+          >
+            {children}
+          </Animated.View>
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdropColor },
+  keyboardFrame: { flex: 1, pointerEvents: 'box-none' },
+  frame: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  bottom: { justifyContent: 'flex-end' },
+  center: { justifyContent: 'center', paddingHorizontal: 24, paddingBottom: 24 },
+  card: {
+    width: '100%',
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderWidth: 0.5,
+    borderColor: colors.outlineColor,
+    backgroundColor: colors.panelBackground,
+  },
+}));

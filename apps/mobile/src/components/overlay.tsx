@@ -1,0 +1,45 @@
+import { createContext, Fragment, type ReactNode, use, useId, useLayoutEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+type SetLayer = (id: string, content: ReactNode) => void;
+
+const SetLayerContext = createContext<SetLayer>(() => {
+  throw new Error('Overlay requires an OverlayHost ancestor.');
+});
+
+/**
+ * Draws each `Overlay` above the navigator. React Native's `Modal` is not used, because iOS presents only
+ * one controller at a time, and our sheets open dialogs, document pickers and share sheets.
+ */
+export function OverlayHost({ children }: { children: ReactNode }) {
+  const [layers, setLayers] = useState<ReadonlyMap<string, ReactNode>>(new Map());
+  const [setLayer] = useState<SetLayer>(() => (id: string, content: ReactNode) => {
+    setLayers((previousLayers) => {
+      const nextLayers = new Map(previousLayers);
+      if (content === null) nextLayers.delete(id);
+      else nextLayers.set(id, content);
+      return nextLayers;
+    });
+  });
+  return (
+    <SetLayerContext value={setLayer}>
+      <View aria-hidden={layers.size > 0} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+      {[...layers].map(([id, content]) => (
+        <Fragment key={id}>{content}</Fragment>
+      ))}
+    </SetLayerContext>
+  );
+}
+
+/** Renders `children` in the host, where they see the root's contexts and not the route's. */
+export function Overlay({ children }: { children: ReactNode }) {
+  const id = useId();
+  const setLayer = use(SetLayerContext);
+  useLayoutEffect(() => setLayer(id, children), [id, setLayer, children]);
+  useLayoutEffect(() => () => setLayer(id, null), [id, setLayer]);
+  return null;
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

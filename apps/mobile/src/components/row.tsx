@@ -1,0 +1,125 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { metrics, useTheme } from '@/theme';
+
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { IconTile } from './tile';
+import { Touchable, type TouchableProps } from './touchable';
+
+interface RowProps extends Omit<TouchableProps, 'children'> {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** Replaces the tile of `icon`. */
+  leading?: ReactNode;
+  /** Trailing text, such as the current choice. */
+  value?: string;
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  /** Draws the title and subtitle as code. */
+  isCode?: boolean;
+  /** A trailing control. */
+  children?: ReactNode;
+}
+
+/** A row of a `Group`. With `onPress`, the whole row is one button. */
+export function Row({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  hasChevron,
+  isDestructive,
+  isCode,
+  children,
+  style,
+  ...props
+}: RowProps) {
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} color={isDestructive ? 'errorForeground' : undefined} />)}
+      <View style={styles.titles}>
+        <Text
+          variant={isCode ? 'code' : 'body'}
+          color={isDestructive ? 'errorForeground' : 'defaultForeground'}
+        >
+          {title}
+        </Text>
+        {subtitle && (
+          <Text variant={isCode ? 'codeSmall' : 'label'} color="tertiaryForeground">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {value && <Text color="tertiaryForeground">{value}</Text>}
+      {children}
+      {hasChevron && <Icon name="chevron-forward" size={16} color="tertiaryForeground" />}
+    </>
+  );
+  return props.onPress ? (
+    <Touchable feedback="fill" style={[styles.row, style]} {...props}>
+      {content}
+    </Touchable>
+  ) : (
+    <View testID={props.testID} style={[styles.row, style]}>
+      {content}
+    </View>
+  );
+}
+
+type ToggleRowProps = Pick<
+  RowProps,
+  'title' | 'subtitle' | 'icon' | 'leading' | 'isCode' | 'disabled' | 'testID'
+>;
+
+export function SwitchRow({
+  isOn,
+  onChange,
+  disabled,
+  ...props
+}: ToggleRowProps & { isOn: boolean; onChange: (isOn: boolean) => void }) {
+  const { colors } = useTheme();
+  return (
+    <Row {...props}>
+      <Switch
+        aria-label={props.title}
+        value={isOn}
+        onValueChange={onChange}
+        disabled={disabled}
+        trackColor={{ false: colors.checkboxBorderColor, true: colors.successForeground }}
+        thumbColor="white"
+      />
+    </Row>
+  );
+}
+
+export function RadioRow({
+  isSelected,
+  onSelect,
+  ...props
+}: ToggleRowProps & { isSelected: boolean; onSelect: () => void }) {
+  return (
+    <Row role="radio" aria-checked={isSelected} onPress={onSelect} {...props}>
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        size={24}
+        color={isSelected ? 'defaultForeground' : 'checkboxBorderColor'}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingLeft: 14,
+    paddingRight: metrics.pageMargin,
+  },
+  titles: { flex: 1, paddingVertical: 8 },
+});

@@ -1,0 +1,47 @@
+import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { OverlayHost } from '@/components/overlay';
+import { MONOSPACE_FONT, ThemeProvider, useTheme } from '@/theme';
+
+export function RootLayout() {
+  const [areFontsLoaded, fontError] = useFonts({
+    [MONOSPACE_FONT]: JetBrainsMono_400Regular,
+    ...Ionicons.font,
+  });
+  if (!areFontsLoaded && !fontError) return null;
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <KeyboardProvider>
+        <ThemeProvider preference="system">
+          <OverlayHost>
+            <Navigator />
+          </OverlayHost>
+        </ThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function Navigator() {
+  const { colors, statusBarStyle } = useTheme();
+  useEffect(() => void setBackgroundColorAsync(colors.windowBackground), [colors]);
+  return (
+    <>
+      <StatusBar style={statusBarStyle} />
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.windowBackground } }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,5 @@
+import type { DeviceServices } from './device-services';
+
+export function createNativeDeviceServices(): DeviceServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Engine } from './engine';
+
+export interface EngineServices {
+  engine: Engine;
+}

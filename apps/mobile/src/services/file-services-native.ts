@@ -1,0 +1,5 @@
+import type { FileServices } from './file-services';
+
+export function createNativeFileServices(): FileServices {
+  return {};
+}

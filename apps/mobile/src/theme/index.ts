@@ -1,0 +1,4 @@
+export type { ColorName, Colors } from './colors';
+export * from './metrics';
+export * from './theme';
+export * from './tone';

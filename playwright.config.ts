@@ -1,0 +1,37 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './scripts/find-chromium';
+
+const PORT = 8099;
+const externalBaseUrl = process.env.E2E_BASE_URL;
+
+export default defineConfig({
+  testDir: 'e2e',
+  timeout: 120_000,
+  expect: { timeout: 45_000 },
+  fullyParallel: true,
+  forbidOnly: !!process.env.CI,
+  retries: process.env.CI ? 1 : 0,
+  workers: '50%',
+  reporter: 'list',
+  use: {
+    baseURL: externalBaseUrl ?? `http://localhost:${PORT}`,
+    colorScheme: 'dark',
+    hasTouch: true,
+    viewport: { width: 390, height: 844 },
+    launchOptions: { executablePath: findChromium(), args: ['--enable-unsafe-swiftshader'] },
+  },
+  projects: [
+    { name: 'phone', testIgnore: 'screenshots/**' },
+    {
+      name: 'tablet',
+      testIgnore: 'screenshots/**',
+      grep: /acceptance \d+:/,
+      use: { viewport: { width: 1180, height: 820 } },
+    },
+    { name: 'screenshots', testMatch: 'screenshots/*.spec.ts', timeout: 300_000 },
+  ],
+  webServer: externalBaseUrl
+    ? undefined
+    : { command: `npm run preview -- ${PORT}`, port: PORT, timeout: 900_000 },
+});
