@@ -88,7 +88,7 @@ export function SwitchRow({
         aria-label={props.title}
         value={isOn}
         onValueChange={onChange}
-        disabled={disabled}
+        disabled={!!disabled}
         trackColor={{ false: colors.checkboxBorderColor, true: colors.successForeground }}
         thumbColor="white"
       />
