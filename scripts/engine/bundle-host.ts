@@ -13,7 +13,12 @@ const BROWSER_TARGETS = ['safari16.4', 'chrome97'];
 export async function bundleHost(engineDirectory: string): Promise<void> {
   await Promise.all([
     build({
-      entryPoints: { worker: join(SOURCE_DIRECTORY, 'browser/browser-worker.ts') },
+      entryPoints: {
+        index: join(SOURCE_DIRECTORY, 'browser/index.html'),
+        page: join(SOURCE_DIRECTORY, 'browser/page.ts'),
+        worker: join(SOURCE_DIRECTORY, 'browser/browser-worker.ts'),
+      },
+      loader: { '.html': 'copy' },
       outdir: engineDirectory,
       bundle: true,
       format: 'esm',

@@ -63,7 +63,11 @@ export const buildMessageSchemas = [
     state: z.enum(['starting', 'ready']),
   }),
   /** The engine's web view was recreated: it has no running program and has lost every pending request. */
-  z.object({ type: z.literal('engineRestarted') }),
+  z.object({
+    type: z.literal('engineRestarted'),
+    /** `busyWorker`: a terminated worker kept a core busy. `crashed`: the system ended the web view. */
+    reason: z.enum(['busyWorker', 'crashed']).optional(),
+  }),
   /** The engine cannot run on this device. `detail` is the technical cause. */
   z.object({
     type: z.literal('engineUnavailable'),

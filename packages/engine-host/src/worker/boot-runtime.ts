@@ -1,6 +1,11 @@
 import { getAssemblyPath, MANIFEST_PATH, REFERENCES_PATH, type EngineManifest } from '../engine-manifest';
 import { readJsonFile, type EngineFiles, type WorkerRole } from '../platform';
-import { createDotnetRuntime, WORKER_ASSEMBLY_NAME, type DotnetRuntime } from './dotnet-runtime';
+import {
+  createDotnetRuntime,
+  reportRuntimeExit,
+  WORKER_ASSEMBLY_NAME,
+  type DotnetRuntime,
+} from './dotnet-runtime';
 import { REFERENCES_DIRECTORY, ROLE_SETTINGS } from './role-settings';
 
 export interface ServiceReply {
@@ -14,6 +19,8 @@ export interface ServiceRuntime {
   call(method: string, json: string, payload?: Uint8Array): Promise<ServiceReply>;
   /** The size of the WebAssembly memory in bytes. It never shrinks. */
   getHeapSize(): number;
+  /** True when the service was restored from a snapshot, and so needs no warm-up. */
+  isRestored: boolean;
 }
 
 export interface BootOptions {
@@ -80,8 +87,14 @@ export async function bootRuntime(
     call: (method, json, payload = EMPTY_PAYLOAD) =>
       new Promise((resolve, reject) => {
         pendingCalls.set(++lastCallId, { resolve, reject });
-        bridge.BeginCall(lastCallId, method, json, payload);
+        try {
+          bridge.BeginCall(lastCallId, method, json, payload);
+        } catch (error) {
+          // The bridge catches every .NET exception, so this is a trap or a native stack overflow.
+          reportRuntimeExit(error);
+        }
       }),
     getHeapSize: () => runtime.localHeapViewU8().byteLength,
+    isRestored: false,
   };
 }

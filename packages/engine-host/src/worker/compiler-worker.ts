@@ -10,7 +10,7 @@ export interface CompilerCall {
 }
 
 export type CompilerOutput =
-  | { type: 'ready'; heapSize: number }
+  | { type: 'ready'; isRestored: boolean }
   | { type: 'event'; json: string }
   | { type: 'reply'; reply: ServiceReply; heapSize: number }
   | { type: 'failure'; error: string };
@@ -22,7 +22,7 @@ export async function runCompilerWorker(
   const runtime = await bootRuntime(scope, language, {
     onEvent: (json) => scope.postMessage({ type: 'event', json }),
   });
-  scope.postMessage({ type: 'ready', heapSize: runtime.getHeapSize() });
+  scope.postMessage({ type: 'ready', isRestored: runtime.isRestored });
   scope.onMessage(({ method, json }) => {
     runtime.call(method, json).then(
       (reply) => scope.postMessage({ type: 'reply', reply, heapSize: runtime.getHeapSize() }),

@@ -65,7 +65,7 @@ const BOOT_ASSEMBLY_NAMES = [
 ];
 
 /** Turns the death of the runtime into an uncaught error, which ends the worker and informs the host. */
-function reportRuntimeExit(reason: unknown): void {
+export function reportRuntimeExit(reason: unknown): void {
   setTimeout(() => {
     throw new Error(`The .NET runtime exited: ${String(reason)}`);
   });

@@ -1,0 +1,3 @@
+import type { HostContext, HostModule } from './host-module';
+
+export const HOST_MODULE_FACTORIES: ((context: HostContext) => HostModule)[] = [];
