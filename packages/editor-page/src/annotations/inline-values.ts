@@ -1,0 +1,68 @@
+import { countColumn } from '@codemirror/state';
+import { Decoration, WidgetType } from '@codemirror/view';
+import type { EditorView } from '@codemirror/view';
+import type { LineValue } from '@twosharp/protocol/editor-page';
+
+import { getFileContext } from '../app-connection';
+import { createElement } from '../dom';
+import { defineLineAnnotations } from './line-annotations';
+import { setVisibleColumnCount, visibleColumnCountField } from './visible-columns';
+
+/** The gap between a line and its value, in characters. */
+const GAP_COLUMN_COUNT = 2;
+
+class ValueWidget extends WidgetType {
+  constructor(
+    readonly value: LineValue,
+    /** The column at which the value starts on a row of its own, or null when it follows the line. */
+    readonly rowIndent: number | null,
+  ) {
+    super();
+  }
+
+  override eq({ value, rowIndent }: ValueWidget): boolean {
+    return (
+      rowIndent === this.rowIndent &&
+      value.text === this.value.text &&
+      value.detail === this.value.detail &&
+      value.watchExpression === this.value.watchExpression
+    );
+  }
+
+  toDOM(view: EditorView): HTMLElement {
+    const { text, detail, watchExpression } = this.value;
+    const label = createElement('span', 'inline-value', text);
+    label.setAttribute('role', 'button');
+    label.setAttribute('aria-label', `Value: ${text}`);
+    label.addEventListener('mousedown', (event) => event.preventDefault());
+    label.addEventListener('click', () => {
+      const { number: line } = view.state.doc.lineAt(view.posAtDOM(label));
+      getFileContext(view.state).app.emit({ type: 'valuePressed', line, text, detail, watchExpression });
+    });
+    if (this.rowIndent === null) return label;
+
+    const row = createElement('div', 'value-row', label);
+    row.style.setProperty('--indent', `${this.rowIndent}ch`);
+    return row;
+  }
+
+  override ignoreEvent(event: Event): boolean {
+    // A press on the empty part of a value's row places the cursor, as it does beside any line.
+    return !(event.target instanceof Element && event.target.matches('.value-row'));
+  }
+}
+
+/** Shows a value after its line when both fit on screen, and otherwise on a row beneath it that never scrolls away. */
+export const inlineValues = defineLineAnnotations<LineValue>({
+  needsRedraw: ({ effects }) => effects.some((effect) => effect.is(setVisibleColumnCount)),
+  decorateLine(line, [value], state) {
+    const columnCount = state.field(visibleColumnCountField);
+    const spareColumnCount = columnCount - GAP_COLUMN_COUNT - value.text.length;
+    const isBeside =
+      line.length <= spareColumnCount && countColumn(line.text, state.tabSize) <= spareColumnCount;
+    const lineIndent = countColumn(line.text, state.tabSize, line.text.search(/\S|$/));
+    const rowIndent = isBeside ? null : Math.max(0, Math.min(lineIndent, spareColumnCount));
+    const widget = new ValueWidget(value, rowIndent);
+    return [Decoration.widget({ widget, side: 1, block: !isBeside }).range(line.to)];
+  },
+});

@@ -1,0 +1,109 @@
+import { Annotation, StateField } from '@codemirror/state';
+import { Decoration, EditorView, showTooltip } from '@codemirror/view';
+import type { Tooltip } from '@codemirror/view';
+
+import { createButton, createElement } from '../dom';
+import { findNumberLiteral, stepNumberLiteral } from './number-literal';
+
+const PIXELS_PER_STEP = 8;
+
+/** Marks an edit that the program should follow at once. */
+export const liveEdit = Annotation.define<true>();
+
+/** The number that the user has tapped. Any other edit or cursor movement releases it. */
+const activeNumberField = StateField.define<{ from: number; to: number } | null>({
+  create: () => null,
+  update(range, transaction) {
+    const { changes, state, selection } = transaction;
+    if (range && transaction.annotation(liveEdit))
+      return { from: range.from, to: changes.mapPos(range.to, 1) };
+    if (changes.empty && !selection) return range;
+    const isTap = transaction.isUserEvent('select.pointer') && state.selection.main.empty;
+    return isTap ? findNumberLiteral(state, state.selection.main.head) : null;
+  },
+  provide: (self) => [
+    EditorView.decorations.from(self, (range) =>
+      range ? Decoration.set(activeNumberMark.range(range.from, range.to)) : Decoration.none,
+    ),
+    showTooltip.from(
+      self,
+      (range): Tooltip | null => range && { pos: range.from, above: true, create: createDial },
+    ),
+  ],
+});
+
+const activeNumberMark = Decoration.mark({ class: 'active-number' });
+
+function getActiveLiteral({ state }: EditorView): string | null {
+  const range = state.field(activeNumberField);
+  return range && state.sliceDoc(range.from, range.to);
+}
+
+function setActiveLiteral(view: EditorView, literal: string): void {
+  const range = view.state.field(activeNumberField);
+  if (!range || literal === getActiveLiteral(view)) return;
+  // In `a-1` the minus is an operator. A negative operand would read `a--1`, which is another operator.
+  if (literal.startsWith('-') && view.state.sliceDoc(range.from - 1, range.from) === '-') return;
+  view.dispatch({
+    changes: { ...range, insert: literal },
+    annotations: liveEdit.of(true),
+  });
+}
+
+function stepActiveLiteral(view: EditorView, stepCount: number): void {
+  const literal = getActiveLiteral(view);
+  if (literal) setActiveLiteral(view, stepNumberLiteral(literal, stepCount));
+}
+
+function startDrag(view: EditorView, start: PointerEvent): void {
+  const literal = getActiveLiteral(view);
+  if (!literal || start.button !== 0) return;
+  // Each step redraws the number's element, so a stable element holds the pointer.
+  view.dom.setPointerCapture(start.pointerId);
+  const listeners = new AbortController();
+  const options = { signal: listeners.signal };
+  const drag = ({ clientX }: PointerEvent) =>
+    setActiveLiteral(
+      view,
+      stepNumberLiteral(literal, Math.trunc((clientX - start.clientX) / PIXELS_PER_STEP)),
+    );
+  view.dom.addEventListener('pointermove', drag, options);
+  view.dom.addEventListener('pointerup', () => listeners.abort(), options);
+  view.dom.addEventListener('pointercancel', () => listeners.abort(), options);
+}
+
+function createDial(view: EditorView) {
+  const createStepButton = (glyph: string, label: string, stepCount: number) => {
+    const button = createButton('number-step', glyph, () => stepActiveLiteral(view, stepCount));
+    button.setAttribute('aria-label', label);
+    return button;
+  };
+  const ruler = createElement('div', 'number-ruler', 'Drag');
+  ruler.setAttribute('aria-hidden', 'true');
+  ruler.addEventListener('mousedown', (event) => event.preventDefault());
+  ruler.addEventListener('pointerdown', (event) => startDrag(view, event));
+  const dom = createElement(
+    'div',
+    'number-dial',
+    createStepButton('−', 'Decrease number', -1),
+    ruler,
+    createStepButton('+', 'Increase number', 1),
+  );
+  return { dom, offset: { x: -84, y: 6 } };
+}
+
+function isOnActiveNumber({ target }: Event): boolean {
+  return target instanceof Element && target.closest('.active-number') !== null;
+}
+
+/** A tap on a number shows a dial. Dragging the dial or the number sideways changes its last digit. */
+export const numberDragging = [
+  activeNumberField,
+  EditorView.domEventHandlers({
+    pointerdown(event, view) {
+      if (isOnActiveNumber(event)) startDrag(view, event);
+    },
+    // Keeps a mouse drag from selecting text. A double click still selects the number.
+    mousedown: (event) => event.detail === 1 && isOnActiveNumber(event),
+  }),
+];

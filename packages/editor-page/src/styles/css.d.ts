@@ -1,0 +1,2 @@
+// esbuild bundles the page's style sheets.
+declare module '*.css';

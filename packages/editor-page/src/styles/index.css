@@ -1,0 +1,4 @@
+/* Colours and `--font-size` are variables that the app sets from its theme. */
+@import './code.css';
+@import './annotations.css';
+@import './cards.css';

@@ -1,0 +1,28 @@
+import { Compartment, countColumn, RangeSetBuilder } from '@codemirror/state';
+import type { Extension, StateEffect } from '@codemirror/state';
+import { Decoration, EditorView } from '@codemirror/view';
+
+const CONTINUATION_INDENT = 2;
+const MAX_HANGING_INDENT = 16;
+
+/** Indents the continuation rows of a wrapped line, so that the code's shape stays readable. */
+const hangingIndent = EditorView.decorations.of(({ state, viewport }) => {
+  const builder = new RangeSetBuilder<Decoration>();
+  for (let offset = viewport.from; offset <= viewport.to;) {
+    const line = state.doc.lineAt(offset);
+    const indent = countColumn(line.text, state.tabSize, line.text.search(/\S|$/));
+    const style = `--hanging-indent: ${Math.min(indent + CONTINUATION_INDENT, MAX_HANGING_INDENT)}ch`;
+    builder.add(line.from, line.from, Decoration.line({ attributes: { style } }));
+    offset = line.to + 1;
+  }
+  return builder.finish();
+});
+
+const wrappingCompartment = new Compartment();
+const wrappedLines = [EditorView.lineWrapping, hangingIndent];
+
+export const wrapping: Extension = wrappingCompartment.of([]);
+
+export function createWrappingEffect(isWrapping: boolean): StateEffect<unknown> {
+  return wrappingCompartment.reconfigure(isWrapping ? wrappedLines : []);
+}
