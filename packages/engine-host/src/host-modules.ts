@@ -1,3 +1,4 @@
+import { createDocumentationModule } from './documentation/documentation-module';
 import type { HostContext, HostModule } from './host-module';
 
-export const HOST_MODULE_FACTORIES: ((context: HostContext) => HostModule)[] = [];
+export const HOST_MODULE_FACTORIES: ((context: HostContext) => HostModule)[] = [createDocumentationModule];

@@ -1,13 +1,17 @@
 import { z } from 'zod';
 
 import { buildMessageSchemas, buildRequestSchemas } from './build';
+import { documentationMessageSchemas, documentationRequestSchemas } from './documentation';
 import { languageMessageSchemas, languageRequestSchemas } from './language';
 import { runMessageSchemas, runRequestSchemas } from './run';
+import { watchMessageSchemas, watchRequestSchemas } from './watch';
 
 export const engineRequestSchema = z.discriminatedUnion('type', [
   ...buildRequestSchemas,
   ...runRequestSchemas,
   ...languageRequestSchemas,
+  ...documentationRequestSchemas,
+  ...watchRequestSchemas,
 ]);
 export type EngineRequest = z.infer<typeof engineRequestSchema>;
 export type RequestOf<Type extends EngineRequest['type']> = Extract<EngineRequest, { type: Type }>;
@@ -16,6 +20,8 @@ export const engineMessageSchema = z.discriminatedUnion('type', [
   ...buildMessageSchemas,
   ...runMessageSchemas,
   ...languageMessageSchemas,
+  ...documentationMessageSchemas,
+  ...watchMessageSchemas,
 ]);
 export type EngineMessage = z.infer<typeof engineMessageSchema>;
 export type MessageOf<Type extends EngineMessage['type']> = Extract<EngineMessage, { type: Type }>;
