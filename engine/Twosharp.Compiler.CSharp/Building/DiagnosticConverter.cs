@@ -1,0 +1,123 @@
+using System.Globalization;
+using System.Text.RegularExpressions;
+using Twosharp.Compiler.CSharp.Sources;
+using Twosharp.Instrumentation;
+
+namespace Twosharp.Compiler.CSharp.Building;
+
+/// <summary>Restates Roslyn's diagnostics in terms of the text that the user wrote.</summary>
+internal static partial class DiagnosticConverter
+{
+    /// <summary>More than a person reads: a file of binary data can have an error in each character.</summary>
+    private const int MaxDiagnosticCount = 500;
+
+    private const string NestingTooDeepCode = "CS8078";
+
+    public static List<SourceDiagnostic> Convert(
+        CSharpProgram program,
+        IEnumerable<Diagnostic> diagnostics
+    ) =>
+        Sort(
+            program,
+            diagnostics
+                .Where(diagnostic =>
+                    diagnostic.Severity != DiagnosticSeverity.Hidden && !diagnostic.IsSuppressed
+                )
+                .OrderByDescending(diagnostic => diagnostic.Severity)
+                .Take(MaxDiagnosticCount)
+                .Select(diagnostic => Convert(program, diagnostic))
+        );
+
+    public static SourceDiagnostic Convert(CSharpProgram program, InstrumentationError error)
+    {
+        var range = EngineDiagnostics.GetFileStart(program.MainDocument.Path);
+        if (program.FindDocument(error.Path) is { } document)
+        {
+            var lines = document.Trees[0].GetText().Lines;
+            int GetPosition(SourcePosition position) =>
+                Math.Min(
+                    lines[Math.Min(position.Line, lines.Count) - 1].Start + position.Column - 1,
+                    lines[^1].End
+                );
+            range = document.GetRange(TextSpan.FromBounds(GetPosition(error.Start), GetPosition(error.End)));
+        }
+        return SourceDiagnostic.Create(range, Severities.Error, error.Code, error.Message);
+    }
+
+    /// <summary>Orders by file and position, and removes what both trees of a script report.</summary>
+    public static List<SourceDiagnostic> Sort(
+        CSharpProgram program,
+        IEnumerable<SourceDiagnostic> diagnostics
+    )
+    {
+        var paths = program.Documents.Select(document => document.Path).ToList();
+        return
+        [
+            .. diagnostics
+                .Distinct()
+                .OrderBy(diagnostic => paths.IndexOf(diagnostic.Path))
+                .ThenBy(diagnostic => diagnostic.Line)
+                .ThenBy(diagnostic => diagnostic.Column)
+                .ThenBy(diagnostic => diagnostic.Code + diagnostic.Message, StringComparer.Ordinal),
+        ];
+    }
+
+    public static SourceDiagnostic Convert(Diagnostic diagnostic, SourceRange range)
+    {
+        if (diagnostic.Id == NestingTooDeepCode)
+            return EngineDiagnostics.CreateNestingTooDeep(range);
+
+        var message = diagnostic
+            .GetMessage(CultureInfo.InvariantCulture)
+            .Replace(CSharpProgram.ScriptClassName + ".", "");
+        if (RequiredVersionPattern().Match(message) is { Success: true } match)
+            message = EngineDiagnostics.AppendVersionAdvice(
+                message,
+                match.Groups[1].Value == "7" ? "7" : "latest"
+            );
+
+        var severity = diagnostic.Severity switch
+        {
+            DiagnosticSeverity.Error => Severities.Error,
+            DiagnosticSeverity.Warning => Severities.Warning,
+            _ => Severities.Info,
+        };
+        return SourceDiagnostic.Create(range, severity, diagnostic.Id, message);
+    }
+
+    public static SourceDiagnostic CreateSemicolonExpected(SourceRange range) =>
+        SourceDiagnostic.Create(range, Severities.Error, "CS1002", "; expected");
+
+    private static SourceDiagnostic Convert(CSharpProgram program, Diagnostic diagnostic)
+    {
+        if (program.FindDocument(diagnostic.Location.SourceTree?.FilePath) is not { } document)
+            return Convert(diagnostic, EngineDiagnostics.GetFileStart(program.MainDocument.Path));
+
+        var span = diagnostic.Location.SourceSpan;
+        if (
+            diagnostic.Id == "CS0411"
+            && document.FindInsertion(span.Start) is { Kind: InsertionKind.BareExpressionStart } insertion
+        )
+            return ConvertValuelessExpression(document, insertion);
+        return Convert(diagnostic, document.GetRange(span));
+    }
+
+    /// <summary>A bare expression without a type is what C# takes it for: an unfinished or invalid statement.</summary>
+    private static SourceDiagnostic ConvertValuelessExpression(SourceDocument document, Insertion insertion)
+    {
+        var expression = document.Script!.BareExpressions.First(expression =>
+            expression.Span.Start == insertion.Offset
+        );
+        return expression.HasSemicolon
+            ? SourceDiagnostic.Create(
+                document.GetUserRange(expression.Span),
+                Severities.Error,
+                "CS0201",
+                "Only assignment, call, increment, decrement, await, and new object expressions can be used as a statement"
+            )
+            : CreateSemicolonExpected(document.GetUserRange(new TextSpan(expression.Span.End, 0)));
+    }
+
+    [GeneratedRegex(@"(?:use|update to) language version '?(\d+)")]
+    private static partial Regex RequiredVersionPattern();
+}

@@ -1,0 +1,32 @@
+using Twosharp.Compiler.CSharp.Sources;
+
+namespace Twosharp.Compiler.CSharp.Building;
+
+/// <summary>Finds the errors that need no binding. As in <c>csc</c>, a build that has one goes no further.</summary>
+internal static class SyntaxErrors
+{
+    public static List<SourceDiagnostic> Find(CSharpProgram program)
+    {
+        var parserErrors = program
+            .Documents.SelectMany(document => document.Trees)
+            .SelectMany(tree => tree.GetDiagnostics())
+            .Where(diagnostic => diagnostic.Severity == DiagnosticSeverity.Error);
+        List<SourceDiagnostic> errors =
+        [
+            .. program.LoadErrors,
+            .. DiagnosticConverter.Convert(program, parserErrors),
+            .. program.Documents.Select(FindMissingLastSemicolon).OfType<SourceDiagnostic>(),
+        ];
+        return DiagnosticConverter.Sort(program, errors);
+    }
+
+    /// <summary>Script mode accepts a last statement without its semicolon, but only a bare expression may lack it.</summary>
+    private static SourceDiagnostic? FindMissingLastSemicolon(SourceDocument document) =>
+        document.Trees[0].GetCompilationUnitRoot().Members.LastOrDefault()
+            is { ContainsDiagnostics: false } member
+        && member.GetLastToken(includeZeroWidth: true).IsMissing
+            ? DiagnosticConverter.CreateSemicolonExpected(
+                document.GetRange(new TextSpan(member.GetLastToken().Span.End, 0))
+            )
+            : null;
+}

@@ -1,0 +1,28 @@
+namespace Twosharp.Compiler.CSharp.Sources;
+
+/// <summary>A request's C# files, parsed and gathered into a compilation.</summary>
+/// <param name="Documents">The user's files, in compilation order.</param>
+/// <param name="MainDocument">The entry script or the first file. It gets the diagnostics that have no location.</param>
+/// <param name="LoadErrors">Refused references and missing files.</param>
+internal sealed record CSharpProgram(
+    IReadOnlyList<SourceDocument> Documents,
+    SourceDocument MainDocument,
+    SourceSettings Settings,
+    CSharpCompilation Compilation,
+    IReadOnlyList<SourceDiagnostic> LoadErrors
+)
+{
+    /// <summary>The class whose members are a script's top-level variables and functions.</summary>
+    public const string ScriptClassName = "TwosharpScript";
+
+    /// <summary>Returns null for a path outside the program, such as that of generated code.</summary>
+    public SourceDocument? FindDocument(string? path) =>
+        Documents.FirstOrDefault(document => document.Path == path);
+
+    /// <summary>Returns null for a location that the user did not write.</summary>
+    public SourceRange? GetRange(Location location) =>
+        FindDocument(location.SourceTree?.FilePath) is { } document
+        && document.FindInsertion(location.SourceSpan.Start) is null
+            ? document.GetRange(location.SourceSpan)
+            : null;
+}

@@ -1,0 +1,169 @@
+namespace Twosharp.Compiler.CSharp.Sources;
+
+/// <summary>Turns successive versions of the file at <paramref name="path"/> into documents.</summary>
+internal sealed class DocumentParser(string path)
+{
+    private readonly IncrementalParser originalParser = new(path);
+    private readonly IncrementalParser regularParser = new(path);
+    private readonly IncrementalParser codeParser = new(path);
+    private readonly IncrementalParser typesParser = new(path);
+    private (SourceDocument Document, SourceSettings Settings, ScriptLayout? Layout)? last;
+
+    /// <param name="layout">Overrides the layout that a script's syntax suggests.</param>
+    public SourceDocument Parse(string content, SourceSettings settings, ScriptLayout? layout)
+    {
+        if (
+            last is { } cached
+            && cached.Document.Content == content
+            && cached.Settings == settings
+            && cached.Layout == layout
+        )
+            return cached.Document;
+
+        var document = ProgramFiles.HasExtension(path, ".csx")
+            ? ParseScript(content, settings, layout)
+            : ParseRegular(content, settings);
+        last = (document, settings, layout);
+        return document;
+    }
+
+    private SourceDocument ParseRegular(string content, SourceSettings settings)
+    {
+        var tree = originalParser.Parse(content, settings.ParseOptions);
+        Insertion[] insertions = [.. settings.GetImplicitUsingInsertions(tree.GetCompilationUnitRoot())];
+        return new SourceDocument(path, content, insertions)
+        {
+            Trees =
+            [
+                insertions.Length == 0
+                    ? tree
+                    : codeParser.Parse(Insertion.Apply(content, insertions), settings.ParseOptions),
+            ],
+        };
+    }
+
+    private SourceDocument ParseScript(string content, SourceSettings settings, ScriptLayout? forcedLayout)
+    {
+        var root = originalParser.Parse(content, settings.ScriptParseOptions).GetCompilationUnitRoot();
+        var regularRoot = new Lazy<CompilationUnitSyntax>(() =>
+            regularParser.Parse(content, settings.ParseOptions).GetCompilationUnitRoot()
+        );
+        var layout = forcedLayout ?? ScriptLayouts.Choose(root, () => regularRoot.Value);
+        var directives = TextBlanking.GetDirectives(root).Where(directive => directive.IsActive).ToList();
+
+        var (repairedRoot, bareExpressions) = FindBareExpressions(
+            layout == ScriptLayout.Regular ? regularRoot.Value : root
+        );
+        var parts = ScriptParts.Create(repairedRoot, bareExpressions);
+        Insertion[] insertions =
+        [
+            .. settings
+                .GetImplicitUsingInsertions(root)
+                .Concat(
+                    layout == ScriptLayout.Regular
+                        ? ScriptLayouts.GetMainMethodInsertions(parts, settings)
+                        : []
+                )
+                .Concat(bareExpressions.SelectMany(expression => expression.GetInsertions()))
+                .OrderBy(insertion => (insertion.Offset, insertion.Kind)),
+        ];
+
+        var characters = content.ToCharArray();
+        foreach (var directive in directives.Where(IsResolvedByTwosharp))
+            TextBlanking.Blank(characters, directive.Span);
+
+        return new SourceDocument(path, content, insertions)
+        {
+            Trees = ParseParts(characters, parts, insertions, settings, layout),
+            Script = new ScriptOutline(
+                layout,
+                [.. GetReferences(directives)],
+                [.. GetLoads(directives)],
+                bareExpressions
+            ),
+        };
+    }
+
+    private SyntaxTree[] ParseParts(
+        char[] characters,
+        ScriptParts parts,
+        Insertion[] insertions,
+        SourceSettings settings,
+        ScriptLayout layout
+    )
+    {
+        var codeOptions =
+            layout == ScriptLayout.Regular ? settings.ParseOptions : settings.ScriptParseOptions;
+        if (
+            parts.CodeStart is not null
+            && parts.Types.Count > 0
+            && layout != ScriptLayout.Nested
+            && !parts.Types.Any(ScriptLayouts.IsFileLocal)
+        )
+        {
+            return
+            [
+                codeParser.Parse(parts.GetCodeText(characters, insertions), codeOptions),
+                typesParser.Parse(parts.GetTypesText(characters, insertions), settings.ParseOptions),
+            ];
+        }
+
+        var content = Insertion.Apply(new string(characters), insertions);
+        if (parts.CodeStart is null)
+            return [typesParser.Parse(content, settings.ParseOptions)];
+
+        var parsedTree = parts.Root.SyntaxTree;
+        var isParsed = parsedTree.Options.Equals(codeOptions) && parsedTree.GetText().ToString() == content;
+        return [isParsed ? parsedTree : codeParser.Parse(content, codeOptions)];
+    }
+
+    /// <summary>Returns the bare expressions, and the script as it parses without the misparsed ones.</summary>
+    private static (CompilationUnitSyntax, List<BareExpression>) FindBareExpressions(
+        CompilationUnitSyntax root
+    )
+    {
+        var expressions = new List<BareExpression>();
+        while (BareExpressions.FindMisparsed(root) is { } expression)
+        {
+            expressions.Add(expression);
+            var characters = root.SyntaxTree.GetText().ToString().ToCharArray();
+            TextBlanking.Blank(characters, expression.StatementSpan);
+            root = root
+                .SyntaxTree.WithChangedText(new EditedText(new string(characters)))
+                .GetCompilationUnitRoot();
+        }
+        expressions.AddRange(BareExpressions.FindInStatements(root));
+        return (root, [.. expressions.OrderBy(expression => expression.Span.Start)]);
+    }
+
+    private static bool IsResolvedByTwosharp(DirectiveTriviaSyntax directive) =>
+        directive
+            is ReferenceDirectiveTriviaSyntax { File.IsMissing: false }
+                or LoadDirectiveTriviaSyntax { File.IsMissing: false }
+                or ShebangDirectiveTriviaSyntax
+                or IgnoredDirectiveTriviaSyntax;
+
+    private static IEnumerable<ScriptDirective> GetReferences(List<DirectiveTriviaSyntax> directives)
+    {
+        const string packagePrefix = "package ";
+        foreach (var directive in directives)
+        {
+            if (directive is ReferenceDirectiveTriviaSyntax { File.IsMissing: false } reference)
+                yield return new ScriptDirective(reference.File.ValueText, directive.Span);
+            else if (
+                directive is IgnoredDirectiveTriviaSyntax { Content.Text: var text }
+                && text.StartsWith(packagePrefix, StringComparison.Ordinal)
+            )
+                yield return new ScriptDirective(
+                    $"nuget: {text[packagePrefix.Length..].Trim()}",
+                    directive.Span
+                );
+        }
+    }
+
+    private static IEnumerable<ScriptDirective> GetLoads(List<DirectiveTriviaSyntax> directives) =>
+        directives
+            .OfType<LoadDirectiveTriviaSyntax>()
+            .Where(load => !load.File.IsMissing)
+            .Select(load => new ScriptDirective(load.File.ValueText, load.Span));
+}

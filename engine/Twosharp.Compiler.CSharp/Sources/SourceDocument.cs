@@ -1,0 +1,77 @@
+namespace Twosharp.Compiler.CSharp.Sources;
+
+/// <summary>
+/// One of the user's files with the syntax trees that stand for it. The trees hold the compiled text: the
+/// user's, with insertions. Both have the same lines, and all trees of a document have the same positions.
+/// </summary>
+internal sealed class SourceDocument(string path, string content, IReadOnlyList<Insertion> insertions)
+{
+    private readonly EditedText userText = new(content);
+
+    public string Path => path;
+
+    public string Content => content;
+
+    public IReadOnlyList<Insertion> Insertions => insertions;
+
+    public string CompiledContent => field ??= Insertion.Apply(content, insertions);
+
+    /// <summary>One tree, or for a script the tree of its top-level code followed by that of its types.</summary>
+    public required IReadOnlyList<SyntaxTree> Trees { get; init; }
+
+    public ScriptOutline? Script { get; init; }
+
+    /// <summary>Returns the tree whose code is at <paramref name="position"/> of the compiled text.</summary>
+    public SyntaxTree GetTreeAt(int position) =>
+        Trees.Count > 1 && Trees[1].GetCompilationUnitRoot().Members.Any(member => IsInside(member, position))
+            ? Trees[1]
+            : Trees[0];
+
+    /// <summary>Converts the user's line and column to a position in the compiled text.</summary>
+    public int GetPosition(int line, int column)
+    {
+        var textLine = userText.Lines[Math.Clamp(line - 1, 0, userText.Lines.Count - 1)];
+        var offset = Math.Clamp(textLine.Start + column - 1, textLine.Start, textLine.End);
+        return offset
+            + insertions
+                .Where(insertion =>
+                    insertion.Offset < offset
+                    || (insertion.Offset == offset && insertion.Kind < InsertionKind.BareExpressionEnd)
+                )
+                .Sum(insertion => insertion.Text.Length);
+    }
+
+    /// <summary>Converts a span of the compiled text to the user's lines and columns.</summary>
+    public SourceRange GetRange(TextSpan span) =>
+        GetUserRange(TextSpan.FromBounds(Locate(span.Start).Offset, Locate(span.End).Offset));
+
+    /// <summary>Converts a span of the user's text to lines and columns.</summary>
+    public SourceRange GetUserRange(TextSpan span)
+    {
+        var (start, end) = (
+            userText.Lines.GetLinePosition(span.Start),
+            userText.Lines.GetLinePosition(span.End)
+        );
+        return new SourceRange(path, start.Line + 1, start.Character + 1, end.Line + 1, end.Character + 1);
+    }
+
+    /// <summary>Returns the insertion that covers <paramref name="position"/> of the compiled text, if any.</summary>
+    public Insertion? FindInsertion(int position) => Locate(position).Insertion;
+
+    private static bool IsInside(MemberDeclarationSyntax member, int position) =>
+        position > member.SpanStart
+        && (position < member.Span.End || member.GetLastToken(includeZeroWidth: true).IsMissing);
+
+    private (int Offset, Insertion? Insertion) Locate(int position)
+    {
+        foreach (var insertion in insertions)
+        {
+            if (position < insertion.Offset)
+                break;
+            if (position < insertion.Offset + insertion.Text.Length)
+                return (insertion.Offset, insertion);
+            position -= insertion.Text.Length;
+        }
+        return (position, null);
+    }
+}

@@ -1,0 +1,73 @@
+namespace Twosharp.Compiler.CSharp.Sources;
+
+/// <summary>What determines how a file's text becomes syntax trees.</summary>
+internal sealed record SourceSettings(CSharpParseOptions ParseOptions, bool HasImplicitUsings)
+{
+    /// <summary>The implicit usings of the .NET SDK.</summary>
+    public static readonly string[] ImplicitNamespaces =
+    [
+        "System",
+        "System.Collections.Generic",
+        "System.IO",
+        "System.Linq",
+        "System.Net.Http",
+        "System.Threading",
+        "System.Threading.Tasks",
+    ];
+
+    /// <summary>The symbols that the .NET SDK defines in a debug build.</summary>
+    private static readonly string[] SdkSymbols =
+    [
+        "DEBUG",
+        "TRACE",
+        "NET",
+        "NET10_0",
+        "NETCOREAPP",
+        "NETCOREAPP3_1_OR_GREATER",
+        .. Enumerable.Range(5, 6).Select(major => $"NET{major}_0_OR_GREATER"),
+    ];
+
+    public CSharpParseOptions ScriptParseOptions => ParseOptions.WithKind(SourceCodeKind.Script);
+
+    public bool SupportsGlobalUsings => ParseOptions.LanguageVersion >= LanguageVersion.CSharp10;
+
+    public static SourceSettings Create(ProgramRequest request, bool isScript)
+    {
+        var version = request.LangVersion switch
+        {
+            "6" => LanguageVersion.CSharp6,
+            "7" => LanguageVersion.CSharp7_3,
+            _ => LanguageVersion.Latest,
+        };
+        var symbols = (request.Options.DefineConstants ?? []).Where(SyntaxFacts.IsValidIdentifier);
+        return new SourceSettings(
+            new CSharpParseOptions(
+                version,
+                DocumentationMode.None,
+                preprocessorSymbols: [.. SdkSymbols, .. symbols]
+            ),
+            request.Options.ImplicitUsings ?? (isScript || version == LanguageVersion.Latest)
+        );
+    }
+
+    /// <summary>Returns the directives to insert into a file, where the language version has no global usings.</summary>
+    public IEnumerable<Insertion> GetImplicitUsingInsertions(CompilationUnitSyntax root)
+    {
+        if (!HasImplicitUsings || SupportsGlobalUsings)
+            yield break;
+
+        // Usings must follow `#define` and `extern alias`.
+        var offset =
+            root.Externs.Count > 0
+                ? root.Externs.Span.End
+                : root.GetLeadingTrivia().LastOrDefault(trivia => trivia.IsDirective).FullSpan.End;
+        if (offset == root.FullSpan.End)
+            yield break;
+
+        var declared = root
+            .Usings.Where(directive => directive.Alias is null)
+            .Select(directive => directive.Name?.ToString());
+        var directives = ImplicitNamespaces.Except(declared).Select(name => $"using {name}; ");
+        yield return new Insertion(offset, string.Concat(directives), InsertionKind.Usings);
+    }
+}
