@@ -1,0 +1,10 @@
+export const MEGABYTE = 1024 * 1024;
+
+export const MAX_PROJECT_NAME_LENGTH = 60;
+export const MAX_PATH_LENGTH = 240;
+export const MAX_FILE_BYTES = 2 * MEGABYTE;
+export const MAX_PROJECT_FILE_COUNT = 2000;
+export const MAX_PROJECT_BYTES = 32 * MEGABYTE;
+export const MAX_ARCHIVE_BYTES = 100 * MEGABYTE;
+export const MAX_ARCHIVE_ENTRY_COUNT = 50_000;
+export const MAX_BACKUP_BYTES = 200 * MEGABYTE;

@@ -1,0 +1,85 @@
+import { getPathLanguage } from '@twosharp/protocol/program';
+import type { Language } from '@twosharp/protocol/program';
+
+import type { ProjectKind } from './project';
+
+export type FileType = 'source' | 'script' | 'project' | 'properties' | 'text' | 'image' | 'archive';
+
+const FILE_TYPE_PATTERNS: [FileType, RegExp][] = [
+  ['source', /\.(cs|fsi?)$/i],
+  ['script', /\.[cf]sx$/i],
+  ['project', /\.[cf]sproj$/i],
+  ['properties', /^Directory\.Build\.props$/i],
+  ['text', /\.(txt|csv|json|xml|md)$/i],
+  ['image', /\.(png|jpe?g|gif|webp)$/i],
+  ['archive', /\.zip$/i],
+];
+
+/** Returns null for a file that the app does not support. */
+export function getFileType(path: string): FileType | null {
+  return FILE_TYPE_PATTERNS.find(([, pattern]) => pattern.test(path))?.[0] ?? null;
+}
+
+export function isDataFile(path: string): boolean {
+  const fileType = getFileType(path);
+  return fileType === 'text' || fileType === 'image';
+}
+
+/** Tells whether a project of this language and kind can compile or read the file. */
+export function isUsableIn(path: string, project: { language: Language; kind: ProjectKind }): boolean {
+  if (isDataFile(path)) return true;
+  const expectedType = project.kind === 'script' ? 'script' : 'source';
+  return getFileType(path) === expectedType && getPathLanguage(path) === project.language;
+}
+
+export function getSourceExtension({ language, kind }: { language: Language; kind: ProjectKind }): string {
+  return (language === 'csharp' ? '.cs' : '.fs') + (kind === 'script' ? 'x' : '');
+}
+
+export function getProjectFileLanguage(path: string): Language {
+  return /\.fsproj$/i.test(path) ? 'fsharp' : 'csharp';
+}
+
+export function getBaseName(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
+/** Returns the empty string for a file at the root. */
+export function getDirectory(path: string): string {
+  return path.slice(0, Math.max(0, path.lastIndexOf('/')));
+}
+
+export function getExtension(path: string): string {
+  return /\.[^./]*$/.exec(path)?.[0] ?? '';
+}
+
+export function removeExtension(path: string): string {
+  return path.slice(0, path.length - getExtension(path).length);
+}
+
+export function joinPath(directory: string, path: string): string {
+  return directory ? `${directory}/${path}` : path;
+}
+
+export function isInDirectory(path: string, directory: string): boolean {
+  return directory === '' || path.startsWith(`${directory}/`);
+}
+
+/** Returns the form in which two names are equal if Windows or macOS treats them as one. */
+export function getComparisonKey(name: string): string {
+  return name.normalize('NFC').toLowerCase();
+}
+
+/** Resolves backslashes and dot segments. Returns null if the path is absolute or leaves its root. */
+export function normalizePath(path: string): string | null {
+  if (/^([\\/]|[a-z]:)/i.test(path)) return null;
+  const segments: string[] = [];
+  for (const segment of path.split(/[\\/]/)) {
+    if (segment === '..') {
+      if (segments.pop() === undefined) return null;
+    } else if (segment !== '.' && segment !== '') {
+      segments.push(segment);
+    }
+  }
+  return segments.join('/');
+}

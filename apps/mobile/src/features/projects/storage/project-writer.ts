@@ -1,0 +1,98 @@
+import type { ProjectContents, SourceFile } from '../model/project';
+import { ignoreFailure } from './document-store';
+import type { DocumentStore } from './document-store';
+import { addVersion, isVersionDue } from './file-history';
+import {
+  FILE_FORMAT,
+  MANIFEST_FORMAT,
+  TABS_FORMAT,
+  getFileKey,
+  getFilePath,
+  getFilesDirectory,
+  getHistoryDirectory,
+  getManifestPath,
+  getTabsPath,
+  toManifest,
+  toTabState,
+} from './layout';
+
+/** Saves a project by writing only the documents that differ from what is stored. */
+export class ProjectWriter {
+  /** The latest state in memory. */
+  contents: ProjectContents;
+  private savedContents: ProjectContents | null;
+  private readonly storedFiles = new Map<string, SourceFile>();
+  private readonly versionTimes = new Map<string, number>();
+  private storedManifest: string | null;
+  private storedTabs: string;
+  private committedFiles: Map<string, SourceFile>;
+
+  /** `repairedFileIds` is null if `contents` is exactly what is stored. */
+  constructor(
+    private readonly documents: DocumentStore,
+    private readonly directory: string,
+    contents: ProjectContents,
+    repairedFileIds: Set<string> | null,
+  ) {
+    this.contents = contents;
+    this.savedContents = repairedFileIds ? null : contents;
+    this.storedManifest = repairedFileIds ? null : JSON.stringify(toManifest(contents));
+    this.storedTabs = JSON.stringify(toTabState(contents));
+    const intactFiles = contents.files.filter(({ id }) => !repairedFileIds?.has(id));
+    intactFiles.forEach((file) => this.storedFiles.set(getFileKey(file), file));
+    this.committedFiles = new Map(intactFiles.map((file) => [file.id, file]));
+  }
+
+  get hasUnsavedChanges(): boolean {
+    return this.contents !== this.savedContents;
+  }
+
+  /**
+   * Added and replaced files have keys of their own, which take effect only when the manifest names them.
+   * So a change to several files is stored entirely or not at all.
+   */
+  async save(): Promise<void> {
+    const { contents } = this;
+    this.savedContents = null;
+    for (const file of contents.files) {
+      if (this.storedFiles.get(getFileKey(file)) !== file) await this.writeFile(file);
+    }
+    const tabs = JSON.stringify(toTabState(contents));
+    if (tabs !== this.storedTabs) {
+      await this.documents.write(getTabsPath(this.directory), TABS_FORMAT, toTabState(contents));
+      this.storedTabs = tabs;
+    }
+    const manifest = JSON.stringify(toManifest(contents));
+    if (manifest !== this.storedManifest) {
+      await this.documents.write(getManifestPath(this.directory), MANIFEST_FORMAT, toManifest(contents));
+      this.storedManifest = manifest;
+      await ignoreFailure(this.deleteUnlistedFiles(contents.files));
+    }
+    this.committedFiles = new Map(contents.files.map((file) => [file.id, file]));
+    this.savedContents = contents;
+  }
+
+  private async writeFile(file: SourceFile): Promise<void> {
+    const previous = this.committedFiles.get(file.id);
+    if (previous && isVersionDue(previous, file, this.versionTimes.get(file.id) ?? 0)) {
+      const addition = addVersion(this.documents, this.directory, previous);
+      // Typing must be saved even if the history cannot be, but a replacement promises to keep the old text.
+      await (previous.revision === file.revision ? ignoreFailure(addition) : addition);
+      this.versionTimes.set(file.id, Date.now());
+    }
+    await this.documents.write(getFilePath(this.directory, getFileKey(file)), FILE_FORMAT, file);
+    this.storedFiles.set(getFileKey(file), file);
+  }
+
+  private async deleteUnlistedFiles(files: SourceFile[]): Promise<void> {
+    const keys = new Set(files.map(getFileKey));
+    const ids = new Set(files.map(({ id }) => id));
+    for (const key of await this.documents.list(getFilesDirectory(this.directory))) {
+      if (keys.has(key)) continue;
+      this.storedFiles.delete(key);
+      const id = key.slice(0, key.lastIndexOf('-'));
+      if (!ids.has(id)) await this.documents.files.delete(getHistoryDirectory(this.directory, id));
+      await this.documents.delete(getFilePath(this.directory, key));
+    }
+  }
+}
