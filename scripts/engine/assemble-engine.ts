@@ -1,4 +1,4 @@
-import { copyFile, mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { copyFile, cp, mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 
 import {
@@ -6,7 +6,11 @@ import {
   MANIFEST_PATH,
   REFERENCES_PATH,
   type EngineManifest,
+  type SnapshotIndex,
 } from '../../packages/engine-host/src/engine-manifest';
+import type { WorkerRole } from '../../packages/engine-host/src/platform';
+
+export const SNAPSHOT_INDEX_FILE_NAME = 'index.json';
 
 const RUNTIME_FILE_NAMES = [
   'dotnet.js',
@@ -22,6 +26,9 @@ export interface EngineInputs {
   assemblyPaths: Map<string, string>;
   /** The assemblies that programs compile against. */
   referencePaths: string[];
+  /** The directories that `take-snapshot.ts` wrote, by role. */
+  snapshotDirectories?: Map<WorkerRole, string>;
+  documentationDirectory?: string;
 }
 
 /** Lists the files of `directories` that have `extension`, by file name. */
@@ -35,7 +42,7 @@ export async function listFiles(directories: string[], extension: string): Promi
   return paths;
 }
 
-/** Replaces `engineDirectory` with the runtime, the assemblies, the references and their manifest. */
+/** Replaces `engineDirectory` with the files of `inputs` and their manifest. */
 export async function assembleEngine(engineDirectory: string, inputs: EngineInputs): Promise<void> {
   await rm(engineDirectory, { recursive: true, force: true });
   await mkdir(join(engineDirectory, 'runtime'), { recursive: true });
@@ -62,10 +69,20 @@ export async function assembleEngine(engineDirectory: string, inputs: EngineInpu
     Buffer.concat(references.map(({ content }) => content)),
   );
 
+  const snapshots: EngineManifest['snapshots'] = {};
+  for (const [role, directory] of inputs.snapshotDirectories ?? []) {
+    snapshots[role] = JSON.parse(await readFile(join(directory, SNAPSHOT_INDEX_FILE_NAME), 'utf8')) as SnapshotIndex;
+    await cp(join(directory, 'snapshots'), join(engineDirectory, 'snapshots'), { recursive: true });
+  }
+  if (inputs.documentationDirectory) {
+    await cp(inputs.documentationDirectory, join(engineDirectory, 'documentation'), { recursive: true });
+  }
+
   const bootConfig = await readFile(join(inputs.runtimeDirectory, 'dotnet.boot.json'), 'utf8');
   const manifest: EngineManifest = {
     runtimeConfig: (JSON.parse(bootConfig) as { runtimeConfig: unknown }).runtimeConfig,
     assemblyNames,
+    snapshots,
     references: references.map(({ fileName, content }) => ({ fileName, byteLength: content.byteLength })),
   };
   await writeFile(join(engineDirectory, MANIFEST_PATH), JSON.stringify(manifest));

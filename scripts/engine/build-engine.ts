@@ -1,9 +1,10 @@
-import { mkdir, readFile, rm, symlink, writeFile } from 'node:fs/promises';
 import { existsSync } from 'node:fs';
+import { mkdir, readFile, rm, symlink, writeFile } from 'node:fs/promises';
 import { dirname, join, relative } from 'node:path';
+import { languageSchema, type Language } from '@twosharp/protocol';
 
 import { ENGINE_DIRECTORY } from '../../packages/engine-host/src/node/engine-paths';
-import { assembleEngine, listFiles } from './assemble-engine';
+import { assembleEngine, listFiles, type EngineInputs } from './assemble-engine';
 import { bundleHost } from './bundle-host';
 import {
   createLibraryPart,
@@ -11,7 +12,8 @@ import {
   createTargetingPackPart,
   findProjectPath,
 } from './dotnet-parts';
-import { computeKey, ensurePart, isPartCached, ROOT_DIRECTORY } from './part-cache';
+import { computeKey, ensurePart, isPartCached, ROOT_DIRECTORY, type Part } from './part-cache';
+import { createSnapshotPart, type SnapshotInputs } from './snapshot-part';
 
 /** The libraries that programs compile against, by part name. */
 const FRAMEWORK_PROJECTS = {
@@ -32,21 +34,51 @@ const LIBRARY_PROJECTS = {
   ...FRAMEWORK_PROJECTS,
 };
 
-const REFERENCE_LIBRARY_NAMES = ['FSharp.Core', 'Twosharp.Runtime', ...Object.values(FRAMEWORK_PROJECTS)];
+const DOCUMENTED_LIBRARY_NAMES = ['FSharp.Core', ...Object.values(FRAMEWORK_PROJECTS)];
+const LIBRARY_REFERENCE_NAMES = [...DOCUMENTED_LIBRARY_NAMES, 'Twosharp.Runtime'].map((name) => `${name}.dll`);
 
 const STAMP_PATH = join(ENGINE_DIRECTORY, 'build-key.txt');
 const PREVIEW_LINK_PATH = join(ROOT_DIRECTORY, 'apps/mobile/dev/public/engine');
 
-async function ensureLibraries(isSelected: (partName: string) => boolean): Promise<string[]> {
-  const directories: string[] = [];
+/** Returns the directory of an optional part, or undefined when the part is left out. */
+type EnsureOptionalPart = (part: Part) => Promise<string | undefined>;
+
+async function ensureLibraries(ensureOptionalPart: EnsureOptionalPart): Promise<Map<string, string>> {
+  const directories = new Map<string, string>();
   for (const [name, projectName] of Object.entries(LIBRARY_PROJECTS)) {
     const projectPath = findProjectPath(projectName);
     if (!projectPath) continue;
-    const part = await createLibraryPart(name, projectPath);
-    if (isSelected(name) || isPartCached(part)) directories.push(await ensurePart(part));
-    else console.error(`Leaving out the stale part ${name}`);
+    const directory = await ensureOptionalPart(await createLibraryPart(name, projectPath));
+    if (directory) directories.set(name, directory);
   }
   return directories;
+}
+
+async function ensureSnapshots(
+  ensureOptionalPart: EnsureOptionalPart,
+  libraryDirectories: Map<string, string>,
+  inputs: Omit<SnapshotInputs, 'compilerDirectory'>,
+): Promise<Map<Language, string>> {
+  const entries = await Promise.all(
+    languageSchema.options.map(async (language) => {
+      const compilerDirectory = libraryDirectories.get(language);
+      if (!compilerDirectory) return [];
+      const directory = await ensureOptionalPart(await createSnapshotPart(language, { ...inputs, compilerDirectory }));
+      return directory ? [[language, directory] as const] : [];
+    }),
+  );
+  return new Map(entries.flat());
+}
+
+/** The paths in `inputs` contain their parts' keys, so equal paths mean equal contents. */
+async function assembleIfStale(inputs: EngineInputs): Promise<void> {
+  const key = await computeKey(
+    [join(ROOT_DIRECTORY, 'scripts/engine/assemble-engine.ts')],
+    [JSON.stringify(inputs, (_, value: unknown) => (value instanceof Map ? [...value] : value))],
+  );
+  if (existsSync(STAMP_PATH) && (await readFile(STAMP_PATH, 'utf8')) === key) return;
+  await assembleEngine(ENGINE_DIRECTORY, inputs);
+  await writeFile(STAMP_PATH, key);
 }
 
 async function linkPreview(): Promise<void> {
@@ -61,26 +93,31 @@ async function linkPreview(): Promise<void> {
  * cached is left out of it.
  */
 export async function buildEngine(selectedPartNames: string[] = []): Promise<void> {
-  const isSelected = (name: string) => selectedPartNames.length === 0 || selectedPartNames.includes(name);
+  const ensureOptionalPart: EnsureOptionalPart = async (part) => {
+    const isSelected = selectedPartNames.length === 0 || selectedPartNames.includes(part.name);
+    if (isSelected || isPartCached(part)) return ensurePart(part);
+    console.error(`Leaving out the stale part ${part.name}`);
+  };
 
   const runtimeDirectory = await ensurePart(await createRuntimePart());
   const targetingPackDirectory = await ensurePart(await createTargetingPackPart());
-  const libraryDirectories = await ensureLibraries(isSelected);
+  const libraryDirectories = await ensureLibraries(ensureOptionalPart);
 
-  const assemblyPaths = await listFiles([...libraryDirectories, runtimeDirectory], '.dll');
-  const referencePaths = [
-    ...(await listFiles([targetingPackDirectory], '.dll')).values(),
-    ...REFERENCE_LIBRARY_NAMES.flatMap((name) => assemblyPaths.get(`${name}.dll`) ?? []),
-  ];
+  const assemblyPaths = await listFiles([...libraryDirectories.values(), runtimeDirectory], '.dll');
+  const standardReferencePaths = [...(await listFiles([targetingPackDirectory], '.dll')).values()];
+  const libraryReferencePaths = LIBRARY_REFERENCE_NAMES.flatMap((name) => assemblyPaths.get(name) ?? []);
+  const snapshotDirectories = await ensureSnapshots(ensureOptionalPart, libraryDirectories, {
+    runtimeDirectory,
+    standardReferencePaths,
+    libraryReferenceNames: LIBRARY_REFERENCE_NAMES,
+  });
 
-  const key = await computeKey(
-    [join(ROOT_DIRECTORY, 'scripts/engine/assemble-engine.ts')],
-    [...assemblyPaths.values(), ...referencePaths],
-  );
-  if (!existsSync(STAMP_PATH) || (await readFile(STAMP_PATH, 'utf8')) !== key) {
-    await assembleEngine(ENGINE_DIRECTORY, { runtimeDirectory, assemblyPaths, referencePaths });
-    await writeFile(STAMP_PATH, key);
-  }
+  await assembleIfStale({
+    runtimeDirectory,
+    assemblyPaths,
+    referencePaths: [...standardReferencePaths, ...libraryReferencePaths],
+    snapshotDirectories,
+  });
   await bundleHost(ENGINE_DIRECTORY);
   await linkPreview();
 }

@@ -6,8 +6,8 @@ import { ROOT_DIRECTORY } from './part-cache';
 
 const SOURCE_DIRECTORY = join(ROOT_DIRECTORY, 'packages/engine-host/src');
 
-/** The oldest web views that can run the .NET runtime. */
-const BROWSER_TARGETS = ['safari16.4', 'chrome97'];
+/** Older than any web view that runs .NET, so that an outdated one can still report what it lacks. */
+const BROWSER_TARGET = 'es2020';
 
 /** Bundles the engine host's TypeScript. This takes less time than deciding whether it is stale. */
 export async function bundleHost(engineDirectory: string): Promise<void> {
@@ -23,7 +23,7 @@ export async function bundleHost(engineDirectory: string): Promise<void> {
       bundle: true,
       format: 'esm',
       minify: true,
-      target: BROWSER_TARGETS,
+      target: BROWSER_TARGET,
     }),
     build({
       entryPoints: [join(SOURCE_DIRECTORY, 'node/node-worker.ts')],

@@ -1,7 +1,25 @@
+import type { WorkerRole } from './platform';
+
 export const MANIFEST_PATH = 'manifest.json';
 export const REFERENCES_PATH = 'references.bin';
 
 export const getAssemblyPath = (name: string) => `assemblies/${name}.dll`;
+
+export const getSnapshotChunkPath = (role: WorkerRole, chunkIndex: number) =>
+  `snapshots/${role}-${chunkIndex}.bin`;
+
+export interface SnapshotChunk {
+  checksum: number;
+  /** The heap addresses that the chunk's bytes fill, in order. Each end is exclusive. */
+  ranges: [start: number, end: number][];
+}
+
+/** Describes the saved heap of a warmed-up service. */
+export interface SnapshotIndex {
+  heapLayout: string;
+  heapSize: number;
+  chunks: SnapshotChunk[];
+}
 
 /** Describes the built engine directory. */
 export interface EngineManifest {
@@ -10,4 +28,5 @@ export interface EngineManifest {
   assemblyNames: string[];
   /** The reference assemblies, in the order in which `references.bin` concatenates them. */
   references: { fileName: string; byteLength: number }[];
+  snapshots: Partial<Record<WorkerRole, SnapshotIndex>>;
 }

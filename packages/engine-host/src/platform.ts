@@ -6,7 +6,6 @@ export type WorkerRole = Language | 'runner';
 export interface EngineFiles {
   getUrl(path: string): string;
   read(path: string): Promise<Uint8Array<ArrayBuffer>>;
-  readStream(path: string): Promise<AsyncIterable<Uint8Array>>;
   /** Available in workers only. */
   readSync(path: string): Uint8Array;
 }

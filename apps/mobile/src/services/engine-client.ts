@@ -99,8 +99,10 @@ export function createEngineClient(page: EnginePage): Engine {
     }
     const message = parsed.data;
     if (message.type === 'pageReady') handlePageReady();
-    else if (message.type === 'restartRequested') restartPage('busyWorker');
     else if (message.type === 'engineUnavailable' && state === 'starting') reportUnavailable(message);
+    // Anything else that arrives before `pageReady` was sent by the previous page.
+    else if (state !== 'ready') return;
+    else if (message.type === 'restartRequested') restartPage('busyWorker');
     else emit(message);
   }
 

@@ -9,16 +9,9 @@ async function fetchFile(path: string): Promise<Response> {
   return response;
 }
 
-/** WebKit's streams are not asynchronously iterable. */
-async function* readChunks(stream: ReadableStream<Uint8Array> | null): AsyncIterable<Uint8Array> {
-  const reader = stream?.getReader();
-  for (let chunk = await reader?.read(); chunk?.value; chunk = await reader?.read()) yield chunk.value;
-}
-
 export const browserFiles: EngineFiles = {
   getUrl,
   read: async (path) => new Uint8Array(await (await fetchFile(path)).arrayBuffer()),
-  readStream: async (path) => readChunks((await fetchFile(path)).body),
   readSync(path) {
     const request = new XMLHttpRequest();
     request.open('GET', getUrl(path), false);

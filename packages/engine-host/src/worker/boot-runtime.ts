@@ -7,6 +7,7 @@ import {
   type DotnetRuntime,
 } from './dotnet-runtime';
 import { REFERENCES_DIRECTORY, ROLE_SETTINGS } from './role-settings';
+import { captureSnapshot, probeHeapLayout, readSnapshot, restoreSnapshot, type Snapshot } from './snapshot';
 
 export interface ServiceReply {
   json: string;
@@ -21,6 +22,8 @@ export interface ServiceRuntime {
   getHeapSize(): number;
   /** True when the service was restored from a snapshot, and so needs no warm-up. */
   isRestored: boolean;
+  /** Saves the heap, once the work that earlier calls left in .NET's queues is done. */
+  takeSnapshot(): Promise<Snapshot>;
 }
 
 export interface BootOptions {
@@ -35,6 +38,19 @@ interface PendingCall {
 }
 
 const EMPTY_PAYLOAD = new Uint8Array();
+
+/** .NET schedules finalizers and thread-pool work through JavaScript timers with no delay. */
+const QUEUE_DRAIN_MS = 200;
+
+async function tryReadSnapshot(files: EngineFiles, manifest: EngineManifest, role: WorkerRole) {
+  const index = manifest.snapshots[role];
+  try {
+    return index && (await readSnapshot(files, role, index));
+  } catch (error) {
+    console.warn(`Starting ${role} without its snapshot: ${String(error)}`);
+    return undefined;
+  }
+}
 
 function writeReferences(runtime: DotnetRuntime, manifest: EngineManifest, archive: Uint8Array): void {
   runtime.Module.FS_createPath('/', REFERENCES_DIRECTORY, true, true);
@@ -54,12 +70,13 @@ export async function bootRuntime(
 ): Promise<ServiceRuntime> {
   const settings = ROLE_SETTINGS[role];
   const manifest = await readJsonFile<EngineManifest>(files, MANIFEST_PATH);
-  const [runtime, referenceArchive] = await Promise.all([
+  const [runtime, referenceArchive, snapshot] = await Promise.all([
     createDotnetRuntime(files, manifest, {
       ...settings,
       environmentVariables: { ...settings.environmentVariables, ...options.environmentVariables },
     }),
     role === 'runner' ? null : files.read(REFERENCES_PATH),
+    tryReadSnapshot(files, manifest, role),
   ]);
   if (referenceArchive) writeReferences(runtime, manifest, referenceArchive);
 
@@ -80,7 +97,11 @@ export async function bootRuntime(
   });
   const bridge = (await runtime.getAssemblyExports(WORKER_ASSEMBLY_NAME)).Twosharp.Worker.Bridge;
   bridge.BindImports();
-  bridge.CreateService(settings.serviceTypeName);
+
+  const heapLayout = probeHeapLayout(runtime);
+  const isRestored = snapshot?.index.heapLayout === heapLayout;
+  if (isRestored) restoreSnapshot(runtime, snapshot);
+  else bridge.CreateService(settings.serviceTypeName);
 
   let lastCallId = 0;
   return {
@@ -95,6 +116,11 @@ export async function bootRuntime(
         }
       }),
     getHeapSize: () => runtime.localHeapViewU8().byteLength,
-    isRestored: false,
+    isRestored,
+    async takeSnapshot() {
+      bridge.CollectGarbage();
+      await new Promise((resolve) => setTimeout(resolve, QUEUE_DRAIN_MS));
+      return captureSnapshot(runtime, heapLayout);
+    },
   };
 }
