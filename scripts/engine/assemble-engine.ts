@@ -28,7 +28,6 @@ export interface EngineInputs {
   referencePaths: string[];
   /** The directories that `take-snapshot.ts` wrote, by role. */
   snapshotDirectories?: Map<WorkerRole, string>;
-  documentationDirectory?: string;
 }
 
 /** Lists the files of `directories` that have `extension`, by file name. */
@@ -71,11 +70,10 @@ export async function assembleEngine(engineDirectory: string, inputs: EngineInpu
 
   const snapshots: EngineManifest['snapshots'] = {};
   for (const [role, directory] of inputs.snapshotDirectories ?? []) {
-    snapshots[role] = JSON.parse(await readFile(join(directory, SNAPSHOT_INDEX_FILE_NAME), 'utf8')) as SnapshotIndex;
+    snapshots[role] = JSON.parse(
+      await readFile(join(directory, SNAPSHOT_INDEX_FILE_NAME), 'utf8'),
+    ) as SnapshotIndex;
     await cp(join(directory, 'snapshots'), join(engineDirectory, 'snapshots'), { recursive: true });
-  }
-  if (inputs.documentationDirectory) {
-    await cp(inputs.documentationDirectory, join(engineDirectory, 'documentation'), { recursive: true });
   }
 
   const bootConfig = await readFile(join(inputs.runtimeDirectory, 'dotnet.boot.json'), 'utf8');

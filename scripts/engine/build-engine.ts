@@ -5,6 +5,7 @@ import { languageSchema, type Language } from '@twosharp/protocol';
 
 import { ENGINE_DIRECTORY } from '../../packages/engine-host/src/node/engine-paths';
 import { assembleEngine, listFiles, type EngineInputs } from './assemble-engine';
+import { buildDocumentation } from './build-documentation';
 import { bundleHost } from './bundle-host';
 import {
   createLibraryPart,
@@ -34,8 +35,9 @@ const LIBRARY_PROJECTS = {
   ...FRAMEWORK_PROJECTS,
 };
 
-const DOCUMENTED_LIBRARY_NAMES = ['FSharp.Core', ...Object.values(FRAMEWORK_PROJECTS)];
-const LIBRARY_REFERENCE_NAMES = [...DOCUMENTED_LIBRARY_NAMES, 'Twosharp.Runtime'].map((name) => `${name}.dll`);
+const LIBRARY_REFERENCE_NAMES = ['FSharp.Core', 'Twosharp.Runtime', ...Object.values(FRAMEWORK_PROJECTS)].map(
+  (name) => `${name}.dll`,
+);
 
 const STAMP_PATH = join(ENGINE_DIRECTORY, 'build-key.txt');
 const PREVIEW_LINK_PATH = join(ROOT_DIRECTORY, 'apps/mobile/dev/public/engine');
@@ -63,7 +65,9 @@ async function ensureSnapshots(
     languageSchema.options.map(async (language) => {
       const compilerDirectory = libraryDirectories.get(language);
       if (!compilerDirectory) return [];
-      const directory = await ensureOptionalPart(await createSnapshotPart(language, { ...inputs, compilerDirectory }));
+      const directory = await ensureOptionalPart(
+        await createSnapshotPart(language, { ...inputs, compilerDirectory }),
+      );
       return directory ? [[language, directory] as const] : [];
     }),
   );
@@ -112,12 +116,9 @@ export async function buildEngine(selectedPartNames: string[] = []): Promise<voi
     libraryReferenceNames: LIBRARY_REFERENCE_NAMES,
   });
 
-  await assembleIfStale({
-    runtimeDirectory,
-    assemblyPaths,
-    referencePaths: [...standardReferencePaths, ...libraryReferencePaths],
-    snapshotDirectories,
-  });
+  const referencePaths = [...standardReferencePaths, ...libraryReferencePaths];
+  await assembleIfStale({ runtimeDirectory, assemblyPaths, referencePaths, snapshotDirectories });
+  await buildDocumentation(ENGINE_DIRECTORY, referencePaths, targetingPackDirectory);
   await bundleHost(ENGINE_DIRECTORY);
   await linkPreview();
 }

@@ -10,7 +10,8 @@ import { computeKey, ROOT_DIRECTORY, type Part } from './part-cache';
 
 const SCRIPT_PATH = join(ROOT_DIRECTORY, 'scripts/engine/take-snapshot.ts');
 
-const BOOT_CODE_PATTERN = 'packages/engine-host/src/worker/{boot-runtime,dotnet-runtime,role-settings,snapshot}.ts';
+const BOOT_CODE_PATTERN =
+  'packages/engine-host/src/worker/{boot-runtime,dotnet-runtime,role-settings,snapshot}.ts';
 
 export interface SnapshotInputs {
   runtimeDirectory: string;
@@ -47,7 +48,9 @@ export async function createSnapshotPart(language: Language, inputs: SnapshotInp
       const engineDirectory = join(workDirectory, 'engine');
       await assembleEngine(engineDirectory, { runtimeDirectory, assemblyPaths, referencePaths });
       const scriptArguments = [SCRIPT_PATH, language, engineDirectory, outputDirectory];
-      await promisify(execFile)(process.execPath, ['--import', 'tsx', ...scriptArguments], { cwd: ROOT_DIRECTORY });
+      await promisify(execFile)(process.execPath, ['--import', 'tsx', ...scriptArguments], {
+        cwd: ROOT_DIRECTORY,
+      });
       await rm(workDirectory, { recursive: true });
     },
   };

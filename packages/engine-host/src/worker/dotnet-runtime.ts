@@ -87,8 +87,11 @@ export async function createDotnetRuntime(
     Promise.all(BOOT_ASSEMBLY_NAMES.map((name) => readAsset(`${name}.dll`, getAssemblyPath(name)))),
     Promise.all(settings.hasCultures ? [readAsset('icudt.dat', 'runtime/icudt.dat')] : []),
   ]);
+  // Emscripten copies the user's language and the script's path into the heap, which would shift every later
+  // allocation and so invalidate a snapshot.
+  if ('navigator' in globalThis) Object.defineProperty(navigator, 'languages', { value: ['C'] });
   return dotnet
-    .withModuleConfig({ onAbort: reportRuntimeExit, onExit: reportRuntimeExit })
+    .withModuleConfig({ thisProgram: 'twosharp', onAbort: reportRuntimeExit, onExit: reportRuntimeExit })
     .withConfig({
       mainAssemblyName: WORKER_ASSEMBLY_NAME,
       runtimeConfig: manifest.runtimeConfig,

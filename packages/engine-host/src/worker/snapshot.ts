@@ -42,7 +42,7 @@ export function probeHeapLayout({ Module }: Heap): string {
 function clearFreeMemory(heap: Heap): void {
   const heapSize = heap.localHeapViewU8().byteLength;
   const pointers: number[] = [];
-  for (let pointer = 0; pointer < heapSize - 4 * FREE_BLOCK_SIZE; ) {
+  for (let pointer = 0; pointer < heapSize - 4 * FREE_BLOCK_SIZE;) {
     pointer = heap.Module._malloc(FREE_BLOCK_SIZE);
     heap.localHeapViewU8().fill(0, pointer, pointer + FREE_BLOCK_SIZE);
     pointers.push(pointer);
@@ -55,9 +55,10 @@ export function captureSnapshot(heap: Heap, heapLayout: string): Snapshot {
   clearFreeMemory(heap);
   const bytes = heap.localHeapViewU8();
   const getPage = (offset: number) => bytes.subarray(offset, offset + PAGE_SIZE);
-  const pageOffsets = Array.from({ length: bytes.byteLength / PAGE_SIZE }, (_, page) => page * PAGE_SIZE).filter(
-    (offset) => toWords(getPage(offset)).some((word) => word !== 0),
-  );
+  const pageOffsets = Array.from(
+    { length: bytes.byteLength / PAGE_SIZE },
+    (_, page) => page * PAGE_SIZE,
+  ).filter((offset) => toWords(getPage(offset)).some((word) => word !== 0));
 
   const snapshot: Snapshot = { index: { heapLayout, heapSize: bytes.byteLength, chunks: [] }, contents: [] };
   while (pageOffsets.length > 0) {
@@ -77,7 +78,11 @@ export function captureSnapshot(heap: Heap, heapLayout: string): Snapshot {
 }
 
 /** Rejects when a chunk is missing, damaged or from another build than `index`. */
-export async function readSnapshot(files: EngineFiles, role: WorkerRole, index: SnapshotIndex): Promise<Snapshot> {
+export async function readSnapshot(
+  files: EngineFiles,
+  role: WorkerRole,
+  index: SnapshotIndex,
+): Promise<Snapshot> {
   const contents = await Promise.all(
     index.chunks.map(async ({ checksum }, chunkIndex) => {
       const path = getSnapshotChunkPath(role, chunkIndex);
