@@ -1,4 +1,4 @@
-import type { EngineMessage, EngineRequest, RequestOf } from '@twosharp/protocol';
+import { type EngineMessage, type EngineRequest, languageSchema, type RequestOf } from '@twosharp/protocol';
 import { z } from 'zod';
 
 import type { Engine } from '@/services/engine';
@@ -52,10 +52,8 @@ export function createFakeEngine(mode: FakeEngineMode): FakeEngine {
   }
 
   function reply(request: EngineRequest): void {
-    if (engine.mode === 'silent') return;
-    if (engine.mode === 'starting') {
-      engine.emit({ type: 'compilerState', language: 'csharp', state: 'starting' });
-    } else if (engine.mode === 'unavailable') {
+    if (engine.mode === 'silent' || engine.mode === 'starting') return;
+    if (engine.mode === 'unavailable') {
       engine.emit({
         type: 'engineUnavailable',
         reason: 'noWebAssembly',
@@ -78,6 +76,10 @@ export function createFakeEngine(mode: FakeEngineMode): FakeEngine {
     compile: (request) => engine.send({ ...request, type: 'compile' }),
     send(request) {
       engine.requests.push(request);
+      if (request.type === 'compile' && engine.mode !== 'starting' && engine.mode !== 'unavailable') {
+        for (const language of languageSchema.options)
+          engine.emit({ type: 'compilerState', language, state: 'ready' });
+      }
       setTimeout(() => reply(request), engine.mode === 'slow' ? SLOW_REPLY_DELAY_MS : 0);
     },
     subscribe(listener) {

@@ -13,7 +13,7 @@ const toneIcons: Record<Tone, IconName> = {
   error: 'alert-circle',
 };
 
-interface BannerProps {
+export interface BannerProps {
   tone: Tone;
   title: string;
   message?: string;

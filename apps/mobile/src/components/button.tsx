@@ -74,6 +74,7 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   variant?: keyof typeof variantColors | 'plain';
   /** The circle's diameter. The target is never under 44. */
   size?: number;
+  iconSize?: number;
   /** Makes the button a toggle. */
   isSelected?: boolean;
 }
@@ -83,6 +84,7 @@ export function IconButton({
   icon,
   variant = 'plain',
   size = 34,
+  iconSize = size > 50 ? 26 : variant === 'plain' || size >= 44 ? 21 : 17,
   isSelected,
   style,
   ...props
@@ -104,11 +106,7 @@ export function IconButton({
           isFilled && { backgroundColor: colors[background] },
         ]}
       >
-        <Icon
-          name={icon}
-          size={size > 50 ? 26 : variant === 'plain' || size >= 44 ? 21 : 17}
-          color={foreground}
-        />
+        <Icon name={icon} size={iconSize} color={foreground} />
       </View>
     </Touchable>
   );

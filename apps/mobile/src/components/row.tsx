@@ -70,6 +70,9 @@ export function Row({
   );
 }
 
+// The second property is react-native-web's.
+const THUMB_COLORS = { thumbColor: 'white', activeThumbColor: 'white' };
+
 type ToggleRowProps = Pick<
   RowProps,
   'title' | 'subtitle' | 'icon' | 'leading' | 'isCode' | 'disabled' | 'testID'
@@ -90,7 +93,7 @@ export function SwitchRow({
         onValueChange={onChange}
         disabled={!!disabled}
         trackColor={{ false: colors.checkboxBorderColor, true: colors.successForeground }}
-        thumbColor="white"
+        {...THUMB_COLORS}
       />
     </Row>
   );

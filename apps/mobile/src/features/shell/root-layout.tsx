@@ -10,18 +10,24 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { OverlayHost } from '@/components/overlay';
+import { useSettingsStore } from '@/features/settings/settings-store';
 import { MONOSPACE_FONT, ThemeProvider, useTheme } from '@/theme';
+
+import { useEngineLifecycle } from './use-engine-lifecycle';
 
 export function RootLayout() {
   const [areFontsLoaded, fontError] = useFonts({
     [MONOSPACE_FONT]: JetBrainsMono_400Regular,
     ...Ionicons.font,
   });
-  if (!areFontsLoaded && !fontError) return null;
+  const themePreference = useSettingsStore((state) => state.theme);
+  const areSettingsLoaded = useSettingsStore((state) => state.isLoaded);
+  useEngineLifecycle();
+  if (!areSettingsLoaded || (!areFontsLoaded && !fontError)) return null;
   return (
     <GestureHandlerRootView style={styles.root}>
       <KeyboardProvider>
-        <ThemeProvider preference="system">
+        <ThemeProvider preference={themePreference}>
           <OverlayHost>
             <Navigator />
           </OverlayHost>

@@ -1,0 +1,34 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useEffect, useState } from 'react';
+
+import { IconButton } from './button';
+
+const CONFIRMATION_MS = 1500;
+
+export function CopyButton({
+  label,
+  getText,
+  disabled,
+}: {
+  label: string;
+  getText: () => string;
+  disabled?: boolean;
+}) {
+  const [isCopied, setIsCopied] = useState(false);
+
+  useEffect(() => {
+    if (!isCopied) return;
+    const timer = setTimeout(() => setIsCopied(false), CONFIRMATION_MS);
+    return () => clearTimeout(timer);
+  }, [isCopied]);
+
+  return (
+    <IconButton
+      label={isCopied ? 'Copied' : label}
+      icon={isCopied ? 'checkmark' : 'copy-outline'}
+      iconSize={18}
+      disabled={disabled}
+      onPress={() => void setStringAsync(getText()).then(setIsCopied)}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from '@/components/button';
+import { TextField } from '@/components/text-field';
+
+import { useConsoleStore } from './console-store';
+
+/** The field for `Console.ReadLine` and `Console.ReadKey`. It never takes the focus, which the editor may hold. */
+export function ConsoleInput({ kind }: { kind: 'line' | 'key' }) {
+  const submitInput = useConsoleStore((state) => state.submitInput);
+  const [text, setText] = useState('');
+
+  function submit(submittedText: string): void {
+    submitInput(submittedText);
+    setText('');
+  }
+
+  return (
+    <TextField
+      label="Console input"
+      isLabelHidden
+      isCode
+      // A program may ask for a name in any script.
+      keyboardType="default"
+      placeholder={kind === 'key' ? 'Press a key' : 'Type a line for the program'}
+      value={text}
+      onChangeText={kind === 'key' ? submit : setText}
+      onSubmitEditing={() => submit(text)}
+      submitBehavior="submit"
+      blurOnSubmit={false}
+      enterKeyHint="send"
+      trailing={
+        <IconButton label="Send input" icon="arrow-up" variant="primary" onPress={() => submit(text)} />
+      }
+      style={styles.field}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ field: { paddingHorizontal: 8, paddingBottom: 8 } });

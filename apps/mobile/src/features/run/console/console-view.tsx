@@ -1,0 +1,75 @@
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { IconButton } from '@/components/button';
+import { Chip, Pill } from '@/components/chip';
+import { CopyButton } from '@/components/copy-button';
+import { Text } from '@/components/text';
+import { createStyles } from '@/theme';
+
+import { useRunStore } from '../run-store';
+import { ConsoleInput } from './console-input';
+import { getConsoleText } from './console-lines';
+import { ConsoleOutput } from './console-output';
+import { useConsoleStore } from './console-store';
+
+interface ConsoleViewProps {
+  /** Adds a button that hides the console. */
+  onClose?: () => void;
+  /** Adds a button that switches between two heights. */
+  resize?: { isExpanded: boolean; onToggle: () => void };
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The console's toolbar, output and input field. It fills its parent. */
+export function ConsoleView({ onClose, resize, style }: ConsoleViewProps) {
+  const styles = useStyles();
+  const { lines, inputKind, hasRecordedInput, clear } = useConsoleStore((state) => state);
+  const isStale = useRunStore((state) => state.isStale);
+  const rerun = useRunStore((state) => state.rerun);
+  const isEmpty = lines.length === 0;
+  return (
+    <View testID="console" style={[styles.console, style]}>
+      <View style={styles.toolbar}>
+        <View style={styles.title}>
+          <Text
+            role="heading"
+            variant="labelStrong"
+            color="secondaryForeground"
+            numberOfLines={1}
+            style={styles.heading}
+          >
+            Console
+          </Text>
+          {isStale && <Pill label="stale" tone="warning" />}
+        </View>
+        {hasRecordedInput && <Chip label="Clear input" onPress={() => rerun({ clearInput: true })} />}
+        <CopyButton label="Copy console" getText={() => getConsoleText(lines)} disabled={isEmpty} />
+        <IconButton
+          label="Clear console"
+          icon="trash-outline"
+          iconSize={18}
+          onPress={clear}
+          disabled={isEmpty}
+        />
+        {resize && (
+          <IconButton
+            label={resize.isExpanded ? 'Shrink console' : 'Expand console'}
+            icon={resize.isExpanded ? 'contract-outline' : 'expand-outline'}
+            iconSize={18}
+            onPress={resize.onToggle}
+          />
+        )}
+        {onClose && <IconButton label="Hide console" icon="chevron-down" iconSize={18} onPress={onClose} />}
+      </View>
+      <ConsoleOutput />
+      {inputKind && <ConsoleInput kind={inputKind} />}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  console: { flex: 1, backgroundColor: colors.editorBackground },
+  toolbar: { flexDirection: 'row', alignItems: 'center', paddingLeft: 14, paddingRight: 2 },
+  title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8, overflow: 'hidden' },
+  heading: { flexShrink: 1 },
+}));

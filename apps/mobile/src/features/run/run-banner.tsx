@@ -1,0 +1,72 @@
+import type { MessageOf } from '@twosharp/protocol';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { Banner, type BannerProps } from '@/components/banner';
+
+import { type RunStoreState, useRunStore } from './run-store';
+
+const ENGINE_ADVICE: Record<MessageOf<'engineUnavailable'>['reason'], string> = {
+  noWebAssembly:
+    'Lockdown Mode may be on. Exclude Twosharp from it in the system settings. You can still edit, import and export.',
+  outdatedWebView:
+    'Update the system, or Android System WebView, then try again. You can still edit, import and export.',
+  startFailed:
+    'The compiler didn’t start. Close other apps, then try again. You can still edit, import and export.',
+};
+
+function getBanner(state: RunStoreState, showsCrash: boolean): BannerProps | null {
+  const { engineFailure, runState, runFault, run, rerun, stop } = state;
+  const location = runFault?.line ? `${runFault.path}, line ${runFault.line}` : undefined;
+  if (engineFailure) {
+    return {
+      tone: 'error',
+      title: 'Code can’t run right now',
+      message: ENGINE_ADVICE[engineFailure.reason],
+      action: { label: 'Try again', onPress: run },
+    };
+  }
+  if (state.isAutoRunSuspended) {
+    return {
+      tone: 'warning',
+      title: 'Not running yet',
+      message: 'Twosharp closed unexpectedly while this project was open.',
+      action: { label: 'Run', onPress: run },
+    };
+  }
+  if (runState === 'paused' && runFault) {
+    const action = { label: 'Run without time limit', onPress: () => rerun({ withoutTimeLimit: true }) };
+    return { tone: 'warning', icon: 'pause-circle', title: runFault.message, message: location, action };
+  }
+  if (runState === 'crashed' && runFault && (showsCrash || !location)) {
+    return {
+      tone: 'error',
+      title: runFault.message,
+      message: location,
+      action: { label: 'Run again', onPress: () => rerun() },
+    };
+  }
+  if (state.isTimeLimitOff && state.exitCode === null) {
+    return {
+      tone: 'neutral',
+      icon: 'infinite',
+      title: 'Running without a time limit',
+      action: { label: 'Stop', onPress: stop },
+    };
+  }
+  return null;
+}
+
+interface RunBannerProps {
+  /** The editor shows a crash that has a line as a bubble instead. */
+  showsCrash?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Reports a pause, a crash or an engine that cannot run, with one action. */
+export function RunBanner({ showsCrash = false, style }: RunBannerProps) {
+  const banner = getBanner(
+    useRunStore((state) => state),
+    showsCrash,
+  );
+  return banner && <Banner testID="run-banner" style={style} {...banner} />;
+}
