@@ -47,6 +47,7 @@ function IframePageView({ html, label, testID, onMessage, onTerminated, ref }: P
 export function createDevCoreServices(): CoreServices {
   return {
     PageView: IframePageView,
+    setSystemAppearance: (preference) => document.documentElement.setAttribute('data-appearance', preference),
     openSystemSettings: () => window.alert('On a device, this opens Twosharp in the system settings.'),
   };
 }

@@ -11,6 +11,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
   return {
     engine: createFakeEngine('canned'),
     PageView: () => createElement(View),
+    setSystemAppearance: jest.fn(),
     openSystemSettings: jest.fn(),
     ...createMemoryFileServices(),
     ...createDevDeviceServices(),

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { Appearance, Linking, StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import type { CoreServices, PageViewProps } from './core-services';
@@ -53,5 +53,10 @@ function WebPageView({ html, label, testID, onMessage, onTerminated, ref }: Page
 const styles = StyleSheet.create({ page: { backgroundColor: 'transparent' } });
 
 export function createNativeCoreServices(): CoreServices {
-  return { PageView: WebPageView, openSystemSettings: () => void Linking.openSettings() };
+  return {
+    PageView: WebPageView,
+    setSystemAppearance: (preference) =>
+      Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),
+    openSystemSettings: () => void Linking.openSettings(),
+  };
 }

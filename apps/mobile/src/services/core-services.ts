@@ -21,5 +21,7 @@ export interface PageViewProps {
 export interface CoreServices {
   /** Shows a bundled page on a transparent background, filling its parent. */
   PageView: ComponentType<PageViewProps>;
+  /** Makes system controls, and the keyboard of a page, follow the app's theme. */
+  setSystemAppearance: (preference: 'system' | 'light' | 'dark') => void;
   openSystemSettings: () => void;
 }

@@ -11,6 +11,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { OverlayHost } from '@/components/overlay';
 import { useSettingsStore } from '@/features/settings/settings-store';
+import { useServices } from '@/services/services';
 import { MONOSPACE_FONT, ThemeProvider, useTheme } from '@/theme';
 
 import { useEngineLifecycle } from './use-engine-lifecycle';
@@ -22,6 +23,8 @@ export function RootLayout() {
   });
   const themePreference = useSettingsStore((state) => state.theme);
   const areSettingsLoaded = useSettingsStore((state) => state.isLoaded);
+  const { setSystemAppearance } = useServices();
+  useEffect(() => setSystemAppearance(themePreference), [setSystemAppearance, themePreference]);
   useEngineLifecycle();
   if (!areSettingsLoaded || (!areFontsLoaded && !fontError)) return null;
   return (
