@@ -1,0 +1,184 @@
+namespace Twosharp.Compiler.FSharp.Driver
+
+open System
+open System.Collections.Generic
+open FSharp.Compiler.Syntax
+open FSharp.Compiler.Text
+
+/// The top-level declarations from index `Start` up to, but excluding, index `End`.
+[<Struct>]
+type internal DeclarationGroup = { Start: int; End: int }
+
+/// Finds where the one module of `file` can be divided into groups of declarations, such that compiling the
+/// groups one after another means the same as compiling the file.
+type internal ModuleOutline(file: ParsedFile, input: ParsedImplFileInput, root: SynModuleOrNamespace) =
+    /// A smaller group costs more in fixed overhead than reusing it saves.
+    [<Literal>]
+    let MinimumGroupLength = 400
+
+    let (SynModuleOrNamespace(longId = moduleName; decls = declarationList)) = root
+    let declarations = Array.ofList declarationList
+
+    let lineOffsets =
+        let offsets = ResizeArray [ 0 ]
+        let mutable index = file.Text.IndexOf '\n'
+
+        while index >= 0 do
+            offsets.Add(index + 1)
+            index <- file.Text.IndexOf('\n', index + 1)
+
+        offsets
+
+    /// Returns the number of lines before the group that starts at declaration `index`.
+    let getLineCountBefore index =
+        if index = 0 then 0
+        elif index = declarations.Length then lineOffsets.Count
+        else declarations[index - 1].Range.EndLine
+
+    let getOffset index =
+        let lineCount = getLineCountBefore index
+        if lineCount < lineOffsets.Count then lineOffsets[lineCount] else file.Text.Length
+
+    /// Returns the end of the group that reaches from `start` through the declaration at `offset`.
+    let getEndAfterOffset start offset =
+        let mutable index = start + 1
+
+        while index < declarations.Length && getOffset index <= offset do
+            index <- index + 1
+
+        index
+
+    let getPatternNames (pattern: SynPat) =
+        match pattern with
+        | SynPat.LongIdent(longDotId = name) -> [ (List.last name.LongIdent).idText ]
+        | _ ->
+            ([], [ SyntaxNode.SynPat pattern ])
+            ||> SyntaxNodes.fold (fun names _ node ->
+                match node with
+                | SyntaxNode.SynPat(SynPat.Named(ident = SynIdent(name, _))) -> name.idText :: names
+                | SyntaxNode.SynPat(SynPat.LongIdent(longDotId = name)) -> (List.last name.LongIdent).idText :: names
+                | _ -> names)
+
+    let getComponentNames (SynComponentInfo(longId = name)) =
+        name |> List.tryLast |> Option.map _.idText |> Option.toList
+
+    let getDeclaredNames declaration =
+        match declaration with
+        | SynModuleDecl.Let(bindings = bindings) ->
+            bindings |> List.collect (fun (SynBinding(headPat = pattern)) -> getPatternNames pattern)
+        | SynModuleDecl.Types(typeDefns = types) ->
+            types |> List.collect (fun (SynTypeDefn(typeInfo = info)) -> getComponentNames info)
+        | SynModuleDecl.NestedModule(moduleInfo = info) -> getComponentNames info
+        | SynModuleDecl.Exception(SynExceptionDefn(exnRepr = SynExceptionDefnRepr(caseName = case)), _) ->
+            let (SynUnionCase(ident = SynIdent(name, _))) = case
+            [ name.idText; name.idText + "Exception" ]
+        | _ -> []
+
+    /// The element at an index tells whether a group can end before the declaration at that index.
+    let isBoundary =
+        let boundaries = Array.create (declarations.Length + 1) true
+
+        let join first last =
+            Array.fill boundaries (first + 1) (last - first) false
+
+        // Declarations of one name affect each other: a duplicate, a type and its module, a type's extension.
+        let firstIndexByName = Dictionary<string, int>()
+
+        for index, declaration in Array.indexed declarations do
+            if index > 0 && declaration.Range.StartLine <= declarations[index - 1].Range.EndLine then
+                join (index - 1) index
+
+            for name in getDeclaredNames declaration do
+                if not (firstIndexByName.TryAdd(name, index)) then
+                    join firstIndexByName[name] index
+
+        // Only the first group sees the enclosing namespace by name: see `CheckedUnit.getStateForNextGroup`.
+        if moduleName.Length > 1 && declarations.Length > 0 then
+            let lastMention = file.Text.LastIndexOf(moduleName.Head.idText, StringComparison.Ordinal)
+            join 0 (getEndAfterOffset 0 lastMention - 1)
+
+        boundaries
+
+    let getNextBoundary index =
+        Array.IndexOf(isBoundary, true, min index declarations.Length)
+
+    member _.DeclarationCount = declarations.Length
+
+    member _.RootNamespace = if moduleName.Length > 1 then Some moduleName.Head.idText else None
+
+    member _.IsGroup(group: DeclarationGroup) =
+        group.End <= declarations.Length && isBoundary[group.End]
+
+    member _.GetFirstLine(group: DeclarationGroup) = getLineCountBefore group.Start + 1
+
+    member _.GetLastLine(group: DeclarationGroup) = getLineCountBefore group.End
+
+    member _.GetText(group: DeclarationGroup) =
+        file.Text[getOffset group.Start .. getOffset group.End - 1]
+
+    /// Returns a group of ordinary length that starts at declaration `start` and, if it can, ends at `lastLine`.
+    member _.GetGroup(start: int, lastLine: int) =
+        let lineOffset = lineOffsets[min lastLine lineOffsets.Count - 1]
+        let endOffset = min lineOffset (getOffset start + MinimumGroupLength)
+
+        {
+            Start = start
+            End = getNextBoundary (getEndAfterOffset start endOffset)
+        }
+
+    /// Returns `group` extended through the next declaration that mentions one of `names`, if there is one.
+    /// The length at least doubles, so that checking a growing group again and again takes linear time.
+    member _.TryExtendToMention(group: DeclarationGroup, names: string list) =
+        let groupEnd = getOffset group.End
+
+        let rec findWord (name: string) start =
+            let index = file.Text.IndexOf(name, start, StringComparison.Ordinal)
+
+            let isLetterAt offset =
+                offset < file.Text.Length && Char.IsLetter file.Text[offset]
+
+            if index < 0 then None
+            elif name <> "" && (isLetterAt (index - 1) || isLetterAt (index + name.Length)) then findWord name (index + 1)
+            else Some index
+
+        match names |> List.choose (fun name -> findWord name groupEnd) with
+        | mentions when group.End < declarations.Length && not mentions.IsEmpty ->
+            let endOffset = max (List.min mentions) (2 * groupEnd - getOffset group.Start)
+
+            Some
+                { group with
+                    End = getNextBoundary (getEndAfterOffset group.End endOffset)
+                }
+        | _ -> None
+
+    /// Returns a tree whose module holds only the declarations of `group`.
+    member outline.GetTree(group: DeclarationGroup) =
+        let (ParsedImplFileInput(fileName, isScript, name, directives, _, position, trivia, identifiers)) = input
+        let (SynModuleOrNamespace(_, _, kind, _, documentation, attributes, access, range, rootTrivia)) = root
+
+        let groupRange =
+            Range.mkFileIndexRange
+                range.FileIndex
+                (if group.Start = 0 then range.Start else Position.mkPos (outline.GetFirstLine group) 0)
+                (if group.End = declarations.Length then range.End else declarations[group.End - 1].Range.End)
+
+        let groupDeclarations = List.ofArray declarations[group.Start .. group.End - 1]
+
+        let groupRoot =
+            SynModuleOrNamespace(moduleName, false, kind, groupDeclarations, documentation, attributes, access, groupRange, rootTrivia)
+
+        ParsedInput.ImplFile(
+            ParsedImplFileInput(fileName, isScript, name, directives, [ groupRoot ], position, trivia, identifiers)
+        )
+
+    /// Returns None unless `tree`, the tree of `file`, is one non-recursive module with declarations.
+    static member TryCreate(file: ParsedFile, tree: ParsedInput) =
+        match tree with
+        | ParsedInput.ImplFile input ->
+            match input.Contents with
+            | [ SynModuleOrNamespace(longId = _ :: _; isRecursive = false; kind = kind; decls = _ :: _) as root ] when
+                kind.IsModule
+                ->
+                Some(ModuleOutline(file, input, root))
+            | _ -> None
+        | ParsedInput.SigFile _ -> None
