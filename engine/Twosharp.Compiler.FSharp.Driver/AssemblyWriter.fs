@@ -75,7 +75,7 @@ let private addEntryPoint (globals: ILGlobals) (initializers: ILMethodSpec list)
 
     types @ [ createClass globals "<StartupCode$entry>.$Program" [ entryPoint.With(isEntryPoint = true) ] ]
 
-let private getTypes (environment: CompilerEnvironment) (units: GeneratedUnit list) anonymousTypeNames =
+let private getTypes (environment: BuildEnvironment) (units: GeneratedUnit list) anonymousTypeNames =
     let namedTypes =
         units
         |> List.choose _.Code
@@ -85,7 +85,7 @@ let private getTypes (environment: CompilerEnvironment) (units: GeneratedUnit li
 
     namedTypes @ [ for name in List.distinct anonymousTypeNames -> environment.AnonymousTypesByName[name] ]
 
-let private createModule (environment: CompilerEnvironment) assemblyName (units: GeneratedUnit list) types =
+let private createModule (environment: BuildEnvironment) assemblyName (units: GeneratedUnit list) types =
     let codes = units |> List.choose _.Code
 
     let code =
@@ -116,7 +116,7 @@ let private createModule (environment: CompilerEnvironment) assemblyName (units:
         emptyILSecurityDecls
     )
 
-let private write (environment: CompilerEnvironment) hasSymbols (definition: ILModuleDef) =
+let private write (environment: BuildEnvironment) hasSymbols (definition: ILModuleDef) =
     let options: ILBinaryWriter.options =
         {
             ilg = environment.Globals.ilg
@@ -148,7 +148,7 @@ let private write (environment: CompilerEnvironment) hasSymbols (definition: ILM
     ILBinaryWriter.WriteILBinaryInMemory(options, definition, normalizeReference)
 
 /// Returns the program's assembly and its portable PDB.
-let writeProgram (environment: CompilerEnvironment) hasOwnEntryPoint (units: GeneratedUnit list) =
+let writeProgram (environment: BuildEnvironment) hasOwnEntryPoint (units: GeneratedUnit list) =
     let assembly, symbols =
         getTypes environment units (units |> List.collect _.AnonymousTypeNames)
         |> addEntryPoint environment.Globals.ilg (units |> List.choose _.Initializer) hasOwnEntryPoint
@@ -158,7 +158,7 @@ let writeProgram (environment: CompilerEnvironment) hasOwnEntryPoint (units: Gen
     assembly, symbols.Value
 
 /// Returns an assembly that holds only `unit`, and finds what `programUnits` declare in the program's assembly.
-let writeDependentAssembly (environment: CompilerEnvironment) assemblyName (programUnits: GeneratedUnit list) (unit: GeneratedUnit) =
+let writeDependentAssembly (environment: BuildEnvironment) assemblyName (programUnits: GeneratedUnit list) (unit: GeneratedUnit) =
     let programName = environment.Settings.AssemblyName
     let programScope = ILScopeRef.Assembly(mkSimpleAssemblyRef programName)
 

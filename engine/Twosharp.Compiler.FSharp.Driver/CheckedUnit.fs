@@ -64,7 +64,7 @@ module internal CheckedUnit =
                         if isUsedByName then value.LogicalName else ""
         ]
 
-    let private createResults (environment: CompilerEnvironment) (tree: ParsedInput) (sink: TcResultsSinkImpl) signature (scope: TcEnv) =
+    let private createResults (environment: BuildEnvironment) (tree: ParsedInput) (sink: TcResultsSinkImpl) signature (scope: TcEnv) =
         FSharpCheckFileResults.Make(
             tree.FileName,
             environment.Settings.AssemblyName,
@@ -91,7 +91,7 @@ module internal CheckedUnit =
         )
 
     /// Checks `tree`, which is all or part of `file`.
-    let check (environment: CompilerEnvironment) (state: TcState) hasEarlierErrors (file: ParsedFile) (tree: ParsedInput) =
+    let check (environment: BuildEnvironment) (state: TcState) hasEarlierErrors (file: ParsedFile) (tree: ParsedInput) =
         let collector = DiagnosticCollector(file.DiagnosticOptions, file.Path)
         let sink = TcResultsSinkImpl(environment.Globals, file.Source)
         let endOfInference = lazy (collector.TakeDiagnostics(), getUnresolvedNames sink)

@@ -54,7 +54,7 @@ module internal CodeGeneration =
         stateField.SetValue(fork, state)
         fork :?> IlxAssemblyGenerator
 
-    let private createOptions (environment: CompilerEnvironment) kind unitName =
+    let private createOptions (environment: BuildEnvironment) kind unitName =
         {
             fragName = unitName
             generateFilterBlocks = false
@@ -96,7 +96,7 @@ module internal CodeGeneration =
             Some(mkILNonGenericStaticMethSpecInTy (startupType, InitializerName, [], ILType.Void))
         | _ -> types, None
 
-    let private optimize (environment: CompilerEnvironment) (state: BackEndState) kind implementation =
+    let private optimize (environment: BuildEnvironment) (state: BackEndState) kind implementation =
         let importMap = environment.Imports.GetImportMap()
 
         let CheckedAssemblyAfterOptimization files as optimized, _, optimizer =
@@ -115,7 +115,7 @@ module internal CodeGeneration =
         optimized, List.map _.ImplFile files, optimizer
 
     /// `unitName` must be unique in the program: it names the unit's hidden classes.
-    let generate (environment: CompilerEnvironment) (state: BackEndState) kind unitName (tree: ParsedInput) hasTailCallAttribute (unit: CheckedUnit) =
+    let generate (environment: BuildEnvironment) (state: BackEndState) kind unitName (tree: ParsedInput) hasTailCallAttribute (unit: CheckedUnit) =
         let collector = DiagnosticCollector(unit.DiagnosticOptions, unit.Path)
 
         let withoutCode =

@@ -48,7 +48,7 @@ type internal CheckOptions =
     }
 
 /// Checks programs, reusing the units that the previous program started with.
-type internal UnitCache(environment: CompilerEnvironment) =
+type internal UnitCache(environment: BuildEnvironment) =
     let firstNode: UnitNode option ref = ref None
 
     let getSlot (nodes: UnitNode list) =

@@ -2,6 +2,7 @@
 module internal Twosharp.Compiler.FSharp.Driver.WatchScope
 
 open Internal.Utilities.Library
+open Internal.Utilities.Library.Extras
 open FSharp.Compiler.CheckDeclarations
 open FSharp.Compiler.Text
 open FSharp.Compiler.TypedTree
@@ -32,7 +33,7 @@ let rec private getPrivateScopes (entity: Entity) =
 
 /// Returns the state at the end of the program's last file, in which that file's declarations also have their
 /// qualified names and private members are accessible.
-let createState (environment: CompilerEnvironment) (nodes: UnitNode list) =
+let createState (environment: BuildEnvironment) (nodes: UnitNode list) =
     let lastUnit = (List.last nodes).Unit
 
     let earlierNames =

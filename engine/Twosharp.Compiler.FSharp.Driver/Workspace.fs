@@ -56,7 +56,7 @@ module internal UnitResults =
         }
 
 /// A file that was checked at the end of a built program, and compiles to an assembly of its own.
-type DependentFile internal (environment: CompilerEnvironment, programUnits: GeneratedUnit list, file: ParsedFile, unit: CheckedUnit) =
+type DependentFile internal (environment: BuildEnvironment, programUnits: GeneratedUnit list, file: ParsedFile, unit: CheckedUnit) =
     member _.Diagnostics = file.Diagnostics @ unit.InferenceDiagnostics @ unit.FinalDiagnostics
 
     member _.Results = unit.Results.Value
@@ -71,7 +71,7 @@ type DependentFile internal (environment: CompilerEnvironment, programUnits: Gen
             UnitResults.writeAssembly unit (dependent.Diagnostics @ generated.Diagnostics) (fun () ->
                 AssemblyWriter.writeDependentAssembly environment assemblyName programUnits generated)
 
-type CheckedProgram internal (environment: CompilerEnvironment, nodes: UnitNode list, isReused: bool) =
+type CheckedProgram internal (environment: BuildEnvironment, nodes: UnitNode list, isReused: bool) =
     let lastUnit = (List.last nodes).Unit
     let dependentState = lazy WatchScope.createState environment nodes
 
@@ -150,7 +150,7 @@ type Workspace() =
     let check (cache: UnitCache) program options =
         let firstNodeBefore = cache.FirstNode
         let nodes = cache.Check(program.Files, program.IsScript, options)
-        nodes, CheckedProgram(cache.Environment, nodes, firstNodeBefore = Some nodes.Head)
+        nodes, CheckedProgram(cache.Environment, nodes, Option.contains nodes.Head firstNodeBefore)
 
     /// Checks whole files, without reading or changing what earlier checks left for reuse.
     member _.CheckFromScratch(program: ParsedProgram) =

@@ -25,7 +25,7 @@ type internal BackEndState =
 
 /// The compiler's state before the first source file: its configuration and imported references.
 [<ReferenceEquality>]
-type internal CompilerEnvironment =
+type internal BuildEnvironment =
     {
         Settings: CompilerSettings
         Frameworks: string list

@@ -1,0 +1,89 @@
+/// Runs the compiler's common paths once, so that the memory snapshot holds them ready.
+module Twosharp.Compiler.FSharp.WarmUp
+
+open Twosharp.Compiler
+open Twosharp.Compiler.Protocol
+
+let private script =
+    """open System
+open System.Collections.Generic
+
+/// A point in the plane.
+type Point = { X: float; Y: float }
+
+type Shape =
+    | Circle of center: Point * radius: float
+    | Segment of Point * Point
+    | Empty
+
+type ICounter =
+    abstract Next: unit -> int
+
+type Counter(start: int) =
+    let mutable count = start
+    member val Name = "counter" with get, set
+    override this.ToString() = $"{this.Name}: %d{count}"
+
+    interface ICounter with
+        member _.Next() =
+            count <- count + 1
+            count
+
+exception NegativeValue of int
+
+let (|Even|Odd|) number = if number % 2 = 0 then Even else Odd
+let square x = x * x
+
+let measure shape =
+    match shape with
+    | Circle(_, radius) when radius > 0.0 -> Math.PI * radius ** 2.0
+    | Segment({ X = left }, right) -> abs (right.X - left)
+    | _ -> 0.0
+
+let rec sum total numbers =
+    match numbers with
+    | [] -> total
+    | first :: rest -> sum (total + first) rest
+
+let squares = [ 1..10 ] |> List.map square |> List.filter (fun value -> value > 3)
+let names = [| "a"; "b" |] |> Array.mapi (fun index name -> name.ToUpper() + string index)
+let pairs = seq { for index in 0..3 -> index, {| Root = sqrt (float index) |} } |> Map.ofSeq
+let table = Dictionary<string, int>()
+
+for name in names do
+    table[name] <- name.Length
+
+let mutable remaining = 3
+
+while remaining > 0 do
+    remaining <- remaining - 1
+
+let delayed =
+    async {
+        do! Async.Sleep 1
+        return Some 1L
+    }
+
+let started = task { return! delayed }
+
+try
+    match sum 0 squares with
+    | Even -> printfn "%s %A" (String.Join(", ", names)) pairs
+    | Odd -> raise (NegativeValue 1)
+with NegativeValue value ->
+    Console.WriteLine("{0}", value)
+
+square 4
+"""
+
+let private createFiles text = [| ProgramFile("Main.fsx", text) |]
+
+let run (client: WarmUpClient) =
+    task {
+        let send method (request: obj) = client.SendAsync(method, request) :> System.Threading.Tasks.Task
+
+        for text in [ script; script + "square true\n"; script + "let ("; "let x = 2 + 3\n"; "let x = 2 + 4\nprintfn \"%d\" x\n" ] do
+            do! send "compile" (CompileRequest(Files = createFiles text))
+
+        do! send "compileWatch" (WatchRequest(Expression = "x + 1"))
+    }
