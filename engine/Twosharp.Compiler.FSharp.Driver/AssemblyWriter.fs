@@ -17,13 +17,16 @@ let private mergeModuleParts (parts: ILTypeDef list) =
     | _ ->
         // A part's static constructor has no effect, because the entry point runs the initializers.
         let methods =
-            parts |> List.collect _.Methods.AsList() |> List.filter (fun method -> not method.IsClassInitializer)
+            parts
+            |> List.collect _.Methods.AsList()
+            |> List.filter (fun method -> not method.IsClassInitializer)
 
         parts.Head.With(
             methods = mkILMethods methods,
             fields = mkILFields (parts |> List.collect _.Fields.AsList()),
             properties = mkILProperties (parts |> List.collect _.Properties.AsList()),
-            nestedTypes = mkILTypeDefs (parts |> List.collect _.NestedTypes.AsList() |> List.distinctBy _.Name)
+            nestedTypes =
+                mkILTypeDefs (parts |> List.collect _.NestedTypes.AsList() |> List.distinctBy _.Name)
         )
 
 /// Returns `typeDefinition` with its `[<EntryPoint>]` function made an ordinary method, and that method.
@@ -32,16 +35,27 @@ let rec private takeEntryPoint enclosingNames (typeDefinition: ILTypeDef) =
 
     match methods |> List.tryFind _.IsEntryPoint with
     | Some main ->
-        let declaringType = mkILNonGenericBoxedTy (mkILNestedTyRef (ILScopeRef.Local, enclosingNames, typeDefinition.Name))
-        let ordinaryMethods = methods |> List.map (fun method -> if method.IsEntryPoint then method.With(isEntryPoint = false) else method)
+        let declaringType =
+            mkILNonGenericBoxedTy (mkILNestedTyRef (ILScopeRef.Local, enclosingNames, typeDefinition.Name))
+
+        let ordinaryMethods =
+            methods
+            |> List.map (fun method ->
+                if method.IsEntryPoint then
+                    method.With(isEntryPoint = false)
+                else
+                    method)
 
         Some(
             typeDefinition.With(methods = mkILMethods ordinaryMethods),
             mkILNonGenericStaticMethSpecInTy (declaringType, main.Name, main.ParameterTypes, main.Return.Type)
         )
     | None ->
-        takeEntryPointFromTypes (enclosingNames @ [ typeDefinition.Name ]) (typeDefinition.NestedTypes.AsList())
-        |> Option.map (fun (nestedTypes, main) -> typeDefinition.With(nestedTypes = mkILTypeDefs nestedTypes), main)
+        takeEntryPointFromTypes
+            (enclosingNames @ [ typeDefinition.Name ])
+            (typeDefinition.NestedTypes.AsList())
+        |> Option.map (fun (nestedTypes, main) ->
+            typeDefinition.With(nestedTypes = mkILTypeDefs nestedTypes), main)
 
 and private takeEntryPointFromTypes enclosingNames (types: ILTypeDef list) =
     types
@@ -53,12 +67,25 @@ and private takeEntryPointFromTypes enclosingNames (types: ILTypeDef list) =
 let private createClass (globals: ILGlobals) name methods =
     mkILSimpleClass
         globals
-        (name, ILTypeDefAccess.Private, mkILMethods methods, emptyILFields, emptyILTypeDefs, emptyILProperties, emptyILEvents, emptyILCustomAttrs, ILTypeInit.BeforeField)
+        (name,
+         ILTypeDefAccess.Private,
+         mkILMethods methods,
+         emptyILFields,
+         emptyILTypeDefs,
+         emptyILProperties,
+         emptyILEvents,
+         emptyILCustomAttrs,
+         ILTypeInit.BeforeField)
 
 /// Adds the entry point, which runs the initializers in order and then the program's own entry point.
 let private addEntryPoint (globals: ILGlobals) (initializers: ILMethodSpec list) hasOwnEntryPoint types =
     let types, exitCode =
-        match (if hasOwnEntryPoint then takeEntryPointFromTypes [] types else None) with
+        match
+            (if hasOwnEntryPoint then
+                 takeEntryPointFromTypes [] types
+             else
+                 None)
+        with
         | Some(changedTypes, main) -> changedTypes, [ mkLdarg0; mkNormalCall main ]
         | None -> types, [ mkLdcInt32 0 ]
 
@@ -73,7 +100,10 @@ let private addEntryPoint (globals: ILGlobals) (initializers: ILMethodSpec list)
             mkMethodBody (true, [], 2, code, None, None)
         )
 
-    types @ [ createClass globals "<StartupCode$entry>.$Program" [ entryPoint.With(isEntryPoint = true) ] ]
+    types
+    @ [
+        createClass globals "<StartupCode$entry>.$Program" [ entryPoint.With(isEntryPoint = true) ]
+    ]
 
 let private getTypes (environment: BuildEnvironment) (units: GeneratedUnit list) anonymousTypeNames =
     let namedTypes =
@@ -83,7 +113,10 @@ let private getTypes (environment: BuildEnvironment) (units: GeneratedUnit list)
         |> List.groupBy _.Name
         |> List.map (snd >> mergeModuleParts)
 
-    namedTypes @ [ for name in List.distinct anonymousTypeNames -> environment.AnonymousTypesByName[name] ]
+    namedTypes
+    @ [
+        for name in List.distinct anonymousTypeNames -> environment.AnonymousTypesByName[name]
+    ]
 
 let private createModule (environment: BuildEnvironment) assemblyName (units: GeneratedUnit list) types =
     let codes = units |> List.choose _.Code
@@ -142,7 +175,9 @@ let private write (environment: BuildEnvironment) hasSymbols (definition: ILModu
     // FSharp.Core's inlined code names other versions of the assemblies that the program references.
     let normalizeReference (reference: ILAssemblyRef) =
         match environment.Imports.DllTable.TryFind reference.Name with
-        | Some { ILScopeRef = ILScopeRef.Assembly imported } -> imported
+        | Some {
+                   ILScopeRef = ILScopeRef.Assembly imported
+               } -> imported
         | _ -> reference
 
     ILBinaryWriter.WriteILBinaryInMemory(options, definition, normalizeReference)
@@ -158,7 +193,12 @@ let writeProgram (environment: BuildEnvironment) hasOwnEntryPoint (units: Genera
     assembly, symbols.Value
 
 /// Returns an assembly that holds only `unit`, and finds what `programUnits` declare in the program's assembly.
-let writeDependentAssembly (environment: BuildEnvironment) assemblyName (programUnits: GeneratedUnit list) (unit: GeneratedUnit) =
+let writeDependentAssembly
+    (environment: BuildEnvironment)
+    assemblyName
+    (programUnits: GeneratedUnit list)
+    (unit: GeneratedUnit)
+    =
     let programName = environment.Settings.AssemblyName
     let programScope = ILScopeRef.Assembly(mkSimpleAssemblyRef programName)
 
@@ -170,7 +210,8 @@ let writeDependentAssembly (environment: BuildEnvironment) assemblyName (program
     let ownTypeNames = types |> List.map _.Name |> Set.ofList
 
     let rescope (reference: ILTypeRef) =
-        let outermostName = reference.Enclosing |> List.tryHead |> Option.defaultValue reference.Name
+        let outermostName =
+            reference.Enclosing |> List.tryHead |> Option.defaultValue reference.Name
 
         if reference.Scope.IsLocalRef && not (ownTypeNames.Contains outermostName) then
             ILTypeRef.Create(programScope, reference.Enclosing, reference.Name)
@@ -181,13 +222,21 @@ let writeDependentAssembly (environment: BuildEnvironment) assemblyName (program
     let attributeName = "System.Runtime.CompilerServices.IgnoresAccessChecksToAttribute"
     let globals = environment.Globals.ilg
     let emptyBody = mkMethodBody (true, [], 2, nonBranchingInstrsToCode [], None, None)
-    let attributeConstructor = mkILCtor (ILMemberAccess.Public, [ mkILParamNamed ("assemblyName", globals.typ_String) ], emptyBody)
+
+    let attributeConstructor =
+        mkILCtor (ILMemberAccess.Public, [ mkILParamNamed ("assemblyName", globals.typ_String) ], emptyBody)
 
     let attributeClass =
-        (createClass globals attributeName [ attributeConstructor ]).With(extends = notlazy (Some globals.typ_Attribute))
+        (createClass globals attributeName [ attributeConstructor ])
+            .With(extends = notlazy (Some globals.typ_Attribute))
 
     let accessAttribute =
-        mkILCustomAttribute (mkILTyRef (ILScopeRef.Local, attributeName), [ globals.typ_String ], [ ILAttribElem.String(Some programName) ], [])
+        mkILCustomAttribute (
+            mkILTyRef (ILScopeRef.Local, attributeName),
+            [ globals.typ_String ],
+            [ ILAttribElem.String(Some programName) ],
+            []
+        )
 
     let definition =
         createModule environment assemblyName [ unit ] types
@@ -198,7 +247,14 @@ let writeDependentAssembly (environment: BuildEnvironment) assemblyName (program
     { definition with
         IsDLL = true
         TypeDefs = mkILTypeDefs (attributeClass :: definition.TypeDefs.AsList())
-        Manifest = Some { manifest with CustomAttrsStored = storeILCustomAttrs (mkILCustomAttrs (accessAttribute :: manifest.CustomAttrs.AsList())) }
+        Manifest =
+            Some
+                { manifest with
+                    CustomAttrsStored =
+                        storeILCustomAttrs (
+                            mkILCustomAttrs (accessAttribute :: manifest.CustomAttrs.AsList())
+                        )
+                }
     }
     |> write environment false
     |> fst

@@ -40,10 +40,13 @@ type internal BuildEnvironment =
 
 /// Imports each set of references once. Importing takes far longer than compiling a script.
 type internal EnvironmentFactory() =
-    let standardImportsByLanguage = Dictionary<LanguageSettings, TcGlobals * TcImports>()
+    let standardImportsByLanguage =
+        Dictionary<LanguageSettings, TcGlobals * TcImports>()
 
     let importsByFrameworks =
-        Dictionary<LanguageSettings * string list, TcImports * TcEnv * OpenDeclaration list>(HashIdentity.Structural)
+        Dictionary<LanguageSettings * string list, TcImports * TcEnv * OpenDeclaration list>(
+            HashIdentity.Structural
+        )
 
     do SourcePaths.useRelativeDocumentNames ()
 
@@ -83,12 +86,16 @@ type internal EnvironmentFactory() =
             )
             |> runImport
 
-        let scope, openDeclarations = GetInitialTcEnv("", Range.rangeStartup, config, imports, globals)
+        let scope, openDeclarations =
+            GetInitialTcEnv("", Range.rangeStartup, config, imports, globals)
+
         imports, scope, openDeclarations
 
     let create (settings: CompilerSettings) frameworks =
         let config =
-            CompilerConfiguration.create settings (CompilerConfiguration.getStandardReferenceNames () @ frameworks)
+            CompilerConfiguration.create
+                settings
+                (CompilerConfiguration.getStandardReferenceNames () @ frameworks)
 
         let globals, _ as standardImports =
             getOrAdd standardImportsByLanguage settings.Language (fun () -> importStandardLibrary settings)
@@ -98,9 +105,18 @@ type internal EnvironmentFactory() =
                 importFrameworks config standardImports frameworks)
 
         let state =
-            GetInitialTcState(Range.rangeStartup, settings.AssemblyName, config, globals, imports, scope, openDeclarations)
+            GetInitialTcState(
+                Range.rangeStartup,
+                settings.AssemblyName,
+                config,
+                globals,
+                imports,
+                scope,
+                openDeclarations
+            )
 
-        let typeOfValue = CheckExpressionsOps.LightweightTcValForUsingInBuildMethodCall globals
+        let typeOfValue =
+            CheckExpressionsOps.LightweightTcValForUsingInBuildMethodCall globals
 
         {
             Settings = settings
@@ -120,8 +136,12 @@ type internal EnvironmentFactory() =
     member _.Create(settings: CompilerSettings, frameworks: string list) =
         let collector = DiagnosticCollector(FSharpDiagnosticOptions.Default, "")
 
-        match collector.RunPhase(BuildPhase.Parameter, Range.range0, fun () -> create settings frameworks) with
+        match
+            collector.RunPhase(BuildPhase.Parameter, Range.range0, fun () -> create settings frameworks)
+        with
         | Some environment when collector.ErrorCount = 0 -> environment
         | _ ->
-            let messages = collector.TakeDiagnostics() |> List.map _.Message |> String.concat " "
+            let messages =
+                collector.TakeDiagnostics() |> List.map _.Message |> String.concat " "
+
             invalidOp ("Importing the references failed: " + messages)

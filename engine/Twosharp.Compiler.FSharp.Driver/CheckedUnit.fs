@@ -46,7 +46,8 @@ module internal CheckedUnit =
         match resolution.ItemOccurrence, resolution.Item with
         | ItemOccurrence.Binding, Item.Value value when value.IsMemberOrModuleBinding -> [ value ]
         | ItemOccurrence.Binding, Item.Types(_, TType_app(declaredType, _, _) :: _)
-        | ItemOccurrence.Binding, Item.UnqualifiedType(declaredType :: _) -> declaredType.MembersOfFSharpTyconSorted
+        | ItemOccurrence.Binding, Item.UnqualifiedType(declaredType :: _) ->
+            declaredType.MembersOfFSharpTyconSorted
         | _ -> []
 
     /// Must run before the compiler gives the remaining type variables their defaults.
@@ -64,7 +65,13 @@ module internal CheckedUnit =
                         if isUsedByName then value.LogicalName else ""
         ]
 
-    let private createResults (environment: BuildEnvironment) (tree: ParsedInput) (sink: TcResultsSinkImpl) signature (scope: TcEnv) =
+    let private createResults
+        (environment: BuildEnvironment)
+        (tree: ParsedInput)
+        (sink: TcResultsSinkImpl)
+        signature
+        (scope: TcEnv)
+        =
         FSharpCheckFileResults.Make(
             tree.FileName,
             environment.Settings.AssemblyName,
@@ -91,7 +98,13 @@ module internal CheckedUnit =
         )
 
     /// Checks `tree`, which is all or part of `file`.
-    let check (environment: BuildEnvironment) (state: TcState) hasEarlierErrors (file: ParsedFile) (tree: ParsedInput) =
+    let check
+        (environment: BuildEnvironment)
+        (state: TcState)
+        hasEarlierErrors
+        (file: ParsedFile)
+        (tree: ParsedInput)
+        =
         let collector = DiagnosticCollector(file.DiagnosticOptions, file.Path)
         let sink = TcResultsSinkImpl(environment.Globals, file.Source)
         let endOfInference = lazy (collector.TakeDiagnostics(), getUnresolvedNames sink)
@@ -149,5 +162,8 @@ module internal CheckedUnit =
 
         unit.StateBefore.NextStateAfterIncrementalFragment
             { unit.ScopeAtEnd with
-                eNameResEnv = { names with eModulesAndNamespaces = visibleModules }
+                eNameResEnv =
+                    { names with
+                        eModulesAndNamespaces = visibleModules
+                    }
             }

@@ -37,7 +37,8 @@ module internal CodeGeneration =
     [<Literal>]
     let private InitializerName = "initialize@"
 
-    let private anyInstanceMember = BindingFlags.Instance ||| BindingFlags.Public ||| BindingFlags.NonPublic
+    let private anyInstanceMember =
+        BindingFlags.Instance ||| BindingFlags.Public ||| BindingFlags.NonPublic
 
     let private copyObject (source: obj) =
         typeof<obj>.GetMethod("MemberwiseClone", anyInstanceMember).Invoke(source, null)
@@ -45,9 +46,18 @@ module internal CodeGeneration =
     /// Returns a generator that can take another unit without changing `generator`. The compiler has no way to
     /// undo a unit, but its state is one persistent record, apart from a table of the fields of the current unit.
     let private forkGenerator (generator: IlxAssemblyGenerator) =
-        let stateField = typeof<IlxAssemblyGenerator>.GetField("ilxGenEnv", anyInstanceMember)
-        let tableField = stateField.FieldType.GetField("intraAssemblyInfo@", anyInstanceMember)
-        let createTable = tableField.FieldType.GetMethod("Create", BindingFlags.Static ||| BindingFlags.Public ||| BindingFlags.NonPublic)
+        let stateField =
+            typeof<IlxAssemblyGenerator>.GetField("ilxGenEnv", anyInstanceMember)
+
+        let tableField =
+            stateField.FieldType.GetField("intraAssemblyInfo@", anyInstanceMember)
+
+        let createTable =
+            tableField.FieldType.GetMethod(
+                "Create",
+                BindingFlags.Static ||| BindingFlags.Public ||| BindingFlags.NonPublic
+            )
+
         let fork = copyObject generator
         let state = copyObject (stateField.GetValue generator)
         tableField.SetValue(state, createTable.Invoke(null, null))
@@ -83,13 +93,21 @@ module internal CodeGeneration =
 
         let expose (method: ILMethodDef) =
             if method.IsClassInitializer then
-                mkILNonGenericStaticMethod (InitializerName, ILMemberAccess.Assembly, [], mkILReturn ILType.Void, method.Body)
+                mkILNonGenericStaticMethod (
+                    InitializerName,
+                    ILMemberAccess.Assembly,
+                    [],
+                    mkILReturn ILType.Void,
+                    method.Body
+                )
             else
                 method
 
         match List.partition hasInitializer types with
         | [ startupClass ], otherTypes ->
-            let startupType = mkILNonGenericBoxedTy (mkILTyRef (ILScopeRef.Local, startupClass.Name))
+            let startupType =
+                mkILNonGenericBoxedTy (mkILTyRef (ILScopeRef.Local, startupClass.Name))
+
             let methods = startupClass.Methods.AsList() |> List.map expose |> mkILMethods
 
             otherTypes @ [ startupClass.With(methods = methods) ],
@@ -115,7 +133,15 @@ module internal CodeGeneration =
         optimized, List.map _.ImplFile files, optimizer
 
     /// `unitName` must be unique in the program: it names the unit's hidden classes.
-    let generate (environment: BuildEnvironment) (state: BackEndState) kind unitName (tree: ParsedInput) hasTailCallAttribute (unit: CheckedUnit) =
+    let generate
+        (environment: BuildEnvironment)
+        (state: BackEndState)
+        kind
+        unitName
+        (tree: ParsedInput)
+        hasTailCallAttribute
+        (unit: CheckedUnit)
+        =
         let collector = DiagnosticCollector(unit.DiagnosticOptions, unit.Path)
 
         let withoutCode =
@@ -134,27 +160,50 @@ module internal CodeGeneration =
 
             if hasTailCallAttribute then
                 for file in files do
-                    TailCallChecks.CheckImplFile(environment.Globals, environment.Imports.GetImportMap(), true, file.Contents)
+                    TailCallChecks.CheckImplFile(
+                        environment.Globals,
+                        environment.Imports.GetImportMap(),
+                        true,
+                        file.Contents
+                    )
 
             let generator = forkGenerator state.Generator
             let options = createOptions environment kind unitName
-            let code = generator.GenerateCode(options, optimized, unit.Attributes.assemblyAttrs, unit.Attributes.netModuleAttrs)
+
+            let code =
+                generator.GenerateCode(
+                    options,
+                    optimized,
+                    unit.Attributes.assemblyAttrs,
+                    unit.Attributes.netModuleAttrs
+                )
+
             generator.AddIncrementalLocalAssemblyFragment((kind = LastFile), unitName, files)
 
             let anonymousTypes, namedTypes =
-                code.ilTypeDefs |> List.partition _.Name.StartsWith("<>f__AnonymousType", StringComparison.Ordinal)
+                code.ilTypeDefs
+                |> List.partition _.Name.StartsWith("<>f__AnonymousType", StringComparison.Ordinal)
 
             for anonymousType in anonymousTypes do
                 environment.AnonymousTypesByName[anonymousType.Name] <- anonymousType
 
-            let types, initializer = if kind = LibraryFile then namedTypes, None else exposeInitializer namedTypes
+            let types, initializer =
+                if kind = LibraryFile then
+                    namedTypes, None
+                else
+                    exposeInitializer namedTypes
+
             let (CheckedImplFile(anonRecdTypeInfo = usedAnonymousTypes)) = implementation
 
             { withoutCode with
                 Code = Some { code with ilTypeDefs = types }
                 AnonymousTypeNames = [ for info in usedAnonymousTypes.Values -> info.ILTypeRef.Name ]
                 Initializer = initializer
-                StateAfter = { Optimizer = optimizer; Generator = generator }
+                StateAfter =
+                    {
+                        Optimizer = optimizer
+                        Generator = generator
+                    }
             }
 
         let generated =

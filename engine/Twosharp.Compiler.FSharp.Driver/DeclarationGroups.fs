@@ -37,7 +37,11 @@ type internal ModuleOutline(file: ParsedFile, input: ParsedImplFileInput, root: 
 
     let getOffset index =
         let lineCount = getLineCountBefore index
-        if lineCount < lineOffsets.Count then lineOffsets[lineCount] else file.Text.Length
+
+        if lineCount < lineOffsets.Count then
+            lineOffsets[lineCount]
+        else
+            file.Text.Length
 
     /// Returns the end of the group that reaches from `start` through the declaration at `offset`.
     let getEndAfterOffset start offset =
@@ -56,7 +60,8 @@ type internal ModuleOutline(file: ParsedFile, input: ParsedImplFileInput, root: 
             ||> SyntaxNodes.fold (fun names _ node ->
                 match node with
                 | SyntaxNode.SynPat(SynPat.Named(ident = SynIdent(name, _))) -> name.idText :: names
-                | SyntaxNode.SynPat(SynPat.LongIdent(longDotId = name)) -> (List.last name.LongIdent).idText :: names
+                | SyntaxNode.SynPat(SynPat.LongIdent(longDotId = name)) ->
+                    (List.last name.LongIdent).idText :: names
                 | _ -> names)
 
     let getComponentNames (SynComponentInfo(longId = name)) =
@@ -65,9 +70,11 @@ type internal ModuleOutline(file: ParsedFile, input: ParsedImplFileInput, root: 
     let getDeclaredNames declaration =
         match declaration with
         | SynModuleDecl.Let(bindings = bindings) ->
-            bindings |> List.collect (fun (SynBinding(headPat = pattern)) -> getPatternNames pattern)
+            bindings
+            |> List.collect (fun (SynBinding(headPat = pattern)) -> getPatternNames pattern)
         | SynModuleDecl.Types(typeDefns = types) ->
-            types |> List.collect (fun (SynTypeDefn(typeInfo = info)) -> getComponentNames info)
+            types
+            |> List.collect (fun (SynTypeDefn(typeInfo = info)) -> getComponentNames info)
         | SynModuleDecl.NestedModule(moduleInfo = info) -> getComponentNames info
         | SynModuleDecl.Exception(SynExceptionDefn(exnRepr = SynExceptionDefnRepr(caseName = case)), _) ->
             let (SynUnionCase(ident = SynIdent(name, _))) = case
@@ -85,7 +92,10 @@ type internal ModuleOutline(file: ParsedFile, input: ParsedImplFileInput, root: 
         let firstIndexByName = Dictionary<string, int>()
 
         for index, declaration in Array.indexed declarations do
-            if index > 0 && declaration.Range.StartLine <= declarations[index - 1].Range.EndLine then
+            if
+                index > 0
+                && declaration.Range.StartLine <= declarations[index - 1].Range.EndLine
+            then
                 join (index - 1) index
 
             for name in getDeclaredNames declaration do
@@ -94,7 +104,9 @@ type internal ModuleOutline(file: ParsedFile, input: ParsedImplFileInput, root: 
 
         // Only the first group sees the enclosing namespace by name: see `CheckedUnit.getStateForNextGroup`.
         if moduleName.Length > 1 && declarations.Length > 0 then
-            let lastMention = file.Text.LastIndexOf(moduleName.Head.idText, StringComparison.Ordinal)
+            let lastMention =
+                file.Text.LastIndexOf(moduleName.Head.idText, StringComparison.Ordinal)
+
             join 0 (getEndAfterOffset 0 lastMention - 1)
 
         boundaries
@@ -104,7 +116,11 @@ type internal ModuleOutline(file: ParsedFile, input: ParsedImplFileInput, root: 
 
     member _.DeclarationCount = declarations.Length
 
-    member _.RootNamespace = if moduleName.Length > 1 then Some moduleName.Head.idText else None
+    member _.RootNamespace =
+        if moduleName.Length > 1 then
+            Some moduleName.Head.idText
+        else
+            None
 
     member _.IsGroup(group: DeclarationGroup) =
         group.End <= declarations.Length && isBoundary[group.End]
@@ -137,9 +153,12 @@ type internal ModuleOutline(file: ParsedFile, input: ParsedImplFileInput, root: 
             let isLetterAt offset =
                 offset < file.Text.Length && Char.IsLetter file.Text[offset]
 
-            if index < 0 then None
-            elif name <> "" && (isLetterAt (index - 1) || isLetterAt (index + name.Length)) then findWord name (index + 1)
-            else Some index
+            if index < 0 then
+                None
+            elif name <> "" && (isLetterAt (index - 1) || isLetterAt (index + name.Length)) then
+                findWord name (index + 1)
+            else
+                Some index
 
         match names |> List.choose (fun name -> findWord name groupEnd) with
         | mentions when group.End < declarations.Length && not mentions.IsEmpty ->
@@ -153,22 +172,50 @@ type internal ModuleOutline(file: ParsedFile, input: ParsedImplFileInput, root: 
 
     /// Returns a tree whose module holds only the declarations of `group`.
     member outline.GetTree(group: DeclarationGroup) =
-        let (ParsedImplFileInput(fileName, isScript, name, directives, _, position, trivia, identifiers)) = input
-        let (SynModuleOrNamespace(_, _, kind, _, documentation, attributes, access, range, rootTrivia)) = root
+        let (ParsedImplFileInput(fileName, isScript, name, directives, _, position, trivia, identifiers)) =
+            input
+
+        let (SynModuleOrNamespace(_, _, kind, _, documentation, attributes, access, range, rootTrivia)) =
+            root
 
         let groupRange =
             Range.mkFileIndexRange
                 range.FileIndex
-                (if group.Start = 0 then range.Start else Position.mkPos (outline.GetFirstLine group) 0)
-                (if group.End = declarations.Length then range.End else declarations[group.End - 1].Range.End)
+                (if group.Start = 0 then
+                     range.Start
+                 else
+                     Position.mkPos (outline.GetFirstLine group) 0)
+                (if group.End = declarations.Length then
+                     range.End
+                 else
+                     declarations[group.End - 1].Range.End)
 
         let groupDeclarations = List.ofArray declarations[group.Start .. group.End - 1]
 
         let groupRoot =
-            SynModuleOrNamespace(moduleName, false, kind, groupDeclarations, documentation, attributes, access, groupRange, rootTrivia)
+            SynModuleOrNamespace(
+                moduleName,
+                false,
+                kind,
+                groupDeclarations,
+                documentation,
+                attributes,
+                access,
+                groupRange,
+                rootTrivia
+            )
 
         ParsedInput.ImplFile(
-            ParsedImplFileInput(fileName, isScript, name, directives, [ groupRoot ], position, trivia, identifiers)
+            ParsedImplFileInput(
+                fileName,
+                isScript,
+                name,
+                directives,
+                [ groupRoot ],
+                position,
+                trivia,
+                identifiers
+            )
         )
 
     /// Returns None unless `tree`, the tree of `file`, is one non-recursive module with declarations.

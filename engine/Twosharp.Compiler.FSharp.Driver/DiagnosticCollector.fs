@@ -37,7 +37,8 @@ type internal DiagnosticCollector(options: FSharpDiagnosticOptions, path: string
         if isStackExhausted diagnostic.Exception then
             EngineDiagnostics.CreateNestingTooDeep range
         else
-            let message = diagnostic.FormatCore(flattenErrors = false, suggestNames = true).Trim()
+            let message =
+                diagnostic.FormatCore(flattenErrors = false, suggestNames = true).Trim()
 
             let advisedMessage =
                 if diagnostic.Number = FeatureNotInLanguageVersion then

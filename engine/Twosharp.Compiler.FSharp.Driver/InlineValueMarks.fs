@@ -25,7 +25,8 @@ let private getBareExpressionStarts (tree: ParsedInput) =
     match tree with
     | ParsedInput.ImplFile input ->
         input.Contents
-        |> List.collect (fun (SynModuleOrNamespace(decls = declarations)) -> List.collect getStarts declarations)
+        |> List.collect (fun (SynModuleOrNamespace(decls = declarations)) ->
+            List.collect getStarts declarations)
     | ParsedInput.SigFile _ -> []
 
 let private recordValue (globals: TcGlobals) (expression: Expr) (range: range) =
@@ -34,7 +35,21 @@ let private recordValue (globals: TcGlobals) (expression: Expr) (range: range) =
     if isUnitTy globals valueType || isByrefLikeTy globals range valueType then
         expression
     else
-        let call = TOp.ILCall(false, false, false, false, NormalValUse, false, true, recordMethod, [], [ valueType ], [])
+        let call =
+            TOp.ILCall(
+                false,
+                false,
+                false,
+                false,
+                NormalValUse,
+                false,
+                true,
+                recordMethod,
+                [],
+                [ valueType ],
+                []
+            )
+
         mkDebugPoint range (Expr.Op(call, [], [ stripDebugPoints expression ], range))
 
 /// The compiler turns `let x = 5` into a getter without a field, so that no store shows the value.
@@ -62,8 +77,11 @@ let markValues (globals: TcGlobals) isEager (tree: ParsedInput) (implementation:
 
     and markBinding binding =
         match binding with
-        | ModuleOrNamespaceBinding.Module(entity, contents) -> ModuleOrNamespaceBinding.Module(entity, mark contents)
+        | ModuleOrNamespaceBinding.Module(entity, contents) ->
+            ModuleOrNamespaceBinding.Module(entity, mark contents)
         | ModuleOrNamespaceBinding.Binding _ -> binding
 
-    let (CheckedImplFile(name, signature, contents, hasEntryPoint, isScript, anonymousTypes, debugPoints)) = implementation
+    let (CheckedImplFile(name, signature, contents, hasEntryPoint, isScript, anonymousTypes, debugPoints)) =
+        implementation
+
     CheckedImplFile(name, signature, mark contents, hasEntryPoint, isScript, anonymousTypes, debugPoints)

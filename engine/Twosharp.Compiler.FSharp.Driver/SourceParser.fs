@@ -31,7 +31,8 @@ type ParsedFile =
         FSharpParseFileResults([||], file.Tree, file.HasErrors, [||])
 
 type SourceParser(settings: CompilerSettings) =
-    let config = CompilerConfiguration.create settings [ "FSharp.Core"; "System.Runtime" ]
+    let config =
+        CompilerConfiguration.create settings [ "FSharp.Core"; "System.Runtime" ]
 
     member _.Settings = settings
 
@@ -44,7 +45,14 @@ type SourceParser(settings: CompilerSettings) =
         let collector = DiagnosticCollector(options, path)
 
         let parse () =
-            ParseOneInputSourceText(config, Lexhelp.LexResourceManager(), fileName, position, collector, source)
+            ParseOneInputSourceText(
+                config,
+                Lexhelp.LexResourceManager(),
+                fileName,
+                position,
+                collector,
+                source
+            )
 
         let tree =
             collector.RunPhase(BuildPhase.Parse, Range.range0, parse)
@@ -57,5 +65,8 @@ type SourceParser(settings: CompilerSettings) =
             Role = role
             Tree = tree
             Diagnostics = collector.TakeDiagnostics()
-            DiagnosticOptions = { options with WarnScopeData = options.WarnScopeData }
+            DiagnosticOptions =
+                { options with
+                    WarnScopeData = options.WarnScopeData
+                }
         }

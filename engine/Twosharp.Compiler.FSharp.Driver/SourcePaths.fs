@@ -22,7 +22,13 @@ let isInProject (range: range) =
     range.FileName.StartsWith(ProjectDirectory, StringComparison.Ordinal)
 
 let toSourceRange (range: range) =
-    SourceRange(getPath range.FileName, range.StartLine, range.StartColumn + 1, range.EndLine, range.EndColumn + 1)
+    SourceRange(
+        getPath range.FileName,
+        range.StartLine,
+        range.StartColumn + 1,
+        range.EndLine,
+        range.EndColumn + 1
+    )
 
 /// Makes the compiler write protocol paths as the document names of a PDB, which instrumentation expects.
 let internal useRelativeDocumentNames () =

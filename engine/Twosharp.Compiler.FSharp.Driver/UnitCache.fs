@@ -67,18 +67,38 @@ type internal UnitCache(environment: BuildEnvironment) =
                 file.Source.GetLineString(range.StartLine - 1)
         ]
 
-    let createNode (nodes: UnitNode list) state (file: ParsedFile) (source: UnitSource) (tree: ParsedInput) (firstLine, lastLine) =
+    let createNode
+        (nodes: UnitNode list)
+        state
+        (file: ParsedFile)
+        (source: UnitSource)
+        (tree: ParsedInput)
+        (firstLine, lastLine)
+        =
         let previous = List.tryHead nodes
         let hasEarlierErrors = previous |> Option.exists _.HasErrors
-        let unit = CheckedUnit.check environment state (hasEarlierErrors || file.HasErrors) file tree
+
+        let unit =
+            CheckedUnit.check environment state (hasEarlierErrors || file.HasErrors) file tree
+
         let index = previous |> Option.fold (fun _ node -> node.Index + 1) 0
 
         let generate () =
             let backEnd =
-                previous |> Option.fold (fun _ node -> node.Generated.Value.StateAfter) environment.InitialBackEnd
+                previous
+                |> Option.fold (fun _ node -> node.Generated.Value.StateAfter) environment.InitialBackEnd
 
-            let hasTailCallAttribute = source.Text.Contains("TailCall", StringComparison.Ordinal)
-            CodeGeneration.generate environment backEnd source.Kind ("unit" + string index) tree hasTailCallAttribute unit
+            let hasTailCallAttribute =
+                source.Text.Contains("TailCall", StringComparison.Ordinal)
+
+            CodeGeneration.generate
+                environment
+                backEnd
+                source.Kind
+                ("unit" + string index)
+                tree
+                hasTailCallAttribute
+                unit
 
         {
             Source = source
@@ -97,7 +117,11 @@ type internal UnitCache(environment: BuildEnvironment) =
         let slot = getSlot nodes
 
         match slot.Value with
-        | Some node when (file.HasErrors || not node.IsRecovered || List.exists _.IsRecovered nodes) && isReusable node -> node
+        | Some node when
+            (file.HasErrors || not node.IsRecovered || List.exists _.IsRecovered nodes)
+            && isReusable node
+            ->
+            node
         | _ ->
             if nodes |> List.tryHead |> Option.exists _.HasErrors then
                 options.OnErrors nodes
@@ -107,7 +131,9 @@ type internal UnitCache(environment: BuildEnvironment) =
             node
 
     let getStateAfter (nodes: UnitNode list) =
-        nodes |> List.tryHead |> Option.fold (fun _ node -> node.Unit.StateAfter) environment.InitialState
+        nodes
+        |> List.tryHead
+        |> Option.fold (fun _ node -> node.Unit.StateAfter) environment.InitialState
 
     let checkWholeFile options nodes (file: ParsedFile) tree source =
         getOrCreateNode options nodes file (fun node -> node.Source = source) (fun () ->
@@ -139,7 +165,9 @@ type internal UnitCache(environment: BuildEnvironment) =
 
         let rec checkGroup nodes state group =
             let lines = outline.GetFirstLine group, outline.GetLastLine group
-            let node = createNode nodes state file (getSource group) (outline.GetTree group) lines
+
+            let node =
+                createNode nodes state file (getSource group) (outline.GetTree group) lines
 
             match tryExtend node group with
             | Some largerGroup -> checkGroup nodes state largerGroup
@@ -155,7 +183,10 @@ type internal UnitCache(environment: BuildEnvironment) =
             if nextStart = outline.DeclarationCount || node.LastLine >= lastLine then
                 node :: nodes
             else
-                checkFrom nextStart (node :: nodes) (CheckedUnit.getStateForNextGroup outline.RootNamespace node.Unit)
+                checkFrom
+                    nextStart
+                    (node :: nodes)
+                    (CheckedUnit.getStateForNextGroup outline.RootNamespace node.Unit)
 
         checkFrom 0 earlierNodes (getStateAfter earlierNodes)
 
@@ -175,14 +206,20 @@ type internal UnitCache(environment: BuildEnvironment) =
                     Path = file.Path
                     Text = file.Text
                     Role = file.Role
-                    Kind = if file.Role.IsLast then LastFile elif isScript then LoadedFile else LibraryFile
+                    Kind =
+                        if file.Role.IsLast then LastFile
+                        elif isScript then LoadedFile
+                        else LibraryFile
                     Group = None
                     WarningDirectives = getWarningDirectives file
                 }
 
             let hasSignature =
                 hasSignatures
-                && files |> List.exists (fun other -> other.Tree.IsSigFile && other.Tree.QualifiedName.Text = file.Tree.QualifiedName.Text)
+                && files
+                   |> List.exists (fun other ->
+                       other.Tree.IsSigFile
+                       && other.Tree.QualifiedName.Text = file.Tree.QualifiedName.Text)
 
             // Later code can also solve a nullness variable, which `UnresolvedNames` does not cover.
             let canDivide =
@@ -191,7 +228,12 @@ type internal UnitCache(environment: BuildEnvironment) =
                 && not hasSignature
                 && not environment.Settings.Language.IsNullableEnabled
 
-            match (if canDivide then ModuleOutline.TryCreate(file, tree) else None) with
+            match
+                (if canDivide then
+                     ModuleOutline.TryCreate(file, tree)
+                 else
+                     None)
+            with
             | Some outline -> checkGroups options nodes file outline source, moduleNames
             | None -> checkWholeFile options nodes file tree source, moduleNames
 

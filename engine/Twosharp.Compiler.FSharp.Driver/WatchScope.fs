@@ -13,8 +13,18 @@ let rec private getEntities (contents: ModuleOrNamespaceContents) : Entity list 
     let getModule binding =
         match binding with
         | ModuleOrNamespaceBinding.Module(entity, inner) when entity.IsNamespace ->
-            let members = Construct.NewModuleOrNamespaceType (Namespace true) (getEntities inner) []
-            Some(Construct.NewModuleOrNamespace entity.CompilationPathOpt entity.Accessibility entity.Id entity.XmlDoc [] (MaybeLazy.Strict members))
+            let members =
+                Construct.NewModuleOrNamespaceType (Namespace true) (getEntities inner) []
+
+            Some(
+                Construct.NewModuleOrNamespace
+                    entity.CompilationPathOpt
+                    entity.Accessibility
+                    entity.Id
+                    entity.XmlDoc
+                    []
+                    (MaybeLazy.Strict members)
+            )
         | ModuleOrNamespaceBinding.Module(entity, _) -> Some entity
         | ModuleOrNamespaceBinding.Binding _ -> None
 
@@ -26,7 +36,9 @@ let rec private getEntities (contents: ModuleOrNamespaceContents) : Entity list 
 /// Returns the paths of the code that can use the private members of `entity` and of what it contains.
 let rec private getPrivateScopes (entity: Entity) =
     if entity.IsModuleOrNamespace then
-        entity.CompilationPath.NestedCompPath entity.LogicalName entity.ModuleOrNamespaceType.ModuleOrNamespaceKind
+        entity.CompilationPath.NestedCompPath
+            entity.LogicalName
+            entity.ModuleOrNamespaceType.ModuleOrNamespaceKind
         :: List.collect getPrivateScopes (List.ofSeq entity.ModuleOrNamespaceType.AllEntities)
     else
         [ entity.CompilationPath.NestedCompPath entity.LogicalName ModuleOrType ]
@@ -37,7 +49,8 @@ let createState (environment: BuildEnvironment) (nodes: UnitNode list) =
     let lastUnit = (List.last nodes).Unit
 
     let earlierNames =
-        (nodes |> List.find (fun node -> node.Source.Kind = LastFile)).Unit.StateBefore.TcEnvFromImpls.eNameResEnv
+        (nodes |> List.find (fun node -> node.Source.Kind = LastFile))
+            .Unit.StateBefore.TcEnvFromImpls.eNameResEnv
 
     let lastFileEntities =
         nodes
@@ -47,15 +60,31 @@ let createState (environment: BuildEnvironment) (nodes: UnitNode list) =
 
     let addEntity scope entity =
         Construct.NewModuleOrNamespaceType (Namespace true) [ entity ] []
-        |> AddLocalRootModuleOrNamespace environment.Globals (environment.Imports.GetImportMap()) Range.range0 scope
+        |> AddLocalRootModuleOrNamespace
+            environment.Globals
+            (environment.Imports.GetImportMap())
+            Range.range0
+            scope
 
     // Checking the last file in groups hides the root of its namespace.
     let names = lastUnit.ScopeAtEnd.eNameResEnv
-    let modules = Map.foldBack Map.add names.eModulesAndNamespaces earlierNames.eModulesAndNamespaces
-    let scope = { lastUnit.ScopeAtEnd with eNameResEnv = { names with eModulesAndNamespaces = modules } }
-    let allEntities = lastFileEntities @ List.ofSeq lastUnit.StateBefore.CcuSig.AllEntities
+
+    let modules =
+        Map.foldBack Map.add names.eModulesAndNamespaces earlierNames.eModulesAndNamespaces
+
+    let scope =
+        { lastUnit.ScopeAtEnd with
+            eNameResEnv =
+                { names with
+                    eModulesAndNamespaces = modules
+                }
+        }
+
+    let allEntities =
+        lastFileEntities @ List.ofSeq lastUnit.StateBefore.CcuSig.AllEntities
 
     environment.InitialState.NextStateAfterIncrementalFragment
         { List.fold addEntity scope lastFileEntities with
-            eInternalsVisibleCompPaths = List.collect getPrivateScopes allEntities @ scope.eInternalsVisibleCompPaths
+            eInternalsVisibleCompPaths =
+                List.collect getPrivateScopes allEntities @ scope.eInternalsVisibleCompPaths
         }

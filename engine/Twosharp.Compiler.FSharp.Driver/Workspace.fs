@@ -48,7 +48,10 @@ module internal UnitResults =
         let collector = DiagnosticCollector(unit.DiagnosticOptions, unit.Path)
 
         let output =
-            if Diagnostics.hasErrors diagnostics then None else collector.RunPhase(BuildPhase.Output, Range.range0, write)
+            if Diagnostics.hasErrors diagnostics then
+                None
+            else
+                collector.RunPhase(BuildPhase.Output, Range.range0, write)
 
         {
             Diagnostics = diagnostics @ collector.TakeDiagnostics()
@@ -56,17 +59,25 @@ module internal UnitResults =
         }
 
 /// A file that was checked at the end of a built program, and compiles to an assembly of its own.
-type DependentFile internal (environment: BuildEnvironment, programUnits: GeneratedUnit list, file: ParsedFile, unit: CheckedUnit) =
-    member _.Diagnostics = file.Diagnostics @ unit.InferenceDiagnostics @ unit.FinalDiagnostics
+type DependentFile
+    internal
+    (environment: BuildEnvironment, programUnits: GeneratedUnit list, file: ParsedFile, unit: CheckedUnit) =
+    member _.Diagnostics =
+        file.Diagnostics @ unit.InferenceDiagnostics @ unit.FinalDiagnostics
 
     member _.Results = unit.Results.Value
 
     member dependent.Emit(assemblyName: string) =
         if Diagnostics.hasErrors dependent.Diagnostics then
-            { Diagnostics = dependent.Diagnostics; Output = None }
+            {
+                Diagnostics = dependent.Diagnostics
+                Output = None
+            }
         else
             let backEnd = (List.last programUnits).StateAfter
-            let generated = CodeGeneration.generate environment backEnd LastFile assemblyName file.Tree false unit
+
+            let generated =
+                CodeGeneration.generate environment backEnd LastFile assemblyName file.Tree false unit
 
             UnitResults.writeAssembly unit (dependent.Diagnostics @ generated.Diagnostics) (fun () ->
                 AssemblyWriter.writeDependentAssembly environment assemblyName programUnits generated)
@@ -78,7 +89,11 @@ type CheckedProgram internal (environment: BuildEnvironment, nodes: UnitNode lis
     let getMissingImplementations () =
         let collector = DiagnosticCollector(lastUnit.DiagnosticOptions, lastUnit.Path)
 
-        collector.RunPhase(BuildPhase.TypeCheck, Range.range0, fun () -> CheckClosedInputSetFinish([], lastUnit.StateAfter))
+        collector.RunPhase(
+            BuildPhase.TypeCheck,
+            Range.range0,
+            fun () -> CheckClosedInputSetFinish([], lastUnit.StateAfter)
+        )
         |> ignore
 
         collector.TakeDiagnostics()
@@ -107,16 +122,23 @@ type CheckedProgram internal (environment: BuildEnvironment, nodes: UnitNode lis
                 generate (diagnostics @ node.Generated.Value.Diagnostics) laterNodes
             | _ -> diagnostics
 
-        let diagnostics = generate (UnitResults.getCheckDiagnostics nodes @ getMissingImplementations ()) nodes
+        let diagnostics =
+            generate (UnitResults.getCheckDiagnostics nodes @ getMissingImplementations ()) nodes
 
         UnitResults.writeAssembly lastUnit diagnostics (fun () ->
-            let hasOwnEntryPoint = lastUnit.Implementation |> Option.exists _.HasExplicitEntryPoint
-            let image, symbols = AssemblyWriter.writeProgram environment hasOwnEntryPoint (List.map _.Generated.Value nodes)
+            let hasOwnEntryPoint =
+                lastUnit.Implementation |> Option.exists _.HasExplicitEntryPoint
+
+            let image, symbols =
+                AssemblyWriter.writeProgram environment hasOwnEntryPoint (List.map _.Generated.Value nodes)
+
             { Image = image; Symbols = symbols })
 
     /// Checks `file` in the scope at the end of this program, which must have been emitted.
     member _.CheckDependentFile(file: ParsedFile) =
-        let unit = CheckedUnit.check environment dependentState.Value file.HasErrors file file.Tree
+        let unit =
+            CheckedUnit.check environment dependentState.Value file.HasErrors file file.Tree
+
         DependentFile(environment, List.map _.Generated.Value nodes, file, unit)
 
 /// Checks programs for builds and for language services, which share the imported references and the units.
@@ -130,12 +152,14 @@ type Workspace() =
 
     let getCache (program: ParsedProgram) =
         let isForProgram (cache: UnitCache) =
-            cache.Environment.Settings = program.Settings && cache.Environment.Frameworks = program.Frameworks
+            cache.Environment.Settings = program.Settings
+            && cache.Environment.Frameworks = program.Frameworks
 
         let cache =
             caches
             |> List.tryFind isForProgram
-            |> Option.defaultWith (fun () -> UnitCache(environmentFactory.Create(program.Settings, program.Frameworks)))
+            |> Option.defaultWith (fun () ->
+                UnitCache(environmentFactory.Create(program.Settings, program.Frameworks)))
 
         caches <- cache :: List.except [ cache ] caches |> List.truncate CacheCount
         cache
@@ -154,7 +178,12 @@ type Workspace() =
 
     /// Checks whole files, without reading or changing what earlier checks left for reuse.
     member _.CheckFromScratch(program: ParsedProgram) =
-        check (UnitCache((getCache program).Environment)) program { defaultOptions with DividesLastFile = false }
+        check
+            (UnitCache((getCache program).Environment))
+            program
+            { defaultOptions with
+                DividesLastFile = false
+            }
         |> snd
 
     /// `onErrors` receives the diagnostics so far, once, when there is an error and code remains to be checked.
@@ -166,14 +195,25 @@ type Workspace() =
                 hasReportedErrors.Value <- true
                 onErrors (UnitResults.getCheckDiagnostics (List.rev nodes))
 
-        let nodes, checkedProgram = check (getCache program) program { defaultOptions with OnErrors = reportErrors }
+        let nodes, checkedProgram =
+            check
+                (getCache program)
+                program
+                { defaultOptions with
+                    OnErrors = reportErrors
+                }
+
         let groups = nodes |> List.filter _.Source.Group.IsSome
 
         // An error from the final checks suppresses some of the other final checks throughout its file.
         let needsWholeFile =
             groups.Length > 1
-            && groups |> List.exists (fun node -> Diagnostics.hasErrors node.Unit.FinalDiagnostics)
-            && not (groups |> List.exists (fun node -> Diagnostics.hasErrors node.Unit.InferenceDiagnostics))
+            && groups
+               |> List.exists (fun node -> Diagnostics.hasErrors node.Unit.FinalDiagnostics)
+            && not (
+                groups
+                |> List.exists (fun node -> Diagnostics.hasErrors node.Unit.InferenceDiagnostics)
+            )
 
         if needsWholeFile then
             reportErrors (List.rev nodes)
@@ -183,4 +223,10 @@ type Workspace() =
 
     /// Checks a program that may have syntax errors, through `lastLine` of its last file if that is given.
     member _.CheckForEditor(program: ParsedProgram, lastLine: int option) =
-        check (getCache program) program { defaultOptions with LastLine = lastLine } |> snd
+        check
+            (getCache program)
+            program
+            { defaultOptions with
+                LastLine = lastLine
+            }
+        |> snd

@@ -30,12 +30,20 @@ type FSharpCompiler() =
 
         member _.GetWatchCompletionsAsync _ = Task.FromResult(CompletionsReply [||])
         member _.GetCompletionsAsync _ = Task.FromResult(CompletionsReply [||])
-        member _.GetSignatureHelpAsync _ = Task.FromResult(SignatureHelpReply([||], 0, 0))
+
+        member _.GetSignatureHelpAsync _ =
+            Task.FromResult(SignatureHelpReply([||], 0, 0))
+
         member _.GetSymbolAsync _ = Task.FromResult(SymbolReply null)
         member _.GetReferencesAsync _ = Task.FromResult(ReferencesReply [||])
-        member _.GetRenameEditsAsync _ = Task.FromResult(RenameEditsReply([||], null))
+
+        member _.GetRenameEditsAsync _ =
+            Task.FromResult(RenameEditsReply([||], null))
+
         member _.GetQuickFixesAsync _ = Task.FromResult(QuickFixesReply [||])
-        member _.GetSemanticTokensAsync _ = Task.FromResult(SemanticTokensReply [||])
+
+        member _.GetSemanticTokensAsync _ =
+            Task.FromResult(SemanticTokensReply [||])
 
 type FSharpWorkerService() =
     inherit CompilerWorkerService(FSharpCompiler())

@@ -17,7 +17,8 @@ module SourceFiles =
     let isScript (path: string) = ProgramFiles.HasExtension(path, ".fsx")
 
     let isProjectSource (path: string) =
-        ProgramFiles.HasExtension(path, ".fs") || ProgramFiles.HasExtension(path, ".fsi")
+        ProgramFiles.HasExtension(path, ".fs")
+        || ProgramFiles.HasExtension(path, ".fsi")
 
     let getText (file: ProgramFile) = file.Content.TrimStart '\uFEFF'
 
@@ -96,7 +97,8 @@ type ProgramLoader() =
             for ParsedHashDirective(name, arguments, _) in directives do
                 for argument in arguments do
                     match argument with
-                    | ParsedHashDirectiveArgument.String(value, _, range) -> name, value, SourcePaths.toSourceRange range
+                    | ParsedHashDirectiveArgument.String(value, _, range) ->
+                        name, value, SourcePaths.toSourceRange range
                     | _ -> ()
         ]
 
@@ -110,7 +112,16 @@ type ProgramLoader() =
 
         let rec addFile isLast (source: ProgramFile) =
             if visitedPaths.Add source.Path then
-                let file = parseFile settings reusesTrees { IsLast = isLast; IsExecutable = isExecutable } source
+                let file =
+                    parseFile
+                        settings
+                        reusesTrees
+                        {
+                            IsLast = isLast
+                            IsExecutable = isExecutable
+                        }
+                        source
+
                 List.iter (applyDirective file.Path) (getDirectiveArguments file)
                 diagnostics.AddRange file.Diagnostics
                 files.Add file
@@ -120,12 +131,17 @@ type ProgramLoader() =
             | "r"
             | "reference"
             | "load" when not (SourceFiles.isScript path) ->
-                let message = $"#{name} can be used only in a script (.fsx). A project lists its files and references in its settings."
+                let message =
+                    $"#{name} can be used only in a script (.fsx). A project lists its files and references in its settings."
+
                 diagnostics.Add(SourceDiagnostic.Create(range, Severities.Error, "FS0076", message))
             | "r"
             | "reference" ->
                 references.Add argument
-                EngineDiagnostics.CheckReference(argument, range) |> Option.ofObj |> Option.iter diagnostics.Add
+
+                EngineDiagnostics.CheckReference(argument, range)
+                |> Option.ofObj
+                |> Option.iter diagnostics.Add
             | "load" ->
                 match ProgramFiles.FindLoadedFile(request, path, argument) |> Option.ofObj with
                 | Some loaded when SourceFiles.isScript loaded.Path || SourceFiles.isProjectSource loaded.Path ->
@@ -134,12 +150,18 @@ type ProgramLoader() =
             | _ -> ()
 
         let sources =
-            match entryScript, request.Files |> Array.filter (fun file -> SourceFiles.isProjectSource file.Path) with
+            match
+                entryScript,
+                request.Files
+                |> Array.filter (fun file -> SourceFiles.isProjectSource file.Path)
+            with
             | Some script, _ -> [| script |]
             | None, [||] -> [| ProgramFile("Program.fs", "") |]
             | None, projectSources -> projectSources
 
-        sources |> Array.iteri (fun index source -> addFile (index = sources.Length - 1) source)
+        sources
+        |> Array.iteri (fun index source -> addFile (index = sources.Length - 1) source)
+
         diagnostics.AddRange(EngineDiagnostics.CheckProjectReferences(request, (Array.last sources).Path))
 
         if reusesTrees then

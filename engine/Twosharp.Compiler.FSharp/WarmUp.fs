@@ -80,9 +80,17 @@ let private createFiles text = [| ProgramFile("Main.fsx", text) |]
 
 let run (client: WarmUpClient) =
     task {
-        let send method (request: obj) = client.SendAsync(method, request) :> System.Threading.Tasks.Task
+        let send method (request: obj) =
+            client.SendAsync(method, request) :> System.Threading.Tasks.Task
 
-        for text in [ script; script + "square true\n"; script + "let ("; "let x = 2 + 3\n"; "let x = 2 + 4\nprintfn \"%d\" x\n" ] do
+        for text in
+            [
+                script
+                script + "square true\n"
+                script + "let ("
+                "let x = 2 + 3\n"
+                "let x = 2 + 4\nprintfn \"%d\" x\n"
+            ] do
             do! send "compile" (CompileRequest(Files = createFiles text))
 
         do! send "compileWatch" (WatchRequest(Expression = "x + 1"))

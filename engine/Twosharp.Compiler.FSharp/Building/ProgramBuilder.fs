@@ -13,7 +13,13 @@ module InstrumentationErrors =
             if error.Path = "" then
                 EngineDiagnostics.GetFileStart defaultPath
             else
-                SourceRange(error.Path, error.Start.Line, error.Start.Column, error.End.Line, error.End.Column)
+                SourceRange(
+                    error.Path,
+                    error.Start.Line,
+                    error.Start.Column,
+                    error.End.Line,
+                    error.End.Column
+                )
 
         SourceDiagnostic.Create(range, Severities.Error, error.Code, error.Message)
 
@@ -44,15 +50,29 @@ type ProgramBuilder(loader: ProgramLoader, workspace: Workspace) =
             if request.FullBuild then
                 workspace.CheckFromScratch program
             else
-                workspace.CheckForBuild(program, fun errors -> CompilerWorkerService.EmitEarlyDiagnostics(request, withLoadDiagnostics errors))
+                workspace.CheckForBuild(
+                    program,
+                    fun errors ->
+                        CompilerWorkerService.EmitEarlyDiagnostics(request, withLoadDiagnostics errors)
+                )
 
-        let strategy = if checkedProgram.IsReused then BuildStrategies.Partial else BuildStrategies.Full
+        let strategy =
+            if checkedProgram.IsReused then
+                BuildStrategies.Partial
+            else
+                BuildStrategies.Full
+
         let emitted = checkedProgram.Emit()
 
         match emitted.Output |> Option.map (instrument program) with
         | None -> CompileReply(withLoadDiagnostics emitted.Diagnostics, null, strategy)
         | Some result when isNull result.Program ->
-            let errors = [ for error in result.Errors -> InstrumentationErrors.toDiagnostic (List.last program.Files).Path error ]
+            let errors =
+                [
+                    for error in result.Errors ->
+                        InstrumentationErrors.toDiagnostic (List.last program.Files).Path error
+                ]
+
             CompileReply(withLoadDiagnostics (emitted.Diagnostics @ errors), null, strategy)
         | Some _ when not request.Run -> CompileReply(withLoadDiagnostics emitted.Diagnostics, null, strategy)
         | Some result ->

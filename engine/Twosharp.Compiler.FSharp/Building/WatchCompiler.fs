@@ -48,16 +48,27 @@ module WatchSource =
 
     /// Returns the position in the source of the character at `request.Offset`.
     let getCursor (source: WatchSource) (request: WatchRequest) =
-        let lines = request.Expression.Substring(0, Math.Clamp(request.Offset, 0, request.Expression.Length)).Split '\n'
+        let lines =
+            request.Expression.Substring(0, Math.Clamp(request.Offset, 0, request.Expression.Length)).Split
+                '\n'
+
         Position.mkPos (source.ExpressionLine + lines.Length - 1) (Indentation + (Array.last lines).Length)
 
     /// Moves `diagnostic` to its position in the expression.
     let locateInExpression (source: WatchSource) (diagnostic: SourceDiagnostic) =
-        let getLine line = max 1 (line - source.ExpressionLine + 1)
+        let getLine line =
+            max 1 (line - source.ExpressionLine + 1)
+
         let getColumn column = max 1 (column - Indentation)
 
         let range =
-            SourceRange("", getLine diagnostic.Line, getColumn diagnostic.Column, getLine diagnostic.EndLine, getColumn diagnostic.EndColumn)
+            SourceRange(
+                "",
+                getLine diagnostic.Line,
+                getColumn diagnostic.Column,
+                getLine diagnostic.EndLine,
+                getColumn diagnostic.EndColumn
+            )
 
         SourceDiagnostic.Create(range, diagnostic.Severity, diagnostic.Code, diagnostic.Message)
 
@@ -70,9 +81,18 @@ type WatchCompiler() =
     let getTypeName (source: WatchSource) (dependent: DependentFile) =
         let nameEnd = "    let ````".Length + WatchSource.ResultName.Length
 
-        match dependent.Results.GetSymbolUseAtLocation(source.ExpressionLine - 1, nameEnd, "", [ WatchSource.ResultName ]) with
+        match
+            dependent.Results.GetSymbolUseAtLocation(
+                source.ExpressionLine - 1,
+                nameEnd,
+                "",
+                [ WatchSource.ResultName ]
+            )
+        with
         | Some symbolUse ->
-            match (symbolUse.Symbol :?> FSharpMemberOrFunctionOrValue).FullType.Format symbolUse.DisplayContext with
+            match
+                (symbolUse.Symbol :?> FSharpMemberOrFunctionOrValue).FullType.Format symbolUse.DisplayContext
+            with
             | "unit" -> "void"
             | typeName -> typeName
         | None -> "obj"
@@ -81,7 +101,9 @@ type WatchCompiler() =
         if not (parser |> Option.exists (fun current -> current.Settings = program.Settings)) then
             parser <- Some(SourceParser program.Settings)
 
-        let file = parser.Value.Parse(WatchSource.Path, source.Text, { IsLast = true; IsExecutable = false })
+        let file =
+            parser.Value.Parse(WatchSource.Path, source.Text, { IsLast = true; IsExecutable = false })
+
         file, program.CheckDependentFile file
 
     member compiler.Compile(program: CheckedProgram, request: WatchRequest) =
@@ -90,7 +112,11 @@ type WatchCompiler() =
         assemblyCount <- assemblyCount + 1
 
         let createReply diagnostics typeName assembly =
-            CompileWatchReply(diagnostics |> List.map (WatchSource.locateInExpression source) |> Array.ofList, typeName, assembly)
+            CompileWatchReply(
+                diagnostics |> List.map (WatchSource.locateInExpression source) |> Array.ofList,
+                typeName,
+                assembly
+            )
 
         if file.HasErrors then
             createReply file.Diagnostics "" null
@@ -100,5 +126,9 @@ type WatchCompiler() =
             match emitted.Output |> Option.map Instrumenter.AddGuards with
             | None -> createReply emitted.Diagnostics "" null
             | Some result when isNull result.Program ->
-                createReply [ for error in result.Errors -> InstrumentationErrors.toDiagnostic "" error ] "" null
-            | Some result -> createReply emitted.Diagnostics (getTypeName source dependent) (result.Program.ToPayload())
+                createReply
+                    [ for error in result.Errors -> InstrumentationErrors.toDiagnostic "" error ]
+                    ""
+                    null
+            | Some result ->
+                createReply emitted.Diagnostics (getTypeName source dependent) (result.Program.ToPayload())
