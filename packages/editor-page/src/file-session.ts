@@ -1,7 +1,7 @@
 import { isolateHistory, redoDepth, undoDepth } from '@codemirror/commands';
 import { Annotation, ChangeSet, EditorState } from '@codemirror/state';
 import type { Extension, Text, Transaction, TransactionSpec } from '@codemirror/state';
-import type { EditorCommand, FileEdit } from '@twosharp/protocol/editor-page';
+import type { EditorCommand, FileEdit, TextChange } from '@twosharp/protocol/editor-page';
 
 import { fileContextFacet } from './app-connection';
 import type { AppConnection } from './app-connection';
@@ -15,13 +15,10 @@ const MAX_LOGGED_EDIT_COUNT = 1000;
 
 const fromApp = Annotation.define<true>();
 
-function toFileEdits(doc: Text, changes: ChangeSet): FileEdit[] {
-  const edits: FileEdit[] = [];
-  changes.iterChanges((from, to, _fromB, _toB, inserted) => {
-    const { line: endLine, column: endColumn } = toCursor(doc, to);
-    edits.push({ ...toCursor(doc, from), endLine, endColumn, text: inserted.toString() });
-  });
-  return edits;
+function toTextChanges(changes: ChangeSet): TextChange[] {
+  const textChanges: TextChange[] = [];
+  changes.iterChanges((from, to, _fromB, _toB, text) => textChanges.push({ from, to, text: text.toString() }));
+  return textChanges;
 }
 
 /** Returns one change that spans everything in which the texts differ. */
@@ -72,7 +69,7 @@ export class FileSession {
     this.revision = 0;
     this.log = [];
     return {
-      changes: getDifference(this.state.doc.toString(), this.state.toText(text).toString()),
+      changes: getDifference(this.state.doc.toString(), text),
       annotations: [fromApp.of(true), isolateHistory.of('full')],
     };
   }
@@ -87,7 +84,7 @@ export class FileSession {
       this.log.push({ doc: startState.doc, changes });
       if (this.log.length > MAX_LOGGED_EDIT_COUNT) this.log.shift();
       const isLive = transaction.annotation(liveEdit) ?? false;
-      this.app.emit({ type: 'changed', fileId, loadId, edits: toFileEdits(startState.doc, changes), isLive });
+      this.app.emit({ type: 'changed', fileId, loadId, changes: toTextChanges(changes), isLive });
     }
     if (docChanged || transaction.selection) this.emitStatus();
   }

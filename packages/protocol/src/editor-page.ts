@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import type { Diagnostic, InlineValue } from './build';
-import { textEditSchema } from './language';
-import type { CompletionItem, SemanticToken, Signature } from './language';
+import type { CompletionItem, SemanticToken, Signature, TextEdit } from './language';
 import type { Language } from './program';
 import { positionSchema } from './program';
 import type { StackFrame } from './run';
@@ -10,17 +9,19 @@ import type { StackFrame } from './run';
 /*
  * Messages between the app and the editor page.
  *
- * A file's text crosses the bridge once, in `loadFile`. From then on the page sends only edits, and each
- * `changed` event advances the file's revision by one, starting from 0. A command that refers to positions names
- * the revision they belong to, and the page maps them through the edits made since.
+ * A file's text crosses the bridge once, in `loadFile`, with line feeds as its line ends. From then on the page
+ * sends only changes, and each `changed` event advances the file's revision by one, starting from 0. A command that
+ * refers to positions names their revision, and the page maps them through the changes made since.
  */
 
 const cursorSchema = positionSchema.omit({ path: true });
 export type Cursor = z.infer<typeof cursorSchema>;
 
-/** The line ends in `text` are line feeds. The positions of a list of edits all refer to the text before it. */
-const fileEditSchema = textEditSchema.omit({ path: true });
-export type FileEdit = z.infer<typeof fileEditSchema>;
+/** Replaces the text between two offsets. The offsets of a list of changes all refer to the text before it. */
+const textChangeSchema = z.object({ from: z.int(), to: z.int(), text: z.string() });
+export type TextChange = z.infer<typeof textChangeSchema>;
+
+export type FileEdit = Omit<TextEdit, 'path'>;
 
 export type FileRange = Cursor & { endLine?: number; endColumn?: number };
 
@@ -142,7 +143,7 @@ export const editorEventSchema = z.discriminatedUnion('type', [
     fileId: z.string(),
     /** Edits to a text that a later `loadFile` has replaced are void. */
     loadId: z.int(),
-    edits: z.array(fileEditSchema),
+    changes: z.array(textChangeSchema),
     /** True while a number is dragged: the program should follow without the debounce. */
     isLive: z.boolean(),
   }),
