@@ -49,7 +49,7 @@ export const ACTIONS: Record<EditingAction, Command> = {
   replaceNext,
   replaceAll,
   focus(view) {
-    view.focus();
+    if (!view.hasFocus) view.focus();
     return true;
   },
   blur(view) {

@@ -1,0 +1,46 @@
+import { useStore } from 'zustand';
+
+import { Sheet } from '@/components/sheet';
+
+import type { EditorController } from './editor-controller';
+import { EditorMenu } from './editor-menu';
+import { FilesSheet } from './navigation/file-browser';
+import { GoToLineSheet } from './navigation/go-to-line-sheet';
+import { LocationList } from './navigation/location-list';
+import { RenameSheet } from './navigation/rename-sheet';
+import { SearchSheet } from './navigation/search-sheet';
+import { ProblemsSheet } from './problems/problems-sheet';
+import { ValueSheet } from './value-sheet';
+
+export function EditorSheets({ editor }: { editor: EditorController }) {
+  const sheet = useStore(editor.store, (state) => state.sheet);
+  switch (sheet?.type) {
+    case undefined:
+      return null;
+    case 'menu':
+      return <EditorMenu editor={editor} />;
+    case 'files':
+      return <FilesSheet editor={editor} />;
+    case 'problems':
+      return <ProblemsSheet editor={editor} />;
+    case 'goToLine':
+      return <GoToLineSheet editor={editor} />;
+    case 'search':
+      return <SearchSheet editor={editor} initialQuery={sheet.initialQuery} />;
+    case 'rename':
+      return <RenameSheet editor={editor} name={sheet.name} position={sheet.position} />;
+    case 'value':
+      return <ValueSheet value={sheet.value} onClose={editor.closeSheet} />;
+    case 'references':
+      return (
+        <Sheet
+          title={`References to ${sheet.name}`}
+          testID="references-sheet"
+          isScrollable={false}
+          onClose={editor.closeSheet}
+        >
+          <LocationList ranges={sheet.references} onSelect={editor.revealRange} />
+        </Sheet>
+      );
+  }
+}

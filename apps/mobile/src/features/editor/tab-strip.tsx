@@ -1,0 +1,107 @@
+import { useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { getBaseName } from '@/features/projects/model/paths';
+import { useWorkspaceStore } from '@/features/projects/workspace-store';
+import { createStyles, metrics, radius } from '@/theme';
+
+import { useHasErrors } from './problems/use-problems';
+
+/** How much of the previous tab stays in view when the strip scrolls to the active one. */
+const SCROLL_MARGIN = 40;
+
+interface TabProps {
+  fileId: string;
+  canClose: boolean;
+  onActiveLayout: (x: number) => void;
+}
+
+function Tab({ fileId, canClose, onActiveLayout }: TabProps) {
+  const styles = useStyles();
+  const path = useWorkspaceStore(({ files }) => files.find(({ id }) => id === fileId)?.path ?? '');
+  const isActive = useWorkspaceStore((state) => state.activeFileId === fileId);
+  const openFile = useWorkspaceStore((state) => state.openFile);
+  const closeTab = useWorkspaceStore((state) => state.closeTab);
+  const hasErrors = useHasErrors(path);
+  const color = isActive ? 'primaryButtonForeground' : 'secondaryForeground';
+  const hasCloseButton = isActive && canClose;
+  return (
+    // The close button changes a tab's width, so a tab that becomes active always reports its layout.
+    <View onLayout={({ nativeEvent }) => isActive && onActiveLayout(nativeEvent.layout.x)} style={styles.tab}>
+      <View style={[styles.chip, isActive && styles.activeChip]} />
+      <Touchable
+        role="tab"
+        aria-label={hasErrors ? `${path}, has errors` : path}
+        aria-selected={isActive}
+        onPress={() => openFile(fileId)}
+        style={[styles.label, hasCloseButton && styles.labelBeforeClose]}
+      >
+        {hasErrors && <Icon name="alert-circle" size={14} color={isActive ? color : 'errorForeground'} />}
+        <Text
+          variant="codeSmall"
+          color={color}
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          maxFontSizeMultiplier={1.4}
+          style={styles.name}
+        >
+          {getBaseName(path)}
+        </Text>
+      </Touchable>
+      {hasCloseButton && (
+        <Touchable aria-label={`Close ${path}`} onPress={() => closeTab(fileId)} style={styles.close}>
+          <Icon name="close" size={15} color={color} />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+export function TabStrip() {
+  const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const fileIds = useWorkspaceStore(useShallow(({ tabs }) => tabs.map(({ fileId }) => fileId)));
+  return (
+    <ScrollView
+      ref={scrollRef}
+      role="tablist"
+      aria-label="Open files"
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      contentContainerStyle={styles.strip}
+    >
+      {fileIds.map((fileId) => (
+        <Tab
+          key={fileId}
+          fileId={fileId}
+          canClose={fileIds.length > 1}
+          onActiveLayout={(x) => scrollRef.current?.scrollTo({ x: Math.max(0, x - SCROLL_MARGIN), animated: false })}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  strip: { gap: 6, paddingHorizontal: 2 },
+  tab: { height: metrics.touchTarget, flexDirection: 'row' },
+  chip: {
+    position: 'absolute',
+    top: 6,
+    bottom: 6,
+    left: 0,
+    right: 0,
+    borderRadius: radius.capsule,
+    backgroundColor: colors.controlBackground,
+  },
+  activeChip: { backgroundColor: colors.primaryButtonBackground },
+  label: { minWidth: metrics.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 12 },
+  labelBeforeClose: { paddingRight: 0, marginRight: -12 },
+  name: { maxWidth: 160 },
+  close: { width: metrics.touchTarget, alignItems: 'flex-end', justifyContent: 'center', paddingRight: 10 },
+}));
