@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-export type RunStateLabel = 'Starting' | 'Building' | 'Running' | 'Error' | 'Paused' | 'Stopped' | 'Not running';
+export type RunStateLabel =
+  'Starting' | 'Building' | 'Running' | 'Error' | 'Paused' | 'Stopped' | 'Not running';
 
 /** Drives the Editor screen. The locators work with Playwright's waiting assertions. */
 export function getEditor(page: Page) {
@@ -22,7 +23,8 @@ export function getEditor(page: Page) {
         }
         const value = child.querySelector('.inline-value');
         if (value) result.at(-1).value = value.textContent;
-        if (child.matches('.bubble-row')) result.at(-1).bubbles.push(child.querySelector('.bubble-text').textContent);
+        if (child.matches('.bubble-row'))
+          result.at(-1).bubbles.push(child.querySelector('.bubble-text').textContent);
       }
       return result;
     });

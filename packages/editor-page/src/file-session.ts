@@ -17,7 +17,9 @@ const fromApp = Annotation.define<true>();
 
 function toTextChanges(changes: ChangeSet): TextChange[] {
   const textChanges: TextChange[] = [];
-  changes.iterChanges((from, to, _fromB, _toB, text) => textChanges.push({ from, to, text: text.toString() }));
+  changes.iterChanges((from, to, _fromB, _toB, text) =>
+    textChanges.push({ from, to, text: text.toString() }),
+  );
   return textChanges;
 }
 

@@ -38,7 +38,9 @@ export function CodeArea({ editor }: { editor: EditorController }) {
             <Image
               role="img"
               aria-label={image.path}
-              source={{ uri: `data:image/${getExtension(image.path).replace('.', '')};base64,${image.content}` }}
+              source={{
+                uri: `data:image/${getExtension(image.path).replace('.', '')};base64,${image.content}`,
+              }}
               resizeMode="contain"
               style={styles.image}
             />
@@ -46,7 +48,11 @@ export function CodeArea({ editor }: { editor: EditorController }) {
             <LoadingState label="Opening the editor" />
           ) : (
             <EmptyState icon="document-text-outline" title="No open files" message="Choose a file to edit.">
-              <Button label="Open a file" variant="primary" onPress={() => editor.openSheet({ type: 'files' })} />
+              <Button
+                label="Open a file"
+                variant="primary"
+                onPress={() => editor.openSheet({ type: 'files' })}
+              />
             </EmptyState>
           )}
         </View>

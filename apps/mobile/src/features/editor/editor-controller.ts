@@ -46,7 +46,11 @@ export class EditorController {
   /** Follows the stores until the returned function is called. */
   connect(): () => void {
     const unsubscribeFromWorkspace = this.workspace.subscribe((state, previous) => {
-      if (!this.isActive() || (state.files === previous.files && state.activeFileId === previous.activeFileId)) return;
+      if (
+        !this.isActive() ||
+        (state.files === previous.files && state.activeFileId === previous.activeFileId)
+      )
+        return;
       this.files.synchronize();
       if (state.activeFileId !== previous.activeFileId) this.annotations.synchronize();
     });
@@ -195,6 +199,8 @@ export class EditorController {
     const { notice } = this.store.getState();
     if (!notice) return;
     const { pendingChangeCount = 0 } = notice;
-    this.showNotice(pendingChangeCount > 0 ? { ...notice, pendingChangeCount: pendingChangeCount - 1 } : null);
+    this.showNotice(
+      pendingChangeCount > 0 ? { ...notice, pendingChangeCount: pendingChangeCount - 1 } : null,
+    );
   }
 }

@@ -40,7 +40,9 @@ export function EditorLayout({ projectId }: { projectId: string }) {
   const findRequest = useStore(editor.store, (state) => state.findRequest);
   const notice = useStore(editor.store, (state) => state.notice);
   const language = useWorkspaceStore((state) => state.project?.language);
-  const hasTextFile = useWorkspaceStore((state) => (selectActiveFile(state)?.encoding ?? 'base64') !== 'base64');
+  const hasTextFile = useWorkspaceStore(
+    (state) => (selectActiveFile(state)?.encoding ?? 'base64') !== 'base64',
+  );
   const hasSeveralFiles = useWorkspaceStore((state) => state.files.length > 1);
   const [isSidebarOpen, setIsSidebarOpen] = useState(hasSeveralFiles);
 
@@ -68,10 +70,17 @@ export function EditorLayout({ projectId }: { projectId: string }) {
           <View style={[styles.codePane, isWide ? styles.wideCodePane : { paddingBottom: bottomInset }]}>
             <CodeArea editor={editor} />
             {notice && (
-              <Banner {...notice} testID="editor-notice" onDismiss={() => editor.showNotice(null)} style={styles.banner} />
+              <Banner
+                {...notice}
+                testID="editor-notice"
+                onDismiss={() => editor.showNotice(null)}
+                style={styles.banner}
+              />
             )}
             <RunBanner style={styles.banner} />
-            {!(isMinimal && isEditing) && <ConsoleDrawer isCompact={isEditing && availableHeight < COMPACT_HEIGHT} />}
+            {!(isMinimal && isEditing) && (
+              <ConsoleDrawer isCompact={isEditing && availableHeight < COMPACT_HEIGHT} />
+            )}
             {language && hasTextFile && (hasFocus || !hasKeyboard) && (
               <View style={styles.keyRow}>
                 <KeyRow editor={editor} language={language} />

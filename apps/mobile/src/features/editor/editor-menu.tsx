@@ -59,7 +59,12 @@ export function EditorMenu({ editor }: { editor: EditorController }) {
         ))}
       </View>
       <Group>
-        <Row title="Problems" icon="alert-circle-outline" hasChevron onPress={() => runCommand(editor, 'showProblems')} />
+        <Row
+          title="Problems"
+          icon="alert-circle-outline"
+          hasChevron
+          onPress={() => runCommand(editor, 'showProblems')}
+        />
         <Row title="Project settings" icon="options-outline" hasChevron onPress={editor.openProjectScreen} />
         <SwitchRow
           title="Wrap lines"

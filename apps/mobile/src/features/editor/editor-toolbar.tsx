@@ -26,11 +26,19 @@ export function EditorToolbar({ editor, isTypingCode, sidebar }: EditorToolbarPr
       <TabStrip />
       <ProblemsButton editor={editor} />
       {isTypingCode ? (
-        <IconButton label="Hide keyboard" icon="chevron-down-circle-outline" onPress={() => editor.runAction('blur')} />
+        <IconButton
+          label="Hide keyboard"
+          icon="chevron-down-circle-outline"
+          onPress={() => editor.runAction('blur')}
+        />
       ) : (
         <IconButton label="Find and replace" icon="search" onPress={() => runCommand(editor, 'find')} />
       )}
-      <IconButton label="More" icon="ellipsis-horizontal" onPress={() => editor.openSheet({ type: 'menu' })} />
+      <IconButton
+        label="More"
+        icon="ellipsis-horizontal"
+        onPress={() => editor.openSheet({ type: 'menu' })}
+      />
     </View>
   );
 }

@@ -33,7 +33,11 @@ export function RunStatusIndicator() {
   }, [label]);
 
   return (
-    <View accessible aria-label={`Program state: ${label}${isStale ? ', results are stale' : ''}`} style={styles.row}>
+    <View
+      accessible
+      aria-label={`Program state: ${label}${isStale ? ', results are stale' : ''}`}
+      style={styles.row}
+    >
       {icon ? <Icon name={icon} size={12} color={color} /> : <ProgressRing size={12} />}
       <Text testID="run-state" variant="caption" color={color} maxFontSizeMultiplier={1.4}>
         {label}

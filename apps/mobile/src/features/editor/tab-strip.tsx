@@ -80,7 +80,9 @@ export function TabStrip() {
           key={fileId}
           fileId={fileId}
           canClose={fileIds.length > 1}
-          onActiveLayout={(x) => scrollRef.current?.scrollTo({ x: Math.max(0, x - SCROLL_MARGIN), animated: false })}
+          onActiveLayout={(x) =>
+            scrollRef.current?.scrollTo({ x: Math.max(0, x - SCROLL_MARGIN), animated: false })
+          }
         />
       ))}
     </ScrollView>
@@ -100,7 +102,13 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.controlBackground,
   },
   activeChip: { backgroundColor: colors.primaryButtonBackground },
-  label: { minWidth: metrics.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 12 },
+  label: {
+    minWidth: metrics.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 12,
+  },
   labelBeforeClose: { paddingRight: 0, marginRight: -12 },
   name: { maxWidth: 160 },
   close: { width: metrics.touchTarget, alignItems: 'flex-end', justifyContent: 'center', paddingRight: 10 },

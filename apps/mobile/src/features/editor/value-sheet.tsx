@@ -6,7 +6,13 @@ import { Text } from '@/components/text';
 import { createStyles, radius } from '@/theme';
 
 /** Shows the recorded values of a line in full. */
-export function ValueSheet({ value, onClose }: { value: EditorEventOf<'valuePressed'>; onClose: () => void }) {
+export function ValueSheet({
+  value,
+  onClose,
+}: {
+  value: EditorEventOf<'valuePressed'>;
+  onClose: () => void;
+}) {
   const text = value.detail ?? value.text;
   return (
     <Sheet

@@ -7,7 +7,8 @@ const POINTS_PER_LINE = 22;
 export function createCursorDrag() {
   let x = 0;
   let y = 0;
-  const repeat = (action: EditingAction, count: number) => Array.from({ length: Math.abs(count) }, () => action);
+  const repeat = (action: EditingAction, count: number) =>
+    Array.from({ length: Math.abs(count) }, () => action);
   return {
     reset() {
       x = y = 0;

@@ -27,8 +27,18 @@ export function KeyRow({ editor, language }: { editor: EditorController; languag
 
   return (
     <FloatingSurface role="toolbar" aria-label="Editing keys" testID="key-row" style={styles.bar}>
-      <IconButton label="Undo" icon="arrow-undo" disabled={!canUndo} onPress={() => editor.runAction('undo')} />
-      <IconButton label="Redo" icon="arrow-redo" disabled={!canRedo} onPress={() => editor.runAction('redo')} />
+      <IconButton
+        label="Undo"
+        icon="arrow-undo"
+        disabled={!canUndo}
+        onPress={() => editor.runAction('undo')}
+      />
+      <IconButton
+        label="Redo"
+        icon="arrow-redo"
+        disabled={!canRedo}
+        onPress={() => editor.runAction('redo')}
+      />
       <View style={styles.divider} />
       <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="always">
         {getKeys(language).map((definition) => (

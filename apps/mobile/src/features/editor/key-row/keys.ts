@@ -93,5 +93,10 @@ export function getKeys(language: Language): KeyDefinition[] {
   });
   // Indentation is syntax in F#, so its key comes first there.
   const indentKeyIndex = language === 'fsharp' ? 0 : 5;
-  return [...symbolKeys.slice(0, indentKeyIndex), INDENT_KEY, ...symbolKeys.slice(indentKeyIndex), ...LINE_KEYS];
+  return [
+    ...symbolKeys.slice(0, indentKeyIndex),
+    INDENT_KEY,
+    ...symbolKeys.slice(indentKeyIndex),
+    ...LINE_KEYS,
+  ];
 }

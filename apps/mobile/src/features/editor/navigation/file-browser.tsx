@@ -12,7 +12,12 @@ function FileBrowser({ editor }: { editor: EditorController }) {
     <>
       <FileList onOpen={editor.openPath} />
       <View style={styles.actions}>
-        <Button label="New file" icon="add" size="small" onPress={() => editor.openSheet({ type: 'newFile' })} />
+        <Button
+          label="New file"
+          icon="add"
+          size="small"
+          onPress={() => editor.openSheet({ type: 'newFile' })}
+        />
         <Button label="Project" icon="options-outline" size="small" onPress={editor.openProjectScreen} />
       </View>
     </>

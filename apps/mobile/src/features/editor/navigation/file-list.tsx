@@ -56,7 +56,13 @@ export function FileList({ onOpen }: { onOpen: (path: string) => void }) {
           {getDirectory(path) !== getDirectory(paths[index - 1] ?? '') && (
             <View style={[styles.row, styles.directoryRow]}>
               <Icon name="folder-outline" size={17} color="tertiaryForeground" />
-              <Text role="heading" variant="codeSmall" color="tertiaryForeground" numberOfLines={1} style={styles.name}>
+              <Text
+                role="heading"
+                variant="codeSmall"
+                color="tertiaryForeground"
+                numberOfLines={1}
+                style={styles.name}
+              >
                 {getDirectory(path)}
               </Text>
             </View>

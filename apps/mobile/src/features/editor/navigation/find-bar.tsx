@@ -17,7 +17,12 @@ const FLAGS = [
   ['isRegularExpression', 'Regular expression'],
 ] as const;
 
-function describeResult({ isValid, matchCount, matchNumber, isTruncated }: EditorEventOf<'searchResult'>): string {
+function describeResult({
+  isValid,
+  matchCount,
+  matchNumber,
+  isTruncated,
+}: EditorEventOf<'searchResult'>): string {
   if (!isValid) return 'Invalid';
   if (matchCount === 0) return 'None';
   const total = `${matchCount}${isTruncated ? '+' : ''}`;
@@ -105,7 +110,12 @@ export function FindBar({ editor, request }: { editor: EditorController; request
               onChangeText={(replacement) => setOptions({ ...options, replacement })}
               style={styles.field}
             />
-            <Button label="Replace" size="small" disabled={!hasMatches} onPress={() => editor.runAction('replaceNext')} />
+            <Button
+              label="Replace"
+              size="small"
+              disabled={!hasMatches}
+              onPress={() => editor.runAction('replaceNext')}
+            />
             <Button
               label="All"
               aria-label="Replace all"

@@ -33,7 +33,13 @@ export function RenameSheet({ editor, name, position }: RenameSheetProps) {
       testID="rename-sheet"
       onClose={editor.closeSheet}
       footer={
-        <Button label="Rename" variant="primary" isBusy={isBusy} disabled={!canRename} onPress={() => void rename()} />
+        <Button
+          label="Rename"
+          variant="primary"
+          isBusy={isBusy}
+          disabled={!canRename}
+          onPress={() => void rename()}
+        />
       }
     >
       <TextField

@@ -24,7 +24,13 @@ export function SearchSheet({ editor, initialQuery }: { editor: EditorController
   const textFiles = files.filter(({ encoding }) => encoding !== 'base64');
   const ranges = searchFiles(textFiles, searchedQuery);
   return (
-    <Sheet title="Search project" testID="search-sheet" isFullHeight isScrollable={false} onClose={editor.closeSheet}>
+    <Sheet
+      title="Search project"
+      testID="search-sheet"
+      isFullHeight
+      isScrollable={false}
+      onClose={editor.closeSheet}
+    >
       <View style={styles.form}>
         <TextField
           label="Search text"

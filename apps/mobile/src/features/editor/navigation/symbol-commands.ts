@@ -60,7 +60,8 @@ export function findReferences(editor: EditorController): Promise<void> {
 export function startRename(editor: EditorController): Promise<void> {
   return lookUpSymbol(editor, editor.getCursorPosition(), ({ name, definition }, position) => {
     if (definition) editor.openSheet({ type: 'rename', name, position });
-    else editor.showNotice({ tone: 'neutral', title: `${name} is part of a library, so it can’t be renamed.` });
+    else
+      editor.showNotice({ tone: 'neutral', title: `${name} is part of a library, so it can’t be renamed.` });
   });
 }
 
@@ -71,9 +72,10 @@ export async function renameSymbol(
   newName: string,
 ): Promise<string | null> {
   const { sheet } = editor.store.getState();
-  const reply = await requestLanguageService(editor.services, 'getRenameEdits', { ...position, newName }).catch(
-    () => null,
-  );
+  const reply = await requestLanguageService(editor.services, 'getRenameEdits', {
+    ...position,
+    newName,
+  }).catch(() => null);
   if (!reply || reply.error) return reply?.error ?? ENGINE_FAILURE;
   // Closing the sheet cancels the rename. While it is open, the text cannot have changed.
   if (editor.store.getState().sheet !== sheet) return null;

@@ -20,7 +20,9 @@ test('punctuation is literal', () => {
 });
 
 test('the search stops at its limit', () => {
-  expect(searchFiles([{ path: 'A.cs', content: 'a'.repeat(10_000) }], 'a')).toHaveLength(MAX_SEARCH_RESULT_COUNT);
+  expect(searchFiles([{ path: 'A.cs', content: 'a'.repeat(10_000) }], 'a')).toHaveLength(
+    MAX_SEARCH_RESULT_COUNT,
+  );
 });
 
 test('an excerpt drops the indentation', () => {

@@ -36,7 +36,10 @@ const MAX_LEADING_LENGTH = 24;
 const MAX_TRAILING_LENGTH = 120;
 
 /** Returns the text around each range, cut so that the range itself is on screen. */
-export function createExcerpts(files: readonly { path: string; content: string }[], ranges: Range[]): Excerpt[] {
+export function createExcerpts(
+  files: readonly { path: string; content: string }[],
+  ranges: Range[],
+): Excerpt[] {
   const paths = new Set(ranges.map(({ path }) => path));
   const linesByPath = new Map(
     files.filter(({ path }) => paths.has(path)).map(({ path, content }) => [path, content.split('\n')]),
@@ -47,7 +50,8 @@ export function createExcerpts(files: readonly { path: string; content: string }
     const leadingText = text.slice(0, range.column - 1).trimStart();
     return {
       range,
-      before: leadingText.length > MAX_LEADING_LENGTH ? `…${leadingText.slice(-MAX_LEADING_LENGTH)}` : leadingText,
+      before:
+        leadingText.length > MAX_LEADING_LENGTH ? `…${leadingText.slice(-MAX_LEADING_LENGTH)}` : leadingText,
       match: text.slice(range.column - 1, end),
       after: text.slice(end, end + MAX_TRAILING_LENGTH),
     };

@@ -33,7 +33,9 @@ const FIX_DELAY_MS = 400;
 function getVersionFixes(diagnostic: Pick<Diagnostic, 'message'>): Fix[] {
   const langVersion = getAdvisedLangVersion(diagnostic);
   if (!langVersion) return [];
-  return [{ title: langVersion === 'latest' ? 'Use the latest version' : `Use C# ${langVersion}`, langVersion }];
+  return [
+    { title: langVersion === 'latest' ? 'Use the latest version' : `Use C# ${langVersion}`, langVersion },
+  ];
 }
 
 function getBubbles(session: RunSession, path: string): ShownBubbles['bubbles'] {
@@ -57,7 +59,8 @@ export class AnnotationSync {
   /** Sends what differs from `previous`, or everything without it. */
   synchronize(previous?: RunSession): void {
     const session = getRunStore(this.services).getState();
-    const hasChanged = (...keys: (keyof RunSession)[]) => keys.some((key) => session[key] !== previous?.[key]);
+    const hasChanged = (...keys: (keyof RunSession)[]) =>
+      keys.some((key) => session[key] !== previous?.[key]);
     if (hasChanged('isStale')) this.send({ type: 'setStale', isStale: session.isStale });
 
     const file = selectActiveFile(getWorkspaceStore(this.services).getState());
@@ -119,9 +122,11 @@ export class AnnotationSync {
     const candidates = [...shown.bubbles.entries()].filter(([, { code }]) => UNKNOWN_NAME_CODES.has(code));
     for (const [index, { path, line, column }] of candidates.slice(0, MAX_FIX_REQUEST_COUNT)) {
       if (!isCurrent()) return;
-      const reply = await requestLanguageService(this.services, 'getQuickFixes', { path, line, column }).catch(
-        () => null,
-      );
+      const reply = await requestLanguageService(this.services, 'getQuickFixes', {
+        path,
+        line,
+        column,
+      }).catch(() => null);
       const fixes = reply?.fixes.filter(({ edits }) => edits.every((edit) => edit.path === path)) ?? [];
       if (fixes.length === 0 || this.shown !== shown) continue;
       shown.fixes[index] = fixes.slice(0, MAX_FIX_COUNT);
