@@ -10,6 +10,8 @@ internal sealed record BareExpression(TextSpan Span, int StatementEnd)
 
     public TextSpan StatementSpan => TextSpan.FromBounds(Span.Start, StatementEnd);
 
+    public static bool IsRecordCall(InvocationExpressionSyntax call) => $"{call.Expression}(" == RecordCall;
+
     public IEnumerable<Insertion> GetInsertions() =>
         [
             new(Span.Start, RecordCall, InsertionKind.BareExpressionStart),

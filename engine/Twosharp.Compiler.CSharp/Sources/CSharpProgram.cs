@@ -19,6 +19,10 @@ internal sealed record CSharpProgram(
     public SourceDocument? FindDocument(string? path) =>
         Documents.FirstOrDefault(document => document.Path == path);
 
+    public SourceDocument GetDocument(string path) =>
+        FindDocument(path)
+        ?? throw new ArgumentException($"The program has no C# file at '{path}'.", nameof(path));
+
     /// <summary>Returns null for a location that the user did not write.</summary>
     public SourceRange? GetRange(Location location) =>
         FindDocument(location.SourceTree?.FilePath) is { } document

@@ -30,6 +30,13 @@ internal sealed class EditedText(string content) : SourceText(ConstantChecksum)
         return new TextChangeRange(TextSpan.FromBounds(start, oldEnd), newEnd - start);
     }
 
+    /// <summary>Returns the offset of a line and column that start at 1, or the nearest one that exists.</summary>
+    public int GetOffset(int line, int column)
+    {
+        var textLine = Lines[Math.Clamp(line - 1, 0, Lines.Count - 1)];
+        return textLine.Start + Math.Clamp(column - 1, 0, textLine.End - textLine.Start);
+    }
+
     public override IReadOnlyList<TextChangeRange> GetChangeRanges(SourceText oldText) =>
         [FindChange(oldText.ToString(), content)];
 

@@ -8,6 +8,7 @@ internal enum InsertionKind
     Usings,
     MainMethodStart,
     BareExpressionStart,
+    Receiver,
     BareExpressionEnd,
     MainMethodEnd,
 }

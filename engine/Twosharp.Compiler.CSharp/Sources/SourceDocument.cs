@@ -27,19 +27,20 @@ internal sealed class SourceDocument(string path, string content, IReadOnlyList<
             ? Trees[1]
             : Trees[0];
 
+    public int GetOffset(int line, int column) => userText.GetOffset(line, column);
+
     /// <summary>Converts the user's line and column to a position in the compiled text.</summary>
-    public int GetPosition(int line, int column)
-    {
-        var textLine = userText.Lines[Math.Clamp(line - 1, 0, userText.Lines.Count - 1)];
-        var offset = Math.Clamp(textLine.Start + column - 1, textLine.Start, textLine.End);
-        return offset
-            + insertions
-                .Where(insertion =>
-                    insertion.Offset < offset
-                    || (insertion.Offset == offset && insertion.Kind < InsertionKind.BareExpressionEnd)
-                )
-                .Sum(insertion => insertion.Text.Length);
-    }
+    public int GetPosition(int line, int column) => GetPosition(GetOffset(line, column));
+
+    /// <summary>Converts an offset in the user's text to a position in the compiled text.</summary>
+    public int GetPosition(int offset) =>
+        offset
+        + insertions
+            .Where(insertion =>
+                insertion.Offset < offset
+                || (insertion.Offset == offset && insertion.Kind < InsertionKind.BareExpressionEnd)
+            )
+            .Sum(insertion => insertion.Text.Length);
 
     /// <summary>Converts a span of the compiled text to the user's lines and columns.</summary>
     public SourceRange GetRange(TextSpan span) =>
@@ -59,7 +60,7 @@ internal sealed class SourceDocument(string path, string content, IReadOnlyList<
     public Insertion? FindInsertion(int position) => Locate(position).Insertion;
 
     private static bool IsInside(MemberDeclarationSyntax member, int position) =>
-        position > member.SpanStart
+        position >= member.SpanStart
         && (position < member.Span.End || member.GetLastToken(includeZeroWidth: true).IsMissing);
 
     private (int Offset, Insertion? Insertion) Locate(int position)

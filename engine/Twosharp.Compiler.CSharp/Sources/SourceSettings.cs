@@ -50,17 +50,19 @@ internal sealed record SourceSettings(CSharpParseOptions ParseOptions, bool HasI
         );
     }
 
+    /// <summary>Returns the first offset at which a using may stand: behind `#define`, `#r` and `extern alias`.</summary>
+    public static int GetUsingsOffset(CompilationUnitSyntax root) =>
+        root.Externs.Count > 0
+            ? root.Externs.Span.End
+            : root.GetLeadingTrivia().LastOrDefault(trivia => trivia.IsDirective).FullSpan.End;
+
     /// <summary>Returns the directives to insert into a file, where the language version has no global usings.</summary>
     public IEnumerable<Insertion> GetImplicitUsingInsertions(CompilationUnitSyntax root)
     {
         if (!HasImplicitUsings || SupportsGlobalUsings)
             yield break;
 
-        // Usings must follow `#define` and `extern alias`.
-        var offset =
-            root.Externs.Count > 0
-                ? root.Externs.Span.End
-                : root.GetLeadingTrivia().LastOrDefault(trivia => trivia.IsDirective).FullSpan.End;
+        var offset = GetUsingsOffset(root);
         if (offset == root.FullSpan.End)
             yield break;
 
