@@ -15,7 +15,10 @@ for (var index = 0; index < sizes.Length; index++)
     count += Math.Max(sizes[index], 2);
 }
 var (low, high) = (sizes.Min(), sizes.Sum(size => size * 2));
-var groups = from item in items group item by item.Kind into kind select new { kind.Key, Count = kind.Count() };
+var groups =
+    from item in items
+    group item by item.Kind into kind
+    select new { kind.Key, Count = kind.Count() };
 Console.WriteLine(string.Join(", ", groups));
 try
 {
@@ -25,17 +28,29 @@ catch (InvalidOperationException exception)
 {
     Console.WriteLine(exception.Message);
 }
-Square(count)
+Square(count);
+count / 2;
 
 int Square(int value) => value * value;
 
-enum Kind { Tool, Refill }
+enum Kind
+{
+    Tool,
+    Refill,
+}
 
 record Item(string Name, decimal Price, Kind Kind = Kind.Tool);
 
-interface IShelf { int Count { get; } }
+interface IShelf
+{
+    int Count { get; }
+}
 
-struct Slot { public int Row, Column; }
+struct Slot
+{
+    public int Row,
+        Column;
+}
 
 /// <summary>Holds items.</summary>
 class Shelf<T>(List<T> items) : IShelf
@@ -73,6 +88,11 @@ class Shelf<T>(List<T> items) : IShelf
             default:
                 throw new InvalidOperationException("Unknown label");
         }
-        return Count switch { 0 => "empty", > 9 => "full", _ => log.ToString() };
+        return Count switch
+        {
+            0 => "empty",
+            > 9 => "full",
+            _ => log.ToString(),
+        };
     }
 }
