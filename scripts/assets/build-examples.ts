@@ -1,0 +1,4 @@
+import { writeGeneratedJson } from './generated-file';
+import { readExamples } from './read-examples';
+
+await writeGeneratedJson('apps/mobile/src/features/examples/generated/examples.json', await readExamples());

@@ -1,0 +1,3 @@
+import { bundlePage } from './bundle-page';
+
+await bundlePage('packages/scene-page/src/main.ts', 'packages/scene-page/generated/page.json');
