@@ -19,6 +19,7 @@ export interface EngineHostOptions {
   platform: HostPlatform;
   emit: (message: EngineMessage) => void;
   createRunController: (options: RunControllerOptions) => RunController;
+  moduleFactories?: ((context: HostContext) => HostModule)[];
   /** Called after a worker was terminated inside a loop. */
   requestRestart?: () => void;
 }
@@ -34,7 +35,7 @@ export class EngineHost {
   private isDisposed = false;
 
   constructor(private readonly options: EngineHostOptions) {
-    const { platform, requestRestart = () => {} } = options;
+    const { platform, requestRestart = () => {}, moduleFactories = HOST_MODULE_FACTORIES } = options;
     const { emit } = this;
     const reporter = new BuildReporter(emit);
     const createCompiler = (language: Language) =>
@@ -65,7 +66,7 @@ export class EngineHost {
       },
       callRunner: (method, json, payload) => runController.call(method, json, payload),
     };
-    this.modules = HOST_MODULE_FACTORIES.map((createModule) => createModule(context));
+    this.modules = moduleFactories.map((createModule) => createModule(context));
   }
 
   /** Resolves when the request has its reply or was superseded. A failure is sent as `requestFailed`. */
