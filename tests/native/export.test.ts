@@ -14,7 +14,12 @@ let outputDirectory: string;
 
 beforeAll(async () => {
   outputDirectory = await createTemporaryDirectory();
-  const options = ['--platform=ios', '--platform=android', '--source-maps', `--output-dir=${outputDirectory}`];
+  const options = [
+    '--platform=ios',
+    '--platform=android',
+    '--source-maps',
+    `--output-dir=${outputDirectory}`,
+  ];
   await runExpoCommand(['expo', 'export', ...options, ...BYTECODE_OPTIONS]);
 }, EXPORT_TIMEOUT_MS);
 

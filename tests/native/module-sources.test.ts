@@ -11,7 +11,8 @@ import { APP_DIRECTORY, MODULE_DIRECTORY } from './support';
 registerDynamicLanguage({ '.kt': kotlin, '.swift': swift });
 
 const readModuleFile = (path: string) => readFileSync(join(MODULE_DIRECTORY, path), 'utf8');
-const listMatches = (text: string, pattern: RegExp) => [...text.matchAll(pattern)].map((match) => match[1]).sort();
+const listMatches = (text: string, pattern: RegExp) =>
+  [...text.matchAll(pattern)].map((match) => match[1]).sort();
 
 /** Tree-sitter marks what it cannot parse with an ERROR node, and a token that it had to assume with an empty one. */
 function findSyntaxErrors(language: string, source: string): string[] {
@@ -63,7 +64,11 @@ describe.each([
 it('packages no file that Android would drop or unpack', () => {
   const paths = globSync('**', { cwd: join(MODULE_DIRECTORY, 'generated'), dot: true });
   expect(paths).toEqual(
-    expect.arrayContaining(['engine/index.html', 'engine/snapshots/csharp-0.bin', 'engine/snapshots/fsharp-0.bin']),
+    expect.arrayContaining([
+      'engine/index.html',
+      'engine/snapshots/csharp-0.bin',
+      'engine/snapshots/fsharp-0.bin',
+    ]),
   );
   expect(paths.filter((path) => /(^|\/)[._]|\.(gz|br)$/.test(path))).toEqual([]);
 });

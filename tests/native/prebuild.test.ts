@@ -12,7 +12,12 @@ const readProjectFile = (path: string) => readFile(join(projectDirectory, path),
 const listProjectFiles = (pattern: string) => glob(pattern, { cwd: projectDirectory });
 
 async function resolveEngineModule(platform: string) {
-  const output = await runExpoCommand(['expo-modules-autolinking', 'resolve', `--platform=${platform}`, '--json']);
+  const output = await runExpoCommand([
+    'expo-modules-autolinking',
+    'resolve',
+    `--platform=${platform}`,
+    '--json',
+  ]);
   return JSON.parse(output).modules.find(({ packageName }) => packageName === 'engine-host');
 }
 
@@ -39,7 +44,9 @@ describe('iOS', () => {
   });
 
   it('explains each permission, and asks for no other', async () => {
-    const descriptions = Object.entries(await readPlist('Info.plist')).filter(([key]) => /UsageDescription$/.test(key));
+    const descriptions = Object.entries(await readPlist('Info.plist')).filter(([key]) =>
+      /UsageDescription$/.test(key),
+    );
     expect(Object.fromEntries(descriptions)).toEqual({
       NSHealthShareUsageDescription: expect.stringContaining('Twosharp'),
       NSMotionUsageDescription: expect.stringContaining('Twosharp'),
@@ -50,7 +57,9 @@ describe('iOS', () => {
 
   it('has the HealthKit entitlement without background delivery', async () => {
     const entitlements = Object.keys(await readPlist('Twosharp.entitlements'));
-    expect(entitlements.filter((key) => key.includes('healthkit'))).toEqual(['com.apple.developer.healthkit']);
+    expect(entitlements.filter((key) => key.includes('healthkit'))).toEqual([
+      'com.apple.developer.healthkit',
+    ]);
   });
 
   it('allows Split View and every orientation', async () => {
@@ -85,9 +94,9 @@ describe('Android', () => {
   });
 
   it('asks only for sensors, vibration and reading health data', async () => {
-    const permissions = [...(await readManifest()).matchAll(/<uses-permission android:name="([^"]+)"\/>/g)].map(
-      ([, name]) => name.replace('android.permission.', ''),
-    );
+    const permissions = [
+      ...(await readManifest()).matchAll(/<uses-permission android:name="([^"]+)"\/>/g),
+    ].map(([, name]) => name.replace('android.permission.', ''));
     expect(permissions).toContain('health.READ_STEPS');
     // A development build loads its JavaScript over the network.
     const expectedPattern = /^(HIGH_SAMPLING_RATE_SENSORS|VIBRATE|INTERNET|health\.READ_\w+)$/;
@@ -102,11 +111,17 @@ describe('Android', () => {
   });
 
   it('opens files from other apps', async () => {
-    expect(await readManifest()).toMatch(/android\.intent\.action\.VIEW"(?:(?!<\/intent-filter>).)*android:mimeType/s);
+    expect(await readManifest()).toMatch(
+      /android\.intent\.action\.VIEW"(?:(?!<\/intent-filter>).)*android:mimeType/s,
+    );
   });
 
   it('has an icon and a splash image', async () => {
-    expect(await listProjectFiles('android/app/src/main/res/mipmap-*/ic_launcher_foreground.*')).not.toEqual([]);
-    expect(await listProjectFiles('android/app/src/main/res/drawable-*/splashscreen_logo.png')).not.toEqual([]);
+    expect(await listProjectFiles('android/app/src/main/res/mipmap-*/ic_launcher_foreground.*')).not.toEqual(
+      [],
+    );
+    expect(await listProjectFiles('android/app/src/main/res/drawable-*/splashscreen_logo.png')).not.toEqual(
+      [],
+    );
   });
 });

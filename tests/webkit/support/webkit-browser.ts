@@ -42,7 +42,11 @@ function readCpuTicks(sessionId: number): Map<string, number> {
   for (const processId of readdirSync('/proc').filter((name) => /^\d+$/.test(name))) {
     try {
       // The fields after the command's name, from the third on: see proc_pid_stat(5).
-      const fields = readFileSync(`/proc/${processId}/stat`, 'utf8').split(') ').at(-1)!.split(' ').map(Number);
+      const fields = readFileSync(`/proc/${processId}/stat`, 'utf8')
+        .split(') ')
+        .at(-1)!
+        .split(' ')
+        .map(Number);
       if (fields[3] === sessionId) ticksByProcess.set(processId, fields[11]! + fields[12]!);
     } catch {
       // The process has exited.
@@ -54,16 +58,27 @@ function readCpuTicks(sessionId: number): Map<string, number> {
 /** Starts WebKitGTK's MiniBrowser on a virtual display. */
 export async function launchWebKit(): Promise<WebKitBrowser> {
   const port = await findFreePort();
-  const driver = spawn('xvfb-run', ['--auto-servernum', 'WebKitWebDriver', '--host=127.0.0.1', `--port=${port}`], {
-    detached: true,
-    stdio: 'ignore',
-    env: { ...process.env, JSC_maxPerThreadStackUsage: String(WORKER_STACK_SIZE) },
-  });
+  const driver = spawn(
+    'xvfb-run',
+    ['--auto-servernum', 'WebKitWebDriver', '--host=127.0.0.1', `--port=${port}`],
+    {
+      detached: true,
+      stdio: 'ignore',
+      env: { ...process.env, JSC_maxPerThreadStackUsage: String(WORKER_STACK_SIZE) },
+    },
+  );
   await once(driver, 'spawn');
   const stopDriver = () => process.kill(-driver.pid!);
 
-  async function sendCommand<Result>(path: string, body: object | undefined, method = 'POST'): Promise<Result> {
-    const response = await fetch(`http://127.0.0.1:${port}/session${path}`, { method, body: JSON.stringify(body) });
+  async function sendCommand<Result>(
+    path: string,
+    body: object | undefined,
+    method = 'POST',
+  ): Promise<Result> {
+    const response = await fetch(`http://127.0.0.1:${port}/session${path}`, {
+      method,
+      body: JSON.stringify(body),
+    });
     const { value } = (await response.json()) as { value: Result };
     if (!response.ok) throw new Error(`WebDriver ${path} failed: ${JSON.stringify(value)}`);
     return value;
@@ -89,13 +104,15 @@ export async function launchWebKit(): Promise<WebKitBrowser> {
   const sessionId = await createSession();
   return {
     navigate: (url) => sendCommand(`/${sessionId}/url`, { url }),
-    evaluate: (expression) => sendCommand(`/${sessionId}/execute/sync`, { script: `return ${expression}`, args: [] }),
+    evaluate: (expression) =>
+      sendCommand(`/${sessionId}/execute/sync`, { script: `return ${expression}`, args: [] }),
     close: () => sendCommand(`/${sessionId}`, undefined, 'DELETE').finally(stopDriver),
     async measureCpuUsage(durationMs) {
       const ticksBefore = readCpuTicks(driver.pid!);
       await sleep(durationMs);
       let tickCount = 0;
-      for (const [processId, ticks] of readCpuTicks(driver.pid!)) tickCount += ticks - (ticksBefore.get(processId) ?? 0);
+      for (const [processId, ticks] of readCpuTicks(driver.pid!))
+        tickCount += ticks - (ticksBefore.get(processId) ?? 0);
       return tickCount / CLOCK_TICKS_PER_SECOND / (durationMs / 1000);
     },
   };

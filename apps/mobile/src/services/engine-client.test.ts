@@ -1,6 +1,11 @@
 import type { EngineMessage } from '@twosharp/protocol';
 
-import { createEngineClient, MAX_START_ATTEMPTS, START_TIMEOUT_MS, type EnginePageListener } from './engine-client';
+import {
+  createEngineClient,
+  MAX_START_ATTEMPTS,
+  START_TIMEOUT_MS,
+  type EnginePageListener,
+} from './engine-client';
 
 function createClient() {
   const listeners: EnginePageListener[] = [];

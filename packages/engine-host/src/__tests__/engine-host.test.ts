@@ -4,7 +4,14 @@ import { MAX_HOLD_MS } from '../build-reporter';
 import { MAX_COMPILER_HEAP_SIZE, MIN_CALLS_BEFORE_REPLACEMENT } from '../compiler/compiler-client';
 import { createFakeHost, flushTasks } from './fake-host';
 
-const ERROR = { path: 'Main.csx', line: 1, column: 1, severity: 'error', code: 'CS1002', message: '; expected' };
+const ERROR = {
+  path: 'Main.csx',
+  line: 1,
+  column: 1,
+  severity: 'error',
+  code: 'CS1002',
+  message: '; expected',
+};
 
 let host: ReturnType<typeof createFakeHost>;
 
@@ -68,7 +75,12 @@ describe('scheduling', () => {
     await host.sendLanguageRequest('getCompletions', 'completions');
     await host.compile('second');
     for (let replyCount = 0; replyCount < 3; replyCount++) await worker.succeed();
-    expect(worker.calls.map(({ method }) => method)).toEqual(['compile', 'compile', 'getCompletions', 'getSemanticTokens']);
+    expect(worker.calls.map(({ method }) => method)).toEqual([
+      'compile',
+      'compile',
+      'getCompletions',
+      'getSemanticTokens',
+    ]);
   });
 
   it('fails a waiting completion request when a newer one arrives', async () => {
@@ -103,7 +115,11 @@ describe('reporting', () => {
     const inlineValues = [{ path: 'Main.csx', line: 1, text: '5' }];
     host.emitRunMessage({ type: 'runState', state: 'running', error: null });
     host.emitRunMessage({ type: 'inlineValues', buildId: 'first', inlineValues });
-    expect(host.messages.slice(-3)).toMatchObject([{ type: 'built', inlineValues }, { type: 'runState' }, { type: 'inlineValues' }]);
+    expect(host.messages.slice(-3)).toMatchObject([
+      { type: 'built', inlineValues },
+      { type: 'runState' },
+      { type: 'inlineValues' },
+    ]);
   });
 
   it('does not let built wait for a slow program', async () => {
@@ -133,7 +149,9 @@ describe('replacement of a compiler', () => {
 
   it('reports a diagnostic for a build that kills a new worker, and serves the next build', async () => {
     await (await startFirstBuild()).crash();
-    expect(host.getMessages('built')).toMatchObject([{ diagnostics: [{ code: 'TS0900', path: 'Main.csx' }] }]);
+    expect(host.getMessages('built')).toMatchObject([
+      { diagnostics: [{ code: 'TS0900', path: 'Main.csx' }] },
+    ]);
     await host.compile('second');
     await host.workers[1].becomeReady();
     await host.workers[1].succeed();
@@ -190,7 +208,10 @@ describe('the build that Watch compiles against', () => {
     await flushTasks();
     await host.workers[1].becomeReady();
     await host.workers[1].succeed();
-    expect(host.workers[1].calls).toMatchObject([{ request: { buildId: 'first' } }, { method: 'compileWatch' }]);
+    expect(host.workers[1].calls).toMatchObject([
+      { request: { buildId: 'first' } },
+      { method: 'compileWatch' },
+    ]);
   });
 
   it('is the running one after a superseded build succeeded', async () => {

@@ -61,7 +61,8 @@ export function createFakeHost() {
       const worker = new FakeCompilerWorker(listener);
       workers.push(worker);
       return {
-        postMessage: ({ method, json }: CompilerCall) => worker.calls.push({ method, request: JSON.parse(json) }),
+        postMessage: ({ method, json }: CompilerCall) =>
+          worker.calls.push({ method, request: JSON.parse(json) }),
         terminate: () => (worker.isTerminated = true),
       };
     },
