@@ -80,8 +80,6 @@ export const watchRequestSchemas = [
     expression: z.string(),
     /** The name by which later entries reach the result. */
     name: z.string().optional(),
-    /** Waits for the next run, for entries that are restored with a project. */
-    isDeferred: z.boolean().optional(),
   }),
   /** Without `entryId`, removes every entry. */
   z.object({ type: z.literal('removeWatch'), entryId: z.string().optional() }),

@@ -1,4 +1,4 @@
-import { type ComponentType, type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { Platform, type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
 import { createStyles, radius, typography, useTheme } from '@/theme';
@@ -25,8 +25,6 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** Monospace, without autocorrection or curly quotes. */
   isCode?: boolean;
   trailing?: ReactNode;
-  /** A `PanelSheet` needs its own input component to follow the keyboard. */
-  Input?: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 }
@@ -38,7 +36,6 @@ export function TextField({
   icon,
   isCode,
   trailing,
-  Input = TextInput,
   style,
   onFocus,
   onBlur,
@@ -56,7 +53,7 @@ export function TextField({
       )}
       <View style={[styles.field, isFocused && styles.focusedField, !!error && styles.invalidField]}>
         {icon && <Icon name={icon} size={18} color="tertiaryForeground" />}
-        <Input
+        <TextInput
           aria-label={label}
           placeholderTextColor={colors.tertiaryForeground}
           keyboardAppearance={scheme}

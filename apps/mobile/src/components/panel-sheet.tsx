@@ -1,0 +1,122 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { createContext, type ReactNode, use, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+
+import { createStyles, metrics, motion, radius } from '@/theme';
+
+import { useBackButton } from './use-back-button';
+
+const HANDLE_HEIGHT = 56;
+const HALF_HEIGHT_RATIO = 0.55;
+
+export const getHalfSheetHeight = (containerHeight: number) =>
+  Math.round(containerHeight * HALF_HEIGHT_RATIO);
+
+interface PanelSheetProps {
+  label: string;
+  isFull: boolean;
+  onFullChange: (isFull: boolean) => void;
+  onClose: () => void;
+  onContainerHeightChange?: (height: number) => void;
+  /** Drawn in the area that drags the sheet. */
+  header: ReactNode;
+  /** Narrows the area that the sheet covers, which is its whole parent by default. */
+  style?: StyleProp<ViewStyle>;
+  testID: string;
+  children: ReactNode;
+}
+
+/** A half or full bottom sheet that leaves the screen behind it usable. It is open while it is mounted. */
+export function PanelSheet({ onContainerHeightChange, style, ...props }: PanelSheetProps) {
+  const [containerHeight, setContainerHeight] = useState(0);
+  useBackButton(props.onClose);
+  return (
+    <View
+      style={[useStyles().container, style]}
+      onLayout={({ nativeEvent: { layout } }) => {
+        setContainerHeight(layout.height);
+        onContainerHeightChange?.(layout.height);
+      }}
+    >
+      {containerHeight > 0 && <MeasuredSheet containerHeight={containerHeight} {...props} />}
+    </View>
+  );
+}
+
+// The library takes a component for the handle. A context lets it stay the same one from render to render.
+const HeaderContext = createContext<ReactNode>(null);
+
+function Handle() {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.grabber} />
+      {use(HeaderContext)}
+    </View>
+  );
+}
+
+function MeasuredSheet({
+  containerHeight,
+  label,
+  isFull,
+  onFullChange,
+  onClose,
+  header,
+  testID,
+  children,
+}: PanelSheetProps & { containerHeight: number }) {
+  const styles = useStyles();
+  const position = useSharedValue(containerHeight);
+  const halfHeight = getHalfSheetHeight(containerHeight);
+  // The library lays content out at the full height. Fitting it to the visible part keeps footers on screen.
+  const contentStyle = useAnimatedStyle(() => ({
+    height: Math.max(halfHeight, containerHeight - position.get()) - HANDLE_HEIGHT,
+  }));
+  return (
+    <HeaderContext value={header}>
+      <BottomSheet
+        index={isFull ? 1 : 0}
+        snapPoints={[halfHeight, containerHeight]}
+        animatedPosition={position}
+        animationConfigs={motion.spring}
+        enableDynamicSizing={false}
+        enablePanDownToClose
+        // A drag in the content belongs to its lists and to the running program.
+        enableContentPanningGesture={false}
+        handleComponent={Handle}
+        accessible={false}
+        backgroundStyle={styles.background}
+        onChange={(index) => index >= 0 && onFullChange(index === 1)}
+        onClose={onClose}
+      >
+        <Animated.View role="region" aria-label={label} testID={testID} style={contentStyle}>
+          {children}
+        </Animated.View>
+      </BottomSheet>
+    </HeaderContext>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  container: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
+  background: {
+    borderTopLeftRadius: radius.pane,
+    borderTopRightRadius: radius.pane,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    borderWidth: metrics.hairline,
+    borderColor: colors.outlineColor,
+    backgroundColor: colors.panelBackground,
+  },
+  handle: { height: HANDLE_HEIGHT, justifyContent: 'space-between' },
+  grabber: {
+    alignSelf: 'center',
+    width: 38,
+    height: 4,
+    marginTop: 6,
+    borderRadius: 2,
+    backgroundColor: colors.checkboxBorderColor,
+  },
+}));

@@ -1,0 +1,71 @@
+import type { Language } from '@twosharp/protocol';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+
+import { IconButton } from '@/components/button';
+import { PanelSheet } from '@/components/panel-sheet';
+import { SheetHeader } from '@/components/sheet';
+import { useWorkspaceStore } from '@/features/projects/workspace-store';
+import { useIsWideWindow } from '@/theme';
+
+import { type DocsPage, useDocsStore } from './docs-store';
+import { GuidePage } from './guide-page';
+import { SearchPage } from './search-page';
+import { SymbolPage } from './symbol-page';
+
+/** Offline documentation, over the lower or right part of its parent. */
+export function DocsPanel() {
+  const { isOpen, isFull, pages, setFull, pushPage, popPage, close } = useDocsStore((state) => state);
+  const language = useWorkspaceStore((state) => state.project?.language ?? 'csharp');
+  const isWide = useIsWideWindow();
+  useEffect(() => close, [close]);
+  useEffect(() => {
+    if (isOpen) void KeyboardController.dismiss();
+  }, [isOpen]);
+
+  const page = pages.at(-1);
+  if (!isOpen || !page) return null;
+  const header = (
+    <SheetHeader title="Docs" onClose={close} onBack={pages.length > 1 ? popPage : undefined}>
+      {pages.length > 1 ? (
+        <IconButton label="Close Docs" icon="close" variant="secondary" onPress={close} />
+      ) : (
+        page.kind !== 'search' && (
+          <IconButton
+            label="Search the docs"
+            icon="search"
+            variant="secondary"
+            onPress={() => pushPage({ kind: 'search' })}
+          />
+        )
+      )}
+    </SheetHeader>
+  );
+  return (
+    <PanelSheet
+      label="Docs"
+      testID="docs-panel"
+      isFull={isFull}
+      onFullChange={setFull}
+      onClose={close}
+      header={header}
+      style={isWide && styles.wide}
+    >
+      <PageContent key={JSON.stringify(page)} page={page} language={language} />
+    </PanelSheet>
+  );
+}
+
+function PageContent({ page, language }: { page: DocsPage; language: Language }) {
+  switch (page.kind) {
+    case 'search':
+      return <SearchPage language={language} />;
+    case 'symbol':
+      return <SymbolPage symbol={page.symbol} />;
+    case 'guide':
+      return <GuidePage language={language} chapterIndex={page.chapterIndex} />;
+  }
+}
+
+const styles = StyleSheet.create({ wide: { left: 'auto', width: 360 } });
