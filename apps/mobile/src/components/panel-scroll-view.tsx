@@ -1,9 +1,13 @@
+import type { Ref } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 
 import { metrics } from '@/theme';
 
 /** The scrolling content of a panel. */
-export function PanelScrollView({ contentContainerStyle, ...props }: ScrollViewProps) {
+export function PanelScrollView({
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

@@ -1,0 +1,71 @@
+import { useIsFocused } from 'expo-router';
+import { useRef } from 'react';
+import { type ScrollView, StyleSheet } from 'react-native';
+
+import { Banner } from '@/components/banner';
+import { PanelScrollView } from '@/components/panel-scroll-view';
+import { Text } from '@/components/text';
+
+import { EntryCard } from './entry-card';
+import { ProgramCard } from './program-card';
+import { RecordedValuesCard } from './recorded-values-card';
+import { useWatchRefresh } from './use-watch-refresh';
+import { WatchFooter } from './watch-footer';
+import { useWatchStore } from './watch-store';
+
+export function WatchEntries() {
+  const entries = useWatchStore((state) => state.entries);
+  const inspectedLine = useWatchStore((state) => state.inspectedLine);
+  const saveError = useWatchStore((state) => state.saveError);
+  const saveEntries = useWatchStore((state) => state.saveEntries);
+  const revealedEntryId = useWatchStore((state) => state.revealedEntryId);
+  const hasRevealedResult = useWatchStore(
+    (state) => state.results[state.revealedEntryId ?? ''] !== undefined,
+  );
+  const update = useWatchStore((state) => state.update);
+  const scrollRef = useRef<ScrollView>(null);
+  useWatchRefresh(useIsFocused() && entries.length > 0);
+
+  function revealEntry(offset: number): void {
+    scrollRef.current?.scrollTo({ y: offset - 8 });
+    // The card grows when its result arrives, which calls this again.
+    if (hasRevealedResult) update({ revealedEntryId: null });
+  }
+
+  return (
+    <>
+      <PanelScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+        {!!saveError && (
+          <Banner
+            tone="error"
+            title="The entries aren’t saved"
+            message={saveError}
+            action={{ label: 'Try again', onPress: saveEntries }}
+          />
+        )}
+        {inspectedLine && <RecordedValuesCard {...inspectedLine} />}
+        <ProgramCard />
+        {entries.map((entry) => (
+          <EntryCard
+            key={entry.entryId}
+            entry={entry}
+            onLayout={({ nativeEvent }) =>
+              entry.entryId === revealedEntryId && revealEntry(nativeEvent.layout.y)
+            }
+          />
+        ))}
+        {entries.length === 0 && (
+          <Text variant="label" color="tertiaryForeground" style={styles.hint}>
+            Look inside the running program: add an expression, or tap a grey value beside your code.
+          </Text>
+        )}
+      </PanelScrollView>
+      <WatchFooter />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 8, padding: 10, paddingTop: 4 },
+  hint: { padding: 12, textAlign: 'center' },
+});

@@ -1,0 +1,84 @@
+import { useWindowDimensions, View } from 'react-native';
+
+import { IconButton } from '@/components/button';
+import { PanelSheet } from '@/components/panel-sheet';
+import { SheetHeader } from '@/components/sheet';
+import { createStyles, metrics, radius, useIsWideWindow } from '@/theme';
+
+import { CallForm } from './form/call-form';
+import { FORM_TITLES, useCallFormStore } from './form/call-form-store';
+import { WatchEntries } from './watch-entries';
+import { useWatchStore } from './watch-store';
+
+const PANE_WIDTH = 320;
+const NARROW_PANE_WIDTH = 260;
+const NARROW_PANE_BREAKPOINT = 790;
+
+/** Watch: a pane at the end of its parent's row in a wide window, and a sheet over its parent in a narrow one. */
+export function WatchPanel() {
+  const styles = useStyles();
+  const windowWidth = useWindowDimensions().width;
+  const isWide = useIsWideWindow();
+  const isOpen = useWatchStore((state) => state.isOpen);
+  const isFull = useWatchStore((state) => state.isFull);
+  const setOpen = useWatchStore((state) => state.setOpen);
+  const update = useWatchStore((state) => state.update);
+  const formKind = useCallFormStore((state) => state.kind);
+  const goBack = useCallFormStore((state) => state.goBack);
+  if (!isOpen) return null;
+
+  const close = () => setOpen(false);
+  const header = (
+    <SheetHeader
+      title={formKind ? FORM_TITLES[formKind] : 'Watch'}
+      onClose={close}
+      onBack={formKind ? goBack : undefined}
+    >
+      {!isWide && (
+        <IconButton
+          label={isFull ? 'Shrink Watch' : 'Expand Watch'}
+          icon={isFull ? 'chevron-down' : 'chevron-up'}
+          variant="secondary"
+          onPress={() => update({ isFull: !isFull })}
+        />
+      )}
+    </SheetHeader>
+  );
+  const content = formKind ? <CallForm kind={formKind} /> : <WatchEntries />;
+
+  return isWide ? (
+    <View
+      role="region"
+      aria-label="Watch"
+      testID="watch-panel"
+      style={[styles.pane, { width: windowWidth < NARROW_PANE_BREAKPOINT ? NARROW_PANE_WIDTH : PANE_WIDTH }]}
+    >
+      {header}
+      {content}
+    </View>
+  ) : (
+    <PanelSheet
+      label="Watch"
+      testID="watch-panel"
+      isFull={isFull}
+      onFullChange={(isSheetFull) => update({ isFull: isSheetFull })}
+      onContainerHeightChange={(containerHeight) => update({ containerHeight })}
+      onClose={close}
+      header={header}
+    >
+      {content}
+    </PanelSheet>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  pane: {
+    margin: 10,
+    paddingVertical: 6,
+    borderRadius: radius.pane,
+    borderWidth: metrics.hairline,
+    borderColor: colors.outlineColor,
+    backgroundColor: colors.panelBackground,
+    overflow: 'hidden',
+  },
+}));

@@ -1,0 +1,163 @@
+import {
+  type InlineValue,
+  type MessageOf,
+  watchKindSchema,
+  type WatchNode,
+  watchNodeSchema,
+} from '@twosharp/protocol';
+import { randomUUID } from 'expo-crypto';
+import { z } from 'zod';
+
+import { defineProjectDocument } from '@/features/projects/storage/documents';
+import { getRunStore } from '@/features/run/run-store';
+import { defineStore } from '@/state/define-store';
+
+import { findChangedPaths } from './tree/changed-paths';
+
+export const MAX_ENTRY_COUNT = 100;
+
+const watchEntrySchema = z.object({
+  entryId: z.string(),
+  kind: watchKindSchema,
+  expression: z.string(),
+  /** The name of an instance. */
+  name: z.string().optional(),
+});
+export type WatchEntry = z.infer<typeof watchEntrySchema>;
+
+// Results are never stored: they are evaluated again, and they may hold health data.
+const entriesDocument = defineProjectDocument({
+  name: 'watch',
+  label: 'Watch entries',
+  version: 1,
+  schema: z.array(watchEntrySchema),
+});
+
+export interface WatchResult {
+  node: WatchNode | null;
+  error: string | null;
+  /** The nodes whose text differs from the previous result's. */
+  changedPaths: ReadonlySet<string>;
+}
+
+export interface WatchState {
+  entries: WatchEntry[];
+  /** By entry id. An entry has none until the program has run. */
+  results: Readonly<Record<string, WatchResult>>;
+  saveError: string | null;
+  /** The tapped line whose recorded values are shown in full. */
+  inspectedLine: Pick<InlineValue, 'path' | 'line'> | null;
+  /** The new entry that the list has yet to scroll to. */
+  revealedEntryId: string | null;
+  /** The text of the expression field, and the entry that it will replace. */
+  draft: { expression: string; entryId?: string };
+  isOpen: boolean;
+  isFull: boolean;
+  /** The height of the area that the sheet rises in. */
+  containerHeight: number;
+  setOpen: (isOpen: boolean) => void;
+  /** Adds the entry, or replaces the one with its id, and evaluates it. */
+  putEntry: (entry: Omit<WatchEntry, 'entryId'> & { entryId?: string }) => void;
+  removeEntry: (entryId: string) => void;
+  setExpanded: (entryId: string, path: string, isExpanded: boolean) => void;
+  /** Watches a top-level variable, or shows the recorded values of any other line. */
+  inspectInlineValue: (value: InlineValue) => void;
+  saveEntries: () => void;
+  update: (
+    changes: Partial<
+      Pick<WatchState, 'inspectedLine' | 'revealedEntryId' | 'draft' | 'isFull' | 'containerHeight'>
+    >,
+  ) => void;
+}
+
+const EMPTY_PROJECT_STATE = {
+  entries: [],
+  results: {},
+  saveError: null,
+  inspectedLine: null,
+  revealedEntryId: null,
+  draft: { expression: '' },
+};
+
+export const [useWatchStore, getWatchStore] = defineStore<WatchState>((services) => (set, get) => {
+  const { engine } = services;
+  const runStore = getRunStore(services);
+  let loading = Promise.resolve();
+
+  const sendEntry = (entry: WatchEntry) => engine.send({ type: 'watch', ...entry });
+
+  async function loadEntries(projectId: string): Promise<void> {
+    const storedEntries = (await entriesDocument.read(services, projectId)) ?? [];
+    if (projectId !== runStore.getState().projectId) return;
+    set({ entries: [...storedEntries, ...get().entries] });
+    storedEntries.forEach(sendEntry);
+  }
+
+  function switchProject(projectId: string | null): void {
+    if (get().entries.length > 0) engine.send({ type: 'removeWatch' });
+    set(EMPTY_PROJECT_STATE);
+    if (projectId) loading = loadEntries(projectId);
+    else set({ isOpen: false });
+  }
+
+  async function saveEntries(): Promise<void> {
+    const { projectId } = runStore.getState();
+    await loading;
+    if (!projectId || projectId !== runStore.getState().projectId) return;
+    const saveError = await entriesDocument.write(services, projectId, get().entries).then(
+      () => null,
+      (error: Error) => error.message,
+    );
+    set({ saveError });
+  }
+
+  function receiveResult({ entryId, resultJson, error }: MessageOf<'watch'>): void {
+    if (!get().entries.some((entry) => entry.entryId === entryId)) return;
+    const node = resultJson === null ? null : watchNodeSchema.parse(JSON.parse(resultJson));
+    const changedPaths = findChangedPaths(get().results[entryId]?.node ?? null, node);
+    set({ results: { ...get().results, [entryId]: { node, error, changedPaths } } });
+  }
+
+  engine.subscribe((message) => {
+    if (message.type === 'watch') receiveResult(message);
+    if (message.type === 'engineRestarted') get().entries.forEach(sendEntry);
+  });
+  runStore.subscribe(({ projectId }, previous) => {
+    if (projectId !== previous.projectId) switchProject(projectId);
+  });
+  const { projectId } = runStore.getState();
+  if (projectId) loading = loadEntries(projectId);
+
+  return {
+    ...EMPTY_PROJECT_STATE,
+    isOpen: false,
+    isFull: false,
+    containerHeight: 0,
+    setOpen: (isOpen) => set({ isOpen, isFull: false }),
+    putEntry({ entryId = randomUUID(), ...fields }) {
+      const entry = { entryId, ...fields };
+      const { entries } = get();
+      const isNew = entries.every((other) => other.entryId !== entryId);
+      if (isNew && entries.length >= MAX_ENTRY_COUNT) return;
+      if (isNew) set({ entries: [...entries, entry], revealedEntryId: entryId });
+      else set({ entries: entries.map((other) => (other.entryId === entryId ? entry : other)) });
+      sendEntry(entry);
+      void saveEntries();
+    },
+    removeEntry(entryId) {
+      set({ entries: get().entries.filter((entry) => entry.entryId !== entryId) });
+      engine.send({ type: 'removeWatch', entryId });
+      void saveEntries();
+    },
+    setExpanded: (entryId, path, isExpanded) =>
+      engine.send({ type: 'expandWatch', entryId, path, isExpanded }),
+    inspectInlineValue({ path, line, watchExpression }) {
+      set({ isOpen: true, inspectedLine: watchExpression ? null : { path, line } });
+      if (watchExpression && get().entries.every(({ expression }) => expression !== watchExpression)) {
+        get().putEntry({ kind: 'expression', expression: watchExpression });
+      }
+    },
+    saveEntries: () => void saveEntries(),
+    update: (changes) => set(changes),
+  };
+});
