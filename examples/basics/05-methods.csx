@@ -1,0 +1,28 @@
+// Methods
+// Give a piece of work a name, and reuse it.
+
+// A method takes parameters and returns
+// a result. This one returns a bool.
+bool IsPrime(int number)
+{
+    for (var d = 2; d * d <= number; d++)
+    {
+        // % gives the remainder of a division.
+        if (number % d == 0)
+            return false;
+    }
+    return number > 1;
+}
+
+// A method may call itself. With =>, its
+// body is a single expression.
+long Factorial(int n) =>
+    n <= 1 ? 1 : n * Factorial(n - 1);
+
+// Try: test the year you were born.
+var year = 2027;
+var isPrimeYear = IsPrime(year);
+
+var orders = Factorial(10);
+Console.WriteLine($"Prime: {isPrimeYear}");
+Console.WriteLine($"10 books, {orders} orders");

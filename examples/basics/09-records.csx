@@ -1,0 +1,29 @@
+// Records and patterns
+// Describe data, then match on its shape.
+
+// Try: make the parcel heavier.
+var parcel = new Parcel("Oslo", 1.5, false);
+
+// "with" makes a copy with some changes.
+var rushed = parcel with { IsExpress = true };
+
+// Records are equal when their values are.
+var twin = new Parcel("Oslo", 1.5, false);
+var isSame = parcel == twin;
+
+var price = GetPrice(parcel);
+var rushedPrice = GetPrice(rushed);
+Console.WriteLine(parcel);
+Console.WriteLine($"{price} or {rushedPrice}");
+
+// A pattern tests an object's properties.
+int GetPrice(Parcel item) => item switch
+{
+    { Kilos: > 20 } => 40,
+    { IsExpress: true } => 15,
+    { City: "Oslo", Kilos: < 2 } => 4,
+    _ => 8,
+};
+
+record Parcel(
+    string City, double Kilos, bool IsExpress);

@@ -1,0 +1,27 @@
+// Exceptions
+// Catch what goes wrong and carry on.
+
+// Try: add "99999999999". Nothing catches
+// that one, so the editor shows the crash.
+string[] answers = ["4", "0", "six", "3"];
+
+int ShareSweets(string people) =>
+    24 / int.Parse(people);
+
+foreach (var answer in answers)
+{
+    Console.Write($"{answer} people: ");
+    try
+    {
+        var each = ShareSweets(answer);
+        Console.WriteLine($"{each} each");
+    }
+    catch (FormatException)
+    {
+        Console.WriteLine("use digits");
+    }
+    catch (DivideByZeroException)
+    {
+        Console.WriteLine("all mine!");
+    }
+}

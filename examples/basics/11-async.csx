@@ -1,0 +1,22 @@
+// Async and await
+// Wait for several slow things at once.
+
+async Task<string> Cook(string dish, int ms)
+{
+    Console.WriteLine($"Starting the {dish}");
+    // await lets other work run meanwhile.
+    await Task.Delay(ms);
+    Console.WriteLine($"Finished the {dish}");
+    return dish;
+}
+
+// Calling an async method starts it.
+// Try: make the toast the slowest.
+var eggs = Cook("eggs", 900);
+var toast = Cook("toast", 300);
+var tea = Cook("tea", 600);
+
+// This takes 900 ms, not 1,800.
+var meal = await Task.WhenAll(eggs, toast, tea);
+
+Console.WriteLine(string.Join(" + ", meal));

@@ -1,0 +1,27 @@
+// Record types
+// Group values, and copy them with changes.
+
+type Hero =
+    { Name: string
+      Level: int
+      Health: int }
+
+// F# knows the type from the field names.
+let hero =
+    { Name = "Mira"; Level = 1; Health = 30 }
+
+// A record never changes: "with" copies it.
+let hit damage h =
+    { h with Health = h.Health - damage }
+
+let levelUp h =
+    { h with Level = h.Level + 1 }
+
+// Try: face a stronger monster.
+let veteran = hero |> hit 12 |> levelUp
+
+// The first record is as it was.
+let healthBefore = hero.Health
+let isAlive = veteran.Health > 0
+
+printfn "%A" veteran

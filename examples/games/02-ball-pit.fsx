@@ -1,0 +1,47 @@
+// Ball pit
+// Drag to pour bouncing balls over the pegs.
+#r "Twosharp.Game2D"
+open Twosharp.Game2D
+open Twosharp.Scenes
+open Twosharp.UI
+
+// Try: 0.0 is clay and 0.95 is rubber.
+let bounce = 0.55
+
+let scene = Scene(Horizon = Colors.Indigo)
+let random = System.Random()
+scene.AddWalls(top = false)
+
+// A static body never falls.
+for row in 0..3 do
+    for column in 0 .. 3 - row % 2 do
+        let peg = CircleNode(7.0)
+        let x = 45 + column * 90 + row % 2 * 45
+        peg.MoveTo(float x, 240 + row * 75)
+        peg.Body <- Body.Static()
+        scene.Add peg
+
+let drop x y =
+    let size = float (random.Next(24, 42))
+    let ball = SpriteNode(Texture.Ball, size)
+    let hue = scene.Time * 90.0
+    ball.Color <- Color.FromHsl(hue, 0.85, 0.6)
+    ball.MoveTo(x + random.NextDouble(), y)
+
+    // A dynamic body falls and bounces.
+    ball.Body <- Body.Dynamic(bounce)
+    ball.Run(
+        Actions.Wait 8.0,
+        Actions.FadeOut 0.3,
+        Actions.Remove())
+    scene.Add ball
+
+scene.Every(0.1, fun () ->
+    match scene.Touches with
+    | [||] -> ()
+    | all -> drop all[0].X all[0].Y)
+
+scene.Every(0.25, fun () ->
+    drop (180.0 + 120.0 * sin scene.Time) 670.0)
+
+scene.Show()

@@ -1,0 +1,91 @@
+// Flappy flight
+// Tap to flap between the pipes.
+#r "Twosharp.Game2D"
+open Twosharp.Game2D
+open Twosharp.Scenes
+open Twosharp.UI
+
+// Try: a wider gap or a stronger flap.
+let gap = 180.0
+let flap = 400.0
+
+let scene = Scene(GravityY = -1300.0)
+scene.Background <- Colors.Blue
+scene.Horizon <- Color.FromHex "#BFE6FF"
+let random = System.Random()
+
+for i in 0..3 do
+    let cloud = SpriteNode(Texture.Cloud, 110.0)
+    cloud.MoveTo(i * 110, 150 + i * 230 % 400)
+    cloud.Opacity <- 0.8
+    scene.Add cloud
+
+let grass = RectangleNode(360, 60, Colors.Lime)
+grass.MoveTo(180, 30)
+grass.ZIndex <- 1
+grass.Body <- Body.Static()
+
+let bird = SpriteNode(Texture.Bird, 44.0)
+bird.Body <- Body.Dynamic()
+let label = LabelNode("", 32, ZIndex = 1)
+label.MoveTo(180, 560)
+scene.Add(grass, bird, label)
+
+let mutable score = 0
+
+let addPipe y =
+    let pipe = SpriteNode(Texture.Pipe, 64, 500)
+    pipe.Name <- "pipe"
+    pipe.MoveTo(400, y)
+    // A sensor notices contacts, but is not
+    // solid.
+    pipe.Body <- Body.Sensor()
+    pipe.Run(
+        Actions.MoveBy(-450, 0, 3),
+        Actions.Remove())
+    scene.Add pipe
+    pipe
+
+let addPipes () =
+    let middle = float (random.Next(200, 480))
+    addPipe (middle + gap / 2. + 250.) |> ignore
+    let low = addPipe (middle - gap / 2. - 250.)
+    // By then, the bird has passed this pair.
+    low.Run(
+        Actions.Wait 2.3,
+        Actions.Call(fun () ->
+            score <- score + 1
+            label.Text <- string score
+            scene.Play Sound.Coin))
+
+let reset () =
+    for pipe in scene.FindAll "pipe" do
+        pipe.Remove()
+    bird.MoveTo(100, 340)
+    score <- 0
+    label.Text <- "0"
+
+let jump () =
+    if scene.IsPaused then reset ()
+    scene.IsPaused <- false
+    // There is no way over the pipes.
+    if bird.Y < 600 then
+        bird.Body.SetVelocity(0, flap)
+    scene.Play Sound.Jump
+
+bird.OnContact(fun _ ->
+    scene.IsPaused <- true
+    label.Text <- $"Score {score}\nTap to retry"
+    scene.Play Sound.Lose)
+
+scene.OnUpdate(fun _ ->
+    bird.Rotation <- bird.Body.VelocityY / 15.)
+
+scene.OnTouchDown(fun _ -> jump ())
+scene.OnKeyDown(fun _ -> jump ())
+scene.Every(1.6, addPipes)
+
+reset ()
+label.Text <- "Tap to flap"
+scene.IsPaused <- true
+scene.Show()
