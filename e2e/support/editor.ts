@@ -1,15 +1,12 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type FrameLocator, type Locator, type Page } from '@playwright/test';
 
 export type RunStateLabel =
   'Starting' | 'Building' | 'Running' | 'Error' | 'Paused' | 'Stopped' | 'Not running';
 
-/** Drives the Editor screen. The locators work with Playwright's waiting assertions. */
-export function getEditor(page: Page) {
-  const screen = page.getByTestId('editor-screen').last();
-  const frame = screen.frameLocator('[data-testid=code-view]');
+/** Drives the editor page, which is `frame`. The locators work with Playwright's waiting assertions. */
+export function getCodeEditor(page: Page, frame: FrameLocator | Page) {
   const content = frame.locator('.cm-content');
   const lines = frame.locator('.cm-line');
-  const runState = screen.getByTestId('run-state');
 
   /** Returns the lines that are drawn, which are all of a short file, with their values and bubbles. */
   const readLines = () =>
@@ -49,7 +46,6 @@ export function getEditor(page: Page) {
     frame,
     content,
     lines,
-    runState,
     inlineValues: frame.locator('.inline-value'),
     bubbles: frame.locator('.bubble'),
     completions: frame.getByRole('option'),
@@ -106,7 +102,6 @@ export function getEditor(page: Page) {
     getToken: (text: string, index = 0): Locator => lines.getByText(text, { exact: true }).nth(index),
 
     expectText: (text: string) => expect.poll(getText).toBe(text),
-    expectRunState: (label: RunStateLabel) => expect(runState).toHaveText(label),
 
     /** Waits until `line` has this value: exactly for a string, or a match. Null means no value. */
     expectValue: (line: number, value: string | RegExp | null) =>
@@ -117,6 +112,17 @@ export function getEditor(page: Page) {
     /** Waits for a bubble under `line` that contains `text`. */
     expectBubble: (line: number, text: string | RegExp) =>
       expect.poll(async () => (await readLines())[line - 1]?.bubbles.join('\n') ?? '').toMatch(text),
+  };
+}
+
+/** Drives the Editor screen and the page inside it. */
+export function getEditor(page: Page) {
+  const screen = page.getByTestId('editor-screen').last();
+  const runState = screen.getByTestId('run-state');
+  return {
+    ...getCodeEditor(page, screen.frameLocator('[data-testid=code-view]')),
+    runState,
+    expectRunState: (label: RunStateLabel) => expect(runState).toHaveText(label),
 
     /** Chooses an entry of the More menu, such as "Project settings". */
     async chooseMenuItem(name: string) {

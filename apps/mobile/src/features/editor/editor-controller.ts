@@ -40,7 +40,7 @@ export class EditorController {
     this.workspace = getWorkspaceStore(services);
     this.files = new FileSync(this.workspace, this.send);
     this.annotations = new AnnotationSync(services, this.files, this.send);
-    this.queries = new LanguageQueries(services, this.send);
+    this.queries = new LanguageQueries(services, projectId, this.files, this.send);
   }
 
   /** Follows the stores until the returned function is called. */
@@ -61,6 +61,7 @@ export class EditorController {
       unsubscribeFromWorkspace();
       unsubscribeFromRun();
       this.annotations.dispose();
+      this.queries.dispose();
     };
   }
 
@@ -191,6 +192,7 @@ export class EditorController {
     if (!this.isActive()) return;
     this.files.synchronize();
     this.annotations.synchronize();
+    void this.queries.restoreSemanticTokens();
   }
 
   private handleChange(event: EditorEventOf<'changed'>): void {

@@ -1,0 +1,176 @@
+// The editor page alone, with the test in the role of the app.
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support/app';
+import { getCodeEditor } from './support/editor';
+import { openEditorPage } from './support/editor-page';
+
+const ANDROID_USER_AGENT =
+  'Mozilla/5.0 (Linux; Android 15; wv) AppleWebKit/537.36 (KHTML, like Gecko) Chrome/140.0.0.0 Mobile Safari/537.36';
+
+async function openFile(page: Page, text: string, options = {}) {
+  const app = await openEditorPage(page);
+  await app.openFile('a', text, options);
+  const editor = getCodeEditor(page, page);
+  await editor.focus();
+  return { app, editor };
+}
+
+async function createInputMethod(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  return {
+    compose: (text: string) =>
+      session.send('Input.imeSetComposition', {
+        text,
+        selectionStart: text.length,
+        selectionEnd: text.length,
+      }),
+    commit: (text: string) => session.send('Input.insertText', { text }),
+  };
+}
+
+async function answerCompletions(app, labels: string[]) {
+  const getQuery = async () =>
+    (await app.getEvents('query')).findLast(({ query }) => query.type === 'getCompletions');
+  await expect.poll(getQuery).toBeDefined();
+  const items = labels.map((label) => ({ label, kind: 'method', signature: `${label}()`, summary: '' }));
+  await app.send({ type: 'queryResult', queryId: (await getQuery()).queryId, result: { items } });
+}
+
+// CodeMirror reads input through the EditContext API on Android, and through the DOM elsewhere.
+for (const [platform, userAgent] of [
+  ['contenteditable', undefined],
+  ['Android', ANDROID_USER_AGENT],
+]) {
+  test.describe(`composition with ${platform} input`, () => {
+    test.use({ userAgent });
+
+    test('Korean and Japanese text survives results that arrive in the middle of it', async ({ page }) => {
+      const { app, editor } = await openFile(page, 'var ', { column: 5 });
+      const inputMethod = await createInputMethod(page);
+      const bubble = {
+        line: 1,
+        column: 1,
+        endColumn: 5,
+        severity: 'error',
+        code: 'CS1',
+        message: 'Incomplete',
+      };
+      for (const steps of [
+        ['ㅎ', '하', '한'],
+        ['ㄱ', '그', '글'],
+        ['n', 'に', 'にほ', 'にほん', '日本'],
+      ]) {
+        for (const step of steps) {
+          await inputMethod.compose(step);
+          await app.send({ type: 'setValues', fileId: 'a', revision: 0, values: [{ line: 1, text: step }] });
+          await app.send({
+            type: 'setBubbles',
+            fileId: 'a',
+            revision: 0,
+            bubbles: [{ ...bubble, message: step }],
+          });
+        }
+        await inputMethod.commit(steps.at(-1));
+      }
+      await editor.expectText('var 한글日本');
+      expect(await app.getSavedText('a')).toBe('var 한글日本');
+    });
+
+    test('a completion tapped during predictive typing replaces the word once', async ({ page }) => {
+      const { app, editor } = await openFile(page, '');
+      const inputMethod = await createInputMethod(page);
+      for (const step of ['C', 'Co', 'Con']) await inputMethod.compose(step);
+      await answerCompletions(app, ['Console']);
+      await editor.completions.filter({ hasText: 'Console()' }).tap({ delay: 100 });
+      await editor.expectText('Console');
+      await inputMethod.commit('.');
+      await editor.expectText('Console.');
+      expect(await app.getSavedText('a')).toBe('Console.');
+    });
+
+    test('a key-row symbol ends the word being composed', async ({ page }) => {
+      const { app, editor } = await openFile(page, '');
+      const inputMethod = await createInputMethod(page);
+      for (const step of ['f', 'fo']) await inputMethod.compose(step);
+      await app.send({ type: 'typeText', text: '(' });
+      await inputMethod.compose('x');
+      await inputMethod.commit('x');
+      await editor.expectText('fo(x)');
+    });
+
+    test('switching tabs during a composition leaves the other file alone', async ({ page }) => {
+      const { app, editor } = await openFile(page, 'first ', { column: 7 });
+      await (await createInputMethod(page)).compose('한');
+      await editor.expectText('first 한');
+      await app.openFile('b', 'second');
+      await editor.type('!');
+      await editor.expectText('!second');
+      expect([await app.getSavedText('a'), await app.getSavedText('b')]).toEqual(['first 한', '!second']);
+    });
+  });
+}
+
+test('a typed curly quote becomes a straight one, and a pasted one gets a bubble with a fix', async ({
+  page,
+}) => {
+  const { editor } = await openFile(page, '');
+  await editor.type('f(“a”);');
+  await editor.expectText('f("a");');
+  await editor.paste('\ng(“b”);\nvar\u00a0c;');
+  await editor.expectBubble(2, 'curly quote');
+  await editor.expectBubble(3, 'non-breaking space');
+  await page.getByRole('button', { name: 'Use straight quotes' }).click();
+  await page.getByRole('button', { name: 'Use plain spaces' }).click();
+  await editor.expectText('f("a");\ng("b");\nvar c;');
+  await expect(editor.bubbles).toHaveCount(0);
+});
+
+test('the value of a long line stays on screen', async ({ page }) => {
+  const { app, editor } = await openFile(page, `var x = ${'1 + '.repeat(50)}1;`);
+  await app.send({ type: 'setValues', fileId: 'a', revision: 0, values: [{ line: 1, text: '51' }] });
+  await expect(editor.inlineValues).toBeInViewport({ ratio: 1 });
+  await editor.pressKeys('End');
+  await expect(editor.getToken('var')).not.toBeInViewport();
+  await expect(editor.inlineValues).toBeInViewport({ ratio: 1 });
+});
+
+test('markup in a value or a message stays text', async ({ page }) => {
+  const { app, editor } = await openFile(page, 'x');
+  const message = '<b>List<int></b>';
+  await app.send({ type: 'setValues', fileId: 'a', revision: 0, values: [{ line: 1, text: message }] });
+  const bubbles = [{ line: 1, column: 1, severity: 'error' as const, code: '', message }];
+  await app.send({ type: 'setBubbles', fileId: 'a', revision: 0, bubbles });
+  await editor.expectValue(1, message);
+  await editor.expectBubble(1, message);
+});
+
+test('completion filters without asking again, and Return starts a line unless a member is unfinished', async ({
+  page,
+}) => {
+  const { app, editor } = await openFile(page, '');
+  await editor.type('c');
+  await answerCompletions(app, ['count', 'counter', 'cup']);
+  await editor.type('oun');
+  await expect(editor.completions).toHaveText([/count\(\)/, /counter\(\)/]);
+  expect(await app.getEvents('query')).toHaveLength(1);
+  await editor.pressKeys('Enter');
+  await editor.expectText('coun\n');
+});
+
+test('the cursor and the completion list stay above the keyboard', async ({ page }) => {
+  const { app, editor } = await openFile(page, '\n'.repeat(29), { line: 30 });
+  await page.setViewportSize({ width: 390, height: 300 });
+  await expect(editor.lines.last()).toBeInViewport({ ratio: 1 });
+  await editor.type('m');
+  await answerCompletions(app, ['m1', 'm2', 'm3', 'm4', 'm5', 'm6', 'm7']);
+  await expect(page.getByRole('listbox')).toBeInViewport({ ratio: 1 });
+});
+
+test('a 2 MB file can be edited, and each keystroke sends only itself', async ({ page }) => {
+  const text = 'var someValue = Compute(1, 2, "three");\n'.repeat(52_500);
+  const { app, editor } = await openFile(page, text, { line: 52_501 });
+  await editor.type('x;');
+  expect(await app.getSavedText('a')).toBe(`${text}x;`);
+  expect(JSON.stringify(await app.getEvents('changed')).length).toBeLessThan(400);
+});
