@@ -82,7 +82,7 @@ for (const [platform, userAgent] of [
       const inputMethod = await createInputMethod(page);
       for (const step of ['C', 'Co', 'Con']) await inputMethod.compose(step);
       await answerCompletions(app, ['Console']);
-      await editor.completions.filter({ hasText: 'Console()' }).tap({ delay: 100 });
+      await editor.completions.filter({ hasText: 'Console()' }).tap();
       await editor.expectText('Console');
       await inputMethod.commit('.');
       await editor.expectText('Console.');

@@ -16,10 +16,13 @@ import type { AppConnection } from './app-connection';
 import { getExtensions } from './extensions';
 import { FileSession } from './file-session';
 import { ACTIONS } from './input/actions';
+import { endComposition } from './input/composition';
 import { typeText } from './input/typing';
 import { toOffsets } from './positions';
 import { setSearch } from './search';
 import { createWrappingEffect } from './wrapping';
+
+const EDITING_COMMAND_TYPES = new Set<EditorCommand['type']>(['loadFile', 'showFile', 'applyEdits', 'undoFile', 'selectRange', 'typeText', 'runAction']);
 
 /** Holds the loaded files, shows one of them, and carries out the app's commands. */
 export class EditorPage {
@@ -34,8 +37,13 @@ export class EditorPage {
     private readonly app: AppConnection,
   ) {}
 
+  get hasFocus(): boolean {
+    return this.shown?.view.hasFocus ?? false;
+  }
+
   handleCommand(command: EditorCommand): void {
     const view = this.shown?.view;
+    if (view && EDITING_COMMAND_TYPES.has(command.type)) endComposition(view);
     switch (command.type) {
       case 'setAppearance':
         return this.setAppearance(command.appearance);

@@ -19,8 +19,9 @@ window.addEventListener('resize', () => page.revealCursor());
 // iOS scrolls the page itself to reveal a focused field, which would push the first lines out of reach.
 window.addEventListener('scroll', () => window.scrollTo(0, 0));
 
-function reportFocus(event: FocusEvent): void {
-  app.emit({ type: 'focusChanged', hasFocus: event.type === 'focusin' || event.relatedTarget !== null });
+/** Waits until the focus has settled: it moves between views on a tab switch, and leaves briefly to end a composition. */
+function reportFocus(): void {
+  setTimeout(() => app.emit({ type: 'focusChanged', hasFocus: page.hasFocus }));
 }
 document.addEventListener('focusin', reportFocus);
 document.addEventListener('focusout', reportFocus);

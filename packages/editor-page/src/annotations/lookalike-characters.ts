@@ -3,6 +3,7 @@ import type { ChangeSpec, EditorState } from '@codemirror/state';
 import { Decoration, ViewPlugin } from '@codemirror/view';
 import type { EditorView, ViewUpdate } from '@codemirror/view';
 
+import { endComposition } from '../input/composition';
 import { getTokenAt, isProseToken } from '../languages/syntax';
 import { BubbleWidget } from './bubble-widget';
 import { createAnchors, defineLineAnnotations } from './line-annotations';
@@ -61,6 +62,7 @@ export function findLookalikes(state: EditorState, from: number, to: number): Oc
 }
 
 function replaceLookalikes(view: EditorView, fixTitle: string): void {
+  endComposition(view);
   const changes: ChangeSpec[] = findLookalikes(view.state, 0, view.state.doc.length)
     .filter((occurrence) => occurrence.fixTitle === fixTitle)
     .map(({ offset, replacement }) => ({ from: offset, to: offset + 1, insert: replacement }));

@@ -5,6 +5,7 @@ import type { SymbolKind } from '@twosharp/protocol';
 
 import { getFileContext } from '../app-connection';
 import { createElement } from '../dom';
+import { endComposition } from '../input/composition';
 import { detectLongPress } from '../input/long-press';
 import { isCompilerCompletion } from './completion-source';
 import type { CompilerCompletion } from './completion-source';
@@ -37,6 +38,7 @@ function showDocs(view: EditorView, { queryId, itemIndex }: CompilerCompletion):
 }
 
 function applyCompletion(view: EditorView, completion: Completion): void {
+  endComposition(view);
   const index = currentCompletions(view.state).indexOf(completion);
   if (index < 0) return;
   view.dispatch({ effects: setSelectedCompletion(index) });

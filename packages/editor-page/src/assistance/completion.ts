@@ -1,14 +1,14 @@
 import {
   acceptCompletion,
   autocompletion,
+  closeCompletion,
   completionKeymap,
   currentCompletions,
   selectedCompletion,
   selectedCompletionIndex,
 } from '@codemirror/autocomplete';
 import { Prec } from '@codemirror/state';
-import { keymap } from '@codemirror/view';
-import type { EditorView } from '@codemirror/view';
+import { EditorView, keymap } from '@codemirror/view';
 
 import { renderCompletionRow } from './completion-row';
 import { getCompletions } from './completion-source';
@@ -31,9 +31,15 @@ export const completion = [
   autocompletion({
     override: [getCompletions],
     activateOnTypingDelay: 0,
+    interactionDelay: 0,
+    // `endComposition` blurs for an instant, which must not close the list. The listener below sees only real blurs.
+    closeOnBlur: false,
     defaultKeymap: false,
     icons: false,
     addToOptions: [{ position: 0, render: (option, _state, view) => renderCompletionRow(view, option) }],
+  }),
+  EditorView.updateListener.of(({ view, focusChanged }) => {
+    if (focusChanged && !view.hasFocus) closeCompletion(view);
   }),
   Prec.highest(
     keymap.of([

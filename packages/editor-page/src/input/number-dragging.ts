@@ -3,6 +3,7 @@ import { Decoration, EditorView, showTooltip } from '@codemirror/view';
 import type { Tooltip } from '@codemirror/view';
 
 import { createButton, createElement } from '../dom';
+import { endComposition } from './composition';
 import { findNumberLiteral, stepNumberLiteral } from './number-literal';
 
 const PIXELS_PER_STEP = 8;
@@ -44,6 +45,7 @@ function setActiveLiteral(view: EditorView, literal: string): void {
   if (!range || literal === getActiveLiteral(view)) return;
   // In `a-1` the minus is an operator. A negative operand would read `a--1`, which is another operator.
   if (literal.startsWith('-') && view.state.sliceDoc(range.from - 1, range.from) === '-') return;
+  endComposition(view);
   view.dispatch({
     changes: { ...range, insert: literal },
     annotations: liveEdit.of(true),
