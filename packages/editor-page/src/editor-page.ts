@@ -22,7 +22,15 @@ import { toOffsets } from './positions';
 import { setSearch } from './search';
 import { createWrappingEffect } from './wrapping';
 
-const EDITING_COMMAND_TYPES = new Set<EditorCommand['type']>(['loadFile', 'showFile', 'applyEdits', 'undoFile', 'selectRange', 'typeText', 'runAction']);
+const EDITING_COMMAND_TYPES = new Set<EditorCommand['type']>([
+  'loadFile',
+  'showFile',
+  'applyEdits',
+  'undoFile',
+  'selectRange',
+  'typeText',
+  'runAction',
+]);
 
 /** Holds the loaded files, shows one of them, and carries out the app's commands. */
 export class EditorPage {

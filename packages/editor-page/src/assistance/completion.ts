@@ -32,14 +32,14 @@ export const completion = [
     override: [getCompletions],
     activateOnTypingDelay: 0,
     interactionDelay: 0,
-    // `endComposition` blurs for an instant, which must not close the list. The listener below sees only real blurs.
+    // `endComposition` blurs for an instant, which must not close the list. The listener below closes it instead.
     closeOnBlur: false,
     defaultKeymap: false,
     icons: false,
     addToOptions: [{ position: 0, render: (option, _state, view) => renderCompletionRow(view, option) }],
   }),
   EditorView.updateListener.of(({ view, focusChanged }) => {
-    if (focusChanged && !view.hasFocus) closeCompletion(view);
+    if (focusChanged) setTimeout(() => view.hasFocus || closeCompletion(view));
   }),
   Prec.highest(
     keymap.of([
