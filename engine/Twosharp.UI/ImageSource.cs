@@ -8,7 +8,7 @@ public interface IPicture
 }
 
 /// <summary>The pixels that an <see cref="Image"/> shows: a file of the project, or a bitmap.</summary>
-public abstract class ImageSource
+public abstract class ImageSource : IPicture
 {
     /// <summary>Occurs when the pixels change.</summary>
     public event EventHandler? Changed;
@@ -19,6 +19,9 @@ public abstract class ImageSource
 
     /// <summary>Returns the image as a <c>data:</c> URI.</summary>
     public abstract string ToDataUri();
+
+    /// <inheritdoc/>
+    public string CreatePreview() => new Image(this).CreatePreview();
 
     /// <summary>Raises <see cref="Changed"/>.</summary>
     protected void OnChanged() => Changed?.Invoke(this, EventArgs.Empty);

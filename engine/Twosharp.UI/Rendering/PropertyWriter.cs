@@ -49,6 +49,20 @@ public sealed class PropertyWriter
         EndArray();
     }
 
+    /// <summary>Writes an array of integers.</summary>
+    public void Write(string? name, List<int> values)
+    {
+        // StringBuilder.Append(int) would use the minus sign of the program's culture.
+        Span<char> digits = stackalloc char[11];
+        StartArray(name);
+        for (var index = 0; index < values.Count; index++)
+        {
+            values[index].TryFormat(digits, out var length, default, NumberFormatInfo.InvariantInfo);
+            (index == 0 ? builder : builder.Append(',')).Append(digits[..length]);
+        }
+        EndArray();
+    }
+
     /// <summary>Writes text that is known to need no escaping, such as Base64, without scanning it.</summary>
     public void WriteUnescaped(string? name, string value) =>
         WriteName(name).Append('"').Append(value).Append('"');
