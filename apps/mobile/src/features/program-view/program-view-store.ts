@@ -2,6 +2,7 @@ import type { EngineMessage } from '@twosharp/protocol';
 import { applyViewPatch, ViewPatchError, type ViewTree } from '@twosharp/protocol/view-tree';
 import { formatViewEvent, type ViewEvent, VIEWS_CHANNEL } from '@twosharp/protocol/views';
 
+import { getRunStore } from '@/features/run/run-store';
 import { defineStore } from '@/state/define-store';
 
 /** How long the previous view stays when the new run has shown none and is still busy. */
@@ -30,12 +31,12 @@ export interface ProgramViewState {
   recordUserActivation: () => void;
   /** Returns true once for a recent tap in this run. System sheets need it, so that a rerun never opens one. */
   consumeUserActivation: () => boolean;
-  clear: () => void;
 }
 
 export const [useProgramViewStore, getProgramViewStore] = defineStore<ProgramViewState>(
-  ({ engine }) =>
+  (services) =>
     (set, get) => {
+      const { engine } = services;
       let runPhase: 'ended' | 'awaitingView' | 'drawn' = 'ended';
       let clearTimer: ReturnType<typeof setTimeout> | undefined;
       let activationTime = -Infinity;
@@ -81,6 +82,11 @@ export const [useProgramViewStore, getProgramViewStore] = defineStore<ProgramVie
       }
 
       engine.subscribe(receiveMessage);
+      getRunStore(services).subscribe(({ projectId }, previous) => {
+        if (projectId === previous.projectId) return;
+        enterPhase('ended');
+        set({ tree: null, error: null });
+      });
 
       return {
         tree: null,
@@ -102,10 +108,6 @@ export const [useProgramViewStore, getProgramViewStore] = defineStore<ProgramVie
           const isActive = Date.now() - activationTime < USER_ACTIVATION_TIMEOUT_MS;
           activationTime = -Infinity;
           return isActive;
-        },
-        clear() {
-          enterPhase('ended');
-          set({ tree: null, error: null });
         },
       };
     },
