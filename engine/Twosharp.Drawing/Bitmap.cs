@@ -43,7 +43,11 @@ public sealed class Bitmap : ImageSource
     public int Height { get; }
 
     /// <summary>The colour of one pixel. 0, 0 is the top left.</summary>
-    public Color this[int x, int y] { get => GetPixel(x, y); set => SetPixel(x, y, value); }
+    public Color this[int x, int y]
+    {
+        get => GetPixel(x, y);
+        set => SetPixel(x, y, value);
+    }
 
     /// <summary>Reads a PNG, JPEG, GIF or BMP file of the project.</summary>
     /// <exception cref="FileNotFoundException">The project has no file at <paramref name="path"/>.</exception>
@@ -51,8 +55,7 @@ public sealed class Bitmap : ImageSource
     public static Bitmap Load(string path)
     {
         var bytes = File.ReadAllBytes(path);
-        var header =
-            ImageInfo.FromStream(new MemoryStream(bytes))
+        var header = ImageInfo.FromStream(new MemoryStream(bytes))
             ?? throw new InvalidDataException($"\"{path}\" is not a PNG, JPEG, GIF or BMP image.");
         ValidateSize(header.Width, header.Height);
         try
@@ -108,7 +111,8 @@ public sealed class Bitmap : ImageSource
     public byte[] ToPng() => PngEncoder.Encode(pixels, Width, Height);
 
     /// <inheritdoc/>
-    public override string ToDataUri() => dataUri ??= "data:image/png;base64," + Convert.ToBase64String(ToPng());
+    public override string ToDataUri() =>
+        dataUri ??= "data:image/png;base64," + Convert.ToBase64String(ToPng());
 
     private static void ValidateSize(int width, int height)
     {
@@ -123,5 +127,8 @@ public sealed class Bitmap : ImageSource
     private int GetOffset(int x, int y) =>
         (uint)x < (uint)Width && (uint)y < (uint)Height
             ? (y * Width + x) * BytesPerPixel
-            : throw new ArgumentOutOfRangeException(null, $"Pixel {x}, {y} is outside the {Width} x {Height} bitmap.");
+            : throw new ArgumentOutOfRangeException(
+                null,
+                $"Pixel {x}, {y} is outside the {Width} x {Height} bitmap."
+            );
 }

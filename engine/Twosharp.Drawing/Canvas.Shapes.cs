@@ -36,6 +36,11 @@ public partial class Canvas
         FillPath(new DrawingPath().AddEllipse(x, y, width, height));
 
     /// <summary>Draws part of a circle. Angles are degrees clockwise from the top.</summary>
-    public void DrawArc(double centerX, double centerY, double radius, double startAngle, double sweepAngle) =>
-        DrawPath(new DrawingPath().AddArc(centerX, centerY, radius, startAngle, sweepAngle));
+    public void DrawArc(
+        double centerX,
+        double centerY,
+        double radius,
+        double startAngle,
+        double sweepAngle
+    ) => DrawPath(new DrawingPath().AddArc(centerX, centerY, radius, startAngle, sweepAngle));
 }

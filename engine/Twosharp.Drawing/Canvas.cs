@@ -32,22 +32,46 @@ public partial class Canvas : View, IPicture
     public double CanvasHeight { get; }
 
     /// <summary>The colour of the lines drawn from now on.</summary>
-    public Color StrokeColor { get => state.StrokeColor; set => EditState().StrokeColor = value; }
+    public Color StrokeColor
+    {
+        get => state.StrokeColor;
+        set => EditState().StrokeColor = value;
+    }
 
     /// <summary>The width of the lines drawn from now on.</summary>
-    public double StrokeSize { get => state.StrokeSize; set => EditState().StrokeSize = value; }
+    public double StrokeSize
+    {
+        get => state.StrokeSize;
+        set => EditState().StrokeSize = value;
+    }
 
     /// <summary>The colour of the shapes filled from now on. Setting it removes <see cref="FillGradient"/>.</summary>
-    public Color FillColor { get => state.FillColor; set => (state.FillColor, state.FillGradient) = (value, null); }
+    public Color FillColor
+    {
+        get => state.FillColor;
+        set => (state.FillColor, state.FillGradient) = (value, null);
+    }
 
     /// <summary>The gradient that fills shapes in place of <see cref="FillColor"/>, or null.</summary>
-    public Gradient? FillGradient { get => state.FillGradient; set => state.FillGradient = value; }
+    public Gradient? FillGradient
+    {
+        get => state.FillGradient;
+        set => state.FillGradient = value;
+    }
 
     /// <summary>The colour of the text drawn from now on.</summary>
-    public Color FontColor { get => state.FontColor; set => state.FontColor = value; }
+    public Color FontColor
+    {
+        get => state.FontColor;
+        set => state.FontColor = value;
+    }
 
     /// <summary>The size of the text drawn from now on.</summary>
-    public double FontSize { get => state.FontSize; set => state.FontSize = value; }
+    public double FontSize
+    {
+        get => state.FontSize;
+        set => state.FontSize = value;
+    }
 
     /// <inheritdoc/>
     protected override string RendererName => "canvas";
@@ -68,10 +92,12 @@ public partial class Canvas : View, IPicture
     }
 
     /// <summary>Moves the origin of everything drawn from now on.</summary>
-    public void TranslateBy(double x, double y) => ApplyTransform(Matrix3x2.CreateTranslation((float)x, (float)y));
+    public void TranslateBy(double x, double y) =>
+        ApplyTransform(Matrix3x2.CreateTranslation((float)x, (float)y));
 
     /// <summary>Turns everything drawn from now on clockwise around the origin.</summary>
-    public void RotateBy(double degrees) => ApplyTransform(Matrix3x2.CreateRotation((float)double.DegreesToRadians(degrees)));
+    public void RotateBy(double degrees) =>
+        ApplyTransform(Matrix3x2.CreateRotation((float)double.DegreesToRadians(degrees)));
 
     /// <summary>Magnifies everything drawn from now on, from the origin.</summary>
     public void ScaleBy(double x, double y) => ApplyTransform(Matrix3x2.CreateScale((float)x, (float)y));
@@ -162,7 +188,9 @@ public partial class Canvas : View, IPicture
         if (state.Transform is { } matrix)
         {
             attributes.StartArray("transform");
-            foreach (var value in (float[])[matrix.M11, matrix.M12, matrix.M21, matrix.M22, matrix.M31, matrix.M32])
+            foreach (
+                var value in (float[])[matrix.M11, matrix.M12, matrix.M21, matrix.M22, matrix.M31, matrix.M32]
+            )
                 attributes.Write(null, value);
             attributes.EndArray();
         }

@@ -24,15 +24,22 @@ public sealed class DrawingPath
     public DrawingPath MoveTo(double x, double y) => Add(Operation.Move, x, y);
 
     /// <summary>Adds a straight line to a position. On an empty path, it starts there.</summary>
-    public DrawingPath LineTo(double x, double y) => Add(Values.Count == 0 ? Operation.Move : Operation.Line, x, y);
+    public DrawingPath LineTo(double x, double y) =>
+        Add(Values.Count == 0 ? Operation.Move : Operation.Line, x, y);
 
     /// <summary>Adds a curve to a position, bending towards one control point.</summary>
     public DrawingPath QuadTo(double controlX, double controlY, double x, double y) =>
         Add(Operation.Quadratic, controlX, controlY, x, y);
 
     /// <summary>Adds a curve to a position, bending towards two control points in turn.</summary>
-    public DrawingPath CurveTo(double firstX, double firstY, double secondX, double secondY, double x, double y) =>
-        Add(Operation.Cubic, firstX, firstY, secondX, secondY, x, y);
+    public DrawingPath CurveTo(
+        double firstX,
+        double firstY,
+        double secondX,
+        double secondY,
+        double x,
+        double y
+    ) => Add(Operation.Cubic, firstX, firstY, secondX, secondY, x, y);
 
     /// <summary>Adds a line back to the start of this part of the outline.</summary>
     public DrawingPath Close() => Add(Operation.Close);
@@ -61,7 +68,13 @@ public sealed class DrawingPath
     }
 
     /// <summary>Starts a new part of the outline with part of a circle. Angles are degrees clockwise from the top.</summary>
-    public DrawingPath AddArc(double centerX, double centerY, double radius, double startAngle, double sweepAngle)
+    public DrawingPath AddArc(
+        double centerX,
+        double centerY,
+        double radius,
+        double startAngle,
+        double sweepAngle
+    )
     {
         var (sine, cosine) = Math.SinCos(double.DegreesToRadians(startAngle));
         return MoveTo(centerX + radius * sine, centerY - radius * cosine)
@@ -69,7 +82,13 @@ public sealed class DrawingPath
     }
 
     /// <summary>Adds a line to the arc's start, then the arc as one cubic curve per quarter turn.</summary>
-    private DrawingPath ContinueArc(double centerX, double centerY, double radius, double startAngle, double sweepAngle)
+    private DrawingPath ContinueArc(
+        double centerX,
+        double centerY,
+        double radius,
+        double startAngle,
+        double sweepAngle
+    )
     {
         var sweep = Math.Clamp(sweepAngle, -360, 360);
         var curveCount = (int)Math.Ceiling(Math.Abs(sweep) / 90);
@@ -98,7 +117,9 @@ public sealed class DrawingPath
             MoveTo(0, 0);
         Values.Add((int)operation);
         foreach (var coordinate in coordinates)
-            Values.Add((int)Math.Round(Math.Clamp(coordinate, -MaximumCoordinate, MaximumCoordinate) * UnitsPerPoint));
+            Values.Add(
+                (int)Math.Round(Math.Clamp(coordinate, -MaximumCoordinate, MaximumCoordinate) * UnitsPerPoint)
+            );
         return this;
     }
 }

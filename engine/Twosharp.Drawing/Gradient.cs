@@ -15,7 +15,9 @@ public sealed class Gradient
     private Gradient(bool isRadial, double angle, Color[] colors)
     {
         if (colors.Length is < 2 or > MaximumColorCount)
-            throw new ArgumentException($"A gradient needs 2 to {MaximumColorCount} colours, not {colors.Length}.");
+            throw new ArgumentException(
+                $"A gradient needs 2 to {MaximumColorCount} colours, not {colors.Length}."
+            );
         this.isRadial = isRadial;
         this.angle = angle;
         this.colors = [.. colors];

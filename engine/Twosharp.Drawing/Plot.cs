@@ -22,10 +22,12 @@ public class Plot : View, IPicture
     /// <summary>Adds a line through <paramref name="values"/>, at x = 0, 1, 2 and so on.</summary>
     /// <param name="values">The y values.</param>
     /// <param name="name">The line's name in the legend.</param>
-    public Plot AddLine(IEnumerable<double> values, string name = "") => AddSeries(PlotKind.Line, ToPoints(values), name);
+    public Plot AddLine(IEnumerable<double> values, string name = "") =>
+        AddSeries(PlotKind.Line, ToPoints(values), name);
 
     /// <summary>Adds a line through <paramref name="points"/>, named <paramref name="name"/> in the legend.</summary>
-    public Plot AddLine(IEnumerable<Point> points, string name = "") => AddSeries(PlotKind.Line, points, name);
+    public Plot AddLine(IEnumerable<Point> points, string name = "") =>
+        AddSeries(PlotKind.Line, points, name);
 
     /// <summary>Adds the graph of <paramref name="function"/> for x from <paramref name="start"/> to <paramref name="end"/>.</summary>
     public Plot AddFunction(Func<double, double> function, double start, double end, string name = "")
@@ -38,7 +40,8 @@ public class Plot : View, IPicture
     }
 
     /// <summary>Adds a dot at each of <paramref name="points"/>, named <paramref name="name"/> in the legend.</summary>
-    public Plot AddScatter(IEnumerable<Point> points, string name = "") => AddSeries(PlotKind.Scatter, points, name);
+    public Plot AddScatter(IEnumerable<Point> points, string name = "") =>
+        AddSeries(PlotKind.Scatter, points, name);
 
     /// <summary>Adds one bar for each value, with its label underneath. Further bars stand beside these.</summary>
     public Plot AddBars(IEnumerable<string> labels, IEnumerable<double> values, string name = "")

@@ -22,9 +22,14 @@ internal sealed record PlotAxis(double Minimum, double Maximum, double Start, do
 
     /// <summary>Returns the axis widened so that both of its ends are ticks.</summary>
     public PlotAxis ExtendToTicks() =>
-        this with { Minimum = Math.Floor(Minimum / Step) * Step, Maximum = Math.Ceiling(Maximum / Step) * Step };
+        this with
+        {
+            Minimum = Math.Floor(Minimum / Step) * Step,
+            Maximum = Math.Ceiling(Maximum / Step) * Step,
+        };
 
-    public double GetCoordinate(double value) => Start + (value - Minimum) / (Maximum - Minimum) * (End - Start);
+    public double GetCoordinate(double value) =>
+        Start + (value - Minimum) / (Maximum - Minimum) * (End - Start);
 
     public IEnumerable<double> GetTicks()
     {
@@ -48,6 +53,15 @@ internal sealed record PlotAxis(double Minimum, double Maximum, double Start, do
     private static double GetRoundStep(double step)
     {
         var magnitude = Math.Pow(10, Math.Floor(Math.Log10(step)));
-        return magnitude * ((step / magnitude) switch { < 1.5 => 1, < 3.5 => 2, < 7.5 => 5, _ => 10 });
+        return magnitude
+            * (
+                (step / magnitude) switch
+                {
+                    < 1.5 => 1,
+                    < 3.5 => 2,
+                    < 7.5 => 5,
+                    _ => 10,
+                }
+            );
     }
 }

@@ -23,7 +23,15 @@ internal sealed class PlotPainter
     private const double FontSize = 11;
     private const double AverageCharacterWidth = 6.2;
 
-    private static readonly Color[] Palette = [Colors.Accent, Colors.Orange, Colors.Green, Colors.Pink, Colors.Purple, Colors.Gold];
+    private static readonly Color[] Palette =
+    [
+        Colors.Accent,
+        Colors.Orange,
+        Colors.Green,
+        Colors.Pink,
+        Colors.Purple,
+        Colors.Gold,
+    ];
 
     private readonly Canvas canvas;
     private readonly List<PlotSeries> series;
@@ -145,7 +153,13 @@ internal sealed class PlotPainter
         foreach (var point in item.Points.Where(IsFinite))
         {
             var top = yAxis.GetCoordinate(point.Y);
-            path.AddRectangle(xAxis.GetCoordinate(point.X) + offset, top, barWidth, baseline - top, barWidth > 6 ? 3 : 0);
+            path.AddRectangle(
+                xAxis.GetCoordinate(point.X) + offset,
+                top,
+                barWidth,
+                baseline - top,
+                barWidth > 6 ? 3 : 0
+            );
         }
         return path;
     }

@@ -16,10 +16,18 @@ public sealed class Turtle(Canvas canvas)
     public bool IsPenDown { get; set; } = true;
 
     /// <summary>The colour of the line. It is the canvas's <see cref="Canvas.StrokeColor"/>.</summary>
-    public Color PenColor { get => canvas.StrokeColor; set => canvas.StrokeColor = value; }
+    public Color PenColor
+    {
+        get => canvas.StrokeColor;
+        set => canvas.StrokeColor = value;
+    }
 
     /// <summary>The width of the line. It is the canvas's <see cref="Canvas.StrokeSize"/>.</summary>
-    public double PenSize { get => canvas.StrokeSize; set => canvas.StrokeSize = value; }
+    public double PenSize
+    {
+        get => canvas.StrokeSize;
+        set => canvas.StrokeSize = value;
+    }
 
     /// <summary>Moves in the direction that the turtle faces.</summary>
     public void Forward(double distance)

@@ -11,7 +11,11 @@ public class DatePicker(string text = "") : View
     public event EventHandler<DateTime>? DateSelected;
 
     /// <summary>The text beside the control.</summary>
-    public string Text { get; set => Set(ref field, value); } = text;
+    public string Text
+    {
+        get;
+        set => Set(ref field, value);
+    } = text;
 
     /// <summary>The chosen day, at midnight. It starts as today.</summary>
     public DateTime Date

@@ -15,10 +15,18 @@ public sealed record MenuItem(string Text, Action OnClick, bool IsDestructive = 
 public class Menu(string text, params MenuItem[] items) : View
 {
     /// <summary>The text on the button.</summary>
-    public string Text { get; set => Set(ref field, value); } = text;
+    public string Text
+    {
+        get;
+        set => Set(ref field, value);
+    } = text;
 
     /// <summary>The menu's commands. Assign a new list to change them.</summary>
-    public IReadOnlyList<MenuItem> Items { get; set => Set(ref field, [.. value]); } = [.. items];
+    public IReadOnlyList<MenuItem> Items
+    {
+        get;
+        set => Set(ref field, [.. value]);
+    } = [.. items];
 
     /// <inheritdoc/>
     protected override string RendererName => "menu";

@@ -14,7 +14,8 @@ public class NativeSwitch(string text = "") : Switch(text)
 /// <param name="minimum">The lowest value.</param>
 /// <param name="maximum">The highest value.</param>
 /// <param name="value">The starting value.</param>
-public class NativeSlider(double minimum = 0, double maximum = 1, double value = 0) : Slider(minimum, maximum, value)
+public class NativeSlider(double minimum = 0, double maximum = 1, double value = 0)
+    : Slider(minimum, maximum, value)
 {
     /// <inheritdoc/>
     protected override string RendererName => "nativeSlider";

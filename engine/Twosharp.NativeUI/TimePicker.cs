@@ -11,7 +11,11 @@ public class TimePicker(string text = "") : View
     public event EventHandler<TimeSpan>? TimeSelected;
 
     /// <summary>The text beside the control.</summary>
-    public string Text { get; set => Set(ref field, value); } = text;
+    public string Text
+    {
+        get;
+        set => Set(ref field, value);
+    } = text;
 
     /// <summary>The chosen time since midnight, under 24 hours. It starts as noon.</summary>
     public TimeSpan Time

@@ -1,11 +1,9 @@
+using Twosharp.Hosting;
+
 namespace Twosharp.UI;
 
 /// <summary>A picture that can be shared as a PNG file, such as a bitmap, a canvas or a plot.</summary>
-public interface IPicture
-{
-    /// <summary>Returns a snapshot of the picture, which the app draws.</summary>
-    string CreatePreview();
-}
+public interface IPicture : IPreviewable;
 
 /// <summary>The pixels that an <see cref="Image"/> shows: a file of the project, or a bitmap.</summary>
 public abstract class ImageSource : IPicture
@@ -20,7 +18,7 @@ public abstract class ImageSource : IPicture
     /// <summary>Returns the image as a <c>data:</c> URI.</summary>
     public abstract string ToDataUri();
 
-    /// <inheritdoc/>
+    /// <summary>Returns a snapshot of the image, which Watch draws.</summary>
     public string CreatePreview() => new Image(this).CreatePreview();
 
     /// <summary>Raises <see cref="Changed"/>.</summary>

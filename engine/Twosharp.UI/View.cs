@@ -1,3 +1,4 @@
+using Twosharp.Hosting;
 using Twosharp.UI.Rendering;
 
 namespace Twosharp.UI;
@@ -6,7 +7,7 @@ namespace Twosharp.UI;
 /// Anything that can be shown on screen. Show one with <see cref="App.Show"/>. Setting a property
 /// updates the screen.
 /// </summary>
-public abstract partial class View
+public abstract partial class View : IPreviewable
 {
     private double transitionMilliseconds;
 

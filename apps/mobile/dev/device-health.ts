@@ -30,7 +30,8 @@ export function createFakeHealth(mode: z.infer<typeof fakeHealthModeSchema>): He
       if (mode === 'granted' || mode === 'hidden') grantedMetrics.add(metric);
       return Promise.resolve(grantedMetrics.has(metric));
     },
-    readTotal: (metric, range) => read(metric, countSteps(range) * (metric === 'steps' ? 1 : STEP_LENGTH_METRES), 0),
+    readTotal: (metric, range) =>
+      read(metric, countSteps(range) * (metric === 'steps' ? 1 : STEP_LENGTH_METRES), 0),
     readHeartRate({ start, end }) {
       const fullCount = Math.floor((end.getTime() - start.getTime()) / SAMPLE_INTERVAL_MS);
       const count = Math.min(fullCount, MAX_HEART_RATE_SAMPLE_COUNT);

@@ -33,19 +33,39 @@ public class Button : View
     public event EventHandler? Clicked;
 
     /// <summary>The text on the button.</summary>
-    public string Text { get; set => Set(ref field, value); } = "";
+    public string Text
+    {
+        get;
+        set => Set(ref field, value);
+    } = "";
 
     /// <summary>The name of an Ionicons icon to show before the text, such as <c>"add"</c> or <c>"trash-outline"</c>.</summary>
-    public string Icon { get; set => Set(ref field, value); } = "";
+    public string Icon
+    {
+        get;
+        set => Set(ref field, value);
+    } = "";
 
     /// <summary>How much the button stands out.</summary>
-    public ButtonStyle Style { get; set => Set(ref field, value); }
+    public ButtonStyle Style
+    {
+        get;
+        set => Set(ref field, value);
+    }
 
     /// <summary>The size of the text in points.</summary>
-    public double FontSize { get; set => Set(ref field, value); } = 17;
+    public double FontSize
+    {
+        get;
+        set => Set(ref field, value);
+    } = 17;
 
     /// <summary>The colour of the text. While it is transparent, the default, a colour that suits the background is used.</summary>
-    public Color TextColor { get; set => Set(ref field, value); }
+    public Color TextColor
+    {
+        get;
+        set => Set(ref field, value);
+    }
 
     /// <inheritdoc/>
     protected override string RendererName => "button";

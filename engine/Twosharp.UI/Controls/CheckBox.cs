@@ -15,7 +15,11 @@ public class CheckBox : View
     public event EventHandler<bool>? CheckedChanged;
 
     /// <summary>The text beside the control.</summary>
-    public string Text { get; set => Set(ref field, value); } = "";
+    public string Text
+    {
+        get;
+        set => Set(ref field, value);
+    } = "";
 
     /// <summary>Whether the box is ticked.</summary>
     public bool IsChecked

@@ -45,13 +45,25 @@ public class Entry : View
     } = "";
 
     /// <summary>The hint that shows while the field is empty.</summary>
-    public string Placeholder { get; set => Set(ref field, value); } = "";
+    public string Placeholder
+    {
+        get;
+        set => Set(ref field, value);
+    } = "";
 
     /// <summary>The keys to offer.</summary>
-    public Keyboard Keyboard { get; set => Set(ref field, value); }
+    public Keyboard Keyboard
+    {
+        get;
+        set => Set(ref field, value);
+    }
 
     /// <summary>Whether the text shows as dots.</summary>
-    public bool IsPassword { get; set => Set(ref field, value); }
+    public bool IsPassword
+    {
+        get;
+        set => Set(ref field, value);
+    }
 
     /// <inheritdoc/>
     protected override string RendererName => "entry";

@@ -42,8 +42,6 @@ public class ListView<T> : View
         remove => Set(ref itemTapped, itemTapped - value);
     }
 
-
-
     /// <summary>
     /// The items. The list follows an <c>ObservableCollection</c> by itself; after changing any other
     /// collection, call <see cref="Refresh"/>.
@@ -64,10 +62,18 @@ public class ListView<T> : View
     }
 
     /// <summary>The height of every row, in points.</summary>
-    public double RowHeight { get; set => Set(ref field, value); } = 52;
+    public double RowHeight
+    {
+        get;
+        set => Set(ref field, value);
+    } = 52;
 
     /// <summary>The text to show when there are no items.</summary>
-    public string EmptyText { get; set => Set(ref field, value); } = "";
+    public string EmptyText
+    {
+        get;
+        set => Set(ref field, value);
+    } = "";
 
     /// <inheritdoc/>
     protected override string RendererName => "list";
@@ -120,7 +126,11 @@ public class ListView<T> : View
             Set(ref requestedFirstIndex, (int)range[0]);
             Set(ref requestedRowCount, (int)range[1]);
         }
-        else if (name == "itemTap" && (int)EventValue.ParseNumber(value) is var index && index < items?.Length)
+        else if (
+            name == "itemTap"
+            && (int)EventValue.ParseNumber(value) is var index
+            && index < items?.Length
+        )
         {
             itemTapped?.Invoke(this, items[index]);
         }

@@ -6,10 +6,18 @@ namespace Twosharp.UI;
 public class ProgressBar : View
 {
     /// <summary>From 0 (empty) to 1 (full).</summary>
-    public double Progress { get; set => Set(ref field, value); }
+    public double Progress
+    {
+        get;
+        set => Set(ref field, value);
+    }
 
     /// <summary>The colour of the filled part.</summary>
-    public Color ProgressColor { get; set => Set(ref field, value); } = Colors.Accent;
+    public Color ProgressColor
+    {
+        get;
+        set => Set(ref field, value);
+    } = Colors.Accent;
 
     /// <inheritdoc/>
     protected override string RendererName => "progressBar";

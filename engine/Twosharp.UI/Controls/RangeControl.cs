@@ -8,7 +8,9 @@ public abstract class RangeControl : View
     private protected RangeControl(double minimum, double maximum, double value)
     {
         if (!(minimum < maximum))
-            throw new ArgumentException($"The minimum ({minimum}) must be less than the maximum ({maximum}).");
+            throw new ArgumentException(
+                $"The minimum ({minimum}) must be less than the maximum ({maximum})."
+            );
         Minimum = minimum;
         Maximum = maximum;
         Value = value;
@@ -24,7 +26,11 @@ public abstract class RangeControl : View
     public double Maximum { get; }
 
     /// <summary>The distance between two values that the user can choose. A slider moves smoothly at 0.</summary>
-    public double Increment { get; set => Set(ref field, value); }
+    public double Increment
+    {
+        get;
+        set => Set(ref field, value);
+    }
 
     /// <summary>The chosen number. It is kept between <see cref="Minimum"/> and <see cref="Maximum"/>.</summary>
     public double Value

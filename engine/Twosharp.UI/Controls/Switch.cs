@@ -15,7 +15,11 @@ public class Switch : View
     public event EventHandler<bool>? Toggled;
 
     /// <summary>The text beside the control.</summary>
-    public string Text { get; set => Set(ref field, value); } = "";
+    public string Text
+    {
+        get;
+        set => Set(ref field, value);
+    } = "";
 
     /// <summary>Whether the switch is on.</summary>
     public bool IsToggled

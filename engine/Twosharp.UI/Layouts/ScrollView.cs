@@ -10,11 +10,16 @@ namespace Twosharp.UI;
 public class ScrollView(View content) : ContentView(content)
 {
     /// <summary>Whether the content scrolls sideways instead of up and down.</summary>
-    public bool IsHorizontal { get; set => Set(ref field, value); }
+    public bool IsHorizontal
+    {
+        get;
+        set => Set(ref field, value);
+    }
 
     /// <inheritdoc/>
     protected override string RendererName => "scroll";
 
     /// <inheritdoc/>
-    protected override void WriteProperties(PropertyWriter writer) => writer.Write("isHorizontal", IsHorizontal);
+    protected override void WriteProperties(PropertyWriter writer) =>
+        writer.Write("isHorizontal", IsHorizontal);
 }

@@ -22,7 +22,12 @@ const timeSchema = z.number().min(-6.3e13).max(2.6e14);
 export const deviceRequestSchema = z.discriminatedUnion('method', [
   z.object({ method: z.literal('startSensor'), sensor: sensorSchema, intervalMs: z.number() }),
   z.object({ method: z.literal('stopSensor'), sensor: sensorSchema }),
-  z.object({ method: z.literal('readHealth'), metric: healthMetricSchema, startMs: timeSchema, endMs: timeSchema }),
+  z.object({
+    method: z.literal('readHealth'),
+    metric: healthMetricSchema,
+    startMs: timeSchema,
+    endMs: timeSchema,
+  }),
   z.object({ method: z.literal('shareText'), text: z.string().min(1).max(100_000) }),
   /** `picture` is a view patch with an image or a canvas. */
   z.object({ method: z.literal('shareImage'), picture: z.unknown() }),

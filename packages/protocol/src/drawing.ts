@@ -48,7 +48,7 @@ function isCoordinate(value: unknown): value is number {
  */
 function formatPathData(values: unknown[]): string | null {
   let data = '';
-  for (let index = 0; index < values.length; ) {
+  for (let index = 0; index < values.length;) {
     const code = values[index++];
     const operation = typeof code === 'number' ? pathOperations[code] : undefined;
     if (!operation) return null;

@@ -32,7 +32,8 @@ const limitUnits: Record<LimitName, string> = {
 
 function assertWithinLimit(name: LimitName, count: number): void {
   const limit = VIEW_TREE_LIMITS[name];
-  if (count > limit) throw new ViewPatchError(`It has more than ${limit.toLocaleString('en')} ${limitUnits[name]}.`);
+  if (count > limit)
+    throw new ViewPatchError(`It has more than ${limit.toLocaleString('en')} ${limitUnits[name]}.`);
 }
 
 function parseJson(payload: string): unknown {

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { alignmentSchema, clampedNumber, colorSchema, imageUriSchema, shapeSchema, textSchema } from './drawing';
+import {
+  alignmentSchema,
+  clampedNumber,
+  colorSchema,
+  imageUriSchema,
+  shapeSchema,
+  textSchema,
+} from './drawing';
 
 /** Carries patches from the program, and events from the app. */
 export const VIEWS_CHANNEL = 'views';
@@ -42,7 +49,10 @@ const styleSchema = z
   .partial();
 export type ViewNodeStyle = z.infer<typeof styleSchema>;
 
-function defineView<Type extends string, Properties extends z.ZodRawShape>(type: Type, properties: Properties) {
+function defineView<Type extends string, Properties extends z.ZodRawShape>(
+  type: Type,
+  properties: Properties,
+) {
   return z.object({
     id: z.int(),
     type: z.literal(type),
@@ -122,7 +132,11 @@ const viewNodeSchema = z.discriminatedUnion('type', [
     month: z.int().min(1).max(12),
     day: z.int().min(1).max(31),
   }),
-  defineView('timePicker', { text: textSchema, hour: z.int().min(0).max(23), minute: z.int().min(0).max(59) }),
+  defineView('timePicker', {
+    text: textSchema,
+    hour: z.int().min(0).max(23),
+    minute: z.int().min(0).max(59),
+  }),
   defineView('menu', {
     text: textSchema,
     items: z.array(z.object({ text: textSchema, isDestructive: z.boolean() })).max(MAX_CHOICE_COUNT),

@@ -37,7 +37,11 @@ function NativeSlider({ value, isDisabled, onChange }: ControlProps<number>) {
 function NativePicker({ items, value, isDisabled, onChange }: SelectionProps) {
   // The iOS picker tags items with strings, so a numeric value would never match.
   return (
-    <Picker selectedValue={String(value)} enabled={!isDisabled} onValueChange={(index) => onChange(Number(index))}>
+    <Picker
+      selectedValue={String(value)}
+      enabled={!isDisabled}
+      onValueChange={(index) => onChange(Number(index))}
+    >
       {items.map((item, index) => (
         <Picker.Item key={index} label={item} value={String(index)} />
       ))}
@@ -80,7 +84,13 @@ function AndroidDateTimePicker({ mode, label, value, isDisabled, onChange }: Dat
       : value.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
   return (
     <View>
-      <Button label={text} aria-label={`${label}: ${text}`} size="small" disabled={isDisabled} onPress={() => setIsOpen(true)} />
+      <Button
+        label={text}
+        aria-label={`${label}: ${text}`}
+        size="small"
+        disabled={isDisabled}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <DateTimePicker
           mode={mode}
@@ -103,7 +113,11 @@ function NativeMenu({ items, onSelect, children }: MenuProps) {
     attributes: { destructive: isDestructive },
   }));
   return (
-    <MenuView actions={actions} colorScheme={useTheme().scheme} onPressAction={({ nativeEvent }) => onSelect(Number(nativeEvent.event))}>
+    <MenuView
+      actions={actions}
+      colorScheme={useTheme().scheme}
+      onPressAction={({ nativeEvent }) => onSelect(Number(nativeEvent.event))}
+    >
       {children}
     </MenuView>
   );
@@ -113,7 +127,12 @@ function IosActionSheet({ title, actions, onSelect }: ActionSheetProps) {
   const { scheme } = useTheme();
   const showSheet = useEffectEvent((onAnswer: () => void) =>
     ActionSheetIOS.showActionSheetWithOptions(
-      { title, options: [...actions, 'Cancel'], cancelButtonIndex: actions.length, userInterfaceStyle: scheme },
+      {
+        title,
+        options: [...actions, 'Cancel'],
+        cancelButtonIndex: actions.length,
+        userInterfaceStyle: scheme,
+      },
       (index) => {
         onAnswer();
         onSelect(index < actions.length ? index : null);
@@ -133,7 +152,11 @@ function IosActionSheet({ title, actions, onSelect }: ActionSheetProps) {
 function AndroidActionSheet({ title, actions, onSelect }: ActionSheetProps) {
   const { colors } = useTheme();
   return (
-    <BottomSheet enablePanDownToClose backgroundStyle={{ backgroundColor: colors.panelBackground }} onClose={() => onSelect(null)}>
+    <BottomSheet
+      enablePanDownToClose
+      backgroundStyle={{ backgroundColor: colors.panelBackground }}
+      onClose={() => onSelect(null)}
+    >
       <BottomSheetView>
         <Text role="heading" variant="headline" style={styles.sheetTitle}>
           {title}

@@ -10,7 +10,12 @@ import {
   SdkAvailabilityStatus,
 } from 'react-native-health-connect';
 
-import { type Health, type HeartRateSample, MAX_HEART_RATE_SAMPLE_COUNT, type TimeRange } from './device-services';
+import {
+  type Health,
+  type HeartRateSample,
+  MAX_HEART_RATE_SAMPLE_COUNT,
+  type TimeRange,
+} from './device-services';
 
 const recordTypes = { steps: 'Steps', distance: 'Distance', heartRate: 'HeartRate' } as const;
 
@@ -20,18 +25,25 @@ function createFilter({ start, end }: TimeRange) {
 
 async function hasAccess(metric: HealthMetric): Promise<boolean> {
   const permissions = await getGrantedPermissions();
-  return permissions.some(({ accessType, recordType }) => accessType === 'read' && recordType === recordTypes[metric]);
+  return permissions.some(
+    ({ accessType, recordType }) => accessType === 'read' && recordType === recordTypes[metric],
+  );
 }
 
 async function readHeartRate(range: TimeRange): Promise<HeartRateSample[]> {
   const samples: HeartRateSample[] = [];
   let pageToken: string | undefined;
   do {
-    const page = await readRecords('HeartRate', { timeRangeFilter: createFilter(range), ascendingOrder: false, pageToken });
+    const page = await readRecords('HeartRate', {
+      timeRangeFilter: createFilter(range),
+      ascendingOrder: false,
+      pageToken,
+    });
     // A record is a series, and may have samples outside the range.
     for (const { time, beatsPerMinute } of page.records.flatMap((record) => record.samples)) {
       const timeMs = Date.parse(time);
-      if (timeMs >= range.start.getTime() && timeMs < range.end.getTime()) samples.push({ timeMs, beatsPerMinute });
+      if (timeMs >= range.start.getTime() && timeMs < range.end.getTime())
+        samples.push({ timeMs, beatsPerMinute });
     }
     pageToken = page.pageToken;
   } while (pageToken && samples.length < MAX_HEART_RATE_SAMPLE_COUNT);
@@ -53,7 +65,8 @@ export function createHealthConnect(): Health {
     },
     async readTotal(metric, range) {
       const timeRangeFilter = createFilter(range);
-      if (metric === 'steps') return (await aggregateRecord({ recordType: 'Steps', timeRangeFilter })).COUNT_TOTAL;
+      if (metric === 'steps')
+        return (await aggregateRecord({ recordType: 'Steps', timeRangeFilter })).COUNT_TOTAL;
       return (await aggregateRecord({ recordType: 'Distance', timeRangeFilter })).DISTANCE.inMeters;
     },
     readHeartRate,

@@ -37,7 +37,9 @@ export const healthKit: Health = {
       ascending: false,
       limit: MAX_HEART_RATE_SAMPLE_COUNT,
     });
-    return samples.map((sample) => ({ timeMs: sample.startDate.getTime(), beatsPerMinute: sample.quantity })).reverse();
+    return samples
+      .map((sample) => ({ timeMs: sample.startDate.getTime(), beatsPerMinute: sample.quantity }))
+      .reverse();
   },
   openSettings: () => void Linking.openSettings(),
 };

@@ -1,6 +1,12 @@
 import type { SensorName } from '@twosharp/protocol/devices';
 import { addOrientationChangeListener, getOrientationAsync, Orientation } from 'expo-screen-orientation';
-import { Accelerometer, DeviceMotion, type DeviceMotionMeasurement, Gyroscope, Magnetometer } from 'expo-sensors';
+import {
+  Accelerometer,
+  DeviceMotion,
+  type DeviceMotionMeasurement,
+  Gyroscope,
+  Magnetometer,
+} from 'expo-sensors';
 import { Platform } from 'react-native';
 
 import { rotateToScreen, scaleVector, subtractVectors } from './device-sensor-axes';
@@ -39,18 +45,27 @@ function subscribeToRotation(listener: (degrees: number) => void): { remove: () 
     return DeviceMotion.addListener(({ orientation }) => listener(orientation));
   }
   void getOrientationAsync().then((orientation) => listener(orientationDegrees[orientation]));
-  return addOrientationChangeListener((event) => listener(orientationDegrees[event.orientationInfo.orientation]));
+  return addOrientationChangeListener((event) =>
+    listener(orientationDegrees[event.orientationInfo.orientation]),
+  );
 }
 
-function convertMotion({ acceleration, accelerationIncludingGravity }: Partial<DeviceMotionMeasurement>): Vector[] | null {
+function convertMotion({
+  acceleration,
+  accelerationIncludingGravity,
+}: Partial<DeviceMotionMeasurement>): Vector[] | null {
   // Android's first events lack the fields whose sensors have not yet reported.
   if (!acceleration || !accelerationIncludingGravity) return null;
   const gravity = subtractVectors(accelerationIncludingGravity, acceleration);
-  return [scaleVector(gravity, 1 / DeviceMotion.Gravity), scaleVector(acceleration, ACCELERATION_SIGN / DeviceMotion.Gravity)];
+  return [
+    scaleVector(gravity, 1 / DeviceMotion.Gravity),
+    scaleVector(acceleration, ACCELERATION_SIGN / DeviceMotion.Gravity),
+  ];
 }
 
 function addSensorListener(sensor: SensorName, listener: (reading: Vector[] | null) => void) {
-  if (sensor === 'motion') return DeviceMotion.addListener((measurement) => listener(convertMotion(measurement)));
+  if (sensor === 'motion')
+    return DeviceMotion.addListener((measurement) => listener(convertMotion(measurement)));
   const sign = sensor === 'accelerometer' ? ACCELERATION_SIGN : 1;
   return sensorModules[sensor].addListener((measurement) => listener([scaleVector(measurement, sign)]));
 }

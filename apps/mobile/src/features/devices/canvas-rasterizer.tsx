@@ -41,5 +41,12 @@ export function CanvasRasterizer({ job }: { job: RasterJob }) {
 
 const styles = StyleSheet.create({
   // Android exports an SVG view only after it has drawn it, which it skips for an invisible view.
-  clip: { position: 'absolute', width: 1, height: 1, opacity: 0.01, overflow: 'hidden', pointerEvents: 'none' },
+  clip: {
+    position: 'absolute',
+    width: 1,
+    height: 1,
+    opacity: 0.01,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
 });

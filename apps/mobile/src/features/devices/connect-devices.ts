@@ -45,7 +45,10 @@ export function connectDevices(services: Services): () => void {
     }
   }
 
-  async function answerRequest(owner: DeviceSession, { payload, callId }: MessageOf<'programMessage'>): Promise<void> {
+  async function answerRequest(
+    owner: DeviceSession,
+    { payload, callId }: MessageOf<'programMessage'>,
+  ): Promise<void> {
     const reply = await createReply(owner, payload);
     if (callId !== undefined && !owner.hasEnded)
       engine.send({ type: 'programEvent', channel: DEVICES_CHANNEL, payload: reply, callId });

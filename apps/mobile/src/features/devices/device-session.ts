@@ -67,7 +67,10 @@ export class DeviceSession {
   private async startSensor({ sensor, intervalMs }: RequestOf<'startSensor'>): Promise<void> {
     this.requestedSensors.add(sensor);
     if (!(await this.services.sensors.isAvailable(sensor)))
-      throw new DeviceError('unavailable', `This device has no ${sensor === 'motion' ? 'motion sensor' : sensor}.`);
+      throw new DeviceError(
+        'unavailable',
+        `This device has no ${sensor === 'motion' ? 'motion sensor' : sensor}.`,
+      );
     await this.requirePermission('motion');
     if (this.requestedSensors.has(sensor)) this.sensorStreams.start(sensor, intervalMs);
   }
@@ -76,22 +79,34 @@ export class DeviceSession {
     const { health } = this.services;
     const openSettings = { label: 'Open Settings', onPress: () => health.openSettings() };
     if (!(await health.isAvailable()))
-      throw new DeviceError('unavailable', 'This device has no health data. It needs Apple Health or Health Connect.');
+      throw new DeviceError(
+        'unavailable',
+        'This device has no health data. It needs Apple Health or Health Connect.',
+      );
     await this.requirePermission('health');
     if (!(await health.requestAccess(metric))) {
-      this.showNotice('Permission denied: Twosharp may not read health data. Allow it in the system settings.', openSettings);
+      this.showNotice(
+        'Permission denied: Twosharp may not read health data. Allow it in the system settings.',
+        openSettings,
+      );
       throw new DeviceError('denied', 'Twosharp is not allowed to read your health data.');
     }
 
     const range = { start: new Date(startMs), end: new Date(endMs) };
     const values =
       metric === 'heartRate'
-        ? (await health.readHeartRate(range)).flatMap(({ timeMs, beatsPerMinute }) => [timeMs, beatsPerMinute])
+        ? (await health.readHeartRate(range)).flatMap(({ timeMs, beatsPerMinute }) => [
+            timeMs,
+            beatsPerMinute,
+          ])
         : [await health.readTotal(metric, range)];
     this.assertRunning();
     getRunStore(this.services).getState().markHealthDataRead();
     if (!values.some((value) => value > 0))
-      this.showNotice('No health data was found. There may be none, or access may be off in the system settings.', openSettings);
+      this.showNotice(
+        'No health data was found. There may be none, or access may be off in the system settings.',
+        openSettings,
+      );
     return values.join(' ');
   }
 
@@ -101,7 +116,8 @@ export class DeviceSession {
     await this.requirePermission('sharing');
     if (wasRequestedByTap) return openSheet();
     const { appendNotice } = getConsoleStore(this.services).getState();
-    const onPress = () => void openSheet().catch((error) => appendNotice(`Couldn’t share. ${getErrorMessage(error)}`));
+    const onPress = () =>
+      void openSheet().catch((error) => appendNotice(`Couldn’t share. ${getErrorMessage(error)}`));
     appendNotice(`The program has ${subject} to share.`, { label: 'Share', onPress });
   }
 

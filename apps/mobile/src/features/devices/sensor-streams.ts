@@ -26,9 +26,13 @@ export class SensorStreams {
 
   start(sensor: SensorName, requestedIntervalMs: number): void {
     this.stop(sensor);
-    const intervalMs = Math.round(Math.min(INTERVAL_RANGE_MS.max, Math.max(INTERVAL_RANGE_MS.min, requestedIntervalMs)));
+    const intervalMs = Math.round(
+      Math.min(INTERVAL_RANGE_MS.max, Math.max(INTERVAL_RANGE_MS.min, requestedIntervalMs)),
+    );
     this.streams.set(SENSOR_CHANNEL_PREFIX + sensor, { sensor, intervalMs, sendTime: -Infinity });
-    this.appStateSubscription ??= AppState.addEventListener('change', (state) => this.setActive(state !== 'background'));
+    this.appStateSubscription ??= AppState.addEventListener('change', (state) =>
+      this.setActive(state !== 'background'),
+    );
     this.setActive(AppState.currentState !== 'background');
   }
 
@@ -52,12 +56,18 @@ export class SensorStreams {
   private setActive(isActive: boolean): void {
     for (const [channel, stream] of this.streams) {
       if (isActive) {
-        stream.unsubscribe ??= this.services.sensors.subscribe(stream.sensor, stream.intervalMs, (reading) => {
-          if (Date.now() - stream.sendTime < ACKNOWLEDGEMENT_TIMEOUT_MS) return;
-          stream.sendTime = Date.now();
-          const payload = reading.flatMap(({ x, y, z }) => [x, y, z].map((value) => value.toFixed(4))).join(' ');
-          this.services.engine.send({ type: 'programEvent', channel, payload });
-        });
+        stream.unsubscribe ??= this.services.sensors.subscribe(
+          stream.sensor,
+          stream.intervalMs,
+          (reading) => {
+            if (Date.now() - stream.sendTime < ACKNOWLEDGEMENT_TIMEOUT_MS) return;
+            stream.sendTime = Date.now();
+            const payload = reading
+              .flatMap(({ x, y, z }) => [x, y, z].map((value) => value.toFixed(4)))
+              .join(' ');
+            this.services.engine.send({ type: 'programEvent', channel, payload });
+          },
+        );
       } else {
         stream.unsubscribe?.();
         stream.unsubscribe = undefined;

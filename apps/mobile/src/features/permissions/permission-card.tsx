@@ -48,21 +48,33 @@ function PermissionCard({ projectId, permission }: PermissionRequest) {
   }
 
   return (
-    <ModalFrame label={name} alignment="bottom" onClose={() => answer(false)} testID="permission-card" style={[styles.card, { width, marginBottom: Math.max(insets.bottom, metrics.floatingInset) }]}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <View style={styles.heading}>
-            <Icon name={icon} color="warningForeground" />
-            <Text role="heading" variant="detailStrong" color="warningForeground">
-              {name}
-            </Text>
-          </View>
-          <Text variant="headline">{`“${projectName ?? 'This program'}” wants to ${action}`}</Text>
-          <Text variant="detail" color="secondaryForeground" style={styles.reason}>
-            {reason}
+    <ModalFrame
+      label={name}
+      alignment="bottom"
+      onClose={() => answer(false)}
+      testID="permission-card"
+      style={[styles.card, { width, marginBottom: Math.max(insets.bottom, metrics.floatingInset) }]}
+    >
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <View style={styles.heading}>
+          <Icon name={icon} color="warningForeground" />
+          <Text role="heading" variant="detailStrong" color="warningForeground">
+            {name}
           </Text>
-          <Button label="Allow" size="medium" variant="primary" disabled={!acceptsAnswer} onPress={() => answer(true)} />
-          <Button label="Don’t allow" size="medium" disabled={!acceptsAnswer} onPress={() => answer(false)} />
-        </ScrollView>
+        </View>
+        <Text variant="headline">{`“${projectName ?? 'This program'}” wants to ${action}`}</Text>
+        <Text variant="detail" color="secondaryForeground" style={styles.reason}>
+          {reason}
+        </Text>
+        <Button
+          label="Allow"
+          size="medium"
+          variant="primary"
+          disabled={!acceptsAnswer}
+          onPress={() => answer(true)}
+        />
+        <Button label="Don’t allow" size="medium" disabled={!acceptsAnswer} onPress={() => answer(false)} />
+      </ScrollView>
     </ModalFrame>
   );
 }

@@ -40,7 +40,9 @@ export function PermissionSettings({ projectId }: { projectId?: string }) {
         ))}
         <Row title="System settings" icon="settings-outline" hasChevron onPress={openSystemSettings} />
       </Group>
-      {saveError !== null && <Banner tone="error" title="Couldn’t save the permissions" message={saveError} />}
+      {saveError !== null && (
+        <Banner tone="error" title="Couldn’t save the permissions" message={saveError} />
+      )}
     </>
   );
 }

@@ -7,7 +7,11 @@ import { defineStore } from '@/state/define-store';
 
 import { type Permission, permissionSchema } from './permissions';
 
-const decisionSchema = z.object({ projectId: z.string(), permission: permissionSchema, isAllowed: z.boolean() });
+const decisionSchema = z.object({
+  projectId: z.string(),
+  permission: permissionSchema,
+  isAllowed: z.boolean(),
+});
 export type Decision = z.infer<typeof decisionSchema>;
 
 const decisionsDocument = defineAppDocument({
@@ -39,53 +43,59 @@ export function isSameRequest(first: PermissionRequest, second: PermissionReques
   return first.projectId === second.projectId && first.permission === second.permission;
 }
 
-export const [usePermissionsStore, getPermissionsStore] = defineStore<PermissionsState>((services) => (set, get, store) => {
-  const loading = decisionsDocument.read(services).then((decisions) => set({ decisions: decisions ?? [] }));
+export const [usePermissionsStore, getPermissionsStore] = defineStore<PermissionsState>(
+  (services) => (set, get, store) => {
+    const loading = decisionsDocument.read(services).then((decisions) => set({ decisions: decisions ?? [] }));
 
-  const findDecision = (request: PermissionRequest) => get().decisions.find((decision) => isSameRequest(decision, request));
-  const isPending = (request: PermissionRequest) => get().requests.some((other) => isSameRequest(other, request));
+    const findDecision = (request: PermissionRequest) =>
+      get().decisions.find((decision) => isSameRequest(decision, request));
+    const isPending = (request: PermissionRequest) =>
+      get().requests.some((other) => isSameRequest(other, request));
 
-  function waitUntilAnswered(request: PermissionRequest): Promise<void> {
-    return new Promise((resolve) => {
-      const unsubscribe = store.subscribe(() => {
-        if (isPending(request)) return;
-        unsubscribe();
-        resolve();
+    function waitUntilAnswered(request: PermissionRequest): Promise<void> {
+      return new Promise((resolve) => {
+        const unsubscribe = store.subscribe(() => {
+          if (isPending(request)) return;
+          unsubscribe();
+          resolve();
+        });
       });
-    });
-  }
+    }
 
-  function removeDeletedProjects(decisions: readonly Decision[]): Decision[] {
-    const { status, projects } = getProjectsStore(services).getState();
-    return decisions.filter(({ projectId }) => status !== 'ready' || projects.some(({ id }) => id === projectId));
-  }
+    function removeDeletedProjects(decisions: readonly Decision[]): Decision[] {
+      const { status, projects } = getProjectsStore(services).getState();
+      return decisions.filter(
+        ({ projectId }) => status !== 'ready' || projects.some(({ id }) => id === projectId),
+      );
+    }
 
-  return {
-    decisions: [],
-    requests: [],
-    sheetProjectId: null,
-    saveError: null,
-    async requestPermission(projectId, permission) {
-      const request = { projectId, permission };
-      await loading;
-      if (!findDecision(request)) {
-        if (!isPending(request)) set({ requests: [...get().requests, request] });
-        await waitUntilAnswered(request);
-      }
-      return findDecision(request)?.isAllowed ?? false;
-    },
-    async decide(decision) {
-      await loading;
-      set({
-        decisions: [...get().decisions.filter((other) => !isSameRequest(other, decision)), decision],
-        requests: get().requests.filter((request) => !isSameRequest(request, decision)),
-      });
-      const saveError = await decisionsDocument
-        .write(services, removeDeletedProjects(get().decisions))
-        .then(() => null, getErrorMessage);
-      set({ saveError });
-    },
-    cancelRequests: () => set({ requests: [] }),
-    setSheetProject: (sheetProjectId) => set({ sheetProjectId }),
-  };
-});
+    return {
+      decisions: [],
+      requests: [],
+      sheetProjectId: null,
+      saveError: null,
+      async requestPermission(projectId, permission) {
+        const request = { projectId, permission };
+        await loading;
+        if (!findDecision(request)) {
+          if (!isPending(request)) set({ requests: [...get().requests, request] });
+          await waitUntilAnswered(request);
+        }
+        return findDecision(request)?.isAllowed ?? false;
+      },
+      async decide(decision) {
+        await loading;
+        set({
+          decisions: [...get().decisions.filter((other) => !isSameRequest(other, decision)), decision],
+          requests: get().requests.filter((request) => !isSameRequest(request, decision)),
+        });
+        const saveError = await decisionsDocument
+          .write(services, removeDeletedProjects(get().decisions))
+          .then(() => null, getErrorMessage);
+        set({ saveError });
+      },
+      cancelRequests: () => set({ requests: [] }),
+      setSheetProject: (sheetProjectId) => set({ sheetProjectId }),
+    };
+  },
+);

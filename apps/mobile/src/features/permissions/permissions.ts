@@ -24,7 +24,8 @@ export const permissionTexts: Record<Permission, PermissionText> = {
     name: 'Health data',
     icon: 'heart-outline',
     action: 'read your health data',
-    reason: 'It can read your steps, distance and heart rate, but never change them. Twosharp doesn’t save them.',
+    reason:
+      'It can read your steps, distance and heart rate, but never change them. Twosharp doesn’t save them.',
   },
   sharing: {
     name: 'Sharing',

@@ -57,7 +57,12 @@ export function PlayConsole({ children }: { children: ReactNode }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  layer: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  layer: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
   capsuleRow: { flexDirection: 'row', alignItems: 'center', gap: 8, marginBottom: 4 },
   capsuleTarget: { minHeight: metrics.touchTarget, justifyContent: 'center' },
   capsule: { minHeight: 34, flexDirection: 'row', alignItems: 'center', gap: 7, paddingHorizontal: 14 },

@@ -46,7 +46,11 @@ export function PlayScreen({ projectId }: { projectId: string }) {
           {status === 'ready' ? (
             <PlayContent onClose={close} />
           ) : status === 'missing' || status === 'failed' ? (
-            <EmptyState icon="alert-circle-outline" title="This project can’t be opened" message={openError ?? 'It may have been deleted.'}>
+            <EmptyState
+              icon="alert-circle-outline"
+              title="This project can’t be opened"
+              message={openError ?? 'It may have been deleted.'}
+            >
               <Button label="Back to projects" onPress={() => router.dismissTo('/')} />
             </EmptyState>
           ) : (

@@ -33,7 +33,10 @@ export function GestureBox({ node, style, children }: GestureBoxProps) {
     // `locationX` is relative to the touched descendant. A screen reader's activation has no position.
     boxRef.current?.measure((_x, _y, width, height, left, top) => {
       const hasPosition = pageX > 0 || pageY > 0;
-      sendTapEvent(name, hasPosition ? formatPosition(pageX - left, pageY - top) : formatPosition(width / 2, height / 2));
+      sendTapEvent(
+        name,
+        hasPosition ? formatPosition(pageX - left, pageY - top) : formatPosition(width / 2, height / 2),
+      );
     });
   }
 

@@ -34,83 +34,84 @@ export interface ProgramViewState {
 }
 
 export const [useProgramViewStore, getProgramViewStore] = defineStore<ProgramViewState>(
-  (services) =>
-    (set, get) => {
-      const { engine } = services;
-      let runPhase: 'ended' | 'awaitingView' | 'drawn' = 'ended';
-      let clearTimer: ReturnType<typeof setTimeout> | undefined;
-      let activationTime = -Infinity;
+  (services) => (set, get) => {
+    const { engine } = services;
+    let runPhase: 'ended' | 'awaitingView' | 'drawn' = 'ended';
+    let clearTimer: ReturnType<typeof setTimeout> | undefined;
+    let activationTime = -Infinity;
 
-      function scheduleClear(delayMs: number): void {
+    function scheduleClear(delayMs: number): void {
+      clearTimeout(clearTimer);
+      clearTimer = setTimeout(() => set({ tree: null, error: null }), delayMs);
+    }
+
+    function enterPhase(phase: typeof runPhase): void {
+      clearTimeout(clearTimer);
+      runPhase = phase;
+      activationTime = -Infinity;
+      set({ isLive: false });
+      if (phase === 'awaitingView' && (get().tree || get().error)) scheduleClear(BUSY_RUN_TIMEOUT_MS);
+    }
+
+    function receivePatch(payload: string): void {
+      const isFirstPatch = runPhase === 'awaitingView';
+      try {
+        const tree = applyViewPatch(isFirstPatch ? null : get().tree, payload);
         clearTimeout(clearTimer);
-        clearTimer = setTimeout(() => set({ tree: null, error: null }), delayMs);
-      }
-
-      function enterPhase(phase: typeof runPhase): void {
-        clearTimeout(clearTimer);
-        runPhase = phase;
-        activationTime = -Infinity;
-        set({ isLive: false });
-        if (phase === 'awaitingView' && (get().tree || get().error)) scheduleClear(BUSY_RUN_TIMEOUT_MS);
-      }
-
-      function receivePatch(payload: string): void {
-        const isFirstPatch = runPhase === 'awaitingView';
-        try {
-          const tree = applyViewPatch(isFirstPatch ? null : get().tree, payload);
-          clearTimeout(clearTimer);
-          runPhase = 'drawn';
-          set({ tree, isLive: true, error: null, treeVersion: get().treeVersion + Number(isFirstPatch) });
-        } catch (error) {
-          if (!(error instanceof ViewPatchError)) throw error;
-          // Later patches build on the refused one, so the rest of the run is ignored.
-          enterPhase('ended');
-          set({ tree: null, error: error.message });
-        }
-      }
-
-      function receiveMessage(message: EngineMessage): void {
-        if (message.type === 'programMessage') {
-          if (message.channel === VIEWS_CHANNEL && runPhase !== 'ended') receivePatch(message.payload);
-        } else if (message.type === 'runState') {
-          enterPhase(message.state === 'running' ? 'awaitingView' : 'ended');
-        } else if (message.type === 'engineRestarted') {
-          enterPhase('ended');
-        } else if (message.type === 'entryPointReturned' || message.type === 'inputRequested') {
-          if (runPhase === 'awaitingView' && (get().tree || get().error)) scheduleClear(RETURNED_RUN_TIMEOUT_MS);
-        }
-      }
-
-      engine.subscribe(receiveMessage);
-      getRunStore(services).subscribe(({ projectId }, previous) => {
-        if (projectId === previous.projectId) return;
+        runPhase = 'drawn';
+        set({ tree, isLive: true, error: null, treeVersion: get().treeVersion + Number(isFirstPatch) });
+      } catch (error) {
+        if (!(error instanceof ViewPatchError)) throw error;
+        // Later patches build on the refused one, so the rest of the run is ignored.
         enterPhase('ended');
-        set({ tree: null, error: null });
-      });
+        set({ tree: null, error: error.message });
+      }
+    }
 
-      return {
-        tree: null,
-        treeVersion: 0,
-        isLive: false,
-        error: null,
-        hostIds: [],
-        addHost(hostId) {
-          set({ hostIds: [...get().hostIds, hostId] });
-          return () => set({ hostIds: get().hostIds.filter((id) => id !== hostId) });
-        },
-        sendEvent(event) {
-          if (get().isLive) engine.send({ type: 'programEvent', channel: VIEWS_CHANNEL, payload: formatViewEvent(event) });
-        },
-        recordUserActivation() {
-          if (get().isLive) activationTime = Date.now();
-        },
-        consumeUserActivation() {
-          const isActive = Date.now() - activationTime < USER_ACTIVATION_TIMEOUT_MS;
-          activationTime = -Infinity;
-          return isActive;
-        },
-      };
-    },
+    function receiveMessage(message: EngineMessage): void {
+      if (message.type === 'programMessage') {
+        if (message.channel === VIEWS_CHANNEL && runPhase !== 'ended') receivePatch(message.payload);
+      } else if (message.type === 'runState') {
+        enterPhase(message.state === 'running' ? 'awaitingView' : 'ended');
+      } else if (message.type === 'engineRestarted') {
+        enterPhase('ended');
+      } else if (message.type === 'entryPointReturned' || message.type === 'inputRequested') {
+        if (runPhase === 'awaitingView' && (get().tree || get().error))
+          scheduleClear(RETURNED_RUN_TIMEOUT_MS);
+      }
+    }
+
+    engine.subscribe(receiveMessage);
+    getRunStore(services).subscribe(({ projectId }, previous) => {
+      if (projectId === previous.projectId) return;
+      enterPhase('ended');
+      set({ tree: null, error: null });
+    });
+
+    return {
+      tree: null,
+      treeVersion: 0,
+      isLive: false,
+      error: null,
+      hostIds: [],
+      addHost(hostId) {
+        set({ hostIds: [...get().hostIds, hostId] });
+        return () => set({ hostIds: get().hostIds.filter((id) => id !== hostId) });
+      },
+      sendEvent(event) {
+        if (get().isLive)
+          engine.send({ type: 'programEvent', channel: VIEWS_CHANNEL, payload: formatViewEvent(event) });
+      },
+      recordUserActivation() {
+        if (get().isLive) activationTime = Date.now();
+      },
+      consumeUserActivation() {
+        const isActive = Date.now() - activationTime < USER_ACTIVATION_TIMEOUT_MS;
+        activationTime = -Infinity;
+        return isActive;
+      },
+    };
+  },
 );
 
 /** Whether `ProgramView` has anything to show. */

@@ -26,7 +26,9 @@ export function ProgramView({ contentInsets = NO_INSETS }: { contentInsets?: Con
       {isNewestHost && rootId !== undefined && (
         <ViewErrorBoundary resetKey={treeVersion}>
           <ViewSourceContext value={store}>
-            <ContentInsetsContext value={contentInsets}>{renderViewNode(rootId, 'content')}</ContentInsetsContext>
+            <ContentInsetsContext value={contentInsets}>
+              {renderViewNode(rootId, 'content')}
+            </ContentInsetsContext>
           </ViewSourceContext>
         </ViewErrorBoundary>
       )}
@@ -35,5 +37,10 @@ export function ProgramView({ contentInsets = NO_INSETS }: { contentInsets?: Con
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  container: { flex: 1, justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.windowBackground },
+  container: {
+    flex: 1,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.windowBackground,
+  },
 }));

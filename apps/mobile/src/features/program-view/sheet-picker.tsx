@@ -13,7 +13,14 @@ import { metrics, radius } from '@/theme';
 import { CONTROL_COLOR, useColorResolver } from './view-colors';
 
 /** A field that opens its choices in a sheet. */
-export function SheetPicker({ label, items, value, isDisabled, onChange, style }: SelectionProps & { style?: StyleProp<ViewStyle> }) {
+export function SheetPicker({
+  label,
+  items,
+  value,
+  isDisabled,
+  onChange,
+  style,
+}: SelectionProps & { style?: StyleProp<ViewStyle> }) {
   const resolveColor = useColorResolver();
   const [isOpen, setIsOpen] = useState(false);
   const selectedItem = items[value] ?? '';

@@ -13,7 +13,13 @@ interface Transition {
 
 const ease = Easing.inOut(Easing.quad);
 
-function getPose({ opacity = 1, translationX = 0, translationY = 0, rotation = 0, scale = 1 }: ViewNodeStyle): Pose {
+function getPose({
+  opacity = 1,
+  translationX = 0,
+  translationY = 0,
+  rotation = 0,
+  scale = 1,
+}: ViewNodeStyle): Pose {
   return [opacity, translationX, translationY, rotation, scale];
 }
 
@@ -53,5 +59,8 @@ export function useTransformStyle(style: ViewNodeStyle): ViewStyle {
 
   const [opacity, translateX, translateY, rotation, scale] = pose;
   if (translateX === 0 && translateY === 0 && rotation === 0 && scale === 1) return { opacity };
-  return { opacity, transform: [{ translateX }, { translateY }, { rotate: `${rotation.toFixed(3)}deg` }, { scale }] };
+  return {
+    opacity,
+    transform: [{ translateX }, { translateY }, { rotate: `${rotation.toFixed(3)}deg` }, { scale }],
+  };
 }

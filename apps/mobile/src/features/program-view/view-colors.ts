@@ -1,5 +1,4 @@
 import type { ViewNodeStyle } from '@twosharp/protocol/views';
-import type { ViewStyle } from 'react-native';
 
 import { type Theme, useTheme } from '@/theme';
 
@@ -32,11 +31,11 @@ export function getContrastingColor(background: string): string | null {
 }
 
 /** Returns the background, corners and padding that the program set. */
-export function useSurfaceStyle({ backgroundColor, cornerRadius, padding }: ViewNodeStyle): ViewStyle {
+export function useSurfaceStyle({ backgroundColor, cornerRadius, padding }: ViewNodeStyle) {
   const { scheme } = useTheme();
   return {
     ...(backgroundColor && { backgroundColor: resolveColor(backgroundColor, scheme) }),
-    ...(cornerRadius !== undefined && { borderRadius: cornerRadius, overflow: 'hidden' }),
+    ...(cornerRadius !== undefined && { borderRadius: cornerRadius, overflow: 'hidden' as const }),
     ...(padding && {
       paddingLeft: padding[0],
       paddingTop: padding[1],

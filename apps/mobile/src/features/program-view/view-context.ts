@@ -38,8 +38,10 @@ export const ContentInsetsContext = createContext(NO_INSETS);
 /** How a parent lays a view out: along an axis, as its only content, or stretched over a grid cell. */
 export type Placement = 'column' | 'row' | 'content' | 'cell';
 
-export interface RendererProps<Type extends ViewType> {
-  node: ViewNodeOf<Type>;
+export type RendererProps<Type extends ViewType> = NodeProps<ViewNodeOf<Type>>;
+
+interface NodeProps<Node> {
+  node: Node;
   placement: Placement;
   renderChild: (id: number, placement: Placement) => ReactNode;
 }

@@ -4,7 +4,7 @@ import type { ViewStyle } from 'react-native';
 import type { Placement } from './view-context';
 
 /** The height of a view that takes the spare room, when there is none. */
-export const MIN_FILLER_HEIGHT = 140;
+export const MIN_FILLER_HEIGHT = 160;
 
 const containerTypes = new Set<ViewType>(['window', 'page', 'content', 'stack', 'grid', 'canvas']);
 
@@ -34,7 +34,11 @@ export function getLayoutStyle(node: ViewNode, placement: Placement): ViewStyle 
 
   if (placement === 'row') {
     const flexGrow = grow || Number(needsWidth);
-    Object.assign(style, { flexGrow, flexShrink: width ? 0 : 1, minWidth: 0 }, flexGrow > 0 && { flexBasis: 0 });
+    Object.assign(
+      style,
+      { flexGrow, flexShrink: width ? 0 : 1, minWidth: 0 },
+      flexGrow > 0 && { flexBasis: 0 },
+    );
     if (needsHeight) style.alignSelf = 'stretch';
   } else {
     const fillsParent = placement === 'cell' || (placement === 'content' && containerTypes.has(node.type));

@@ -10,11 +10,7 @@ import { ImageRenderer, LabelRenderer, ProgressBarRenderer, SceneRenderer } from
 import { ActionSheetRenderer, DialogRenderer } from './renderers/dialog';
 import { ContentRenderer, GridRenderer, ScrollRenderer, StackRenderer } from './renderers/layouts';
 import { ListRenderer } from './renderers/list';
-import {
-  DateTimePickerRenderer,
-  MenuRenderer,
-  NativeSelectionRenderer,
-} from './renderers/native-controls';
+import { DateTimePickerRenderer, MenuRenderer, NativeSelectionRenderer } from './renderers/native-controls';
 import { PageRenderer, WindowRenderer } from './renderers/navigation';
 import { PickerRenderer } from './renderers/picker';
 import { SliderRenderer, StepperRenderer } from './renderers/range';
@@ -68,7 +64,13 @@ export function renderViewNode(id: number, placement: Placement): ReactNode {
 }
 
 /** Subscribes to one node, so that a patch renders only the views that it names. */
-const ConnectedViewNode = memo(function ConnectedViewNode({ id, placement }: { id: number; placement: Placement }) {
+const ConnectedViewNode = memo(function ConnectedViewNode({
+  id,
+  placement,
+}: {
+  id: number;
+  placement: Placement;
+}) {
   const node = useViewSource((source) => source.tree?.nodes.get(id));
   const isParentDisabled = use(IsDisabledContext);
   if (!node) return null;
@@ -83,11 +85,23 @@ const ConnectedViewNode = memo(function ConnectedViewNode({ id, placement }: { i
 });
 
 /** Applies the properties that every view has. */
-function ViewBox({ node, placement, children }: { node: ViewNode; placement: Placement; children: ReactNode }) {
+function ViewBox({
+  node,
+  placement,
+  children,
+}: {
+  node: ViewNode;
+  placement: Placement;
+  children: ReactNode;
+}) {
   const { handlesTap, handlesLongPress, handlesDrag, accessibilityLabel } = node.style;
   const surfaceStyle = useSurfaceStyle(node.style);
   const transformStyle = useTransformStyle(node.style);
-  const style = [getLayoutStyle(node, placement), !ownSurfaceTypes.has(node.type) && surfaceStyle, transformStyle];
+  const style = [
+    getLayoutStyle(node, placement),
+    !ownSurfaceTypes.has(node.type) && surfaceStyle,
+    transformStyle,
+  ];
   if (handlesTap || handlesLongPress || handlesDrag) {
     return (
       <GestureBox node={node} style={style}>

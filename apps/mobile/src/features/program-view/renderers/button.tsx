@@ -6,7 +6,13 @@ import type { IconName } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
 import { metrics, radius, useTheme } from '@/theme';
 
-import { ACCENT_COLOR, CONTROL_COLOR, getContrastingColor, useColorResolver, useSurfaceStyle } from '../view-colors';
+import {
+  ACCENT_COLOR,
+  CONTROL_COLOR,
+  getContrastingColor,
+  useColorResolver,
+  useSurfaceStyle,
+} from '../view-colors';
 import { IsDisabledContext, type RendererProps, useTapEvent } from '../view-context';
 
 const PLAIN_VARIANT = 2;
@@ -38,7 +44,12 @@ export function ButtonRenderer({ node }: RendererProps<'button'>) {
       onPress={() => sendEvent('click')}
     >
       {icon !== '' && (
-        <Ionicons name={isIconName(icon) ? icon : 'help-outline'} size={fontSize * 1.25} color={color} aria-hidden />
+        <Ionicons
+          name={isIconName(icon) ? icon : 'help-outline'}
+          size={fontSize * 1.25}
+          color={color}
+          aria-hidden
+        />
       )}
       {text !== '' && (
         <Text maxFontSizeMultiplier={2} style={[styles.text, { fontSize, color }]}>

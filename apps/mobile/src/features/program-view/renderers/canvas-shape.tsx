@@ -22,14 +22,32 @@ function UntransformedShape({ shape: { attributes, path } }: { shape: Shape }) {
   switch (attributes.kind) {
     case 'stroke':
       return (
-        <Path d={path} fill="none" stroke={color} strokeWidth={attributes.size} strokeLinecap="round" strokeLinejoin="round" />
+        <Path
+          d={path}
+          fill="none"
+          stroke={color}
+          strokeWidth={attributes.size}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
       );
     case 'fill':
-      return attributes.gradient ? <GradientPath path={path} gradient={attributes.gradient} /> : <Path d={path} fill={color} />;
+      return attributes.gradient ? (
+        <GradientPath path={path} gradient={attributes.gradient} />
+      ) : (
+        <Path d={path} fill={color} />
+      );
     case 'text': {
       const { text, x, y, size, alignment } = attributes;
       return (
-        <Text x={x} y={y} fill={color} fontSize={size} fontFamily={FONT_FAMILY} textAnchor={textAnchors[alignment]}>
+        <Text
+          x={x}
+          y={y}
+          fill={color}
+          fontSize={size}
+          fontFamily={FONT_FAMILY}
+          textAnchor={textAnchors[alignment]}
+        >
           {text}
         </Text>
       );
@@ -45,14 +63,16 @@ function GradientPath({ path, gradient: { isRadial, angle, colors } }: { path: s
   const resolveColor = useColorResolver();
   const id = `gradient${useId().replace(/\W/g, '')}`;
   // On a device, a stop's opacity comes only from `stopOpacity`.
-  const stops = colors.map(resolveColor).map((color, index) => (
-    <Stop
-      key={index}
-      offset={index / (colors.length - 1)}
-      stopColor={color.slice(0, 7)}
-      stopOpacity={parseInt(color.slice(7), 16) / 255}
-    />
-  ));
+  const stops = colors
+    .map(resolveColor)
+    .map((color, index) => (
+      <Stop
+        key={index}
+        offset={index / (colors.length - 1)}
+        stopColor={color.slice(0, 7)}
+        stopOpacity={parseInt(color.slice(7), 16) / 255}
+      />
+    ));
   const offsetX = Math.sin((angle * Math.PI) / 180) * 50;
   const offsetY = -Math.cos((angle * Math.PI) / 180) * 50;
   const toPercentage = (offset: number) => `${(50 + offset).toFixed(2)}%`;

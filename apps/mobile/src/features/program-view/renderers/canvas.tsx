@@ -18,7 +18,11 @@ export function CanvasRenderer({ node, placement }: RendererProps<'canvas'>) {
   const scale = Math.min(box.width / width, box.height / height);
   const naturalHeight = Math.min(MAX_NATURAL_HEIGHT, (box.width * height) / width);
   const isFlexible = !!node.style.grow || placement === 'content';
-  const minHeight = node.style.height ? 0 : isFlexible ? Math.min(naturalHeight, 1.5 * MIN_FILLER_HEIGHT) : naturalHeight;
+  const minHeight = node.style.height
+    ? 0
+    : isFlexible
+      ? Math.min(naturalHeight, MIN_FILLER_HEIGHT)
+      : naturalHeight;
   return (
     <View style={{ flexGrow: 1, minHeight }} onLayout={(event) => setBox(event.nativeEvent.layout)}>
       <View style={styles.frame}>
@@ -62,5 +66,10 @@ const CanvasLayer = memo(function CanvasLayer({ id }: { id: number }) {
 });
 
 const styles = StyleSheet.create({
-  frame: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  frame: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
 });

@@ -19,7 +19,13 @@ export function ControlRow({ text, children }: { text: string; children: ReactNo
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: metrics.touchTarget, minWidth: metrics.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  row: {
+    minHeight: metrics.touchTarget,
+    minWidth: metrics.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
   text: { flexGrow: 1, flexShrink: 1, fontSize: 17 },
 });
 

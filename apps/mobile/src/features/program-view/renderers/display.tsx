@@ -1,5 +1,6 @@
 import { Image, StyleSheet, Text, View } from 'react-native';
 
+import { SceneView } from '@/features/scene/scene-view';
 import { radius, typography } from '@/theme';
 
 import { CONTROL_COLOR, useColorResolver } from '../view-colors';
@@ -10,8 +11,17 @@ const resizeModes = ['contain', 'cover', 'stretch'] as const;
 
 export function LabelRenderer({ node }: RendererProps<'label'>) {
   const resolveColor = useColorResolver();
-  const { text, fontSize, textColor, isBold, isItalic, isStrikethrough, isMonospaced, textAlignment, maxLines } =
-    node.properties;
+  const {
+    text,
+    fontSize,
+    textColor,
+    isBold,
+    isItalic,
+    isStrikethrough,
+    isMonospaced,
+    textAlignment,
+    maxLines,
+  } = node.properties;
   return (
     <Text
       numberOfLines={Math.round(maxLines) || undefined}
@@ -55,8 +65,8 @@ export function ImageRenderer({ node }: RendererProps<'image'>) {
   return <Image source={{ uri }} resizeMode={resizeModes[aspect]} fadeDuration={0} style={styles.fill} />;
 }
 
-export function SceneRenderer(_props: RendererProps<'scene'>) {
-  return null;
+export function SceneRenderer({ node }: RendererProps<'scene'>) {
+  return <SceneView sceneId={node.properties.sceneId} />;
 }
 
 const styles = StyleSheet.create({

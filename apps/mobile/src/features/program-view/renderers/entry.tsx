@@ -5,7 +5,13 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { CODE_INPUT_PROPS } from '@/components/text-field';
 import { metrics, radius, useTheme } from '@/theme';
 
-import { ACCENT_COLOR, CONTROL_COLOR, getContrastingColor, useColorResolver, useSurfaceStyle } from '../view-colors';
+import {
+  ACCENT_COLOR,
+  CONTROL_COLOR,
+  getContrastingColor,
+  useColorResolver,
+  useSurfaceStyle,
+} from '../view-colors';
 import { IsDisabledContext, type RendererProps, useInputValue, useTapEvent } from '../view-context';
 
 /** The input properties of each `Twosharp.UI.Keyboard`. */

@@ -41,7 +41,10 @@ export function GridRenderer({ node, renderChild }: RendererProps<'grid'>) {
         <View key={rowIndex} style={{ flexGrow: 1, flexDirection: 'row', gap: spacing }}>
           {row.map(({ id, span }) => (
             // The basis covers the gaps inside a span, which keeps the columns of all rows aligned.
-            <View key={id ?? 'empty'} style={{ flexGrow: span, flexBasis: (span - 1) * spacing, minWidth: 0 }}>
+            <View
+              key={id ?? 'empty'}
+              style={{ flexGrow: span, flexBasis: (span - 1) * spacing, minWidth: 0 }}
+            >
               {id !== null && renderChild(id, 'cell')}
             </View>
           ))}

@@ -46,11 +46,17 @@ export function ListRenderer({ node, renderChild }: RendererProps<'list'>) {
         style={StyleSheet.absoluteFill}
         contentContainerStyle={{ height: itemCount * rowHeight }}
         onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
-        onScroll={(event) => setVisibleBlockIndex(Math.floor(event.nativeEvent.contentOffset.y / blockHeight))}
+        onScroll={(event) =>
+          setVisibleBlockIndex(Math.floor(event.nativeEvent.contentOffset.y / blockHeight))
+        }
       >
         {node.childIds.map((id, offset) => {
           const index = firstIndex + offset;
-          const style = [styles.row, index > 0 && styles.laterRow, { top: index * rowHeight, height: rowHeight }];
+          const style = [
+            styles.row,
+            index > 0 && styles.laterRow,
+            { top: index * rowHeight, height: rowHeight },
+          ];
           return handlesItemTap ? (
             <Touchable
               key={id}

@@ -42,7 +42,9 @@ export function DateTimePickerRenderer({ node }: RendererProps<'datePicker' | 't
   const { properties } = node;
   const mode = 'year' in properties ? 'date' : 'time';
   const programFields =
-    'year' in properties ? [properties.year, properties.month, properties.day] : [properties.hour, properties.minute];
+    'year' in properties
+      ? [properties.year, properties.month, properties.day]
+      : [properties.hour, properties.minute];
   const [fields, sendFields] = useInputValue(node, mode, programFields.join(' '));
 
   // Noon on a day without a daylight-saving change, so that every date and every time exists.
@@ -74,7 +76,11 @@ export function MenuRenderer({ node }: RendererProps<'menu'>) {
   );
   if (use(IsDisabledContext)) return <View style={styles.disabled}>{button}</View>;
   return (
-    <Menu label={node.style.accessibilityLabel ?? text} items={items} onSelect={(index) => sendEvent('command', index)}>
+    <Menu
+      label={node.style.accessibilityLabel ?? text}
+      items={items}
+      onSelect={(index) => sendEvent('command', index)}
+    >
       {button}
     </Menu>
   );

@@ -49,7 +49,9 @@ export function PageRenderer({ node, renderChild }: RendererProps<'page'>) {
     <View style={[StyleSheet.absoluteFill, { backgroundColor }]}>
       {hasHeader && (
         <View style={[styles.header, !isEdgeToEdge && styles.column, { paddingRight: 16 + insets.top }]}>
-          {goBack && <IconButton label="Previous page" icon="chevron-back" onPress={goBack} style={styles.back} />}
+          {goBack && (
+            <IconButton label="Previous page" icon="chevron-back" onPress={goBack} style={styles.back} />
+          )}
           <Text role="heading" variant="screenTitle" numberOfLines={1} style={styles.title}>
             {title}
           </Text>
@@ -64,7 +66,14 @@ export function PageRenderer({ node, renderChild }: RendererProps<'page'>) {
           !isEdgeToEdge && { paddingTop: hasHeader ? 0 : insets.top, paddingBottom: insets.bottom },
         ]}
       >
-        <View style={[styles.content, !isEdgeToEdge && styles.column, paddingStyle, hasHeader && !isEdgeToEdge && styles.underHeader]}>
+        <View
+          style={[
+            styles.content,
+            !isEdgeToEdge && styles.column,
+            paddingStyle,
+            hasHeader && !isEdgeToEdge && styles.underHeader,
+          ]}
+        >
           {node.childIds.map((id) => renderChild(id, 'content'))}
         </View>
       </ScrollView>
@@ -76,7 +85,13 @@ const styles = StyleSheet.create({
   window: { flexGrow: 1 },
   coveredPage: { display: 'none' },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingLeft: metrics.pageMargin, paddingTop: 6 },
+  header: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: metrics.pageMargin,
+    paddingTop: 6,
+  },
   back: { marginLeft: -14 },
   title: { flex: 1 },
   content: { flexGrow: 1 },

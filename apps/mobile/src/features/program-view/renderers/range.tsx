@@ -29,7 +29,12 @@ export function SliderRenderer({ node }: RendererProps<'slider' | 'nativeSlider'
   }
 
   return (
-    <Slider label={node.style.accessibilityLabel ?? ''} value={fraction} isDisabled={isDisabled} onChange={sendFraction} />
+    <Slider
+      label={node.style.accessibilityLabel ?? ''}
+      value={fraction}
+      isDisabled={isDisabled}
+      onChange={sendFraction}
+    />
   );
 }
 
