@@ -79,7 +79,7 @@ export const [useProjectsStore, getProjectsStore] = defineStore<ProjectsState>((
     const projects = drafts.map((draft) => instantiateDraft({ ...draft, name: allocateName(draft.name) }));
     await repository.create(projects, reportProgress);
     const records = projects.map(({ record }) => record);
-    set({ projects: [...records, ...get().projects] });
+    set({ projects: sortByLastOpened([...records, ...get().projects]) });
     return records;
   }
 

@@ -40,8 +40,8 @@ export interface WorkspaceState extends WorkspaceView {
   setLangVersion: (langVersion: LangVersion) => void;
   /** Applies an edit from `model/edit-contents`, and saves at once. */
   applyEdit: (edit: ContentsEdit) => void;
-  /** Applies and saves an edit. If it cannot be saved, undoes it and rejects. */
-  commitEdit: (edit: ContentsEdit) => Promise<void>;
+  /** Applies an edit to any project. If it cannot be saved, rejects and changes nothing. */
+  commitEdit: (record: ProjectRecord, edit: (contents: ProjectContents) => ProjectContents) => Promise<void>;
   /** Returns the same object until something that affects a build changes. Null if no project is open. */
   getProgram: () => Program | null;
 }
@@ -96,13 +96,13 @@ export const [useWorkspaceStore, getWorkspaceStore] = defineStore<WorkspaceState
       try {
         await repository.save();
       } finally {
-        if (edited) {
-          const { files, entryFileId } = edited.contents;
-          const entryPath = files.find(({ id }) => id === entryFileId)?.path ?? '';
-          const { recordActivity } = projectsStore.getState();
-          await ignoreFailure(recordActivity(edited.record.id, { entryPath, updatedAt: Date.now() }));
-        }
+        if (edited) await recordEdit(edited.record.id, edited.contents);
       }
+    }
+
+    function recordEdit(projectId: string, { files, entryFileId }: ProjectContents): Promise<unknown> {
+      const entryPath = files.find(({ id }) => id === entryFileId)?.path ?? '';
+      return ignoreFailure(projectsStore.getState().recordActivity(projectId, { entryPath, updatedAt: Date.now() }));
     }
 
     async function save(): Promise<void> {
@@ -117,20 +117,12 @@ export const [useWorkspaceStore, getWorkspaceStore] = defineStore<WorkspaceState
       void save();
     }
 
-    async function commitEdit(edit: ContentsEdit): Promise<void> {
+    async function commitEdit(record: ProjectRecord, edit: (contents: ProjectContents) => ProjectContents): Promise<void> {
       // Unsaved text has to reach storage first, to enter the history of a file that the edit replaces.
       await writeChanges();
-      const { project } = get();
-      if (!open || !project) throw new Error('The project isn’t open.');
-      const previous = open.contents;
-      setContents(edit(previous, project));
-      try {
-        await writeChanges();
-      } catch (error) {
-        if (open?.record.id === project.id) setContents(previous);
-        else repository.update(project.id, previous);
-        throw error;
-      }
+      const contents = await repository.commit(record, edit);
+      if (open?.record.id === record.id) setContents(contents);
+      await recordEdit(record.id, contents);
     }
 
     function resetWorkspace(status: WorkspaceState['status'], projectId: string | null): Promise<void> {

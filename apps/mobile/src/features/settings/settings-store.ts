@@ -4,14 +4,14 @@ import { getErrorMessage } from '@/features/projects/error-message';
 import { defineAppDocument } from '@/features/projects/storage/documents';
 import { defineStore } from '@/state/define-store';
 
-export const FONT_SIZE_RANGE = { min: 10, max: 28, step: 1 };
-export const DEBOUNCE_RANGE = { min: 200, max: 2000, step: 100 };
+export const FONT_SIZE_RANGE = { minimum: 10, maximum: 28, step: 1 };
+export const DEBOUNCE_RANGE = { minimum: 200, maximum: 2000, step: 100 };
 
 /** A field that is missing or invalid takes its default, and leaves the others as they are. */
 const settingsSchema = z.object({
-  fontSize: z.int().min(FONT_SIZE_RANGE.min).max(FONT_SIZE_RANGE.max).catch(14),
+  fontSize: z.int().min(FONT_SIZE_RANGE.minimum).max(FONT_SIZE_RANGE.maximum).catch(14),
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
-  debounceMs: z.int().min(DEBOUNCE_RANGE.min).max(DEBOUNCE_RANGE.max).catch(400),
+  debounceMs: z.int().min(DEBOUNCE_RANGE.minimum).max(DEBOUNCE_RANGE.maximum).catch(400),
   autoRun: z.boolean().catch(true),
   crashReportingOptIn: z.boolean().catch(false),
   wrapLines: z.boolean().catch(true),

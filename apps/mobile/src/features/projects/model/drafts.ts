@@ -108,6 +108,7 @@ export function instantiateDraft(draft: ProjectDraft): { record: ProjectRecord; 
       createdAt: now,
       updatedAt: now,
       lastOpenedAt: now,
+      ...draft.times,
     },
     contents: {
       ...contents,

@@ -65,9 +65,9 @@ export interface ProjectDraft {
   projectFile: FileDraft | null;
   entryPath?: string;
   scriptLangVersion?: LangVersion;
+  /** For a project restored from a backup. */
+  times?: Pick<ProjectRecord, 'createdAt' | 'updatedAt' | 'lastOpenedAt'>;
 }
-
-export const LANGUAGE_NAMES: Record<Language, string> = { csharp: 'C#', fsharp: 'F#' };
 
 /** Returns an identifier that is unique on this device and safe as a file name. */
 export function createId(): string {

@@ -146,6 +146,17 @@ export class ProjectRepository {
     if (writer) writer.contents = contents;
   }
 
+  /** Edits and saves a project. If this rejects, the project is unchanged. */
+  commit(record: ProjectRecord, edit: (contents: ProjectContents) => ProjectContents): Promise<ProjectContents> {
+    return this.documents.enqueue(async () => {
+      const writer = await this.getWriter(record);
+      const contents = edit(writer.contents);
+      await writer.save(contents);
+      writer.contents = contents;
+      return contents;
+    });
+  }
+
   /** Writes the unsaved changes of every project, and rejects with the first failure. */
   save(): Promise<void> {
     return this.documents.enqueue(async () => {

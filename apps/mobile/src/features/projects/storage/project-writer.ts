@@ -51,8 +51,7 @@ export class ProjectWriter {
    * Added and replaced files have keys of their own, which take effect only when the manifest names them.
    * So a change to several files is stored entirely or not at all.
    */
-  async save(): Promise<void> {
-    const { contents } = this;
+  async save(contents = this.contents): Promise<void> {
     this.savedContents = null;
     for (const file of contents.files) {
       if (this.storedFiles.get(getFileKey(file)) !== file) await this.writeFile(file);

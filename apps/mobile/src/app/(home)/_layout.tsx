@@ -1,0 +1,3 @@
+export { HomeLayout as default } from '@/features/projects/home/home-layout';
+
+export const unstable_settings = { anchor: 'index' };

@@ -1,0 +1,45 @@
+import { encodeContent } from '@/features/projects/model/file-content';
+import { toFileName } from '@/features/projects/model/names';
+import { getBaseName, getExtension, getMimeType } from '@/features/projects/model/paths';
+import type { FileDraft, ProjectRecord } from '@/features/projects/model/project';
+import { getProjectsStore } from '@/features/projects/projects-store';
+import type { StoredProject } from '@/features/projects/storage/project-repository';
+import { getStorageStore } from '@/features/projects/storage/storage-store';
+import type { Services } from '@/services/services';
+
+import { createBackup } from './backup';
+import { createProjectArchive } from './export-project';
+import { createProgressReporter } from './progress';
+
+function shareBytes(services: Services, name: string, bytes: Uint8Array): Promise<void> {
+  return services.shareFile({ name, mimeType: getMimeType(name), bytes });
+}
+
+async function readProject(services: Services, record: ProjectRecord): Promise<StoredProject> {
+  return { record, contents: await getStorageStore(services).getState().repository.read(record) };
+}
+
+export function shareSourceFile(services: Services, file: FileDraft): Promise<void> {
+  return shareBytes(services, getBaseName(file.path), encodeContent(file));
+}
+
+/** Shares a zip, or the file itself for a script that has only one. Unsaved changes are included. */
+export async function shareProject(services: Services, projectId: string): Promise<void> {
+  const record = getProjectsStore(services).getState().projects.find(({ id }) => id === projectId);
+  if (!record) throw new Error('This project no longer exists.');
+  const project = await readProject(services, record);
+  const [file, ...otherFiles] = project.contents.files;
+  const name = toFileName(record.name);
+  if (record.kind === 'script' && file && otherFiles.length === 0) {
+    return shareBytes(services, name + getExtension(file.path), encodeContent(file));
+  }
+  return shareBytes(services, `${name}.zip`, await createProjectArchive(project, createProgressReporter()));
+}
+
+export async function shareBackup(services: Services): Promise<void> {
+  const projects: StoredProject[] = [];
+  for (const record of getProjectsStore(services).getState().projects) projects.push(await readProject(services, record));
+  const now = new Date();
+  const date = [now.getFullYear(), now.getMonth() + 1, now.getDate()].map((part) => String(part).padStart(2, '0'));
+  return shareBytes(services, `Twosharp backup ${date.join('-')}.zip`, await createBackup(projects, createProgressReporter()));
+}

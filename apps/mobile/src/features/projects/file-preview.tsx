@@ -1,0 +1,72 @@
+import { Image, ScrollView, View } from 'react-native';
+
+import { Text } from '@/components/text';
+import { createStyles, radius } from '@/theme';
+
+import { getMimeType } from './model/paths';
+import type { FileDraft } from './model/project';
+
+const MAX_LINE_COUNT = 400;
+const MAX_LINE_LENGTH = 300;
+
+/** Returns the indexes of the first line that differs from `otherLines`, and of the line after the last. */
+function getChangedRange(lines: string[], otherLines: string[]): [start: number, end: number] {
+  let start = 0;
+  while (start < lines.length && lines[start] === otherLines[start]) start++;
+  let end = lines.length;
+  const offset = otherLines.length - lines.length;
+  while (end > start && end + offset > start && lines[end - 1] === otherLines[end - 1 + offset]) end--;
+  return [start, end];
+}
+
+interface FilePreviewProps {
+  file: FileDraft;
+  /** Lines that this text lacks are marked. */
+  currentText?: string;
+}
+
+export function FilePreview({ file, currentText }: FilePreviewProps) {
+  const styles = useStyles();
+  if (file.encoding === 'base64') {
+    const uri = `data:${getMimeType(file.path)};base64,${file.content}`;
+    return <Image aria-label={file.path} source={{ uri }} resizeMode="contain" style={[styles.box, styles.image]} />;
+  }
+
+  const lines = file.content.split('\n');
+  const currentLines = (currentText ?? file.content).split('\n');
+  const [changeStart, changeEnd] = getChangedRange(lines, currentLines);
+  const currentLineSet = new Set(currentLines);
+  const start = changeEnd <= MAX_LINE_COUNT ? 0 : Math.max(0, changeStart - 10);
+  const shownLines = lines.slice(start, start + MAX_LINE_COUNT);
+  return (
+    <View testID="file-preview" style={styles.box}>
+      <ScrollView horizontal contentContainerStyle={styles.lines}>
+        {shownLines.map((line, index) => (
+          <View key={index} style={[styles.line, !currentLineSet.has(line) && styles.changedLine]}>
+            <Text variant="codeSmall" color="tertiaryForeground" style={styles.lineNumber}>
+              {start + index + 1}
+            </Text>
+            <Text variant="codeSmall" selectable>
+              {line.slice(0, MAX_LINE_LENGTH)}
+            </Text>
+          </View>
+        ))}
+      </ScrollView>
+      {shownLines.length < lines.length && (
+        <Text variant="caption" color="tertiaryForeground" style={styles.note}>
+          {`Showing ${shownLines.length} of ${lines.length} lines.`}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  box: { borderRadius: radius.code, backgroundColor: colors.editorBackground, overflow: 'hidden' },
+  image: { width: '100%', height: 320 },
+  lines: { flexGrow: 1, flexDirection: 'column', paddingVertical: 10 },
+  line: { flexDirection: 'row', gap: 10, paddingRight: 12, borderLeftWidth: 3, borderLeftColor: 'transparent' },
+  changedLine: { backgroundColor: colors.warningBackground, borderLeftColor: colors.warningForeground },
+  lineNumber: { minWidth: 29, textAlign: 'right' },
+  note: { padding: 12, paddingTop: 0 },
+}));

@@ -1,0 +1,64 @@
+import type { Language } from '@twosharp/protocol';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Group } from '@/components/group';
+import { Row } from '@/components/row';
+import { SegmentedControl } from '@/components/segmented-control';
+import { LANGUAGE_NAMES } from '@/components/tile';
+
+import { createNameAllocator, getProjectNameError } from '../model/names';
+import type { ProjectKind } from '../model/project';
+import { NameSheet } from '../name-sheet';
+import { showProject } from '../navigation';
+import { useProjectsStore } from '../projects-store';
+
+const LANGUAGE_OPTIONS = (['csharp', 'fsharp'] as const).map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+const KIND_OPTIONS = [
+  { value: 'script', label: 'Script' },
+  { value: 'project', label: 'Project' },
+] as const;
+const KIND_DESCRIPTIONS: Record<ProjectKind, string> = {
+  script: 'A script runs from top to bottom and shows each value beside its line. It’s the quickest way to try an idea.',
+  project: 'A project has several files and a standard project file, so it also opens in Visual Studio, Rider and VS Code.',
+};
+
+export function NewProjectSheet({ onClose }: { onClose: () => void }) {
+  const projects = useProjectsStore((state) => state.projects);
+  const createProject = useProjectsStore((state) => state.createProject);
+  const [language, setLanguage] = useState<Language>(projects[0]?.language ?? 'csharp');
+  const [kind, setKind] = useState<ProjectKind>('script');
+  const names = projects.map(({ name }) => name);
+  return (
+    <NameSheet
+      title="New project"
+      testID="new-project-sheet"
+      submitLabel="Create"
+      isFullHeight
+      defaultName={createNameAllocator(names)(`My ${kind}`)}
+      getError={(name) => getProjectNameError(name, names)}
+      onSubmit={async (name) => showProject(await createProject(name, language, kind))}
+      onClose={onClose}
+    >
+      <Group footer={KIND_DESCRIPTIONS[kind]} separatorInset={14}>
+        <Row title="Language" style={styles.row}>
+          <SegmentedControl
+            label="Language"
+            options={LANGUAGE_OPTIONS}
+            value={language}
+            onChange={setLanguage}
+            style={styles.segments}
+          />
+        </Row>
+        <Row title="Kind" style={styles.row}>
+          <SegmentedControl label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} style={styles.segments} />
+        </Row>
+      </Group>
+    </NameSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 60, paddingRight: 8 },
+  segments: { width: '60%' },
+});
