@@ -1,4 +1,5 @@
 import { getPathLanguage } from '@twosharp/protocol';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -16,7 +17,7 @@ import { metrics, useIsWideWindow } from '@/theme';
 import { formatCount } from '../format';
 import { useTabBarOffset } from '../home/home-layout-metrics';
 import { getFileType } from '../model/paths';
-import { showEditor } from '../navigation';
+import { showEditor, useIsAboveEditor } from '../navigation';
 import { StorageBanners } from '../storage-banners';
 import { useAction } from '../use-action';
 import { getWorkspaceStore, useWorkspaceStore } from '../workspace-store';
@@ -44,6 +45,7 @@ export function ProjectOverview({ project }: { project: OpenProject }) {
   const [toggledDirectories, setToggledDirectories] = useState<string[]>([]);
   const [isListComplete, setIsListComplete] = useState(isExpandedByDefault);
   const isWide = useIsWideWindow();
+  const isAboveEditor = useIsAboveEditor(project.id);
   const paddingBottom = useTabBarOffset();
 
   const allRows = getTreeRows(paths, (path) => toggledDirectories.includes(path) !== isExpandedByDefault);
@@ -58,7 +60,9 @@ export function ProjectOverview({ project }: { project: OpenProject }) {
     const { files, openFile } = getWorkspaceStore(services).getState();
     const file = files.find((candidate) => candidate.path === path);
     if (file) openFile(file.id);
-    showEditor(project.id);
+    // Returning to an Editor that opened this screen keeps its undo history.
+    if (isAboveEditor) router.dismissTo(`/editor/${project.id}`);
+    else showEditor(project.id);
   }
 
   function openRow({ path, isDirectory }: TreeRow): void {
@@ -83,7 +87,7 @@ export function ProjectOverview({ project }: { project: OpenProject }) {
       <Header
         title={project.name}
         subtitle={`${LANGUAGE_NAMES[project.language]} ${project.kind} · ${formatCount(paths.length, 'file')}`}
-        onBack={isWide ? undefined : navigateBack}
+        onBack={isWide && !isAboveEditor ? undefined : navigateBack}
       >
         <IconButton
           label="Export"
