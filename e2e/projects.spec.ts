@@ -36,7 +36,9 @@ test('acceptance 11: a project deleted by a swipe stays deleted after reopening'
   await expect(page.getByText('No projects yet')).toBeVisible();
 });
 
-test('Home searches, renames and duplicates, and refuses a name that differs only in case', async ({ page }) => {
+test('Home searches, renames and duplicates, and refuses a name that differs only in case', async ({
+  page,
+}) => {
   await seedProjects(page, [
     { name: 'Primes', files: { 'Main.fsx': '' }, ageMs: 5000 },
     { name: 'Snake', files: { 'Main.csx': '' } },
@@ -56,7 +58,9 @@ test('Home searches, renames and duplicates, and refuses a name that differs onl
   await expect(rows).toHaveText([/Sieve copy/, /Sieve/]);
 });
 
-test('files can be added, moved, reordered and deleted, and the result survives a restart', async ({ page }) => {
+test('files can be added, moved, reordered and deleted, and the result survives a restart', async ({
+  page,
+}) => {
   await page.goto(HOME_URL);
   await createProject(page, { name: 'Shapes', language: 'F#', kind: 'Project' });
   for (const name of ['Circle', 'Square', 'Unused']) {
@@ -75,7 +79,12 @@ test('files can be added, moved, reordered and deleted, and the result survives 
   await Promise.all([page.waitForEvent('download'), getButton(page, 'Export').click()]);
 
   await page.goto(`${page.url()}?engine=silent`);
-  await expect(page.getByTestId('file-row')).toHaveText([/Models/, /Circle\.fs/, /Program\.fs/, /Square\.fs/]);
+  await expect(page.getByTestId('file-row')).toHaveText([
+    /Models/,
+    /Circle\.fs/,
+    /Program\.fs/,
+    /Square\.fs/,
+  ]);
   await getButton(page, /Compile order/).click();
   await expect(page.getByTestId('compile-order-row')).toHaveText([/Square/, /Models\/Circle/, /Program/]);
 });

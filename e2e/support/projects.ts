@@ -1,6 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { createDraft, instantiateDraft, toFileDraft } from '../../apps/mobile/src/features/projects/model/drafts';
+import {
+  createDraft,
+  instantiateDraft,
+  toFileDraft,
+} from '../../apps/mobile/src/features/projects/model/drafts';
 import type { DraftOptions } from '../../apps/mobile/src/features/projects/model/drafts';
 import { DocumentStore } from '../../apps/mobile/src/features/projects/storage/document-store';
 import { ProjectRepository } from '../../apps/mobile/src/features/projects/storage/project-repository';
@@ -17,7 +21,9 @@ export interface ProjectSeed extends DraftOptions {
 
 /** Writes into the preview's file store. Null creates a directory. The next `page.goto` starts the app on it. */
 export async function writeStoredFiles(page: Page, records: [path: string, text: string | null][]) {
-  await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }), { times: 1 });
+  await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }), {
+    times: 1,
+  });
   await page.goto('/blank');
   await page.evaluate(async (json) => {
     const request = indexedDB.open('twosharp');
@@ -25,7 +31,9 @@ export async function writeStoredFiles(page: Page, records: [path: string, text:
     await new Promise((resolve) => (request.onsuccess = resolve));
     const transaction = request.result.transaction('files', 'readwrite');
     for (const [path, text] of JSON.parse(json)) {
-      transaction.objectStore('files').put([path, text === null ? null : new TextEncoder().encode(text)], path);
+      transaction
+        .objectStore('files')
+        .put([path, text === null ? null : new TextEncoder().encode(text)], path);
     }
     await new Promise((resolve) => (transaction.oncomplete = resolve));
   }, JSON.stringify(records));
@@ -80,7 +88,9 @@ export async function createProject(page: Page, { name, language = 'C#', kind = 
 export async function pickFiles(page: Page, buttonName: string, files: Record<string, string | Uint8Array>) {
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: buttonName, exact: true }).click();
-  await (await chooser).setFiles(
+  await (
+    await chooser
+  ).setFiles(
     Object.entries(files).map(([name, content]) => ({
       name,
       mimeType: 'application/octet-stream',

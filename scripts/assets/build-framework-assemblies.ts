@@ -17,4 +17,7 @@ for (const name of [...FRAMEWORK_NAMES, ...BASE_ASSEMBLY_NAMES]) {
   // A partial engine build leaves out the parts that it was not asked for.
   if (existsSync(assemblyPath)) assemblies[`${name}.dll`] = await readFile(assemblyPath, 'base64');
 }
-await writeGeneratedJson('apps/mobile/src/features/import-export/generated/framework-assemblies.json', assemblies);
+await writeGeneratedJson(
+  'apps/mobile/src/features/import-export/generated/framework-assemblies.json',
+  assemblies,
+);

@@ -40,14 +40,12 @@ const NATIVE_COMPONENTS = [
   ['Fresco', 'MIT', 'facebook/fresco'],
   ['OkHttp', 'Apache-2.0', 'square/okhttp'],
   ['AndroidX', 'Apache-2.0', 'androidx/androidx'],
-].map(
-  ([name = '', licence = '', repository]): Component => ({
-    name,
-    version: 'Native library',
-    licence,
-    text: `Used under the ${licence} licence. Its text and copyright notices are at https://github.com/${repository}.`,
-  }),
-);
+].map(([name = '', licence = '', repository]): Component => ({
+  name,
+  version: 'Native library',
+  licence,
+  text: `Used under the ${licence} licence. Its text and copyright notices are at https://github.com/${repository}.`,
+}));
 
 async function readJson<Value>(filePath: string): Promise<Value> {
   return JSON.parse(await readFile(filePath, 'utf8')) as Value;
@@ -57,8 +55,11 @@ async function readLicenceText(directory: string, licence: string, copyright = '
   const fileNames = (await readdir(directory, { withFileTypes: true }))
     .filter((entry) => entry.isFile() && /^(licen[cs]e|notice|third-party-notices)/i.test(entry.name))
     .map(({ name }) => name);
-  const texts = await Promise.all(fileNames.sort().map((name) => readFile(path.join(directory, name), 'utf8')));
-  const text = texts.join('\n\n') || `${copyright}\n\nUsed under the ${licence} licence: https://spdx.org/licenses/`;
+  const texts = await Promise.all(
+    fileNames.sort().map((name) => readFile(path.join(directory, name), 'utf8')),
+  );
+  const text =
+    texts.join('\n\n') || `${copyright}\n\nUsed under the ${licence} licence: https://spdx.org/licenses/`;
   // The screen wraps the text, so line breaks inside a paragraph become spaces.
   return text
     .replace(/\r/g, '')
@@ -100,9 +101,12 @@ async function collectNpmComponents(): Promise<Component[]> {
 async function readNuGetComponent(id: string, version: string): Promise<Component> {
   const directory = path.join(NUGET_DIRECTORY, id, version);
   const nuspec = await readFile(path.join(directory, `${id}.nuspec`), 'utf8');
-  const getElement = (name: string) => new RegExp(`<${name}(?: type="expression")?>([^<]+)<`).exec(nuspec)?.[1];
+  const getElement = (name: string) =>
+    new RegExp(`<${name}(?: type="expression")?>([^<]+)<`).exec(nuspec)?.[1];
   const licence = getElement('license') ?? 'See text';
-  const notice = [getElement('copyright') ?? `© ${getElement('authors')}`, getElement('projectUrl')].join('\n\n');
+  const notice = [getElement('copyright') ?? `© ${getElement('authors')}`, getElement('projectUrl')].join(
+    '\n\n',
+  );
   const name = id === RUNTIME_PACKAGE_ID ? '.NET runtime and libraries' : (getElement('id') ?? id);
   return { name, version, licence, text: await readLicenceText(directory, licence, notice) };
 }
@@ -110,10 +114,19 @@ async function readNuGetComponent(id: string, version: string): Promise<Componen
 /** Reads the packages that the engine's build has restored. Those without a `lib` directory are build tools. */
 async function collectNuGetComponents(): Promise<Component[]> {
   const packagePaths = await glob(`${RUNTIME_PACKAGE_ID}/*`, { cwd: NUGET_DIRECTORY, onlyDirectories: true });
-  const versions = new Map(packagePaths.sort().map((packagePath) => packagePath.split('/') as [string, string]));
-  for (const lockPath of await glob('engine/*/packages.lock.json', { cwd: REPOSITORY_ROOT, absolute: true })) {
-    const lock = await readJson<{ dependencies: Record<string, Record<string, { resolved?: string }>> }>(lockPath);
-    for (const [name, { resolved }] of Object.values(lock.dependencies).flatMap((target) => Object.entries(target))) {
+  const versions = new Map(
+    packagePaths.sort().map((packagePath) => packagePath.split('/') as [string, string]),
+  );
+  for (const lockPath of await glob('engine/*/packages.lock.json', {
+    cwd: REPOSITORY_ROOT,
+    absolute: true,
+  })) {
+    const lock = await readJson<{ dependencies: Record<string, Record<string, { resolved?: string }>> }>(
+      lockPath,
+    );
+    for (const [name, { resolved }] of Object.values(lock.dependencies).flatMap((target) =>
+      Object.entries(target),
+    )) {
       const id = name.toLowerCase();
       if (resolved && existsSync(path.join(NUGET_DIRECTORY, id, resolved, 'lib'))) versions.set(id, resolved);
     }
@@ -132,6 +145,9 @@ const allComponents = [
 ];
 const texts = [...new Set(allComponents.map(({ text }) => text))];
 await writeGeneratedJson('apps/mobile/src/features/settings/generated/licences.json', {
-  components: allComponents.map(({ text, ...component }) => ({ ...component, textIndex: texts.indexOf(text) })),
+  components: allComponents.map(({ text, ...component }) => ({
+    ...component,
+    textIndex: texts.indexOf(text),
+  })),
   texts,
 });

@@ -25,7 +25,11 @@ function readChecksums(archive: Uint8Array): number[] {
   let offset = view.getUint32(endOffset + 16, true);
   while (offset < endOffset && view.getUint32(offset, true) === CENTRAL_HEADER_SIGNATURE) {
     checksums.push(view.getUint32(offset + 16, true));
-    offset += 46 + view.getUint16(offset + 28, true) + view.getUint16(offset + 30, true) + view.getUint16(offset + 32, true);
+    offset +=
+      46 +
+      view.getUint16(offset + 28, true) +
+      view.getUint16(offset + 30, true) +
+      view.getUint16(offset + 32, true);
   }
   return checksums;
 }
@@ -41,7 +45,10 @@ function decodeEntryName(name: string): string {
 
 export function createArchiveSource(fileName: string, archive: Uint8Array): ImportSource {
   const createDamageError = () =>
-    new ImportError('This zip can’t be read', `${fileName} is damaged, protected by a password or not a zip file.`);
+    new ImportError(
+      'This zip can’t be read',
+      `${fileName} is damaged, protected by a password or not a zip file.`,
+    );
 
   function listEntries(): (UnzipFileInfo & { checksum?: number })[] {
     const infos: UnzipFileInfo[] = [];
@@ -49,7 +56,10 @@ export function createArchiveSource(fileName: string, archive: Uint8Array): Impo
       unzipSync(archive, {
         filter(info) {
           if (infos.push(info) <= MAX_ARCHIVE_ENTRY_COUNT) return false;
-          throw new ImportError('This zip is too large', `${fileName} holds more than ${MAX_ARCHIVE_ENTRY_COUNT} items.`);
+          throw new ImportError(
+            'This zip is too large',
+            `${fileName} holds more than ${MAX_ARCHIVE_ENTRY_COUNT} items.`,
+          );
         },
       });
       const checksums = readChecksums(archive);
@@ -87,7 +97,8 @@ export function createArchiveSource(fileName: string, archive: Uint8Array): Impo
     for (const path of paths) {
       const info = infosByPath.get(path);
       const bytes = info && extracted[info.name];
-      if (!bytes || (info.checksum !== undefined && crc32(bytes) !== info.checksum)) throw createDamageError();
+      if (!bytes || (info.checksum !== undefined && crc32(bytes) !== info.checksum))
+        throw createDamageError();
       contents.set(path, bytes);
     }
   }

@@ -1,7 +1,12 @@
 import { langVersionSchema } from '@twosharp/protocol/program';
 import { z } from 'zod';
 
-import { MAX_ARCHIVE_BYTES, MAX_ARCHIVE_ENTRY_COUNT, MAX_BACKUP_BYTES, MEGABYTE } from '../projects/model/limits';
+import {
+  MAX_ARCHIVE_BYTES,
+  MAX_ARCHIVE_ENTRY_COUNT,
+  MAX_BACKUP_BYTES,
+  MEGABYTE,
+} from '../projects/model/limits';
 import { createNameAllocator, isIgnoredDirectoryName, toFileName } from '../projects/model/names';
 import { joinPath } from '../projects/model/paths';
 import { projectRecordSchema } from '../projects/model/project';
@@ -28,7 +33,10 @@ const INDEX_FORMAT = { version: 1, schema: indexSchema };
 const BACKUP_LIMITS = `${MAX_ARCHIVE_ENTRY_COUNT} files and ${MAX_BACKUP_BYTES / MEGABYTE} MB, or ${MAX_ARCHIVE_BYTES / MEGABYTE} MB once compressed`;
 
 /** Throws instead of creating a backup that Import would refuse. */
-export async function createBackup(projects: StoredProject[], reportProgress?: ReportProgress): Promise<Uint8Array> {
+export async function createBackup(
+  projects: StoredProject[],
+  reportProgress?: ReportProgress,
+): Promise<Uint8Array> {
   const allocateDirectory = createNameAllocator([INDEX_FILE_NAME]);
   const items = projects.map((project) => {
     const name = toFileName(project.record.name);
@@ -56,12 +64,18 @@ export function isBackup({ entries }: ImportSource): boolean {
   return entries.length > 1 && entries.some(({ path }) => path === INDEX_FILE_NAME);
 }
 
-export async function readBackup(source: ImportSource, reportProgress?: ReportProgress): Promise<ProjectDraft[]> {
+export async function readBackup(
+  source: ImportSource,
+  reportProgress?: ReportProgress,
+): Promise<ProjectDraft[]> {
   const createError = (message: string) => new ImportError('This backup can’t be restored', message);
   if (source.entries.reduce((total, { size }) => total + size, 0) > MAX_BACKUP_BYTES) {
     throw createError(`A backup can hold ${BACKUP_LIMITS}.`);
   }
-  const contents = await source.readEntries(source.entries.map(({ path }) => path), reportProgress);
+  const contents = await source.readEntries(
+    source.entries.map(({ path }) => path),
+    reportProgress,
+  );
 
   function takeBytes(path: string): Uint8Array {
     const bytes = contents.get(path.normalize('NFC'));
@@ -76,10 +90,17 @@ export async function readBackup(source: ImportSource, reportProgress?: ReportPr
   } catch (error) {
     throw createError(`${INDEX_FILE_NAME}: ${(error as Error).message}`);
   }
-  return index.map(({ directory, paths, projectFileName, createdAt, updatedAt, lastOpenedAt, ...details }) => {
-    const readFile = (path: string) => decodeFile(path, takeBytes(joinPath(directory, path)));
-    const projectFile = projectFileName === null ? null : readFile(projectFileName);
-    if (projectFile) checkProjectXml(projectFile);
-    return { ...details, projectFile, files: paths.map(readFile), times: { createdAt, updatedAt, lastOpenedAt } };
-  });
+  return index.map(
+    ({ directory, paths, projectFileName, createdAt, updatedAt, lastOpenedAt, ...details }) => {
+      const readFile = (path: string) => decodeFile(path, takeBytes(joinPath(directory, path)));
+      const projectFile = projectFileName === null ? null : readFile(projectFileName);
+      if (projectFile) checkProjectXml(projectFile);
+      return {
+        ...details,
+        projectFile,
+        files: paths.map(readFile),
+        times: { createdAt, updatedAt, lastOpenedAt },
+      };
+    },
+  );
 }

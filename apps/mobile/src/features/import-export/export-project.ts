@@ -13,14 +13,18 @@ export interface ArchiveEntry {
   bytes: Uint8Array;
 }
 
-export async function createArchive(entries: ArchiveEntry[], reportProgress?: ReportProgress): Promise<Uint8Array> {
+export async function createArchive(
+  entries: ArchiveEntry[],
+  reportProgress?: ReportProgress,
+): Promise<Uint8Array> {
   const chunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     chunks.push(chunk);
   });
   for (const [index, { path, bytes }] of entries.entries()) {
-    const stream = getFileType(path) === 'image' ? new ZipPassThrough(path) : new ZipDeflate(path, { level: 3 });
+    const stream =
+      getFileType(path) === 'image' ? new ZipPassThrough(path) : new ZipDeflate(path, { level: 3 });
     zip.add(stream);
     stream.push(bytes, true);
     await reportProgress?.((index + 1) / entries.length);
@@ -38,19 +42,26 @@ export async function createArchive(entries: ArchiveEntry[], reportProgress?: Re
 
 /** Returns a project's files as they were imported or typed, inside `directory`. */
 export function getProjectEntries({ record, contents }: StoredProject, directory: string): ArchiveEntry[] {
-  const projectFiles = contents.projectFile ? [{ ...contents.projectFile, path: record.projectFileName }] : [];
+  const projectFiles = contents.projectFile
+    ? [{ ...contents.projectFile, path: record.projectFileName }]
+    : [];
   return [...projectFiles, ...contents.files].map((file) => ({
     path: `${directory}/${file.path}`,
     bytes: encodeContent(file),
   }));
 }
 
-export function createProjectArchive(project: StoredProject, reportProgress?: ReportProgress): Promise<Uint8Array> {
+export function createProjectArchive(
+  project: StoredProject,
+  reportProgress?: ReportProgress,
+): Promise<Uint8Array> {
   const directory = toFileName(project.record.name);
   const hasReferences = getProjectSettings(project.record, project.contents).references.length > 0;
-  const frameworkEntries = (hasReferences ? getFrameworkFiles(frameworkAssemblies) : []).map(({ path, bytes }) => ({
-    path: `${directory}/${path}`,
-    bytes,
-  }));
+  const frameworkEntries = (hasReferences ? getFrameworkFiles(frameworkAssemblies) : []).map(
+    ({ path, bytes }) => ({
+      path: `${directory}/${path}`,
+      bytes,
+    }),
+  );
   return createArchive([...getProjectEntries(project, directory), ...frameworkEntries], reportProgress);
 }

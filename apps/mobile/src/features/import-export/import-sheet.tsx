@@ -20,7 +20,10 @@ export function ImportSheet() {
   const { subscribeToIncomingFiles } = useServices();
   const step = useImportStore((state) => state.step);
   const importIncomingFile = useImportStore((state) => state.importIncomingFile);
-  useEffect(() => subscribeToIncomingFiles(importIncomingFile), [subscribeToIncomingFiles, importIncomingFile]);
+  useEffect(
+    () => subscribeToIncomingFiles(importIncomingFile),
+    [subscribeToIncomingFiles, importIncomingFile],
+  );
   return step && <StepSheet step={step} />;
 }
 
@@ -38,7 +41,9 @@ function StepSheet({ step }: { step: ImportStep }) {
   switch (step.type) {
     case 'reading':
     case 'storing':
-      return renderSheet(<ProgressBar label={step.type === 'reading' ? 'Reading files' : 'Saving'} fraction={step.progress} />);
+      return renderSheet(
+        <ProgressBar label={step.type === 'reading' ? 'Reading files' : 'Saving'} fraction={step.progress} />,
+      );
     case 'chooseDirectory':
       return renderSheet(
         <>
@@ -78,12 +83,24 @@ function StepSheet({ step }: { step: ImportStep }) {
         closeImport();
         if (project) showProject(project);
       };
-      return renderSheet(<ImportReport step={step} />, <Button label={project ? 'Open' : 'Done'} variant="primary" onPress={finish} />);
+      return renderSheet(
+        <ImportReport step={step} />,
+        <Button label={project ? 'Open' : 'Done'} variant="primary" onPress={finish} />,
+      );
     }
     case 'failure':
       return renderSheet(
-        <Banner testID="import-error" tone="error" title={step.title} message={`${step.message} Nothing was imported.`} />,
-        <Button label="Choose another file" variant="primary" onPress={() => startImport(step.destinationId)} />,
+        <Banner
+          testID="import-error"
+          tone="error"
+          title={step.title}
+          message={`${step.message} Nothing was imported.`}
+        />,
+        <Button
+          label="Choose another file"
+          variant="primary"
+          onPress={() => startImport(step.destinationId)}
+        />,
       );
   }
 }
@@ -92,7 +109,14 @@ function ProgressBar({ label, fraction }: { label: string; fraction: number }) {
   const styles = useStyles();
   const percentage = Math.round(fraction * 100);
   return (
-    <View role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percentage} style={styles.progress}>
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percentage}
+      style={styles.progress}
+    >
       <Text variant="detail" color="secondaryForeground">{`${label}… ${percentage}%`}</Text>
       <View style={styles.track}>
         <View style={[styles.fill, { width: `${percentage}%` }]} />
@@ -103,6 +127,11 @@ function ProgressBar({ label, fraction }: { label: string; fraction: number }) {
 
 const useStyles = createStyles(({ colors }) => ({
   progress: { gap: 10, paddingHorizontal: 8, paddingVertical: 32 },
-  track: { height: 6, borderRadius: radius.capsule, backgroundColor: colors.selectionBackground, overflow: 'hidden' },
+  track: {
+    height: 6,
+    borderRadius: radius.capsule,
+    backgroundColor: colors.selectionBackground,
+    overflow: 'hidden',
+  },
   fill: { height: '100%', backgroundColor: colors.primaryButtonBackground },
 }));

@@ -26,7 +26,11 @@ export class ImportError extends Error {
   }
 }
 
-export function createFileSource(name: string, files: ExternalFile[], skippedDirectoryPaths: string[] = []): ImportSource {
+export function createFileSource(
+  name: string,
+  files: ExternalFile[],
+  skippedDirectoryPaths: string[] = [],
+): ImportSource {
   // macOS and iOS decompose accented letters in names, and project files do not.
   const entries = files.map((file) => ({ file, path: file.path.normalize('NFC'), size: file.size }));
   // Of two picked files with one name, the importer takes the first.

@@ -55,7 +55,11 @@ interface DestinationListProps {
   onSelect: (projectId: string | null) => void;
 }
 
-export function DestinationList({ step: { paths, projects, draft }, destination, onSelect }: DestinationListProps) {
+export function DestinationList({
+  step: { paths, projects, draft },
+  destination,
+  onSelect,
+}: DestinationListProps) {
   const [firstPath = ''] = paths;
   return (
     <FlatList
@@ -66,7 +70,9 @@ export function DestinationList({ step: { paths, projects, draft }, destination,
         <View style={styles.radioRow}>
           <RadioRow
             title={project?.name ?? `New ${LANGUAGE_NAMES[draft.language]} ${draft.kind}`}
-            leading={project ? <LanguageTile language={project.language} /> : <IconTile icon="add" size={32} />}
+            leading={
+              project ? <LanguageTile language={project.language} /> : <IconTile icon="add" size={32} />
+            }
             isSelected={project === destination}
             onSelect={() => onSelect(project?.id ?? null)}
           />
@@ -82,7 +88,12 @@ export function DestinationList({ step: { paths, projects, draft }, destination,
               isCode
             />
           </Group>
-          <Text role="heading" variant="labelStrong" color="tertiaryForeground" style={styles.destinationHeading}>
+          <Text
+            role="heading"
+            variant="labelStrong"
+            color="tertiaryForeground"
+            style={styles.destinationHeading}
+          >
             Add to
           </Text>
         </View>
@@ -105,7 +116,11 @@ export function ClashChoices({ step, onCancel }: { step: StepOf<'resolveClash'>;
       </View>
       {remainingCount > 0 && (
         <Group>
-          <SwitchRow title={`Do the same for ${formatCount(remainingCount, 'other file')}`} isOn={isForAll} onChange={setIsForAll} />
+          <SwitchRow
+            title={`Do the same for ${formatCount(remainingCount, 'other file')}`}
+            isOn={isForAll}
+            onChange={setIsForAll}
+          />
         </Group>
       )}
       <Group>
@@ -117,7 +132,11 @@ export function ClashChoices({ step, onCancel }: { step: StepOf<'resolveClash'>;
         />
       </Group>
       <View style={styles.buttons}>
-        <Button label="Replace" variant="destructive" onPress={() => answer({ choice: 'replace', isForAll })} />
+        <Button
+          label="Replace"
+          variant="destructive"
+          onPress={() => answer({ choice: 'replace', isForAll })}
+        />
         <Button label="Cancel" onPress={onCancel} />
       </View>
     </>
@@ -133,7 +152,11 @@ export function ImportReport({ step: { title, message, warnings, skipped } }: { 
     <>
       <Banner testID="import-result" tone="success" title={title} message={message} />
       {warnings.length > 0 && (
-        <Group heading="Missing or unavailable" footer={describeOverflow(warnings.length)} separatorInset={14}>
+        <Group
+          heading="Missing or unavailable"
+          footer={describeOverflow(warnings.length)}
+          separatorInset={14}
+        >
           {warnings.slice(0, MAX_REPORT_ROW_COUNT).map((warning, index) => (
             <Text key={index} variant="detail" style={styles.warning}>
               {warning}

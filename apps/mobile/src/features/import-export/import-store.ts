@@ -64,7 +64,10 @@ export const [useImportStore, getImportStore] = defineStore<ImportState>((servic
       return projectsStore.getState().createProjects(drafts, reportProgress);
     }
 
-    async function storeProject(draft: ProjectDraft, report: Pick<ResultStep, 'skipped' | 'warnings'>): Promise<ResultStep> {
+    async function storeProject(
+      draft: ProjectDraft,
+      report: Pick<ResultStep, 'skipped' | 'warnings'>,
+    ): Promise<ResultStep> {
       const [project] = await createProjects([draft]);
       const message = `“${project?.name}” has ${formatCount(draft.files.length, 'file')}.`;
       return { type: 'result', title: `Imported as a new ${draft.kind}`, message, project, ...report };
@@ -79,7 +82,9 @@ export const [useImportStore, getImportStore] = defineStore<ImportState>((servic
     }
 
     /** A picked file gives no access to its siblings, so the user also picks the directory that holds it. */
-    async function pickProjectDirectory(fileName: string): Promise<[source: ImportSource, projectPaths: string[]]> {
+    async function pickProjectDirectory(
+      fileName: string,
+    ): Promise<[source: ImportSource, projectPaths: string[]]> {
       let error: string | undefined;
       for (;;) {
         await askQuestion<void>((answer) => ({ type: 'chooseDirectory', fileName, error, answer }));
@@ -97,7 +102,8 @@ export const [useImportStore, getImportStore] = defineStore<ImportState>((servic
 
     async function importProject(source: ImportSource, paths: string[]): Promise<ResultStep> {
       const projectPath =
-        (paths.length === 1 && paths[0]) || (await askQuestion<string>((answer) => ({ type: 'chooseProject', paths, answer })));
+        (paths.length === 1 && paths[0]) ||
+        (await askQuestion<string>((answer) => ({ type: 'chooseProject', paths, answer })));
       const { draft, ...report } = await readProject(source, projectPath, showProgress('reading'));
       return storeProject(draft, report);
     }
@@ -107,13 +113,15 @@ export const [useImportStore, getImportStore] = defineStore<ImportState>((servic
       for (const [index, clash] of clashes.entries()) {
         if (index < choices.length) break;
         const remainingCount = clashes.length - index - 1;
-        const { choice, isForAll } = await askQuestion<{ choice: ClashChoice; isForAll: boolean }>((answer) => ({
-          type: 'resolveClash',
-          clash,
-          projectName,
-          remainingCount,
-          answer,
-        }));
+        const { choice, isForAll } = await askQuestion<{ choice: ClashChoice; isForAll: boolean }>(
+          (answer) => ({
+            type: 'resolveClash',
+            clash,
+            projectName,
+            remainingCount,
+            answer,
+          }),
+        );
         choices.push(...Array<ClashChoice>(isForAll ? remainingCount + 1 : 1).fill(choice));
       }
       return choices;
@@ -123,7 +131,9 @@ export const [useImportStore, getImportStore] = defineStore<ImportState>((servic
       const plan = planMerge(project, (await repository.read(project)).files, imported);
       const choices = await resolveClashes(plan.clashes, project.name);
       showStep({ type: 'storing', progress: 0 });
-      await workspaceStore.getState().commitEdit(project, (contents) => applyMerge(project, contents, plan, choices));
+      await workspaceStore
+        .getState()
+        .commitEdit(project, (contents) => applyMerge(project, contents, plan, choices));
       const paths = getMergedPaths(plan, choices);
       const subject = paths.length === 1 ? `${paths[0]} is` : `${paths.length} files are`;
       return {
@@ -139,12 +149,20 @@ export const [useImportStore, getImportStore] = defineStore<ImportState>((servic
     async function importLooseFiles(source: ImportSource): Promise<ResultStep> {
       const imported = await readLooseFiles(source, showProgress('reading'));
       await projectsStore.getState().loadProjects();
-      const projects = projectsStore.getState().projects.filter((project) => isDestinationFor(project, imported.files));
+      const projects = projectsStore
+        .getState()
+        .projects.filter((project) => isDestinationFor(project, imported.files));
       const { draft, skipped } = createDraftFromFiles(source.name, imported);
       const paths = imported.files.map(({ path }) => path);
       const project =
         projects.find(({ id }) => id === destinationId) ??
-        (await askQuestion<ProjectRecord | null>((answer) => ({ type: 'chooseDestination', paths, projects, draft, answer })));
+        (await askQuestion<ProjectRecord | null>((answer) => ({
+          type: 'chooseDestination',
+          paths,
+          projects,
+          draft,
+          answer,
+        })));
       return project ? mergeIntoProject(project, imported) : storeProject(draft, { skipped, warnings: [] });
     }
 

@@ -37,10 +37,16 @@ export function createDraftFromFiles(
   name: string,
   { files, skipped }: ImportedFiles,
 ): { draft: ProjectDraft; skipped: SkippedFile[] } {
-  const allFiles = files.every(({ path }) => isDataFile(path)) ? [createEntryFile('csharp', 'script'), ...files] : files;
+  const allFiles = files.every(({ path }) => isDataFile(path))
+    ? [createEntryFile('csharp', 'script'), ...files]
+    : files;
   // F# compiles in order, and the entry point has to come last.
-  const isEntry = ({ path, content }: FileDraft) => /(^|\/)(program|main)\.fs$/i.test(path) || content.includes('[<EntryPoint>]');
-  const draft = createDraft(name, [...allFiles.filter((file) => !isEntry(file)), ...allFiles.filter(isEntry)]);
+  const isEntry = ({ path, content }: FileDraft) =>
+    /(^|\/)(program|main)\.fs$/i.test(path) || content.includes('[<EntryPoint>]');
+  const draft = createDraft(name, [
+    ...allFiles.filter((file) => !isEntry(file)),
+    ...allFiles.filter(isEntry),
+  ]);
   const unusable = draft.files.filter(({ path }) => !isUsableIn(path, draft));
   return {
     draft: { ...draft, files: draft.files.filter(({ path }) => isUsableIn(path, draft)) },
@@ -48,10 +54,17 @@ export function createDraftFromFiles(
   };
 }
 
-export function planMerge(project: ProjectType, existingFiles: FileDraft[], imported: ImportedFiles): MergePlan {
+export function planMerge(
+  project: ProjectType,
+  existingFiles: FileDraft[],
+  imported: ImportedFiles,
+): MergePlan {
   const allFiles = [...existingFiles, ...imported.files];
   const getSize = ({ content, encoding }: FileDraft) => content.length * (encoding === 'base64' ? 0.75 : 1);
-  checkProjectSize(allFiles.length, allFiles.reduce((total, file) => total + getSize(file), 0));
+  checkProjectSize(
+    allFiles.length,
+    allFiles.reduce((total, file) => total + getSize(file), 0),
+  );
 
   const existingPaths = new PathSet(existingFiles.map(({ path }) => path));
   const takenPaths = new PathSet(allFiles.map(({ path }) => path));
@@ -76,7 +89,9 @@ export function planMerge(project: ProjectType, existingFiles: FileDraft[], impo
 
 /** Returns the paths that the imported files have afterwards. `choices` has one for each clash. */
 export function getMergedPaths({ additions, clashes }: MergePlan, choices: ClashChoice[]): string[] {
-  const clashPaths = clashes.map((clash, index) => (choices[index] === 'replace' ? clash.existingPath : clash.copyPath));
+  const clashPaths = clashes.map((clash, index) =>
+    choices[index] === 'replace' ? clash.existingPath : clash.copyPath,
+  );
   return [...additions.map(({ path }) => path), ...clashPaths];
 }
 
@@ -91,7 +106,8 @@ export function applyMerge(
   const additions = [...plan.additions];
   let merged = contents;
   for (const [index, { file, existingPath, copyPath }] of plan.clashes.entries()) {
-    if (choices[index] === 'replace') merged = replaceFileContent(merged, idsByPath.get(existingPath) ?? '', file);
+    if (choices[index] === 'replace')
+      merged = replaceFileContent(merged, idsByPath.get(existingPath) ?? '', file);
     else additions.push({ ...file, path: copyPath });
   }
   merged = addFiles(project, merged, additions);

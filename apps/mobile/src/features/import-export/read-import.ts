@@ -29,7 +29,8 @@ import type { ImportSource, SkippedFile } from './import-source';
 
 const UNSUPPORTED_TYPE = 'Unsupported file type';
 const TOO_LARGE = `Larger than ${MAX_FILE_BYTES / MEGABYTE} MB`;
-const SUPPORTED_TYPES = 'C# and F# sources and projects, zip files, text data (.txt, .csv, .json, .xml, .md) and images';
+const SUPPORTED_TYPES =
+  'C# and F# sources and projects, zip files, text data (.txt, .csv, .json, .xml, .md) and images';
 
 export interface ImportedFiles {
   files: FileDraft[];
@@ -50,7 +51,10 @@ export async function openSource(files: ExternalFile[]): Promise<ImportSource> {
     return createFileSource(removeExtension(file?.path ?? ''), files);
   }
   if (file.size > MAX_ARCHIVE_BYTES) {
-    throw new ImportError('This zip is too large', `${file.path} is larger than ${MAX_ARCHIVE_BYTES / MEGABYTE} MB.`);
+    throw new ImportError(
+      'This zip is too large',
+      `${file.path} is larger than ${MAX_ARCHIVE_BYTES / MEGABYTE} MB.`,
+    );
   }
   return createArchiveSource(file.path, await file.read());
 }
@@ -90,7 +94,9 @@ async function readDirectory(
   reportProgress?: ReportProgress,
 ): Promise<ImportedFiles> {
   const toRelativePath = (path: string) => path.slice(directory ? directory.length + 1 : 0);
-  const skippedPaths = source.skippedDirectoryPaths.filter((path) => isInDirectory(path, directory)).map(toRelativePath);
+  const skippedPaths = source.skippedDirectoryPaths
+    .filter((path) => isInDirectory(path, directory))
+    .map(toRelativePath);
   const isOwnExport = skippedPaths.includes(FRAMEWORK_DIRECTORY);
   const skipped = skippedPaths
     .filter((path) => path !== FRAMEWORK_DIRECTORY)
@@ -110,13 +116,20 @@ async function readDirectory(
       skipped.push({ path, reason });
     }
   }
-  checkProjectSize(accepted.length, accepted.reduce((total, { size }) => total + size, 0));
+  checkProjectSize(
+    accepted.length,
+    accepted.reduce((total, { size }) => total + size, 0),
+  );
 
-  const contents = await source.readEntries(accepted.map(({ sourcePath }) => sourcePath), reportProgress);
+  const contents = await source.readEntries(
+    accepted.map(({ sourcePath }) => sourcePath),
+    reportProgress,
+  );
   const files: FileDraft[] = [];
   for (const { sourcePath, path } of accepted) {
     const file = decodeFile(path, contents.get(sourcePath) ?? new Uint8Array());
-    if (file.content.includes('\0')) skipped.push({ path, reason: 'Not text, or UTF-16 without a byte order mark' });
+    if (file.content.includes('\0'))
+      skipped.push({ path, reason: 'Not text, or UTF-16 without a byte order mark' });
     else files.push(file);
   }
   return { files, skipped };
@@ -132,16 +145,25 @@ function findCommonDirectory({ entries }: ImportSource): string {
 }
 
 /** Reads files that come without a project file. Throws if none can be imported. */
-export async function readLooseFiles(source: ImportSource, reportProgress?: ReportProgress): Promise<ImportedFiles> {
+export async function readLooseFiles(
+  source: ImportSource,
+  reportProgress?: ReportProgress,
+): Promise<ImportedFiles> {
   const result = await readDirectory(source, findCommonDirectory(source), [], reportProgress);
   if (result.files.length > 0) return result;
   const [first] = result.skipped;
   if (!first) throw new ImportError('Nothing to import', `${source.name} is empty.`);
   if (first.reason === TOO_LARGE) {
-    throw new ImportError('This file is too large', `${first.path} is larger than ${MAX_FILE_BYTES / MEGABYTE} MB.`);
+    throw new ImportError(
+      'This file is too large',
+      `${first.path} is larger than ${MAX_FILE_BYTES / MEGABYTE} MB.`,
+    );
   }
   if (first.reason === UNSUPPORTED_TYPE) {
-    throw new ImportError(UNSUPPORTED_TYPE, `${first.path} can’t be imported. Twosharp opens ${SUPPORTED_TYPES}.`);
+    throw new ImportError(
+      UNSUPPORTED_TYPE,
+      `${first.path} can’t be imported. Twosharp opens ${SUPPORTED_TYPES}.`,
+    );
   }
   throw new ImportError(`${first.path} can’t be imported`, first.reason);
 }
@@ -150,7 +172,10 @@ export async function readLooseFiles(source: ImportSource, reportProgress?: Repo
 export async function readProjectXml(source: ImportSource, path: string): Promise<FileDraft> {
   const name = getBaseName(path);
   if ((source.entries.find((entry) => entry.path === path)?.size ?? 0) > MAX_FILE_BYTES) {
-    throw new ImportError('This file is too large', `${name} is larger than ${MAX_FILE_BYTES / MEGABYTE} MB.`);
+    throw new ImportError(
+      'This file is too large',
+      `${name} is larger than ${MAX_FILE_BYTES / MEGABYTE} MB.`,
+    );
   }
   const file = decodeFile(name, (await source.readEntries([path])).get(path) ?? new Uint8Array());
   checkProjectXml(file);
@@ -169,7 +194,10 @@ export function checkProjectXml({ path, content }: FileDraft): void {
 function findPropertiesPath({ entries }: ImportSource, projectPath: string): string | undefined {
   return entries
     .map(({ path }) => path)
-    .filter((path) => getFileType(getBaseName(path)) === 'properties' && isInDirectory(projectPath, getDirectory(path)))
+    .filter(
+      (path) =>
+        getFileType(getBaseName(path)) === 'properties' && isInDirectory(projectPath, getDirectory(path)),
+    )
     .sort((first, second) => second.length - first.length)[0];
 }
 
@@ -182,7 +210,12 @@ export async function readProject(
   const propertiesPath = findPropertiesPath(source, projectPath);
   const propertiesFiles = propertiesPath === undefined ? [] : [await readProjectXml(source, propertiesPath)];
   const handledPaths = [projectPath, propertiesPath];
-  const { files, skipped } = await readDirectory(source, getDirectory(projectPath), handledPaths, reportProgress);
+  const { files, skipped } = await readDirectory(
+    source,
+    getDirectory(projectPath),
+    handledPaths,
+    reportProgress,
+  );
   const { problems } = readProjectFile({
     source: projectFile.content,
     sharedSource: propertiesFiles[0]?.content,

@@ -25,7 +25,9 @@ export function shareSourceFile(services: Services, file: FileDraft): Promise<vo
 
 /** Shares a zip, or the file itself for a script that has only one. Unsaved changes are included. */
 export async function shareProject(services: Services, projectId: string): Promise<void> {
-  const record = getProjectsStore(services).getState().projects.find(({ id }) => id === projectId);
+  const record = getProjectsStore(services)
+    .getState()
+    .projects.find(({ id }) => id === projectId);
   if (!record) throw new Error('This project no longer exists.');
   const project = await readProject(services, record);
   const [file, ...otherFiles] = project.contents.files;
@@ -38,8 +40,15 @@ export async function shareProject(services: Services, projectId: string): Promi
 
 export async function shareBackup(services: Services): Promise<void> {
   const projects: StoredProject[] = [];
-  for (const record of getProjectsStore(services).getState().projects) projects.push(await readProject(services, record));
+  for (const record of getProjectsStore(services).getState().projects)
+    projects.push(await readProject(services, record));
   const now = new Date();
-  const date = [now.getFullYear(), now.getMonth() + 1, now.getDate()].map((part) => String(part).padStart(2, '0'));
-  return shareBytes(services, `Twosharp backup ${date.join('-')}.zip`, await createBackup(projects, createProgressReporter()));
+  const date = [now.getFullYear(), now.getMonth() + 1, now.getDate()].map((part) =>
+    String(part).padStart(2, '0'),
+  );
+  return shareBytes(
+    services,
+    `Twosharp backup ${date.join('-')}.zip`,
+    await createBackup(projects, createProgressReporter()),
+  );
 }

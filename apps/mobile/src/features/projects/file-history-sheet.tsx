@@ -45,7 +45,8 @@ export function FileHistorySheet({ fileId, onClose }: { fileId: string; onClose:
   }
 
   function renderList() {
-    if (error) return <EmptyState icon="alert-circle-outline" title="The history couldn’t be read" message={error} />;
+    if (error)
+      return <EmptyState icon="alert-circle-outline" title="The history couldn’t be read" message={error} />;
     if (!versions) return <LoadingState label="Loading history" />;
     if (versions.length === 0) {
       return (
@@ -80,7 +81,11 @@ export function FileHistorySheet({ fileId, onClose }: { fileId: string; onClose:
       isFullHeight={!!versions?.length}
       onClose={onClose}
       onBack={selected ? () => setSelected(null) : undefined}
-      footer={selected && <Button label="Restore this version" variant="primary" onPress={() => restoreVersion(selected)} />}
+      footer={
+        selected && (
+          <Button label="Restore this version" variant="primary" onPress={() => restoreVersion(selected)} />
+        )
+      }
     >
       {selected ? (
         <>

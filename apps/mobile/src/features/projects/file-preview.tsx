@@ -29,7 +29,14 @@ export function FilePreview({ file, currentText }: FilePreviewProps) {
   const styles = useStyles();
   if (file.encoding === 'base64') {
     const uri = `data:${getMimeType(file.path)};base64,${file.content}`;
-    return <Image aria-label={file.path} source={{ uri }} resizeMode="contain" style={[styles.box, styles.image]} />;
+    return (
+      <Image
+        aria-label={file.path}
+        source={{ uri }}
+        resizeMode="contain"
+        style={[styles.box, styles.image]}
+      />
+    );
   }
 
   const lines = file.content.split('\n');
@@ -65,7 +72,13 @@ const useStyles = createStyles(({ colors }) => ({
   box: { borderRadius: radius.code, backgroundColor: colors.editorBackground, overflow: 'hidden' },
   image: { width: '100%', height: 320 },
   lines: { flexGrow: 1, flexDirection: 'column', paddingVertical: 10 },
-  line: { flexDirection: 'row', gap: 10, paddingRight: 12, borderLeftWidth: 3, borderLeftColor: 'transparent' },
+  line: {
+    flexDirection: 'row',
+    gap: 10,
+    paddingRight: 12,
+    borderLeftWidth: 3,
+    borderLeftColor: 'transparent',
+  },
   changedLine: { backgroundColor: colors.warningBackground, borderLeftColor: colors.warningForeground },
   lineNumber: { minWidth: 29, textAlign: 'right' },
   note: { padding: 12, paddingTop: 0 },

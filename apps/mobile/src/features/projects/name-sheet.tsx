@@ -46,7 +46,8 @@ export function NameSheet({
   const name = text.trim() || defaultName;
   const error = isBusy ? null : getError(name);
   // An empty name, or a path that ends before its extension, is unfinished and not yet wrong.
-  const isUnfinished = name === '' || (isPath && /(\/|\.[a-z]{0,2})$/i.test(name) && !error?.includes('exists'));
+  const isUnfinished =
+    name === '' || (isPath && /(\/|\.[a-z]{0,2})$/i.test(name) && !error?.includes('exists'));
 
   function submit(): void {
     setWasSubmitted(true);

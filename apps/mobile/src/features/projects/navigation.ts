@@ -20,5 +20,7 @@ export function showProject({ id, kind }: Pick<ProjectRecord, 'id' | 'kind'>): v
 /** Tells whether the calling screen was opened from the Editor of this project. */
 export function useIsAboveEditor(projectId: string): boolean {
   const routes = useNavigation().getParent()?.getState()?.routes ?? [];
-  return routes.some(({ name, params }) => name === 'editor/[id]' && (params as { id?: string }).id === projectId);
+  return routes.some(
+    ({ name, params }) => name === 'editor/[id]' && (params as { id?: string }).id === projectId,
+  );
 }

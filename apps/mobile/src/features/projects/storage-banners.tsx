@@ -14,7 +14,10 @@ export function StorageBanners({ style }: { style?: StyleProp<ViewStyle> }) {
   const notices = useStorageStore((state) => state.damageNotices);
   const dismissNotices = useStorageStore((state) => state.dismissDamageNotices);
   const hiddenCount = notices.length - MAX_NOTICE_COUNT;
-  const lines = [...notices.slice(0, MAX_NOTICE_COUNT), ...(hiddenCount > 0 ? [`And ${hiddenCount} more.`] : [])];
+  const lines = [
+    ...notices.slice(0, MAX_NOTICE_COUNT),
+    ...(hiddenCount > 0 ? [`And ${hiddenCount} more.`] : []),
+  ];
   return (
     <>
       {saveError !== null && (

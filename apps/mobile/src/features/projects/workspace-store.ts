@@ -102,7 +102,9 @@ export const [useWorkspaceStore, getWorkspaceStore] = defineStore<WorkspaceState
 
     function recordEdit(projectId: string, { files, entryFileId }: ProjectContents): Promise<unknown> {
       const entryPath = files.find(({ id }) => id === entryFileId)?.path ?? '';
-      return ignoreFailure(projectsStore.getState().recordActivity(projectId, { entryPath, updatedAt: Date.now() }));
+      return ignoreFailure(
+        projectsStore.getState().recordActivity(projectId, { entryPath, updatedAt: Date.now() }),
+      );
     }
 
     async function save(): Promise<void> {
@@ -117,7 +119,10 @@ export const [useWorkspaceStore, getWorkspaceStore] = defineStore<WorkspaceState
       void save();
     }
 
-    async function commitEdit(record: ProjectRecord, edit: (contents: ProjectContents) => ProjectContents): Promise<void> {
+    async function commitEdit(
+      record: ProjectRecord,
+      edit: (contents: ProjectContents) => ProjectContents,
+    ): Promise<void> {
       // Unsaved text has to reach storage first, to enter the history of a file that the edit replaces.
       await writeChanges();
       const contents = await repository.commit(record, edit);

@@ -31,7 +31,12 @@ const SAMPLE_LINES: Token[][] = [
 export function CodeSample({ fontSize, isWrapped }: { fontSize: number; isWrapped: boolean }) {
   const { colors } = useTheme();
   return (
-    <View testID="code-sample" accessible aria-label={`Sample code at size ${fontSize}`} style={useStyles().sample}>
+    <View
+      testID="code-sample"
+      accessible
+      aria-label={`Sample code at size ${fontSize}`}
+      style={useStyles().sample}
+    >
       {SAMPLE_LINES.map((tokens, lineIndex) => (
         <Text
           key={lineIndex}

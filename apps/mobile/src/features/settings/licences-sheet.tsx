@@ -41,7 +41,12 @@ export function LicencesSheet({ onClose }: { onClose: () => void }) {
         data={licences.components}
         keyExtractor={({ name, version }) => `${name} ${version}`}
         renderItem={({ item }) => (
-          <Row title={item.name} subtitle={`${item.version} · ${item.licence}`} hasChevron onPress={() => setSelected(item)} />
+          <Row
+            title={item.name}
+            subtitle={`${item.version} · ${item.licence}`}
+            hasChevron
+            onPress={() => setSelected(item)}
+          />
         )}
         ItemSeparatorComponent={RowSeparator}
         initialNumToRender={16}

@@ -56,7 +56,12 @@ export function SettingsScreen() {
             style={styles.segments}
           />
           <Row title="Font size" icon="text">
-            <Stepper label="font size" value={settings.fontSize} {...FONT_SIZE_RANGE} onChange={(fontSize) => update({ fontSize })} />
+            <Stepper
+              label="font size"
+              value={settings.fontSize}
+              {...FONT_SIZE_RANGE}
+              onChange={(fontSize) => update({ fontSize })}
+            />
           </Row>
           <SwitchRow
             title="Wrap long lines"
@@ -74,7 +79,12 @@ export function SettingsScreen() {
               : 'Your code is still saved and checked as you type. Use the editor’s Run button to run it.'
           }
         >
-          <SwitchRow title="Auto-run" icon="play" isOn={settings.autoRun} onChange={(autoRun) => update({ autoRun })} />
+          <SwitchRow
+            title="Auto-run"
+            icon="play"
+            isOn={settings.autoRun}
+            onChange={(autoRun) => update({ autoRun })}
+          />
           <Row title="Delay" icon="timer-outline">
             <Stepper
               label="delay"
@@ -86,7 +96,10 @@ export function SettingsScreen() {
           </Row>
         </Group>
         <BackupSettings />
-        <Group heading="Privacy" footer="This version sends nothing, even with crash reporting on. Your code stays on this device.">
+        <Group
+          heading="Privacy"
+          footer="This version sends nothing, even with crash reporting on. Your code stays on this device."
+        >
           <SwitchRow
             title="Crash reporting"
             icon="bug-outline"
@@ -96,7 +109,12 @@ export function SettingsScreen() {
         </Group>
         <Group heading="About">
           <Row title="Version" icon="information" value={Constants.expoConfig?.version} />
-          <Row title="Licences" icon="document-text-outline" hasChevron onPress={() => setIsShowingLicences(true)} />
+          <Row
+            title="Licences"
+            icon="document-text-outline"
+            hasChevron
+            onPress={() => setIsShowingLicences(true)}
+          />
         </Group>
       </ScrollView>
       {isShowingLicences && <LicencesSheet onClose={() => setIsShowingLicences(false)} />}
@@ -111,7 +129,10 @@ function BackupSettings() {
   const { isBusy, failure, runAction, dismissFailure } = useAction();
   return (
     <>
-      <Group heading="Backup" footer="A backup is one zip with the files of every project, which any computer can open.">
+      <Group
+        heading="Backup"
+        footer="A backup is one zip with the files of every project, which any computer can open."
+      >
         <Row
           title="Back up all projects"
           icon="archive-outline"

@@ -31,7 +31,10 @@ export function HomeLayout() {
       {isWide && (
         <View
           testID="sidebar"
-          style={[styles.sidebar, { width: metrics.sidebarWidth + insets.left, paddingTop: insets.top, paddingLeft: insets.left }]}
+          style={[
+            styles.sidebar,
+            { width: metrics.sidebarWidth + insets.left, paddingTop: insets.top, paddingLeft: insets.left },
+          ]}
         >
           <ProjectList isSidebar selectedProjectId={selectedProjectId} />
           <TabBar path={homePath} isCompact />

@@ -13,14 +13,19 @@ import { NameSheet } from '../name-sheet';
 import { showProject } from '../navigation';
 import { useProjectsStore } from '../projects-store';
 
-const LANGUAGE_OPTIONS = (['csharp', 'fsharp'] as const).map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+const LANGUAGE_OPTIONS = (['csharp', 'fsharp'] as const).map((value) => ({
+  value,
+  label: LANGUAGE_NAMES[value],
+}));
 const KIND_OPTIONS = [
   { value: 'script', label: 'Script' },
   { value: 'project', label: 'Project' },
 ] as const;
 const KIND_DESCRIPTIONS: Record<ProjectKind, string> = {
-  script: 'A script runs from top to bottom and shows each value beside its line. It’s the quickest way to try an idea.',
-  project: 'A project has several files and a standard project file, so it also opens in Visual Studio, Rider and VS Code.',
+  script:
+    'A script runs from top to bottom and shows each value beside its line. It’s the quickest way to try an idea.',
+  project:
+    'A project has several files and a standard project file, so it also opens in Visual Studio, Rider and VS Code.',
 };
 
 export function NewProjectSheet({ onClose }: { onClose: () => void }) {
@@ -51,7 +56,13 @@ export function NewProjectSheet({ onClose }: { onClose: () => void }) {
           />
         </Row>
         <Row title="Kind" style={styles.row}>
-          <SegmentedControl label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} style={styles.segments} />
+          <SegmentedControl
+            label="Kind"
+            options={KIND_OPTIONS}
+            value={kind}
+            onChange={setKind}
+            style={styles.segments}
+          />
         </Row>
       </Group>
     </NameSheet>

@@ -59,17 +59,23 @@ export function ProjectDialogs({ dialog: { type, project }, onShowDialog, runAct
       title={project.name}
       onClose={close}
       actions={[
-        { label: 'Files and settings', icon: 'options-outline', onPress: () => showProjectScreen(project.id) },
+        {
+          label: 'Files and settings',
+          icon: 'options-outline',
+          onPress: () => showProjectScreen(project.id),
+        },
         { label: 'Rename', icon: 'pencil-outline', onPress: () => onShowDialog({ type: 'rename', project }) },
         {
           label: 'Duplicate',
           icon: 'copy-outline',
-          onPress: () => runAction(`“${project.name}” couldn’t be duplicated`, () => duplicateProject(project.id)),
+          onPress: () =>
+            runAction(`“${project.name}” couldn’t be duplicated`, () => duplicateProject(project.id)),
         },
         {
           label: 'Export',
           icon: 'share-outline',
-          onPress: () => runAction(`“${project.name}” couldn’t be exported`, () => shareProject(services, project.id)),
+          onPress: () =>
+            runAction(`“${project.name}” couldn’t be exported`, () => shareProject(services, project.id)),
         },
         {
           label: 'Delete',

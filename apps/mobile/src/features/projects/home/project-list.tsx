@@ -53,19 +53,35 @@ export function ProjectList({ isSidebar, selectedProjectId }: ProjectListProps) 
   const now = useCurrentTime();
   const paddingBottom = useTabBarOffset() + TAB_BAR_HEIGHT + metrics.pageMargin;
   const queryKey = getComparisonKey(query.trim());
-  const matches = projects.filter(({ name, entryPath }) => getComparisonKey(`${name}\n${entryPath}`).includes(queryKey));
+  const matches = projects.filter(({ name, entryPath }) =>
+    getComparisonKey(`${name}\n${entryPath}`).includes(queryKey),
+  );
 
   function renderEmptyState() {
     if (status === 'loading') return <LoadingState label="Loading projects" />;
     if (status === 'failed') {
       return (
-        <EmptyState icon="alert-circle-outline" title="Your projects couldn’t be read" message="Nothing was changed or deleted.">
-          <Button label="Try again" variant="primary" onPress={() => runAction('That didn’t work', loadProjects)} />
+        <EmptyState
+          icon="alert-circle-outline"
+          title="Your projects couldn’t be read"
+          message="Nothing was changed or deleted."
+        >
+          <Button
+            label="Try again"
+            variant="primary"
+            onPress={() => runAction('That didn’t work', loadProjects)}
+          />
         </EmptyState>
       );
     }
     if (projects.length > 0) {
-      return <EmptyState icon="search" title="No matches" message={`No project is named like “${query.trim()}”.`} />;
+      return (
+        <EmptyState
+          icon="search"
+          title="No matches"
+          message={`No project is named like “${query.trim()}”.`}
+        />
+      );
     }
     if (!isSidebar) return <Welcome />;
     return (
@@ -78,13 +94,25 @@ export function ProjectList({ isSidebar, selectedProjectId }: ProjectListProps) 
   return (
     <>
       <Header title="Twosharp" leading={<Logo size={25} />}>
-        <IconButton label="Import" icon="download-outline" variant="secondary" size={40} onPress={() => startImport()} />
+        <IconButton
+          label="Import"
+          icon="download-outline"
+          variant="secondary"
+          size={40}
+          onPress={() => startImport()}
+        />
       </Header>
       <FlatList
         data={matches}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <ProjectRow project={item} now={now} isSelected={item.id === selectedProjectId} isSidebar={isSidebar} onShowDialog={setDialog} />
+          <ProjectRow
+            project={item}
+            now={now}
+            isSelected={item.id === selectedProjectId}
+            isSidebar={isSidebar}
+            onShowDialog={setDialog}
+          />
         )}
         ListHeaderComponent={
           <View style={styles.listHeader}>
@@ -101,7 +129,11 @@ export function ProjectList({ isSidebar, selectedProjectId }: ProjectListProps) 
                 autoCapitalize="none"
                 autoCorrect={false}
                 returnKeyType="search"
-                trailing={query !== '' && <IconButton label="Clear search" icon="close-circle" onPress={() => setQuery('')} />}
+                trailing={
+                  query !== '' && (
+                    <IconButton label="Clear search" icon="close-circle" onPress={() => setQuery('')} />
+                  )
+                }
               />
             )}
           </View>

@@ -83,7 +83,12 @@ export function ProjectRow({ project, now, isSelected, isSidebar, onShowDialog }
             </View>
           </View>
         </Touchable>
-        <IconButton label={`Actions for ${project.name}`} icon="ellipsis-horizontal" onPress={showMenu} style={styles.menuButton} />
+        <IconButton
+          label={`Actions for ${project.name}`}
+          icon="ellipsis-horizontal"
+          onPress={showMenu}
+          style={styles.menuButton}
+        />
       </View>
     </Swipeable>
   );
@@ -106,5 +111,11 @@ const useStyles = createStyles(({ colors }) => ({
   details: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   path: { flex: 1 },
   menuButton: { position: 'absolute', right: 8 },
-  deleteButton: { width: 84, alignItems: 'center', justifyContent: 'center', gap: 2, backgroundColor: colors.errorBackground },
+  deleteButton: {
+    width: 84,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    backgroundColor: colors.errorBackground,
+  },
 }));

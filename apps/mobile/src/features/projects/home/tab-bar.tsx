@@ -54,8 +54,17 @@ export function TabBar({ path, isCompact }: TabBarProps) {
               onPress={() => selectTab(tab.path)}
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
-              <Icon name={isSelected ? tab.icon : `${tab.icon}-outline`} size={isCompact ? 19 : 22} color={color} />
-              <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={isCompact ? 1 : 1.2}>
+              <Icon
+                name={isSelected ? tab.icon : `${tab.icon}-outline`}
+                size={isCompact ? 19 : 22}
+                color={color}
+              />
+              <Text
+                variant="micro"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={isCompact ? 1 : 1.2}
+              >
                 {tab.label}
               </Text>
             </Touchable>

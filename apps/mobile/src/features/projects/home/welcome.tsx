@@ -24,7 +24,9 @@ export function Welcome() {
             : 'Write C# or F# and watch it run as you type, with no connection needed.'
         }
       >
-        {lastProject && <Button label="Continue" variant="primary" onPress={() => showEditor(lastProject.id)} />}
+        {lastProject && (
+          <Button label="Continue" variant="primary" onPress={() => showEditor(lastProject.id)} />
+        )}
         <Button
           label="New"
           icon="add"

@@ -86,7 +86,8 @@ export function normalizePath(path: string): string | null {
 
 export function getMimeType(path: string): string {
   const fileType = getFileType(path);
-  if (fileType === 'image') return `image/${getExtension(path).slice(1).toLowerCase().replace('jpg', 'jpeg')}`;
+  if (fileType === 'image')
+    return `image/${getExtension(path).slice(1).toLowerCase().replace('jpg', 'jpeg')}`;
   // A receiving app may append ".txt" to a source file that is declared as text/plain.
   return fileType === 'archive' ? 'application/zip' : 'application/octet-stream';
 }

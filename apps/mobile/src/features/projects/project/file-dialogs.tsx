@@ -44,7 +44,11 @@ export function FileDialogs({ project, dialog: { type, path }, onShowDialog, run
 
   function getBuildActions({ id }: SourceFile): SheetAction[] {
     const fileType = getFileType(path);
-    if (id === project.entryFileId || !isUsableIn(path, project) || (fileType !== 'source' && fileType !== 'script')) {
+    if (
+      id === project.entryFileId ||
+      !isUsableIn(path, project) ||
+      (fileType !== 'source' && fileType !== 'script')
+    ) {
       return [];
     }
     if (!compilePaths.includes(path)) {
@@ -54,7 +58,8 @@ export function FileDialogs({ project, dialog: { type, path }, onShowDialog, run
     }
     // An F# program starts in its last file.
     const newPaths = [...compilePaths.filter((other) => other !== path), path];
-    const onPress = () => applyEdit((contents) => setCompilePaths(project, { ...contents, entryFileId: id }, newPaths));
+    const onPress = () =>
+      applyEdit((contents) => setCompilePaths(project, { ...contents, entryFileId: id }, newPaths));
     return [{ label: 'Set as entry file', icon: 'flag-outline', onPress }];
   }
 
@@ -76,7 +81,9 @@ export function FileDialogs({ project, dialog: { type, path }, onShowDialog, run
           actions={[
             { label: 'Rename', icon: 'pencil-outline', onPress: show('rename') },
             { label: 'Move', icon: 'folder-outline', onPress: show('move') },
-            ...(file ? getFileActions(file) : [{ label: 'Add file here', icon: 'add', onPress: show('new') } as const]),
+            ...(file
+              ? getFileActions(file)
+              : [{ label: 'Add file here', icon: 'add', onPress: show('new') } as const]),
             { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: show('delete') },
           ]}
         />
@@ -99,8 +106,12 @@ export function FileDialogs({ project, dialog: { type, path }, onShowDialog, run
     case 'move':
       return <MoveSheet path={path} paths={paths} getError={getError} onMove={move} onClose={close} />;
     case 'delete': {
-      const fileIds = (file ? [file] : files.filter((other) => isInDirectory(other.path, path))).map(({ id }) => id);
-      const subject = file ? 'The file and its history' : `The folder and ${formatCount(fileIds.length, 'file')} in it`;
+      const fileIds = (file ? [file] : files.filter((other) => isInDirectory(other.path, path))).map(
+        ({ id }) => id,
+      );
+      const subject = file
+        ? 'The file and its history'
+        : `The folder and ${formatCount(fileIds.length, 'file')} in it`;
       return (
         <ConfirmDialog
           title={`Delete “${name}”?`}

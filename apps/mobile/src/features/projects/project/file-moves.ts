@@ -9,7 +9,12 @@ export function getMovedPaths(paths: string[], path: string, newPath: string): M
 }
 
 /** Returns the message for a rename or move that is not possible, or null. */
-export function getMoveError(project: ProjectType, paths: string[], path: string, newPath: string): string | null {
+export function getMoveError(
+  project: ProjectType,
+  paths: string[],
+  path: string,
+  newPath: string,
+): string | null {
   const movedPaths = getMovedPaths(paths, path, newPath);
   const otherPaths = paths.filter((other) => !movedPaths.has(other));
   if (movedPaths.has(path)) return getFilePathError(newPath, project, otherPaths, path);

@@ -44,12 +44,20 @@ export function FileRow({ row, tag, isFirst, onPress, onShowMenu }: FileRowProps
         onLongPress={() => onShowMenu(row)}
         style={[styles.button, { paddingLeft }]}
       >
-        <Icon name={row.isDirectory ? directoryIcon : getFileIcon(row.path)} size={18} color="tertiaryForeground" />
+        <Icon
+          name={row.isDirectory ? directoryIcon : getFileIcon(row.path)}
+          size={18}
+          color="tertiaryForeground"
+        />
         <Text variant="code" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
           {row.name}
         </Text>
         {row.isDirectory && (
-          <Icon name={row.isExpanded ? 'chevron-down' : 'chevron-forward'} size={13} color="tertiaryForeground" />
+          <Icon
+            name={row.isExpanded ? 'chevron-down' : 'chevron-forward'}
+            size={13}
+            color="tertiaryForeground"
+          />
         )}
         {tag && <Pill label={tag} />}
       </Touchable>
@@ -95,13 +103,24 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.groupBackground,
     overflow: 'hidden',
   },
-  firstSegment: { borderTopWidth: metrics.hairline, borderTopLeftRadius: radius.group, borderTopRightRadius: radius.group },
+  firstSegment: {
+    borderTopWidth: metrics.hairline,
+    borderTopLeftRadius: radius.group,
+    borderTopRightRadius: radius.group,
+  },
   lastSegment: {
     borderBottomWidth: metrics.hairline,
     borderBottomLeftRadius: radius.group,
     borderBottomRightRadius: radius.group,
   },
-  button: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: metrics.pageMargin, paddingRight: 52 },
+  button: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: metrics.pageMargin,
+    paddingRight: 52,
+  },
   name: { flexShrink: 1 },
   menuButton: { position: 'absolute', right: 4 },
 }));

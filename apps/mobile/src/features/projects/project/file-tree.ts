@@ -34,12 +34,19 @@ function sortPaths(paths: string[]): string[] {
 export function getTreeRows(paths: string[], isExpanded: (directory: string) => boolean): TreeRow[] {
   const directories = new Set(getDirectories(paths));
   const childrenByDirectory = new Map<string, string[]>(['', ...directories].map((path) => [path, []]));
-  for (const path of [...directories, ...sortPaths(paths)]) childrenByDirectory.get(getDirectory(path))?.push(path);
+  for (const path of [...directories, ...sortPaths(paths)])
+    childrenByDirectory.get(getDirectory(path))?.push(path);
 
   const getRows = (directory: string, depth: number): TreeRow[] =>
     (childrenByDirectory.get(directory) ?? []).flatMap((path) => {
       const isDirectory = directories.has(path);
-      const row = { path, name: getBaseName(path), depth, isDirectory, isExpanded: isDirectory && isExpanded(path) };
+      const row = {
+        path,
+        name: getBaseName(path),
+        depth,
+        isDirectory,
+        isExpanded: isDirectory && isExpanded(path),
+      };
       return row.isExpanded ? [row, ...getRows(path, depth + 1)] : [row];
     });
   return getRows('', 0);

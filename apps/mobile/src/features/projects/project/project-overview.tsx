@@ -36,7 +36,9 @@ export function ProjectOverview({ project }: { project: OpenProject }) {
   const services = useServices();
   // Selecting only the paths keeps typing in the Editor from rendering this screen beneath it.
   const paths = useWorkspaceStore(useShallow((state) => state.files.map(({ path }) => path)));
-  const entryPath = useWorkspaceStore((state) => state.files.find(({ id }) => id === project.entryFileId)?.path);
+  const entryPath = useWorkspaceStore(
+    (state) => state.files.find(({ id }) => id === project.entryFileId)?.path,
+  );
   const compilePaths = new Set(useWorkspaceStore((state) => state.compilePaths));
   const startImport = useImportStore((state) => state.startImport);
   const { isBusy, failure, runAction, dismissFailure } = useAction();
@@ -68,7 +70,9 @@ export function ProjectOverview({ project }: { project: OpenProject }) {
   function openRow({ path, isDirectory }: TreeRow): void {
     if (isDirectory) {
       setIsListComplete(true);
-      setToggledDirectories((toggled) => (toggled.includes(path) ? toggled.filter((other) => other !== path) : [...toggled, path]));
+      setToggledDirectories((toggled) =>
+        toggled.includes(path) ? toggled.filter((other) => other !== path) : [...toggled, path],
+      );
     } else if (getFileType(path) === 'image') {
       setDialog({ type: 'image', path });
     } else {
@@ -141,10 +145,14 @@ export function ProjectOverview({ project }: { project: OpenProject }) {
         <Button
           label="Open editor"
           variant="primary"
-          onPress={() => openEditor(getWorkspaceStore(services).getState().activeFileId ? undefined : entryPath)}
+          onPress={() =>
+            openEditor(getWorkspaceStore(services).getState().activeFileId ? undefined : entryPath)
+          }
         />
       </View>
-      {dialog && <FileDialogs project={project} dialog={dialog} onShowDialog={setDialog} runAction={runAction} />}
+      {dialog && (
+        <FileDialogs project={project} dialog={dialog} onShowDialog={setDialog} runAction={runAction} />
+      )}
     </>
   );
 }

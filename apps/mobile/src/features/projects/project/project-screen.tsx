@@ -28,7 +28,11 @@ export function ProjectScreen({ projectId }: { projectId: string }) {
         <>
           <Header title={name ?? ''} onBack={navigateBack} />
           {status === 'failed' ? (
-            <EmptyState icon="alert-circle-outline" title="This project couldn’t be opened" message={openError ?? ''}>
+            <EmptyState
+              icon="alert-circle-outline"
+              title="This project couldn’t be opened"
+              message={openError ?? ''}
+            >
               <Button label="Try again" variant="primary" onPress={() => void openProject(projectId)} />
             </EmptyState>
           ) : (

@@ -68,7 +68,10 @@ export function ProjectSettings({ project }: { project: OpenProject }) {
           style={styles.segments}
         />
       </Group>
-      <Group heading="Frameworks" footer={isScript ? 'Each one is an #r line at the top of the script.' : undefined}>
+      <Group
+        heading="Frameworks"
+        footer={isScript ? 'Each one is an #r line at the top of the script.' : undefined}
+      >
         {FRAMEWORK_NAMES.map((framework) => (
           <SwitchRow
             key={framework}
@@ -100,7 +103,9 @@ export function ProjectProblems() {
         tone="warning"
         title={`${formatCount(diagnostics.length, 'warning')} in ${first.path}`}
         message={first.message}
-        action={diagnostics.length > 1 ? { label: 'Show all', onPress: () => setIsExpanded(true) } : undefined}
+        action={
+          diagnostics.length > 1 ? { label: 'Show all', onPress: () => setIsExpanded(true) } : undefined
+        }
         style={styles.problems}
       />
       {isExpanded && (

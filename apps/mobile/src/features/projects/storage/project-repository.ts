@@ -147,7 +147,10 @@ export class ProjectRepository {
   }
 
   /** Edits and saves a project. If this rejects, the project is unchanged. */
-  commit(record: ProjectRecord, edit: (contents: ProjectContents) => ProjectContents): Promise<ProjectContents> {
+  commit(
+    record: ProjectRecord,
+    edit: (contents: ProjectContents) => ProjectContents,
+  ): Promise<ProjectContents> {
     return this.documents.enqueue(async () => {
       const writer = await this.getWriter(record);
       const contents = edit(writer.contents);
