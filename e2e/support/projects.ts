@@ -1,15 +1,15 @@
 import type { Page } from '@playwright/test';
+import { require as requireTypeScript } from 'tsx/cjs/api';
 
-import {
-  createDraft,
-  instantiateDraft,
-  toFileDraft,
-} from '../../apps/mobile/src/features/projects/model/drafts';
 import type { DraftOptions } from '../../apps/mobile/src/features/projects/model/drafts';
-import { DocumentStore } from '../../apps/mobile/src/features/projects/storage/document-store';
-import { ProjectRepository } from '../../apps/mobile/src/features/projects/storage/project-repository';
-import { createMemoryFileStore } from '../../apps/mobile/dev/file-store';
 import { expect } from './app';
+
+// The app's modules are CommonJS, whose named exports Playwright's loader cannot import.
+const requireAppModule = (path: string) => requireTypeScript(`../../apps/mobile/${path}.ts`, import.meta.url);
+const { createDraft, instantiateDraft, toFileDraft } = requireAppModule('src/features/projects/model/drafts');
+const { DocumentStore } = requireAppModule('src/features/projects/storage/document-store');
+const { ProjectRepository } = requireAppModule('src/features/projects/storage/project-repository');
+const { createMemoryFileStore } = requireAppModule('dev/file-store');
 
 export interface ProjectSeed extends DraftOptions {
   name?: string;
