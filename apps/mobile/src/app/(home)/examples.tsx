@@ -1,0 +1,1 @@
+export { ExamplesScreen as default } from '@/features/examples/examples-screen';
