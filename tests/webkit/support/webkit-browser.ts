@@ -1,4 +1,4 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
@@ -19,6 +19,7 @@ export interface Browser {
 }
 
 export interface WebKitBrowser extends Browser {
+  pressKey(key: string): Promise<unknown>;
   /** The share of one core that the browser's processes use during the next `durationMs`. */
   measureCpuUsage(durationMs: number): Promise<number>;
 }
@@ -30,6 +31,8 @@ async function findFreePort(): Promise<number> {
   await once(server.close(), 'close');
   return port;
 }
+
+export const isWebKitInstalled = () => !spawnSync('WebKitWebDriver', ['--help']).error;
 
 function findMiniBrowser(): string {
   const matches = execFileSync('dpkg', ['--search', 'MiniBrowser'], { encoding: 'utf8' });
@@ -107,6 +110,10 @@ export async function launchWebKit(): Promise<WebKitBrowser> {
     evaluate: (expression) =>
       sendCommand(`/${sessionId}/execute/sync`, { script: `return ${expression}`, args: [] }),
     close: () => sendCommand(`/${sessionId}`, undefined, 'DELETE').finally(stopDriver),
+    pressKey(key) {
+      const actions = ['keyDown', 'keyUp'].map((type) => ({ type, value: key }));
+      return sendCommand(`/${sessionId}/actions`, { actions: [{ type: 'key', id: 'keyboard', actions }] });
+    },
     async measureCpuUsage(durationMs) {
       const ticksBefore = readCpuTicks(driver.pid!);
       await sleep(durationMs);

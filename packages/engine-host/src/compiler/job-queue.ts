@@ -16,8 +16,8 @@ export interface CompilerJob extends CompilerCall {
 }
 
 export interface QueuedJob extends CompilerJob {
-  resolve(reply: ServiceReply): void;
-  reject(error: unknown): void;
+  resolve: (reply: ServiceReply) => void;
+  reject: (error: unknown) => void;
 }
 
 export class SupersededError extends Error {
