@@ -1,12 +1,32 @@
+using Twosharp.Runtime;
+
 namespace Twosharp.Instrumentation;
 
-/// <summary>An instrumented assembly with its manifest. Instances are immutable.</summary>
-public sealed class InstrumentedProgram
+/// <summary>An instrumented assembly with its manifest.</summary>
+/// <param name="Assembly">The PE image. It holds no source positions.</param>
+public sealed record InstrumentedProgram(byte[] Assembly, ProgramManifest Manifest)
 {
-    private readonly byte[] assembly;
+    /// <summary>Returns the bytes that the runner loads: the PE image, then the manifest.</summary>
+    public byte[] ToPayload() => Manifest.AppendTo(Assembly);
 
-    internal InstrumentedProgram(byte[] assembly) => this.assembly = assembly;
+    /// <summary>Replaces the PE image with a patched copy whose tokens and IL offsets are unchanged.</summary>
+    public InstrumentedProgram WithAssembly(byte[] assembly) => new(assembly, Manifest);
 
-    /// <summary>Returns the bytes that the runner loads.</summary>
-    public byte[] ToPayload() => assembly;
+    /// <summary>
+    /// Moves the positions in <paramref name="path"/> after an edit to comments or spacing. The edit must
+    /// not join or split lines of code, because the values of one line share their sites.
+    /// </summary>
+    public InstrumentedProgram MovePositions(string path, Func<SourcePosition, SourcePosition> move)
+    {
+        var documentIndex = Array.IndexOf(Manifest.Paths, path);
+        var locations = (SourceLocation[])Manifest.Locations.Clone();
+        foreach (ref var location in locations.AsSpan())
+        {
+            if (location.DocumentIndex != documentIndex)
+                continue;
+            var position = move(new SourcePosition(location.Line, location.Column));
+            location = new SourceLocation(documentIndex, position.Line, position.Column);
+        }
+        return new InstrumentedProgram(Assembly, Manifest with { Locations = locations });
+    }
 }

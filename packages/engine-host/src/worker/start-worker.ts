@@ -1,4 +1,5 @@
 import type { EngineFiles, WorkerRole, WorkerScope } from '../platform';
+import { runRunnerWorker } from '../runner/runner-worker';
 import { runCompilerWorker } from './compiler-worker';
 
 /** The message port of a web worker or of a Node worker thread. */
@@ -22,6 +23,6 @@ function createScope<Input, Output>(port: WorkerPort, files: EngineFiles): Worke
 }
 
 export function startWorker(role: WorkerRole, port: WorkerPort, files: EngineFiles): Promise<void> {
-  if (role === 'runner') throw new Error('The runner has not been built.');
+  if (role === 'runner') return runRunnerWorker(createScope(port, files));
   return runCompilerWorker(createScope(port, files), role);
 }

@@ -1,0 +1,156 @@
+using Mono.Cecil;
+using Mono.Cecil.Cil;
+using Twosharp.Runtime.Shims;
+
+namespace Twosharp.Instrumentation;
+
+/// <summary>Redirects library calls to their shims, and reports the calls that Twosharp refuses.</summary>
+internal sealed class CallRedirector(RuntimeReferences runtime)
+{
+    private const string OutsideAssemblyCode = "TS1001";
+    private const string OutsideAssemblyMessage =
+        "Twosharp cannot load outside assemblies. Programs can use the standard library and the bundled frameworks.";
+    private const string JavaScriptCode = "TS1002";
+    private const string JavaScriptMessage = "Programs in Twosharp cannot call JavaScript.";
+
+    public List<InstrumentationError> Errors { get; } = [];
+
+    public void RedirectCalls(MethodCode code)
+    {
+        foreach (var instruction in code.Instructions)
+        {
+            if (instruction.Operand is not MethodReference callee || callee.IsDefinition)
+                continue;
+            var type = callee.DeclaringType.GetElementType();
+            if (type.IsDefinition || callee.DeclaringType.IsArray)
+                continue;
+
+            if (ShimTable.FindShim(type, callee) is { } shimType)
+                Redirect(instruction, callee, shimType);
+            else if (LoadsOutsideAssembly(type, callee))
+                Refuse(code.GetStatement(instruction), OutsideAssemblyCode, OutsideAssemblyMessage);
+            else if (type.Namespace == "System.Runtime.InteropServices.JavaScript")
+                Refuse(code.GetStatement(instruction), JavaScriptCode, JavaScriptMessage);
+            else if (UsesNetwork(type))
+                code.InsertBefore(
+                    instruction,
+                    runtime.CreateCall(typeof(Network), nameof(Network.ThrowOffline), runtime.Types.Void)
+                );
+        }
+    }
+
+    private static bool LoadsOutsideAssembly(TypeReference type, MethodReference callee) =>
+        (type.Name, callee.Name) switch
+        {
+            ("Assembly" or "AppDomain", "Load") => callee.Parameters[0].ParameterType.IsArray,
+            ("Assembly", "LoadFrom" or "LoadFile" or "UnsafeLoadFrom" or "LoadModule") => true,
+            ("AppDomain", "ExecuteAssembly" or "CreateInstanceFrom" or "CreateInstanceFromAndUnwrap") => true,
+            ("Activator", "CreateInstanceFrom") => true,
+            (
+                "AssemblyLoadContext",
+                "LoadFromStream"
+                    or "LoadFromAssemblyPath"
+                    or "LoadFromNativeImagePath"
+            ) => true,
+            _ => false,
+        };
+
+    private static bool UsesNetwork(TypeReference type) =>
+        type.Namespace.StartsWith("System.Net", StringComparison.Ordinal)
+        && type.Name
+            is "Socket"
+                or "TcpClient"
+                or "TcpListener"
+                or "UdpClient"
+                or "Dns"
+                or "Ping"
+                or "SmtpClient"
+                or "WebClient"
+                or "WebRequest"
+                or "HttpListener"
+                or "SocketsHttpHandler"
+                or "ClientWebSocket";
+
+    private void Refuse(Statement? statement, string errorCode, string message)
+    {
+        var point = statement?.Point;
+        Errors.Add(
+            new InstrumentationError(
+                statement?.Document.Path ?? "",
+                new SourcePosition(point?.StartLine ?? 1, point?.StartColumn ?? 1),
+                new SourcePosition(point?.EndLine ?? 1, point?.EndColumn ?? 1),
+                errorCode,
+                message
+            )
+        );
+    }
+
+    private void Redirect(Instruction instruction, MethodReference callee, Type shimType)
+    {
+        var isConstructor = callee.Name == ".ctor";
+        switch (instruction.OpCode.Code)
+        {
+            case Code.Newobj:
+            case Code.Call
+            or Code.Callvirt when !isConstructor && instruction.Previous?.OpCode.Code != Code.Constrained:
+                instruction.OpCode = OpCodes.Call;
+                break;
+            case Code.Ldftn when !callee.HasThis || !callee.DeclaringType.IsValueType:
+                break;
+            default:
+                return;
+        }
+        instruction.Operand = CreateShimReference(callee, runtime.GetType(shimType));
+    }
+
+    /// <summary>A shim has the signature of its original, with the instance as the first parameter.</summary>
+    private static MethodReference CreateShimReference(MethodReference callee, TypeReference shimType)
+    {
+        var original = callee.GetElementMethod();
+        var instanceType = original.DeclaringType;
+        if (instanceType is GenericInstanceType genericType)
+        {
+            // A member's signature names the type's generic parameters, not its arguments.
+            instanceType = CreateInstance(genericType.ElementType, genericType.ElementType.GenericParameters);
+            shimType = CreateInstance(shimType, genericType.GenericArguments);
+        }
+
+        var isConstructor = original.Name == ".ctor";
+        var shim = new MethodReference(
+            ShimTable.GetShimName(original.Name),
+            isConstructor ? instanceType : original.ReturnType,
+            shimType
+        );
+        if (original.HasThis && !isConstructor)
+        {
+            var isStruct = ShimTable.IsStruct(instanceType);
+            instanceType.GetElementType().IsValueType = isStruct;
+            shim.Parameters.Add(
+                new ParameterDefinition(isStruct ? new ByReferenceType(instanceType) : instanceType)
+            );
+        }
+        foreach (var parameter in original.Parameters)
+            shim.Parameters.Add(new ParameterDefinition(parameter.ParameterType));
+        if (callee is not GenericInstanceMethod genericMethod)
+            return shim;
+
+        var instance = new GenericInstanceMethod(shim);
+        foreach (var argument in genericMethod.GenericArguments)
+        {
+            shim.GenericParameters.Add(new GenericParameter(shim));
+            instance.GenericArguments.Add(argument);
+        }
+        return instance;
+    }
+
+    private static GenericInstanceType CreateInstance(
+        TypeReference type,
+        IEnumerable<TypeReference> arguments
+    )
+    {
+        var instance = new GenericInstanceType(type);
+        foreach (var argument in arguments)
+            instance.GenericArguments.Add(argument);
+        return instance;
+    }
+}

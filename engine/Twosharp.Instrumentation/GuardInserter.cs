@@ -1,0 +1,86 @@
+using Mono.Cecil;
+using Mono.Cecil.Cil;
+using Twosharp.Runtime;
+
+namespace Twosharp.Instrumentation;
+
+/// <summary>Inserts the checks that let the runner interrupt a program: see <see cref="Guard"/>.</summary>
+internal static class GuardInserter
+{
+    public static void InsertGuards(MethodCode code, RuntimeReferences runtime)
+    {
+        var types = runtime.Types;
+        if (code.Method.Body.HasExceptionHandlers)
+            foreach (var handler in code.Method.Body.ExceptionHandlers)
+                GuardHandler(code, handler, runtime);
+
+        var canRecurse = false;
+        foreach (var instruction in code.Instructions)
+        {
+            var operand = instruction.Operand;
+            if (operand is null)
+                continue;
+            if (operand is MethodReference callee)
+                canRecurse |= callee.Name != ".ctor" || callee.DeclaringType.Scope == code.Method.Module;
+            else if (IsBackwardBranch(instruction))
+                code.InsertBefore(
+                    instruction,
+                    runtime.CreateCall(typeof(Guard), nameof(Guard.RepeatLoop), types.Void)
+                );
+        }
+
+        if (code.Method is { Name: "Finalize", IsVirtual: true, HasParameters: false })
+            DeferFinalizer(code, runtime);
+        // A leaf method with statements needs the check too: a loop in library code may be calling it.
+        if (canRecurse || code.Statements.Count > 0)
+            code.Prologue.Add(runtime.CreateCall(typeof(Guard), nameof(Guard.EnterMethod), types.Void));
+    }
+
+    private static bool IsBackwardBranch(Instruction instruction) =>
+        instruction.Operand switch
+        {
+            Instruction target => target.Offset <= instruction.Offset,
+            Instruction[] targets => Array.Exists(targets, target => target.Offset <= instruction.Offset),
+            _ => false,
+        };
+
+    /// <summary>Keeps an interrupted program from running its <c>catch</c> and <c>finally</c> blocks.</summary>
+    private static void GuardHandler(MethodCode code, ExceptionHandler handler, RuntimeReferences runtime)
+    {
+        if (handler.HandlerType is ExceptionHandlerType.Catch or ExceptionHandlerType.Filter)
+        {
+            code.InsertBefore(
+                handler.HandlerStart,
+                Instruction.Create(OpCodes.Dup),
+                runtime.CreateCall(
+                    typeof(Guard),
+                    nameof(Guard.EnterCatch),
+                    runtime.Types.Void,
+                    runtime.Types.Object
+                )
+            );
+            return;
+        }
+        var resume = Instruction.Create(OpCodes.Nop);
+        code.InsertBefore(
+            handler.HandlerStart,
+            runtime.CreateCall(typeof(Guard), nameof(Guard.IsInterrupted), runtime.Types.Boolean),
+            Instruction.Create(OpCodes.Brfalse, resume),
+            Instruction.Create(OpCodes.Endfinally),
+            resume
+        );
+    }
+
+    private static void DeferFinalizer(MethodCode code, RuntimeReferences runtime)
+    {
+        var types = runtime.Types;
+        var resume = Instruction.Create(OpCodes.Nop);
+        code.Prologue.AddRange(
+            Instruction.Create(OpCodes.Ldarg_0),
+            runtime.CreateCall(typeof(Finalizers), nameof(Finalizers.TryDefer), types.Boolean, types.Object),
+            Instruction.Create(OpCodes.Brfalse, resume),
+            Instruction.Create(OpCodes.Ret),
+            resume
+        );
+    }
+}

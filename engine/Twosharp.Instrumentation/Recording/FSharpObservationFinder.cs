@@ -1,0 +1,88 @@
+using Mono.Cecil;
+using Mono.Cecil.Cil;
+using Twosharp.Runtime;
+
+namespace Twosharp.Instrumentation.Recording;
+
+/// <summary>Knows the unoptimised IL of the F# compiler.</summary>
+internal sealed class FSharpObservationFinder(MethodCode methodCode) : ObservationFinder(methodCode)
+{
+    protected override void ObserveLocalStore(Instruction store, VariableDefinition local)
+    {
+        if (GetLocalName(local) is not { } name)
+            return;
+        var statement = MethodCode.GetStatement(store);
+        if (name.StartsWith("Pipe #", StringComparison.Ordinal))
+        {
+            // In a pipeline with one stage on each line, each line shows the result so far.
+            if (statement?.Next?.Line > statement?.Point.EndLine && statement!.Prefix.Trim() is "" or "|>")
+                AddResult(SiteKind.Expression, store, local.VariableType, statement);
+        }
+        else if (statement is not null && !MethodCode.IsHidden(store) && IsAssignmentTo(statement, name))
+        {
+            Observations.Add(
+                new Observation(SiteKind.Variable, name, local.VariableType, statement.Location, store)
+            );
+        }
+        else if (store.Previous?.OpCode.Code != Code.Stsfld)
+        {
+            // A module's value goes to a static field, which is observed, and then to a local.
+            ObserveBinding(store, statement, name, local.VariableType);
+        }
+    }
+
+    protected override void ObserveFieldStore(Instruction store, FieldReference field, Statement statement)
+    {
+        var type = GenericTypes.Substitute(field.FieldType, field);
+        var name = field.Name.IndexOf('@') is > 0 and var end ? field.Name[..end] : field.Name;
+        var isSequence = MethodCode.Method.Name == "GenerateNext";
+        if (isSequence && name == "current")
+        {
+            if (store.Next is { OpCode.Code: Code.Ldc_I4_1 } && !MethodCode.IsHidden(store))
+                AddResult(SiteKind.Return, store, type, statement);
+        }
+        else if (IsAssignmentTo(statement, name))
+        {
+            ObserveAssignment(store, statement, name, type);
+        }
+        else if (store.OpCode.Code == Code.Stsfld || MethodCode.Method.IsConstructor || isSequence)
+        {
+            ObserveBinding(store, statement, name, type);
+        }
+    }
+
+    protected override void ObserveInstruction(Instruction instruction, Code code, Statement statement)
+    {
+        base.ObserveInstruction(instruction, code, statement);
+        // Code between a tail call and its return would make it an ordinary call.
+        var followsTailCall = instruction.Previous?.Previous?.OpCode.Code == Code.Tail;
+        if (
+            code == Code.Ret
+            && !followsTailCall
+            && !MethodCode.IsHidden(instruction)
+            && MethodCode.Method.Name != "GenerateNext"
+        )
+            AddResult(SiteKind.Return, instruction, MethodCode.Method.ReturnType, statement);
+    }
+
+    private static bool IsAssignmentTo(Statement statement, string name) =>
+        statement.Text.Contains("<-", StringComparison.Ordinal)
+        && SourceText.GetAssignmentTarget(statement.Text) is { } target
+        && !target.Contains(' ')
+        && SourceText.ContainsWord(target, name);
+
+    private void ObserveBinding(Instruction store, Statement? statement, string name, TypeReference type)
+    {
+        var next = statement is null ? MethodCode.Statements[0] : statement.Next;
+        if (SourceText.FindBinding(statement, next, name) is not { } location)
+            return;
+        var lineText = (statement ?? next)!.Document.GetLine(location.Line);
+        var isTopLevel = lineText.StartsWith("let ", StringComparison.Ordinal);
+        Observations.Add(
+            new Observation(SiteKind.Variable, name, type, location, store)
+            {
+                WatchExpression = isTopLevel ? name : null,
+            }
+        );
+    }
+}

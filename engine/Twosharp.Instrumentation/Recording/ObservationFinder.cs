@@ -1,0 +1,142 @@
+using Mono.Cecil;
+using Mono.Cecil.Cil;
+using Twosharp.Runtime;
+
+namespace Twosharp.Instrumentation.Recording;
+
+/// <summary>Finds the values of one method that the user wrote code for: stores, returns and bare expressions.</summary>
+internal abstract class ObservationFinder
+{
+    private const int MaximumLabelLength = 24;
+
+    private readonly string?[] localNames;
+
+    protected ObservationFinder(MethodCode code)
+    {
+        MethodCode = code;
+        Body = code.Method.Body;
+        Stack = new StackAnalysis(code);
+        localNames = new string?[Body.Variables.Count];
+        if (code.Method.DebugInformation.Scope is { } scope)
+            ReadLocalNames(scope);
+    }
+
+    protected MethodCode MethodCode { get; }
+    protected MethodBody Body { get; }
+    protected StackAnalysis Stack { get; }
+    protected List<Observation> Observations { get; } = [];
+
+    public List<Observation> FindObservations()
+    {
+        foreach (var instruction in MethodCode.Instructions)
+        {
+            var code = instruction.OpCode.Code;
+            if (Operands.IsLocalStore(code))
+                ObserveLocalStore(instruction, Operands.GetLocal(Body, instruction));
+            else if (MethodCode.GetStatement(instruction) is { } statement)
+                ObserveInstruction(instruction, code, statement);
+        }
+        LoopVariables.MoveToLoopHeads(MethodCode, Stack, Observations);
+        return Observations;
+    }
+
+    protected abstract void ObserveLocalStore(Instruction store, VariableDefinition local);
+
+    protected abstract void ObserveFieldStore(Instruction store, FieldReference field, Statement statement);
+
+    protected virtual void ObserveInstruction(Instruction instruction, Code code, Statement statement)
+    {
+        switch (code)
+        {
+            case Code.Stfld or Code.Stsfld:
+                ObserveFieldStore(instruction, (FieldReference)instruction.Operand, statement);
+                break;
+            case >= Code.Stelem_I and <= Code.Stelem_Ref or Code.Stelem_Any:
+                ObserveAssignment(
+                    instruction,
+                    statement,
+                    null,
+                    Stack.GetElementType(Stack.GetProducer(instruction, 2))
+                );
+                break;
+            case >= Code.Stind_Ref and <= Code.Stind_R8 or Code.Stobj:
+                ObserveAssignment(
+                    instruction,
+                    statement,
+                    null,
+                    Stack.GetElementType(Stack.GetProducer(instruction, 1))
+                );
+                break;
+            case Code.Call or Code.Callvirt:
+                ObserveCall(instruction, (MethodReference)instruction.Operand, statement);
+                break;
+        }
+    }
+
+    protected string? GetLocalName(VariableDefinition local) => localNames[local.Index];
+
+    protected void AddResult(
+        SiteKind kind,
+        Instruction instruction,
+        TypeReference type,
+        Statement statement
+    ) => Observations.Add(new Observation(kind, "", type, statement.Location, instruction));
+
+    /// <summary>Observes a store to a member or an element, if it is what <paramref name="statement"/> assigns to.</summary>
+    /// <param name="memberName">Null for an element or an address.</param>
+    protected void ObserveAssignment(
+        Instruction store,
+        Statement statement,
+        string? memberName,
+        TypeReference? type
+    )
+    {
+        if (
+            type is null
+            || !Stack.ConsumesStack(store)
+            || SourceText.GetAssignmentTarget(statement.Text) is not { } target
+        )
+            return;
+        if (memberName is null ? target.StartsWith('(') : !SourceText.ContainsWord(target, memberName))
+            return;
+        var isDeclaration = memberName is not null && target.Contains(' ');
+        var label = isDeclaration || target.Length > MaximumLabelLength ? memberName ?? "item" : target;
+        Observations.Add(new Observation(SiteKind.Variable, label, type, statement.Location, store));
+    }
+
+    private void ObserveCall(Instruction call, MethodReference callee, Statement statement)
+    {
+        if (
+            callee is GenericInstanceMethod
+            {
+                Name: nameof(BareExpression.Record),
+                DeclaringType.Name: nameof(BareExpression)
+            } marker
+        )
+        {
+            AddResult(SiteKind.Expression, call, marker.GenericArguments[0], statement);
+            return;
+        }
+        var isArrayStore = callee.DeclaringType.IsArray && callee.Name == "Set";
+        if (
+            !isArrayStore
+            && !(callee.Name.StartsWith("set_", StringComparison.Ordinal) && callee.HasParameters)
+        )
+            return;
+        var type = GenericTypes.Substitute(callee.Parameters[^1].ParameterType, callee);
+        var isIndexed = callee.Parameters.Count > 1;
+        if (!isIndexed || SourceText.GetAssignmentTarget(statement.Text)?.EndsWith(']') == true)
+            ObserveAssignment(call, statement, isIndexed ? null : callee.Name["set_".Length..], type);
+    }
+
+    private void ReadLocalNames(ScopeDebugInformation scope)
+    {
+        if (scope.HasVariables)
+            foreach (var variable in scope.Variables)
+                if (!variable.IsDebuggerHidden)
+                    localNames[variable.Index] = variable.Name;
+        if (scope.HasScopes)
+            foreach (var child in scope.Scopes)
+                ReadLocalNames(child);
+    }
+}

@@ -1,0 +1,135 @@
+using Mono.Cecil;
+using Mono.Cecil.Cil;
+using Twosharp.Runtime;
+
+namespace Twosharp.Instrumentation.Recording;
+
+/// <summary>Inserts a call to <see cref="Recorder"/> for each value that a line shows.</summary>
+internal sealed class RecorderInserter
+{
+    private readonly ProgramLanguage language;
+    private readonly RuntimeReferences runtime;
+    private readonly ManifestBuilder manifest;
+    private readonly Dictionary<MethodDefinition, List<Statement>> stateMachineStatements = [];
+
+    public RecorderInserter(
+        ProgramLanguage language,
+        RuntimeReferences runtime,
+        ManifestBuilder manifest,
+        List<MethodCode> bodies
+    )
+    {
+        this.language = language;
+        this.runtime = runtime;
+        this.manifest = manifest;
+        foreach (var body in bodies)
+            if (
+                body.Statements.Count > 0
+                && body.Method.DebugInformation.StateMachineKickOffMethod is { } kickoff
+            )
+                stateMachineStatements[kickoff] = body.Statements;
+    }
+
+    public void InsertRecorders(MethodCode code)
+    {
+        var method = code.Method;
+        var statements = stateMachineStatements.GetValueOrDefault(method, code.Statements);
+        if (statements.Count == 0 || IsGeneratedMember(method))
+            return;
+
+        var isLambda =
+            method.Name.Contains(">b__", StringComparison.Ordinal) || method.DeclaringType.Name.Contains('@');
+        if (method.HasParameters && method != manifest.EntryPoint)
+            foreach (var observation in Parameters.FindObservations(code, statements, language))
+                InsertRecorder(code, observation, isLambda);
+        if (code.Statements.Count == 0)
+            return;
+
+        ObservationFinder finder =
+            language == ProgramLanguage.CSharp
+                ? new CSharpObservationFinder(code, manifest.ScriptClass)
+                : new FSharpObservationFinder(code);
+        foreach (var observation in finder.FindObservations())
+            InsertRecorder(code, observation, isLambda);
+    }
+
+    /// <summary>Auto-properties and the members of records and unions have sequence points, but no code of the user's.</summary>
+    private static bool IsGeneratedMember(MethodDefinition method) =>
+        !method.Name.StartsWith('<')
+        && method.HasCustomAttributes
+        && method.CustomAttributes.Any(attribute =>
+            attribute.AttributeType.Name == "CompilerGeneratedAttribute"
+        );
+
+    private void InsertRecorder(MethodCode code, Observation observation, bool isLambda)
+    {
+        var type = GenericTypes.RemoveModifiers(observation.Type);
+        var typeCode = RecordableTypes.GetPrimitiveCode(type);
+        if (CreateRecorderCall(type, typeCode) is not { } call)
+            return;
+        var site = new RecordingSite(
+            0,
+            observation.Kind,
+            typeCode,
+            isLambda,
+            type.Name == "FSharpOption`1",
+            observation.Label,
+            observation.WatchExpression
+        );
+
+        var recorder = observation.Load ?? [Instruction.Create(OpCodes.Dup)];
+        if (typeCode != TypeCode.Object)
+            recorder.Add(
+                Instruction.Create(
+                    typeCode is TypeCode.Single or TypeCode.Double ? OpCodes.Conv_R8 : OpCodes.Conv_I8
+                )
+            );
+        recorder.Add(Instruction.Create(OpCodes.Ldc_I4, manifest.AddSite(observation.Location, site)));
+        recorder.Add(call);
+
+        if (observation.Placement == Placement.Prologue)
+            code.Prologue.AddRange(recorder);
+        else if (observation.Placement == Placement.Before)
+            code.InsertBefore(observation.Instruction, [.. recorder]);
+        else
+            code.InsertAfter(observation.Instruction, [.. recorder]);
+    }
+
+    private Instruction? CreateRecorderCall(TypeReference type, TypeCode typeCode)
+    {
+        var types = runtime.Types;
+        if (typeCode is TypeCode.Single or TypeCode.Double)
+            return runtime.CreateCall(
+                typeof(Recorder),
+                nameof(Recorder.RecordFloat),
+                types.Void,
+                types.Double,
+                types.Int32
+            );
+        if (typeCode != TypeCode.Object)
+            return runtime.CreateCall(
+                typeof(Recorder),
+                nameof(Recorder.RecordInteger),
+                types.Void,
+                types.Int64,
+                types.Int32
+            );
+        if (type is GenericInstanceType { Namespace: "System", Name: "Span`1" or "ReadOnlySpan`1" } span)
+        {
+            var name =
+                span.Name == "Span`1" ? nameof(Recorder.RecordSpan) : nameof(Recorder.RecordReadOnlySpan);
+            return runtime.CreateGenericRecorderCall(name, span.GenericArguments[0], span.ElementType);
+        }
+        if (!RecordableTypes.IsRecordable(type))
+            return null;
+        return type.IsValueType || type.IsGenericParameter
+            ? runtime.CreateGenericRecorderCall(nameof(Recorder.RecordValue), type)
+            : runtime.CreateCall(
+                typeof(Recorder),
+                nameof(Recorder.RecordObject),
+                types.Void,
+                types.Object,
+                types.Int32
+            );
+    }
+}

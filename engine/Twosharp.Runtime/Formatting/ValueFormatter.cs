@@ -1,0 +1,28 @@
+namespace Twosharp.Runtime.Formatting;
+
+/// <summary>
+/// Writes a value as its language would, on one line. It runs none of the user's code: it reads fields, and
+/// enumerates only the standard collections.
+/// </summary>
+public static class ValueFormatter
+{
+    public static string Format(object? value, ProgramLanguage language, int maxLength)
+    {
+        if (Literals.Format(value, language, maxLength) is { } literal)
+            return Truncate(literal, maxLength);
+        ValueWriter writer =
+            language == ProgramLanguage.FSharp
+                ? new FSharpValueWriter(maxLength)
+                : new CSharpValueWriter(maxLength);
+        writer.WriteValue(value, null);
+        return Truncate(writer.ToString(), maxLength);
+    }
+
+    internal static string Truncate(string text, int maxLength)
+    {
+        if (text.Length <= maxLength)
+            return text;
+        var length = maxLength - 1;
+        return text[..(length > 0 && char.IsHighSurrogate(text[length - 1]) ? length - 1 : length)] + "…";
+    }
+}

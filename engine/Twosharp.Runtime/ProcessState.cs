@@ -1,0 +1,64 @@
+using System.Globalization;
+
+namespace Twosharp.Runtime;
+
+/// <summary>The state that programs share because they run in one process.</summary>
+internal static class ProcessState
+{
+    private const string WorkingDirectory = "/project";
+
+    private static readonly CultureInfo InitialCulture = CultureInfo.CurrentCulture;
+    private static readonly CultureInfo InitialUICulture = CultureInfo.CurrentUICulture;
+
+    /// <summary>The directories of the runtime, which are neither emptied nor counted.</summary>
+    private static readonly string[] SystemDirectories = ["/dev", "/proc", "/usr"];
+    private static readonly string[] WritableDirectories = [WorkingDirectory, "/tmp", "/home"];
+
+    static ProcessState()
+    {
+        AppContext.SetData("APP_CONTEXT_BASE_DIRECTORY", WorkingDirectory + "/");
+        // A regular expression that backtracks without end has no guards in it.
+        AppContext.SetData("REGEX_DEFAULT_MATCH_TIMEOUT", TimeSpan.FromMilliseconds(Guard.TimeLimitMs));
+    }
+
+    /// <summary>Restores the state of a new process whose working directory holds <paramref name="dataFiles"/>.</summary>
+    public static void Reset(IReadOnlyDictionary<string, byte[]> dataFiles)
+    {
+        CultureInfo.DefaultThreadCurrentCulture = InitialCulture;
+        CultureInfo.DefaultThreadCurrentUICulture = InitialUICulture;
+        Thread.CurrentThread.Name = null;
+        Environment.ExitCode = 0;
+
+        Directory.SetCurrentDirectory("/");
+        foreach (var entry in GetProgramEntries())
+        {
+            if (entry is DirectoryInfo directory)
+                directory.Delete(recursive: true);
+            else
+                entry.Delete();
+        }
+        foreach (var path in WritableDirectories)
+            Directory.CreateDirectory(path);
+        Directory.SetCurrentDirectory(WorkingDirectory);
+        foreach (var (path, content) in dataFiles)
+        {
+            Directory.CreateDirectory(Path.GetDirectoryName(Path.GetFullPath(path))!);
+            File.WriteAllBytes(path, content);
+        }
+    }
+
+    /// <summary>Returns the size of all files, which are held outside the .NET heap.</summary>
+    public static long GetFileBytes() =>
+        GetProgramEntries()
+            .SelectMany(entry =>
+                entry is DirectoryInfo directory
+                    ? directory.GetFiles("*", SearchOption.AllDirectories)
+                    : [(FileInfo)entry]
+            )
+            .Sum(file => file.Length);
+
+    private static FileSystemInfo[] GetProgramEntries() =>
+        Array.FindAll(new DirectoryInfo("/").GetFileSystemInfos(), entry =>
+            Array.IndexOf(SystemDirectories, entry.FullName) < 0
+        );
+}

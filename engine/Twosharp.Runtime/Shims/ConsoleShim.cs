@@ -1,0 +1,109 @@
+using System.Text;
+using Twosharp.Runtime.Consoles;
+
+namespace Twosharp.Runtime.Shims;
+
+/// <summary>The console is a scrolling log, so cursor and window settings have no effect.</summary>
+public static class ConsoleShim
+{
+    private const int Width = 80;
+    private const int Height = 25;
+
+    private static ConsoleOutput Output => Run.Current.Output;
+
+    public static ConsoleColor GetForegroundColor() => Output.Foreground ?? ConsoleColor.Gray;
+
+    /// <summary>Programs restore the color that they read at first, so the default one maps back to the theme's.</summary>
+    public static void SetForegroundColor(ConsoleColor color) =>
+        Output.Foreground = Validate(color) == ConsoleColor.Gray ? null : color;
+
+    public static ConsoleColor GetBackgroundColor() => Output.Background ?? ConsoleColor.Black;
+
+    public static void SetBackgroundColor(ConsoleColor color) =>
+        Output.Background = Validate(color) == ConsoleColor.Black ? null : color;
+
+    public static void ResetColor() => Output.Foreground = Output.Background = null;
+
+    public static void Clear() => Output.Clear();
+
+    public static ConsoleKeyInfo ReadKey() => ReadKey(intercept: false);
+
+    public static ConsoleKeyInfo ReadKey(bool intercept)
+    {
+        var character = Run.Current.Input.ReadKey();
+        var key = character switch
+        {
+            '\r' or '\t' or ' ' or '\b' or '\e' => (ConsoleKey)character,
+            _ when char.IsAsciiLetterOrDigit(character) => (ConsoleKey)char.ToUpperInvariant(character),
+            _ => ConsoleKey.None,
+        };
+        return new ConsoleKeyInfo(character, key, shift: char.IsUpper(character), alt: false, control: false);
+    }
+
+    public static bool GetKeyAvailable() => Run.Current.Input.HasInput;
+
+    public static Stream OpenStandardInput() => new ConsoleStream(Run.Current.Input, null);
+
+    public static Stream OpenStandardOutput() =>
+        new ConsoleStream(null, new ConsoleWriter(Output, isError: false));
+
+    public static Stream OpenStandardError() =>
+        new ConsoleStream(null, new ConsoleWriter(Output, isError: true));
+
+    public static Encoding GetInputEncoding() => Encoding.UTF8;
+
+    public static void SetInputEncoding(Encoding encoding) { }
+
+    public static void SetOutputEncoding(Encoding encoding) { }
+
+    public static bool GetIsInputRedirected() => false;
+
+    public static bool GetIsOutputRedirected() => false;
+
+    public static int GetWindowWidth() => Width;
+
+    public static int GetWindowHeight() => Height;
+
+    public static int GetBufferWidth() => Width;
+
+    public static int GetBufferHeight() => Height;
+
+    public static void SetWindowWidth(int width) { }
+
+    public static void SetWindowHeight(int height) { }
+
+    public static void SetWindowSize(int width, int height) { }
+
+    public static void SetBufferSize(int width, int height) { }
+
+    public static int GetCursorLeft() => 0;
+
+    public static int GetCursorTop() => 0;
+
+    public static (int Left, int Top) GetCursorPosition() => (0, 0);
+
+    public static void SetCursorLeft(int left) { }
+
+    public static void SetCursorTop(int top) { }
+
+    public static void SetCursorPosition(int left, int top) { }
+
+    public static void SetCursorVisible(bool isVisible) { }
+
+    public static void SetTitle(string title) { }
+
+    public static void SetTreatControlCAsInput(bool isInput) { }
+
+    public static void AddCancelKeyPress(ConsoleCancelEventHandler handler) { }
+
+    public static void RemoveCancelKeyPress(ConsoleCancelEventHandler handler) { }
+
+    public static void Beep() { }
+
+    public static void Beep(int frequency, int duration) { }
+
+    private static ConsoleColor Validate(ConsoleColor color) =>
+        color is >= ConsoleColor.Black and <= ConsoleColor.White
+            ? color
+            : throw new ArgumentException("The ConsoleColor enum value was not defined on that enum.");
+}

@@ -1,0 +1,96 @@
+using Twosharp.Runtime.Scheduling;
+
+namespace Twosharp.Runtime.Shims;
+
+// Locks are reentrant on the one real thread, so these shims track which logical thread holds each.
+
+public static class MonitorShim
+{
+    private static LogicalThread CurrentThread => Run.Current.Loop.CurrentThread!;
+
+    public static void Enter(object target)
+    {
+        Acquire(target);
+        Monitor.Enter(target);
+    }
+
+    public static void Enter(object target, ref bool isTaken)
+    {
+        Acquire(target);
+        Monitor.Enter(target, ref isTaken);
+    }
+
+    public static bool TryEnter(object target)
+    {
+        if (CurrentThread.IsLockedBelow(target))
+            return false;
+        Enter(target);
+        return true;
+    }
+
+    public static bool TryEnter(object target, int timeoutMs) => TryEnter(target);
+
+    public static bool TryEnter(object target, TimeSpan timeout) => TryEnter(target);
+
+    public static bool Wait(object target) => Wait(target, Timeout.Infinite);
+
+    public static bool Wait(object target, TimeSpan timeout) => Wait(target, timeout.ToMilliseconds());
+
+    public static bool Wait(object target, int timeoutMs)
+    {
+        var waiters = GetWaiters(target);
+        var thread = CurrentThread;
+        waiters.Add(thread);
+        thread.RemoveLock(target);
+        var isPulsed = Blocking.WaitUntil(() => !waiters.Contains(thread), timeoutMs);
+        waiters.Remove(thread);
+        thread.AddLock(target);
+        return isPulsed;
+    }
+
+    /// <summary>Wakes the newest waiter, because only the top of the stack can continue.</summary>
+    public static void Pulse(object target)
+    {
+        if (GetWaiters(target) is [_, ..] waiters)
+            waiters.RemoveAt(waiters.Count - 1);
+    }
+
+    public static void PulseAll(object target) => GetWaiters(target).Clear();
+
+    internal static void Acquire(object target)
+    {
+        ArgumentNullException.ThrowIfNull(target, "obj");
+        var thread = CurrentThread;
+        if (thread.IsLockedBelow(target))
+            Blocking.WaitUntil(() => false);
+        thread.AddLock(target);
+    }
+
+    private static List<LogicalThread> GetWaiters(object target)
+    {
+        if (!Monitor.IsEntered(target))
+            throw new SynchronizationLockException();
+        var waiters = Run.Current.GetState<Waiters>();
+        waiters.TryAdd(target, []);
+        return waiters[target];
+    }
+
+    private sealed class Waiters()
+        : Dictionary<object, List<LogicalThread>>(ReferenceEqualityComparer.Instance);
+}
+
+#pragma warning disable CS9216 // The lock is only tracked as an object, never entered as a monitor.
+public static class LockShim
+{
+    public static void Enter(Lock target)
+    {
+        MonitorShim.Acquire(target);
+        target.Enter();
+    }
+
+    public static Lock.Scope EnterScope(Lock target)
+    {
+        MonitorShim.Acquire(target);
+        return target.EnterScope();
+    }
+}

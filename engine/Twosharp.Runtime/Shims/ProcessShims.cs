@@ -1,0 +1,77 @@
+using System.Collections;
+using System.Reflection;
+
+namespace Twosharp.Runtime.Shims;
+
+public static class EnvironmentShim
+{
+    public static void Exit(int exitCode)
+    {
+        Environment.ExitCode = exitCode;
+        var handlers = Run.Current.ProcessExit;
+        Run.Current.ProcessExit = null;
+        handlers?.Invoke();
+        Guard.Interrupt(InterruptionKind.Exited, "Environment.Exit was called.");
+    }
+
+    public static void FailFast(string? message) =>
+        Guard.Interrupt(InterruptionKind.Crashed, $"Process terminated. {message}");
+
+    public static void FailFast(string? message, Exception? exception) => FailFast(message);
+
+    public static long GetTickCount64() =>
+        Run.Current.Journal.ReadClock() / TimeSpan.TicksPerMillisecond % int.MaxValue;
+
+    public static int GetTickCount() => (int)GetTickCount64();
+
+    public static int GetCurrentManagedThreadId() => ThreadShim.GetCurrentThread().ManagedThreadId;
+
+    public static void SetEnvironmentVariable(string name, string? value)
+    {
+        Run.Current.GetState<SavedVariables>();
+        Environment.SetEnvironmentVariable(name, value);
+    }
+
+    private sealed class SavedVariables : IDisposable
+    {
+        private readonly IDictionary values = Environment.GetEnvironmentVariables();
+
+        public void Dispose()
+        {
+            foreach (string name in Environment.GetEnvironmentVariables().Keys)
+                Environment.SetEnvironmentVariable(name, null);
+            foreach (string name in values.Keys)
+                Environment.SetEnvironmentVariable(name, (string?)values[name]);
+        }
+    }
+}
+
+public static class AppDomainShim
+{
+    public static Assembly[] GetAssemblies(AppDomain domain) =>
+        Array.FindAll(domain.GetAssemblies(), assembly =>
+            assembly.IsDynamic || !Run.IsProgramAssembly(assembly) || Run.Current.Program.Contains(assembly)
+        );
+
+    public static void AddProcessExit(AppDomain domain, EventHandler handler) =>
+        Run.Current.ProcessExit += () => handler(domain, EventArgs.Empty);
+
+    public static void AddUnhandledException(AppDomain domain, UnhandledExceptionEventHandler handler) =>
+        Run.Current.UnhandledException += exception =>
+            handler(domain, new UnhandledExceptionEventArgs(exception, isTerminating: true));
+}
+
+/// <summary>A failed assertion would otherwise end the runtime.</summary>
+public static class DebugShim
+{
+    public static void Assert(bool condition) => Assert(condition, null);
+
+    public static void Assert(bool condition, string? message)
+    {
+        if (!condition)
+            Fail(message);
+    }
+
+    public static void Fail(string? message) =>
+        Guard.Interrupt(InterruptionKind.Crashed, $"Assertion failed. {message}".TrimEnd());
+}

@@ -1,0 +1,163 @@
+namespace Twosharp.Runtime.Shims;
+
+public static class SemaphoreSlimShim
+{
+    public static void Wait(SemaphoreSlim semaphore) => Wait(semaphore, Timeout.Infinite, default);
+
+    public static void Wait(SemaphoreSlim semaphore, CancellationToken token) =>
+        Wait(semaphore, Timeout.Infinite, token);
+
+    public static bool Wait(SemaphoreSlim semaphore, int timeoutMs) => Wait(semaphore, timeoutMs, default);
+
+    public static bool Wait(SemaphoreSlim semaphore, TimeSpan timeout) =>
+        Wait(semaphore, timeout.ToMilliseconds(), default);
+
+    public static bool Wait(SemaphoreSlim semaphore, TimeSpan timeout, CancellationToken token) =>
+        Wait(semaphore, timeout.ToMilliseconds(), token);
+
+    public static bool Wait(SemaphoreSlim semaphore, int timeoutMs, CancellationToken token)
+    {
+        if (!Blocking.WaitUntil(() => semaphore.CurrentCount > 0, timeoutMs, token))
+            return false;
+        Permits.Take();
+        return semaphore.WaitAsync(0, CancellationToken.None).Result;
+    }
+
+    public static int Release(SemaphoreSlim semaphore)
+    {
+        Permits.Return();
+        return semaphore.Release();
+    }
+}
+
+public static class ManualResetEventSlimShim
+{
+    public static void Wait(ManualResetEventSlim signal) => Wait(signal, Timeout.Infinite, default);
+
+    public static void Wait(ManualResetEventSlim signal, CancellationToken token) =>
+        Wait(signal, Timeout.Infinite, token);
+
+    public static bool Wait(ManualResetEventSlim signal, int timeoutMs) => Wait(signal, timeoutMs, default);
+
+    public static bool Wait(ManualResetEventSlim signal, TimeSpan timeout) =>
+        Wait(signal, timeout.ToMilliseconds(), default);
+
+    public static bool Wait(ManualResetEventSlim signal, TimeSpan timeout, CancellationToken token) =>
+        Wait(signal, timeout.ToMilliseconds(), token);
+
+    public static bool Wait(ManualResetEventSlim signal, int timeoutMs, CancellationToken token) =>
+        Blocking.WaitUntil(() => signal.IsSet, timeoutMs, token);
+}
+
+public static class CountdownEventShim
+{
+    public static void Wait(CountdownEvent countdown) => Wait(countdown, Timeout.Infinite, default);
+
+    public static void Wait(CountdownEvent countdown, CancellationToken token) =>
+        Wait(countdown, Timeout.Infinite, token);
+
+    public static bool Wait(CountdownEvent countdown, int timeoutMs) => Wait(countdown, timeoutMs, default);
+
+    public static bool Wait(CountdownEvent countdown, TimeSpan timeout) =>
+        Wait(countdown, timeout.ToMilliseconds(), default);
+
+    public static bool Wait(CountdownEvent countdown, TimeSpan timeout, CancellationToken token) =>
+        Wait(countdown, timeout.ToMilliseconds(), token);
+
+    public static bool Wait(CountdownEvent countdown, int timeoutMs, CancellationToken token) =>
+        Blocking.WaitUntil(() => countdown.IsSet, timeoutMs, token);
+}
+
+public static class WaitHandleShim
+{
+    public static bool WaitOne(WaitHandle handle) => WaitOne(handle, Timeout.Infinite);
+
+    public static bool WaitOne(WaitHandle handle, TimeSpan timeout) =>
+        WaitOne(handle, timeout.ToMilliseconds());
+
+    public static bool WaitOne(WaitHandle handle, TimeSpan timeout, bool exitContext) =>
+        WaitOne(handle, timeout);
+
+    public static bool WaitOne(WaitHandle handle, int timeoutMs, bool exitContext) =>
+        WaitOne(handle, timeoutMs);
+
+    public static bool WaitOne(WaitHandle handle, int timeoutMs)
+    {
+        var isAcquired = WaitAny([handle], timeoutMs) == 0;
+        if (isAcquired && handle is Mutex or Semaphore)
+            Permits.Take();
+        return isAcquired;
+    }
+
+    public static int WaitAny(WaitHandle[] handles) => WaitAny(handles, Timeout.Infinite);
+
+    public static int WaitAny(WaitHandle[] handles, TimeSpan timeout) =>
+        WaitAny(handles, timeout.ToMilliseconds());
+
+    public static int WaitAny(WaitHandle[] handles, int timeoutMs)
+    {
+        // Testing a handle acquires it, so the first success is kept.
+        var index = WaitHandle.WaitTimeout;
+        Blocking.WaitUntil(
+            () =>
+                index != WaitHandle.WaitTimeout
+                || (index = WaitHandle.WaitAny(handles, 0)) != WaitHandle.WaitTimeout,
+            timeoutMs
+        );
+        return index;
+    }
+
+    public static bool WaitAll(WaitHandle[] handles) => WaitAll(handles, Timeout.Infinite);
+
+    public static bool WaitAll(WaitHandle[] handles, TimeSpan timeout) =>
+        WaitAll(handles, timeout.ToMilliseconds());
+
+    public static bool WaitAll(WaitHandle[] handles, int timeoutMs)
+    {
+        var isAcquired = false;
+        return Blocking.WaitUntil(() => isAcquired = isAcquired || WaitHandle.WaitAll(handles, 0), timeoutMs);
+    }
+}
+
+public static class MutexShim
+{
+    public static void ReleaseMutex(Mutex mutex)
+    {
+        Permits.Return();
+        mutex.ReleaseMutex();
+    }
+}
+
+public static class SemaphoreShim
+{
+    public static int Release(Semaphore semaphore)
+    {
+        Permits.Return();
+        return semaphore.Release();
+    }
+}
+
+public static class BarrierShim
+{
+    public static void SignalAndWait(Barrier barrier)
+    {
+        if (barrier.ParticipantsRemaining > 1)
+            Guard.Interrupt(
+                InterruptionKind.Crashed,
+                "A barrier needs threads that run at the same time, and Twosharp runs them one at a time."
+            );
+        barrier.SignalAndWait();
+    }
+}
+
+/// <summary>A thread that holds a permit does not start others while it sleeps: they would wait for it forever.</summary>
+internal static class Permits
+{
+    public static void Take() => Run.Current.Loop.CurrentThread!.PermitCount++;
+
+    public static void Return()
+    {
+        if (Run.Current.Loop.CurrentThread is { PermitCount: > 0 } thread)
+            thread.PermitCount--;
+    }
+}

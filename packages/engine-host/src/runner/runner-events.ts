@@ -1,0 +1,91 @@
+import type { EngineMessage, InlineValue, RunState, StackFrame } from '@twosharp/protocol';
+
+/** Separates the fields of events and calls. See `RunnerEvents` in `Twosharp.Runtime`. */
+export const FIELD_SEPARATOR = '\0';
+
+export type RunnerEvent =
+  | EngineMessage
+  | { type: 'heartbeat'; remainingMs: number }
+  | { type: 'sliceEnded'; delayMs: number | undefined };
+
+/** Splits `text` into `count` fields. The last one keeps any further separators. */
+function splitFields(text: string, count: number): string[] {
+  const fields = text.split(FIELD_SEPARATOR, count - 1);
+  const lastFieldStart = fields.reduce((length, field) => length + field.length + 1, 0);
+  return [...fields, text.slice(lastFieldStart)];
+}
+
+function groupFields(fields: string[], groupSize: number): string[][] {
+  return Array.from({ length: Math.floor(fields.length / groupSize) }, (_, index) =>
+    fields.slice(index * groupSize, (index + 1) * groupSize),
+  );
+}
+
+const parseOptionalNumber = (field: string | undefined) => (field ? Number(field) : undefined);
+
+function decodeInlineValue([path = '', line, text = '', detail, watchExpression]: string[]): InlineValue {
+  return {
+    path,
+    line: Number(line),
+    text,
+    ...(detail && { detail }),
+    ...(watchExpression && { watchExpression }),
+  };
+}
+
+function decodeEnd([state, error, ...frameFields]: string[], buildId: string): EngineMessage {
+  const stackFrames = groupFields(frameFields, 3).map(([method = '', path = '', line]): StackFrame => ({
+    method,
+    path,
+    line: Number(line),
+  }));
+  const [innermost] = stackFrames;
+  return {
+    type: 'runState',
+    state: state as RunState,
+    error: error || null,
+    buildId,
+    ...(innermost && { path: innermost.path, line: innermost.line, stackFrames }),
+  };
+}
+
+export function decodeRunnerEvent(event: string, buildId: string): RunnerEvent {
+  const [type, body = ''] = splitFields(event, 2);
+  switch (type) {
+    case 'console': {
+      const [stream, foreground, background, text = ''] = splitFields(body, 4);
+      return {
+        type,
+        text,
+        ...(stream && { stream: 'error' }),
+        ...(foreground && { foreground: Number(foreground) }),
+        ...(background && { background: Number(background) }),
+      };
+    }
+    case 'programMessage': {
+      const [channel = '', callId, payload = ''] = splitFields(body, 3);
+      return { type, channel, payload, ...(callId && { callId }) };
+    }
+    case 'inlineValues': {
+      const inlineValues = groupFields(body.split(FIELD_SEPARATOR), 5).map(decodeInlineValue);
+      inlineValues.sort((left, right) => left.line - right.line);
+      return { type, buildId, inlineValues };
+    }
+    case 'consoleCleared':
+      return { type };
+    case 'inputRequested':
+      return { type, kind: body === 'key' ? 'key' : 'line' };
+    case 'inputConsumed':
+      return { type, text: body };
+    case 'entryPointReturned':
+      return { type, buildId, exitCode: Number(body) };
+    case 'ended':
+      return decodeEnd(body.split(FIELD_SEPARATOR), buildId);
+    case 'heartbeat':
+      return { type, remainingMs: Number(body) };
+    case 'sliceEnded':
+      return { type, delayMs: parseOptionalNumber(body) };
+    default:
+      throw new Error(`The runner sent an event of unknown type ${type}.`);
+  }
+}
