@@ -9,14 +9,18 @@ open FSharp.Compiler.Text
 [<Struct>]
 type internal DeclarationGroup = { Start: int; End: int }
 
-/// Finds where the one module of `file` can be divided into groups of declarations, such that compiling the
+/// Finds where the one module or namespace of `file` can be divided into groups of declarations, such that compiling the
 /// groups one after another means the same as compiling the file.
 type internal ModuleOutline(file: ParsedFile, input: ParsedImplFileInput, root: SynModuleOrNamespace) =
     /// A smaller group costs more in fixed overhead than reusing it saves.
     [<Literal>]
     let MinimumGroupLength = 400
 
-    let (SynModuleOrNamespace(longId = moduleName; decls = declarationList)) = root
+    let (SynModuleOrNamespace(longId = moduleName; kind = kind; decls = declarationList)) = root
+
+    let rootNamespace =
+        if kind.IsModule && moduleName.Length = 1 then None else Some moduleName.Head.idText
+
     let declarations = Array.ofList declarationList
 
     let lineOffsets =
@@ -103,9 +107,8 @@ type internal ModuleOutline(file: ParsedFile, input: ParsedImplFileInput, root: 
                     join firstIndexByName[name] index
 
         // Only the first group sees the enclosing namespace by name: see `CheckedUnit.getStateForNextGroup`.
-        if moduleName.Length > 1 && declarations.Length > 0 then
-            let lastMention =
-                file.Text.LastIndexOf(moduleName.Head.idText, StringComparison.Ordinal)
+        for name in Option.toList rootNamespace do
+            let lastMention = file.Text.LastIndexOf(name, StringComparison.Ordinal)
 
             join 0 (getEndAfterOffset 0 lastMention - 1)
 
@@ -116,11 +119,7 @@ type internal ModuleOutline(file: ParsedFile, input: ParsedImplFileInput, root: 
 
     member _.DeclarationCount = declarations.Length
 
-    member _.RootNamespace =
-        if moduleName.Length > 1 then
-            Some moduleName.Head.idText
-        else
-            None
+    member _.RootNamespace = rootNamespace
 
     member _.IsGroup(group: DeclarationGroup) =
         group.End <= declarations.Length && isBoundary[group.End]
@@ -175,7 +174,7 @@ type internal ModuleOutline(file: ParsedFile, input: ParsedImplFileInput, root: 
         let (ParsedImplFileInput(fileName, isScript, name, directives, _, position, trivia, identifiers)) =
             input
 
-        let (SynModuleOrNamespace(_, _, kind, _, documentation, attributes, access, range, rootTrivia)) =
+        let (SynModuleOrNamespace(_, _, _, _, documentation, attributes, access, range, rootTrivia)) =
             root
 
         let groupRange =
@@ -218,14 +217,12 @@ type internal ModuleOutline(file: ParsedFile, input: ParsedImplFileInput, root: 
             )
         )
 
-    /// Returns None unless `tree`, the tree of `file`, is one non-recursive module with declarations.
+    /// Returns None unless `tree`, the tree of `file`, is one non-recursive module or namespace with declarations.
     static member TryCreate(file: ParsedFile, tree: ParsedInput) =
         match tree with
         | ParsedInput.ImplFile input ->
             match input.Contents with
-            | [ SynModuleOrNamespace(longId = _ :: _; isRecursive = false; kind = kind; decls = _ :: _) as root ] when
-                kind.IsModule
-                ->
+            | [ SynModuleOrNamespace(longId = _ :: _; isRecursive = false; decls = _ :: _) as root ] ->
                 Some(ModuleOutline(file, input, root))
             | _ -> None
         | ParsedInput.SigFile _ -> None

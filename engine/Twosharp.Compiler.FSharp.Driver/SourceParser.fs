@@ -19,6 +19,7 @@ type ParsedFile =
         Text: string
         Source: ISourceText
         Role: FileRole
+        Defines: string list
         Tree: ParsedInput
         Diagnostics: SourceDiagnostic list
         /// The warning options, with the scopes of the file's `#nowarn` directives.
@@ -26,6 +27,10 @@ type ParsedFile =
     }
 
     member file.HasErrors = Diagnostics.hasErrors file.Diagnostics
+
+    /// Returns the text of a line, counted from 1, or an empty string past the end.
+    member file.GetLine(line: int) =
+        if line >= 1 && line <= file.Source.GetLineCount() then file.Source.GetLineString(line - 1) else ""
 
     member file.GetParseResults() =
         FSharpParseFileResults([||], file.Tree, file.HasErrors, [||])
@@ -63,6 +68,7 @@ type SourceParser(settings: CompilerSettings) =
             Text = text
             Source = source
             Role = role
+            Defines = settings.Defines
             Tree = tree
             Diagnostics = collector.TakeDiagnostics()
             DiagnosticOptions =

@@ -33,8 +33,17 @@ type internal UnitNode =
         /// Whether this unit or an earlier one was recovered from a file with syntax errors.
         IsRecovered: bool
         Generated: Lazy<GeneratedUnit>
-        Next: UnitNode option ref
+        Successors: Successors
     }
+
+/// A project file before the last one is a whole unit in builds, and divided for completion. Each has a slot.
+and [<ReferenceEquality>] internal Successors =
+    {
+        NextFile: UnitNode option ref
+        NextGroup: UnitNode option ref
+    }
+
+    static member Create() = { NextFile = ref None; NextGroup = ref None }
 
 type internal CheckOptions =
     {
@@ -49,12 +58,12 @@ type internal CheckOptions =
 
 /// Checks programs, reusing the units that the previous program started with.
 type internal UnitCache(environment: BuildEnvironment) =
-    let firstNode: UnitNode option ref = ref None
+    let firstNodes = Successors.Create()
 
-    let getSlot (nodes: UnitNode list) =
+    let getSuccessors (nodes: UnitNode list) =
         match nodes with
-        | previous :: _ -> previous.Next
-        | [] -> firstNode
+        | previous :: _ -> previous.Successors
+        | [] -> firstNodes
 
     let getWarningDirectives (file: ParsedFile) =
         let trivia =
@@ -109,13 +118,11 @@ type internal UnitCache(environment: BuildEnvironment) =
             HasErrors = hasEarlierErrors || unit.HasErrors
             IsRecovered = file.HasErrors || previous |> Option.exists _.IsRecovered
             Generated = lazy generate ()
-            Next = ref None
+            Successors = Successors.Create()
         }
 
-    /// Returns the node in the slot after `nodes` if `isReusable` accepts it, and otherwise stores a new one there.
-    let getOrCreateNode options nodes (file: ParsedFile) isReusable create =
-        let slot = getSlot nodes
-
+    /// Returns the node in `slot` if `isReusable` accepts it, and otherwise stores a new one there.
+    let getOrCreateNode options nodes (slot: UnitNode option ref) (file: ParsedFile) isReusable create =
         match slot.Value with
         | Some node when
             (file.HasErrors || not node.IsRecovered || List.exists _.IsRecovered nodes)
@@ -136,7 +143,7 @@ type internal UnitCache(environment: BuildEnvironment) =
         |> Option.fold (fun _ node -> node.Unit.StateAfter) environment.InitialState
 
     let checkWholeFile options nodes (file: ParsedFile) tree source =
-        getOrCreateNode options nodes file (fun node -> node.Source = source) (fun () ->
+        getOrCreateNode options nodes (getSuccessors nodes).NextFile file (fun node -> node.Source = source) (fun () ->
             createNode nodes (getStateAfter nodes) file source tree (1, Int32.MaxValue))
         :: nodes
 
@@ -175,7 +182,7 @@ type internal UnitCache(environment: BuildEnvironment) =
 
         let rec checkFrom start nodes state =
             let node =
-                getOrCreateNode options nodes file isReusable (fun () ->
+                getOrCreateNode options nodes (getSuccessors nodes).NextGroup file isReusable (fun () ->
                     checkGroup nodes state (outline.GetGroup(start, lastLine)))
 
             let nextStart = node.Source.Group.Value.End
@@ -192,7 +199,7 @@ type internal UnitCache(environment: BuildEnvironment) =
 
     member _.Environment = environment
 
-    member _.FirstNode = firstNode.Value
+    member _.FirstNodes = List.choose id [ firstNodes.NextFile.Value; firstNodes.NextGroup.Value ]
 
     /// Returns the units of `files` in order.
     member _.Check(files: ParsedFile list, isScript: bool, options: CheckOptions) =
@@ -224,7 +231,7 @@ type internal UnitCache(environment: BuildEnvironment) =
             // Later code can also solve a nullness variable, which `UnresolvedNames` does not cover.
             let canDivide =
                 options.DividesLastFile
-                && file.Role.IsLast
+                && (file.Role.IsLast || (options.LastLine.IsSome && file = List.last files))
                 && not hasSignature
                 && not environment.Settings.Language.IsNullableEnabled
 

@@ -103,6 +103,8 @@ type CheckedProgram internal (environment: BuildEnvironment, nodes: UnitNode lis
 
     member _.Settings = environment.Settings
 
+    member _.Diagnostics = UnitResults.getCheckDiagnostics nodes
+
     member _.Regions =
         [
             for node in nodes ->
@@ -172,9 +174,9 @@ type Workspace() =
         }
 
     let check (cache: UnitCache) program options =
-        let firstNodeBefore = cache.FirstNode
+        let earlierFirstNodes = cache.FirstNodes
         let nodes = cache.Check(program.Files, program.IsScript, options)
-        nodes, CheckedProgram(cache.Environment, nodes, Option.contains nodes.Head firstNodeBefore)
+        nodes, CheckedProgram(cache.Environment, nodes, List.contains nodes.Head earlierFirstNodes)
 
     /// Checks whole files, without reading or changing what earlier checks left for reuse.
     member _.CheckFromScratch(program: ParsedProgram) =

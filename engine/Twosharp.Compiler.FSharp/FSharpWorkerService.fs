@@ -4,12 +4,13 @@ open System.Threading.Tasks
 open Twosharp.Compiler
 open Twosharp.Compiler.FSharp.Building
 open Twosharp.Compiler.FSharp.Driver
-open Twosharp.Compiler.Protocol
+open Twosharp.Compiler.FSharp.Language
 
 type FSharpCompiler() =
     let loader = ProgramLoader()
     let workspace = Workspace()
     let builder = ProgramBuilder(loader, workspace)
+    let context = EditorContext(loader, workspace)
     let watchCompiler = WatchCompiler()
 
     let getRunningProgram () =
@@ -28,22 +29,20 @@ type FSharpCompiler() =
         member _.CompileWatchAsync request =
             Task.FromResult(watchCompiler.Compile(getRunningProgram (), request))
 
-        member _.GetWatchCompletionsAsync _ = Task.FromResult(CompletionsReply [||])
-        member _.GetCompletionsAsync _ = Task.FromResult(CompletionsReply [||])
+        member _.GetWatchCompletionsAsync request =
+            let source = WatchSource.create request
+            let file, dependent = watchCompiler.Check(getRunningProgram (), source)
+            let cursor = { File = file; Position = WatchSource.getCursor source request; LazyResults = lazy dependent.Results }
 
-        member _.GetSignatureHelpAsync _ =
-            Task.FromResult(SignatureHelpReply([||], 0, 0))
+            Completion.getCompletions cursor |> WatchSource.removeOwnNames |> Task.FromResult
 
-        member _.GetSymbolAsync _ = Task.FromResult(SymbolReply null)
-        member _.GetReferencesAsync _ = Task.FromResult(ReferencesReply [||])
-
-        member _.GetRenameEditsAsync _ =
-            Task.FromResult(RenameEditsReply([||], null))
-
-        member _.GetQuickFixesAsync _ = Task.FromResult(QuickFixesReply [||])
-
-        member _.GetSemanticTokensAsync _ =
-            Task.FromResult(SemanticTokensReply [||])
+        member _.GetCompletionsAsync request = context.GetTypingCursor request |> Completion.getCompletions |> Task.FromResult
+        member _.GetSignatureHelpAsync request = context.GetTypingCursor request |> SignatureHelp.getSignatureHelp |> Task.FromResult
+        member _.GetSymbolAsync request = Task.FromResult(Navigation.getSymbol context request)
+        member _.GetReferencesAsync request = Task.FromResult(Navigation.getReferences context request)
+        member _.GetRenameEditsAsync request = Task.FromResult(Navigation.getRenameEdits context request)
+        member _.GetQuickFixesAsync request = Task.FromResult(OpenFixes.getQuickFixes context request)
+        member _.GetSemanticTokensAsync request = Task.FromResult(SemanticTokens.getSemanticTokens context request)
 
 type FSharpWorkerService() =
     inherit CompilerWorkerService(FSharpCompiler())

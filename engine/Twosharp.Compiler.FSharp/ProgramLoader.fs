@@ -81,17 +81,16 @@ type ProgramLoader() =
     /// Returns the name, the argument and its range for each argument of the file's top-level directives.
     let getDirectiveArguments (file: ParsedFile) =
         let directives =
-            match file.Tree with
-            | ParsedInput.ImplFile input ->
-                [
-                    yield! input.HashDirectives
-                    for SynModuleOrNamespace(decls = declarations) in input.Contents do
-                        for declaration in declarations do
-                            match declaration with
-                            | SynModuleDecl.HashDirective(directive, _) -> directive
-                            | _ -> ()
-                ]
-            | ParsedInput.SigFile _ -> []
+            [
+                match file.Tree with
+                | ParsedInput.ImplFile input -> yield! input.HashDirectives
+                | ParsedInput.SigFile _ -> ()
+
+                for declaration in SourceOutline.getDeclarations file do
+                    match declaration with
+                    | SynModuleDecl.HashDirective(directive, _) -> directive
+                    | _ -> ()
+            ]
 
         [
             for ParsedHashDirective(name, arguments, _) in directives do

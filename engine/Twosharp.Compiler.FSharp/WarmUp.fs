@@ -76,22 +76,53 @@ with NegativeValue value ->
 square 4
 """
 
+/// Each ends at the cursor. The items of these lists stay cached.
+let private completionPrefixes =
+    [
+        "open System\nopen System.Collections.Generic\nlet x = "
+        "open System\nMath."
+        "open System\nConsole."
+        "open System\nString."
+        "\"text\"."
+        for moduleName in [ "List"; "Array"; "Seq"; "Map"; "Set"; "Option"; "Result"; "Async"; "System" ] do
+            moduleName + "."
+    ]
+
 let private createFiles text = [| ProgramFile("Main.fsx", text) |]
+
+let private createPositionRequest (textBefore: string) textAfter =
+    let lines = textBefore.Split '\n'
+
+    PositionRequest(
+        Files = createFiles (textBefore + textAfter),
+        Path = "Main.fsx",
+        Line = lines.Length,
+        Column = (Array.last lines).Length + 1
+    )
+
+let private getRequests () : (string * obj) list =
+    [
+        for text in [ script; script + "square true\n"; script + "let (" ] do
+            "compile", CompileRequest(Files = createFiles text)
+
+        "getSemanticTokens", SemanticTokensRequest(Files = createFiles script, Path = "Main.fsx", StartLine = 1, EndLine = 100)
+        "getSymbol", createPositionRequest (script + "squ") "are 5"
+        "getSignatureHelp", createPositionRequest (script + "Math.Max(1, ") ")"
+        "getSignatureHelp", createPositionRequest (script + "List.map ") ""
+        "getQuickFixes", createPositionRequest "let text = " "StringBuilder()"
+
+        for prefix in completionPrefixes do
+            "getCompletions", createPositionRequest prefix ""
+
+        for text in [ "let x = 2 + 3\n"; "let x = 2 + 40\n"; "// Sum\nlet x = 2 + 40\n"; "let x = 2\nprintfn \"%d\" x\n" ] do
+            "compile", CompileRequest(Files = createFiles text)
+
+        "compileWatch", WatchRequest(Expression = "x + 1")
+    ]
 
 let run (client: WarmUpClient) =
     task {
-        let send method (request: obj) =
-            client.SendAsync(method, request) :> System.Threading.Tasks.Task
-
-        for text in
-            [
-                script
-                script + "square true\n"
-                script + "let ("
-                "let x = 2 + 3\n"
-                "let x = 2 + 4\nprintfn \"%d\" x\n"
-            ] do
-            do! send "compile" (CompileRequest(Files = createFiles text))
-
-        do! send "compileWatch" (WatchRequest(Expression = "x + 1"))
+        for method, request in getRequests () do
+            let! _ = client.SendAsync(method, request)
+            ()
     }

@@ -20,16 +20,19 @@ module WatchSource =
     let ResultName = "watch result"
 
     [<Literal>]
+    let InstancesName = "watch instances"
+
+    [<Literal>]
     let Indentation = 8
 
     let create (request: WatchRequest) =
         let header =
             [
                 "module TwosharpWatch"
-                "let Evaluate (_: obj, ``watch instances``: obj[]) : obj ="
+                $"let Evaluate (_: obj, ``{InstancesName}``: obj[]) : obj ="
                 for index, instance in Array.indexed request.Instances do
                     let name = PrettyNaming.NormalizeIdentifierBackticks instance.Name
-                    $"    let {name} : {instance.TypeName} = Operators.unbox ``watch instances``.[{index}]"
+                    $"    let {name} : {instance.TypeName} = Operators.unbox ``{InstancesName}``.[{index}]"
                 $"    let ``{ResultName}`` ="
             ]
 
@@ -53,6 +56,9 @@ module WatchSource =
                 '\n'
 
         Position.mkPos (source.ExpressionLine + lines.Length - 1) (Indentation + (Array.last lines).Length)
+
+    let removeOwnNames (reply: CompletionsReply) =
+        CompletionsReply [| for item in reply.Items do if item.Label <> InstancesName then item |]
 
     /// Moves `diagnostic` to its position in the expression.
     let locateInExpression (source: WatchSource) (diagnostic: SourceDiagnostic) =

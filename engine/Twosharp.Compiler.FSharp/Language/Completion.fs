@@ -1,0 +1,103 @@
+module Twosharp.Compiler.FSharp.Language.Completion
+
+open System
+open System.Runtime.CompilerServices
+open System.Security
+open FSharp.Compiler.CodeAnalysis
+open FSharp.Compiler.EditorServices
+open FSharp.Compiler.Symbols
+open FSharp.Compiler.Syntax
+open FSharp.Compiler.Tokenization
+open Twosharp.Compiler.FSharp
+open Twosharp.Compiler.FSharp.Driver
+open Twosharp.Compiler.Protocol
+
+/// Formatting the signatures costs more than finding the symbols.
+let private itemsByDefinition = ConditionalWeakTable<obj, CompletionItem>()
+
+let private keywordItems =
+    lazy
+        [
+            for keyword, description in FSharpKeywords.KeywordsWithDescription do
+                if Char.IsLetter keyword[0] then
+                    let summary = "<summary>" + SecurityElement.Escape description + "</summary>"
+                    CompletionItem(keyword, "keyword", Signature = keyword, DocumentationXml = summary)
+        ]
+
+let private createItem (listedSymbol: FSharpSymbol) =
+    let symbol = SymbolDescriptions.replaceConstructorWithType listedSymbol
+    let description = SymbolDescriptions.describe symbol
+    let label = symbol.DisplayNameCore
+    let overloadCount = SymbolInternals.getOverloadCount symbol
+
+    CompletionItem(
+        label,
+        SymbolDescriptions.getKind symbol,
+        Signature = description.Signature,
+        DocumentationId = description.DocumentationId,
+        DocumentationXml = description.DocumentationXml,
+        InsertText = (if symbol.DisplayName = label then null else symbol.DisplayName),
+        OverloadCount = (if overloadCount > 1 then Nullable overloadCount else Nullable())
+    )
+
+let private getItem (symbol: FSharpSymbol) =
+    match SymbolInternals.tryGetDefinition symbol with
+    | Some definition -> itemsByDefinition.GetValue(definition, fun _ -> createItem symbol)
+    | None -> createItem symbol
+
+let private removeAttributeSuffix (item: CompletionItem) =
+    let suffix = "Attribute"
+
+    if item.Label.Length > suffix.Length && item.Label.EndsWith(suffix, StringComparison.Ordinal) then
+        CompletionItem(
+            item.Label.Remove(item.Label.Length - suffix.Length),
+            item.Kind,
+            Signature = item.Signature,
+            DocumentationId = item.DocumentationId,
+            DocumentationXml = item.DocumentationXml
+        )
+    else
+        item
+
+/// Whether the cursor follows a character of a comment, a string, a number or excluded code.
+let private isInText (cursor: Cursor) =
+    // The lexer starts at the enclosing top-level declaration, since its state there is known.
+    let firstLine =
+        SourceOutline.getDeclarations cursor.File
+        |> List.map _.Range.StartLine
+        |> List.tryFindBack (fun line -> line <= cursor.Position.Line)
+        |> Option.defaultValue 1
+
+    let lines = SourceTokens.tokenizeLines cursor.File.Defines [ for line in firstLine .. cursor.Position.Line -> cursor.File.GetLine line ]
+
+    let token =
+        lines |> Seq.last |> _.Tokens |> List.tryFindBack (fun token -> token.LeftColumn < cursor.Position.Column)
+
+    match token |> Option.map _.ColorClass with
+    | Some FSharpTokenColorKind.Comment
+    | Some FSharpTokenColorKind.String
+    | Some FSharpTokenColorKind.Number -> true
+    | Some _ -> false
+    | None -> not (Seq.last lines).StartsInCode
+
+let private listItems (cursor: Cursor) =
+    let name = QuickParse.GetPartialLongNameEx(cursor.LineText, cursor.Position.Column - 1)
+    let context = ParsedInput.TryGetCompletionContext(cursor.Position, cursor.File.Tree, cursor.LineText)
+
+    let items =
+        cursor.Results.GetDeclarationListSymbols(Some(cursor.File.GetParseResults()), cursor.Position.Line, cursor.LineText, name)
+        |> List.map (fun (uses: FSharpSymbolUse list) -> uses.Head.Symbol)
+        |> List.filter (fun symbol -> not (PrettyNaming.IsActivePatternName symbol.DisplayNameCore))
+        |> List.map getItem
+        |> List.distinctBy _.Label
+
+    let isQualified = name.LastDotPos.IsSome || not name.QualifyingIdents.IsEmpty
+
+    match context with
+    | Some CompletionContext.AttributeApplication -> List.map removeAttributeSuffix items
+    | None
+    | Some(CompletionContext.ParameterList _) when not isQualified -> items @ keywordItems.Value
+    | _ -> items
+
+let getCompletions (cursor: Cursor) =
+    CompletionsReply(if isInText cursor then [||] else Array.ofList (listItems cursor))
