@@ -16,10 +16,14 @@ type internal ModuleOutline(file: ParsedFile, input: ParsedImplFileInput, root: 
     [<Literal>]
     let MinimumGroupLength = 400
 
-    let (SynModuleOrNamespace(longId = moduleName; kind = kind; decls = declarationList)) = root
+    let (SynModuleOrNamespace(longId = moduleName; kind = kind; decls = declarationList)) =
+        root
 
     let rootNamespace =
-        if kind.IsModule && moduleName.Length = 1 then None else Some moduleName.Head.idText
+        if kind.IsModule && moduleName.Length = 1 then
+            None
+        else
+            Some moduleName.Head.idText
 
     let declarations = Array.ofList declarationList
 

@@ -52,16 +52,18 @@ let private recordValue (globals: TcGlobals) (expression: Expr) (range: range) =
 
         mkDebugPoint range (Expr.Op(call, [], [ stripDebugPoints expression ], range))
 
-/// The compiler turns `let x = 5` into a getter without a field, so that no store shows the value.
-/// Pickling the flags drops the one that says so.
-let private storeInField (value: Val) =
-    if value.IsCompiledAsStaticPropertyWithoutField then
-        value.val_flags <- ValFlags.OfPickledBits value.val_flags.PickledBits
+
 
 /// Wraps each bare expression of `tree` in a recording call. With `isEager`, constants get fields too; in a
 /// lazily initialized file that would change when the file's initializer runs.
 let markValues (globals: TcGlobals) isEager (tree: ParsedInput) (implementation: CheckedImplFile) =
     let bareExpressionStarts = HashSet(getBareExpressionStarts tree)
+
+    // The compiler turns `let x = 5` into a getter without a field, so that no store shows the value.
+    // Pickling the flags drops the one that says so.
+    let storeInField (value: Val) =
+        if isEager && value.IsCompiledAsStaticPropertyWithoutField then
+            value.val_flags <- ValFlags.OfPickledBits value.val_flags.PickledBits
 
     let rec mark contents =
         match contents with
@@ -70,7 +72,7 @@ let markValues (globals: TcGlobals) isEager (tree: ParsedInput) (implementation:
             TMDefRec(isRecursive, opens, types, List.map markBinding bindings, range)
         | TMDefDo(expression, range) when bareExpressionStarts.Contains range.Start ->
             TMDefDo(recordValue globals expression range, range)
-        | TMDefLet(binding, _) when isEager ->
+        | TMDefLet(binding, _) ->
             storeInField binding.Var
             contents
         | _ -> contents
@@ -79,7 +81,9 @@ let markValues (globals: TcGlobals) isEager (tree: ParsedInput) (implementation:
         match binding with
         | ModuleOrNamespaceBinding.Module(entity, contents) ->
             ModuleOrNamespaceBinding.Module(entity, mark contents)
-        | ModuleOrNamespaceBinding.Binding _ -> binding
+        | ModuleOrNamespaceBinding.Binding value ->
+            storeInField value.Var
+            binding
 
     let (CheckedImplFile(name, signature, contents, hasEntryPoint, isScript, anonymousTypes, debugPoints)) =
         implementation

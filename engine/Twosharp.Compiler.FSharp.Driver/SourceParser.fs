@@ -30,7 +30,10 @@ type ParsedFile =
 
     /// Returns the text of a line, counted from 1, or an empty string past the end.
     member file.GetLine(line: int) =
-        if line >= 1 && line <= file.Source.GetLineCount() then file.Source.GetLineString(line - 1) else ""
+        if line >= 1 && line <= file.Source.GetLineCount() then
+            file.Source.GetLineString(line - 1)
+        else
+            ""
 
     member file.GetParseResults() =
         FSharpParseFileResults([||], file.Tree, file.HasErrors, [||])

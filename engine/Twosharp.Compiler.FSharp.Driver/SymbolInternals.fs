@@ -28,7 +28,10 @@ let tryGetDefinition (symbol: FSharpSymbol) : obj option =
     | Item.ExnCase entity -> Some entity.Deref
     | Item.CtorGroup(_, constructor :: _) -> Some constructor.ApparentEnclosingTyconRef.Deref
     | Item.UnionCase(case, _) -> Some case.UnionCase
-    | Item.MethodGroup(methods = ILMeth(_, method, _) :: _) when method.DeclaringTypeInst.IsEmpty -> Some method.RawMetadata
-    | Item.Property(info = ILProp property :: _) when property.ILTypeInfo.TypeInstOfRawMetadata.IsEmpty -> Some property.RawMetadata
-    | Item.ILField(ILFieldInfo(declaringType, field)) when declaringType.TypeInstOfRawMetadata.IsEmpty -> Some field
+    | Item.MethodGroup(methods = ILMeth(_, method, _) :: _) when method.DeclaringTypeInst.IsEmpty ->
+        Some method.RawMetadata
+    | Item.Property(info = ILProp property :: _) when property.ILTypeInfo.TypeInstOfRawMetadata.IsEmpty ->
+        Some property.RawMetadata
+    | Item.ILField(ILFieldInfo(declaringType, field)) when declaringType.TypeInstOfRawMetadata.IsEmpty ->
+        Some field
     | _ -> None

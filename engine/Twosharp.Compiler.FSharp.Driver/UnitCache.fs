@@ -43,7 +43,11 @@ and [<ReferenceEquality>] internal Successors =
         NextGroup: UnitNode option ref
     }
 
-    static member Create() = { NextFile = ref None; NextGroup = ref None }
+    static member Create() =
+        {
+            NextFile = ref None
+            NextGroup = ref None
+        }
 
 type internal CheckOptions =
     {
@@ -143,8 +147,13 @@ type internal UnitCache(environment: BuildEnvironment) =
         |> Option.fold (fun _ node -> node.Unit.StateAfter) environment.InitialState
 
     let checkWholeFile options nodes (file: ParsedFile) tree source =
-        getOrCreateNode options nodes (getSuccessors nodes).NextFile file (fun node -> node.Source = source) (fun () ->
-            createNode nodes (getStateAfter nodes) file source tree (1, Int32.MaxValue))
+        getOrCreateNode
+            options
+            nodes
+            (getSuccessors nodes).NextFile
+            file
+            (fun node -> node.Source = source)
+            (fun () -> createNode nodes (getStateAfter nodes) file source tree (1, Int32.MaxValue))
         :: nodes
 
     let checkGroups options earlierNodes (file: ParsedFile) (outline: ModuleOutline) wholeSource =
@@ -199,7 +208,8 @@ type internal UnitCache(environment: BuildEnvironment) =
 
     member _.Environment = environment
 
-    member _.FirstNodes = List.choose id [ firstNodes.NextFile.Value; firstNodes.NextGroup.Value ]
+    member _.FirstNodes =
+        List.choose id [ firstNodes.NextFile.Value; firstNodes.NextGroup.Value ]
 
     /// Returns the units of `files` in order.
     member _.Check(files: ParsedFile list, isScript: bool, options: CheckOptions) =

@@ -32,17 +32,40 @@ type FSharpCompiler() =
         member _.GetWatchCompletionsAsync request =
             let source = WatchSource.create request
             let file, dependent = watchCompiler.Check(getRunningProgram (), source)
-            let cursor = { File = file; Position = WatchSource.getCursor source request; LazyResults = lazy dependent.Results }
 
-            Completion.getCompletions cursor |> WatchSource.removeOwnNames |> Task.FromResult
+            let cursor =
+                {
+                    File = file
+                    Position = WatchSource.getCursor source request
+                    LazyResults = lazy dependent.Results
+                }
 
-        member _.GetCompletionsAsync request = context.GetTypingCursor request |> Completion.getCompletions |> Task.FromResult
-        member _.GetSignatureHelpAsync request = context.GetTypingCursor request |> SignatureHelp.getSignatureHelp |> Task.FromResult
-        member _.GetSymbolAsync request = Task.FromResult(Navigation.getSymbol context request)
-        member _.GetReferencesAsync request = Task.FromResult(Navigation.getReferences context request)
-        member _.GetRenameEditsAsync request = Task.FromResult(Navigation.getRenameEdits context request)
-        member _.GetQuickFixesAsync request = Task.FromResult(OpenFixes.getQuickFixes context request)
-        member _.GetSemanticTokensAsync request = Task.FromResult(SemanticTokens.getSemanticTokens context request)
+            Completion.getCompletions cursor
+            |> WatchSource.removeOwnNames
+            |> Task.FromResult
+
+        member _.GetCompletionsAsync request =
+            context.GetTypingCursor request |> Completion.getCompletions |> Task.FromResult
+
+        member _.GetSignatureHelpAsync request =
+            context.GetTypingCursor request
+            |> SignatureHelp.getSignatureHelp
+            |> Task.FromResult
+
+        member _.GetSymbolAsync request =
+            Task.FromResult(Navigation.getSymbol context request)
+
+        member _.GetReferencesAsync request =
+            Task.FromResult(Navigation.getReferences context request)
+
+        member _.GetRenameEditsAsync request =
+            Task.FromResult(Navigation.getRenameEdits context request)
+
+        member _.GetQuickFixesAsync request =
+            Task.FromResult(OpenFixes.getQuickFixes context request)
+
+        member _.GetSemanticTokensAsync request =
+            Task.FromResult(SemanticTokens.getSemanticTokens context request)
 
 type FSharpWorkerService() =
     inherit CompilerWorkerService(FSharpCompiler())

@@ -7,5 +7,6 @@ open Twosharp.Compiler.FSharp.Driver
 let getDeclarations (file: ParsedFile) =
     match file.Tree with
     | ParsedInput.ImplFile input ->
-        input.Contents |> List.collect (fun (SynModuleOrNamespace(decls = declarations)) -> declarations)
+        input.Contents
+        |> List.collect (fun (SynModuleOrNamespace(decls = declarations)) -> declarations)
     | ParsedInput.SigFile _ -> []

@@ -31,6 +31,11 @@ let tokenizeLines (defines: string list) (lines: string list) =
             | FSharpTokenizerColorState.Token -> true
             | _ -> false
 
-        { Text = text; Tokens = tokens; StartsInCode = startsInCode }, endState
+        {
+            Text = text
+            Tokens = tokens
+            StartsInCode = startsInCode
+        },
+        endState
 
     lines |> List.mapFold tokenizeLine FSharpTokenizerLexState.Initial |> fst

@@ -105,7 +105,8 @@ let private getRequests () : (string * obj) list =
         for text in [ script; script + "square true\n"; script + "let (" ] do
             "compile", CompileRequest(Files = createFiles text)
 
-        "getSemanticTokens", SemanticTokensRequest(Files = createFiles script, Path = "Main.fsx", StartLine = 1, EndLine = 100)
+        "getSemanticTokens",
+        SemanticTokensRequest(Files = createFiles script, Path = "Main.fsx", StartLine = 1, EndLine = 100)
         "getSymbol", createPositionRequest (script + "squ") "are 5"
         "getSignatureHelp", createPositionRequest (script + "Math.Max(1, ") ")"
         "getSignatureHelp", createPositionRequest (script + "List.map ") ""
@@ -114,7 +115,13 @@ let private getRequests () : (string * obj) list =
         for prefix in completionPrefixes do
             "getCompletions", createPositionRequest prefix ""
 
-        for text in [ "let x = 2 + 3\n"; "let x = 2 + 40\n"; "// Sum\nlet x = 2 + 40\n"; "let x = 2\nprintfn \"%d\" x\n" ] do
+        for text in
+            [
+                "let x = 2 + 3\n"
+                "let x = 2 + 40\n"
+                "// Sum\nlet x = 2 + 40\n"
+                "let x = 2\nprintfn \"%d\" x\n"
+            ] do
             "compile", CompileRequest(Files = createFiles text)
 
         "compileWatch", WatchRequest(Expression = "x + 1")

@@ -30,7 +30,9 @@ function applyEdits(source: string, edits: TextEdit[]) {
 }
 
 /** Long enough to be checked as several groups of declarations. */
-const FILLER = Array.from({ length: 30 }, (_, index) => `let filler${index} (x: int) = x + ${index}\n`).join('');
+const FILLER = Array.from({ length: 30 }, (_, index) => `let filler${index} (x: int) = x + ${index}\n`).join(
+  '',
+);
 
 describe('completion', () => {
   test('lists the functions of a module with signature and summary', async () => {
@@ -87,7 +89,9 @@ describe('completion', () => {
   });
 
   test('works after errors and inside an unclosed call', async () => {
-    expect(await getLabels('let broken = missing + 1\nlet text = "a"\nprintfn "%s" (text.$$')).toContain('Trim');
+    expect(await getLabels('let broken = missing + 1\nlet text = "a"\nprintfn "%s" (text.$$')).toContain(
+      'Trim',
+    );
   });
 
   test('sees earlier groups of a long file, and not later ones', async () => {
@@ -204,7 +208,10 @@ describe('rename', () => {
     ['a duplicate name', 'let fi$$rst = 1\nlet second = 2', 'second', 'would cause an error'],
     ['a name that captures a use', 'let outer = 1\nlet f in$$ner = inner + outer', 'outer', 'change what'],
   ])('refuses %s', async (_, source, newName, reason) => {
-    expect(await rename(source, newName)).toMatchObject({ edits: [], error: expect.stringContaining(reason) });
+    expect(await rename(source, newName)).toMatchObject({
+      edits: [],
+      error: expect.stringContaining(reason),
+    });
   });
 });
 
@@ -227,7 +234,7 @@ describe('quick fixes', () => {
   });
 
   test('opens a module of an earlier file', async () => {
-    const files = { 'Units.fs': 'module App.Units\nlet metre = 1', 'Program.fs': 'printfn "%d" $$metre' };
+    const files = { 'Units.fs': 'module App.Units\nlet furlong = 1', 'Program.fs': 'printfn "%d" $$furlong' };
     const { fixes } = await engine.request('getQuickFixes', { files });
     expect(fixes.map(({ title }) => title)).toEqual(['open App.Units']);
   });

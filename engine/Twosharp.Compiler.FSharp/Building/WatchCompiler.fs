@@ -58,7 +58,12 @@ module WatchSource =
         Position.mkPos (source.ExpressionLine + lines.Length - 1) (Indentation + (Array.last lines).Length)
 
     let removeOwnNames (reply: CompletionsReply) =
-        CompletionsReply [| for item in reply.Items do if item.Label <> InstancesName then item |]
+        CompletionsReply
+            [|
+                for item in reply.Items do
+                    if item.Label <> InstancesName then
+                        item
+            |]
 
     /// Moves `diagnostic` to its position in the expression.
     let locateInExpression (source: WatchSource) (diagnostic: SourceDiagnostic) =

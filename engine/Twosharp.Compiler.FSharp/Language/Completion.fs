@@ -36,8 +36,16 @@ let private createItem (listedSymbol: FSharpSymbol) =
         Signature = description.Signature,
         DocumentationId = description.DocumentationId,
         DocumentationXml = description.DocumentationXml,
-        InsertText = (if symbol.DisplayName = label then null else symbol.DisplayName),
-        OverloadCount = (if overloadCount > 1 then Nullable overloadCount else Nullable())
+        InsertText =
+            (if symbol.DisplayName = label then
+                 null
+             else
+                 symbol.DisplayName),
+        OverloadCount =
+            (if overloadCount > 1 then
+                 Nullable overloadCount
+             else
+                 Nullable())
     )
 
 let private getItem (symbol: FSharpSymbol) =
@@ -48,7 +56,10 @@ let private getItem (symbol: FSharpSymbol) =
 let private removeAttributeSuffix (item: CompletionItem) =
     let suffix = "Attribute"
 
-    if item.Label.Length > suffix.Length && item.Label.EndsWith(suffix, StringComparison.Ordinal) then
+    if
+        item.Label.Length > suffix.Length
+        && item.Label.EndsWith(suffix, StringComparison.Ordinal)
+    then
         CompletionItem(
             item.Label.Remove(item.Label.Length - suffix.Length),
             item.Kind,
@@ -68,10 +79,16 @@ let private isInText (cursor: Cursor) =
         |> List.tryFindBack (fun line -> line <= cursor.Position.Line)
         |> Option.defaultValue 1
 
-    let lines = SourceTokens.tokenizeLines cursor.File.Defines [ for line in firstLine .. cursor.Position.Line -> cursor.File.GetLine line ]
+    let lines =
+        SourceTokens.tokenizeLines
+            cursor.File.Defines
+            [ for line in firstLine .. cursor.Position.Line -> cursor.File.GetLine line ]
 
     let token =
-        lines |> Seq.last |> _.Tokens |> List.tryFindBack (fun token -> token.LeftColumn < cursor.Position.Column)
+        lines
+        |> Seq.last
+        |> _.Tokens
+        |> List.tryFindBack (fun token -> token.LeftColumn < cursor.Position.Column)
 
     match token |> Option.map _.ColorClass with
     | Some FSharpTokenColorKind.Comment
@@ -81,11 +98,19 @@ let private isInText (cursor: Cursor) =
     | None -> not (Seq.last lines).StartsInCode
 
 let private listItems (cursor: Cursor) =
-    let name = QuickParse.GetPartialLongNameEx(cursor.LineText, cursor.Position.Column - 1)
-    let context = ParsedInput.TryGetCompletionContext(cursor.Position, cursor.File.Tree, cursor.LineText)
+    let name =
+        QuickParse.GetPartialLongNameEx(cursor.LineText, cursor.Position.Column - 1)
+
+    let context =
+        ParsedInput.TryGetCompletionContext(cursor.Position, cursor.File.Tree, cursor.LineText)
 
     let items =
-        cursor.Results.GetDeclarationListSymbols(Some(cursor.File.GetParseResults()), cursor.Position.Line, cursor.LineText, name)
+        cursor.Results.GetDeclarationListSymbols(
+            Some(cursor.File.GetParseResults()),
+            cursor.Position.Line,
+            cursor.LineText,
+            name
+        )
         |> List.map (fun (uses: FSharpSymbolUse list) -> uses.Head.Symbol)
         |> List.filter (fun symbol -> not (PrettyNaming.IsActivePatternName symbol.DisplayNameCore))
         |> List.map getItem
@@ -100,4 +125,9 @@ let private listItems (cursor: Cursor) =
     | _ -> items
 
 let getCompletions (cursor: Cursor) =
-    CompletionsReply(if isInText cursor then [||] else Array.ofList (listItems cursor))
+    CompletionsReply(
+        if isInText cursor then
+            [||]
+        else
+            Array.ofList (listItems cursor)
+    )

@@ -26,7 +26,10 @@ type EditorContext(loader: ProgramLoader, workspace: Workspace) =
     let loadThroughFile (request: ProgramRequest) path =
         let program = loader.LoadContaining(request, path)
         let fileIndex = program.Files |> List.findIndex (fun file -> file.Path = path)
-        { program with Files = List.take (fileIndex + 1) program.Files }
+
+        { program with
+            Files = List.take (fileIndex + 1) program.Files
+        }
 
     let createCursor (request: PositionRequest) stopsAtCursor =
         let program = loadThroughFile request request.Path
@@ -67,7 +70,12 @@ module SymbolUses =
 
         QuickParse.GetCompleteIdentifierIsland true cursor.LineText cursor.Position.Column
         |> Option.bind (fun (island, endColumn, isQuoted) ->
-            let names = if isQuoted then [ island.Trim '`' ] else List.ofArray (island.Split '.')
+            let names =
+                if isQuoted then
+                    [ island.Trim '`' ]
+                else
+                    List.ofArray (island.Split '.')
+
             cursor.Results.GetSymbolUseAtLocation(cursor.Position.Line, endColumn, cursor.LineText, names))
         |> Option.orElseWith findSmallestUse
 
@@ -76,11 +84,25 @@ module SymbolUses =
     let tryGetNameRange (file: ParsedFile) (symbolUse: FSharpSymbolUse) =
         let range = symbolUse.Range
         let line = file.GetLine range.EndLine
-        let start = if range.StartLine = range.EndLine then range.StartColumn else 0
+
+        let start =
+            if range.StartLine = range.EndLine then
+                range.StartColumn
+            else
+                0
+
         let text = line[start .. range.EndColumn - 1]
-        let name = (SymbolDescriptions.replaceConstructorWithType symbolUse.Symbol).DisplayNameCore
+
+        let name =
+            (SymbolDescriptions.replaceConstructorWithType symbolUse.Symbol).DisplayNameCore
 
         [ "``" + name + "``"; name ]
         |> List.tryFind (fun spelling -> name <> "" && text.EndsWith(spelling, StringComparison.Ordinal))
         |> Option.map (fun spelling ->
-            SourceRange(file.Path, range.EndLine, range.EndColumn - spelling.Length + 1, range.EndLine, range.EndColumn + 1))
+            SourceRange(
+                file.Path,
+                range.EndLine,
+                range.EndColumn - spelling.Length + 1,
+                range.EndLine,
+                range.EndColumn + 1
+            ))

@@ -16,22 +16,31 @@ let private isExtensionAttribute (metadata: MetadataReader) handle =
     let constructor = metadata.GetCustomAttribute(handle).Constructor
 
     if constructor.Kind = HandleKind.MemberReference then
-        let parent = metadata.GetMemberReference(MemberReferenceHandle.op_Explicit constructor).Parent
+        let parent =
+            metadata.GetMemberReference(MemberReferenceHandle.op_Explicit constructor).Parent
 
         parent.Kind = HandleKind.TypeReference
-        && metadata.StringComparer.Equals(metadata.GetTypeReference(TypeReferenceHandle.op_Explicit parent).Name, "ExtensionAttribute")
+        && metadata.StringComparer.Equals(
+            metadata.GetTypeReference(TypeReferenceHandle.op_Explicit parent).Name,
+            "ExtensionAttribute"
+        )
     else
         false
 
 let private getNames (metadata: MetadataReader) (definition: TypeDefinition) =
     let typeName = metadata.GetString(definition.Name).Split('`')[0]
-    let isStatic = definition.Attributes.HasFlag(TypeAttributes.Abstract ||| TypeAttributes.Sealed)
+
+    let isStatic =
+        definition.Attributes.HasFlag(TypeAttributes.Abstract ||| TypeAttributes.Sealed)
 
     [
         typeName
         if typeName.EndsWith "Attribute" then
             typeName.Remove(typeName.Length - "Attribute".Length)
-        if isStatic && definition.GetCustomAttributes() |> Seq.exists (isExtensionAttribute metadata) then
+        if
+            isStatic
+            && definition.GetCustomAttributes() |> Seq.exists (isExtensionAttribute metadata)
+        then
             for handle in definition.GetMethods() do
                 metadata.GetString(metadata.GetMethodDefinition(handle).Name)
     ]
@@ -56,7 +65,12 @@ let private readAssembly assemblyName =
 
 let findNamespaces (frameworks: string list) (name: string) =
     [
-        for assemblyName in [ yield! frameworks; "FSharp.Core"; yield! BundledAssemblies.StandardLibraryNames ] do
+        for assemblyName in
+            [
+                yield! frameworks
+                "FSharp.Core"
+                yield! BundledAssemblies.StandardLibraryNames
+            ] do
             if not (namespacesByAssembly.ContainsKey assemblyName) then
                 namespacesByAssembly[assemblyName] <- readAssembly assemblyName
 

@@ -17,7 +17,9 @@ let getSymbol (context: EditorContext) (request: PositionRequest) =
         SymbolItem(
             (SymbolDescriptions.replaceConstructorWithType symbol).DisplayNameCore,
             SymbolDescriptions.getKind symbol,
-            SymbolDescriptions.tryGetDeclaration symbol |> Option.map SourcePaths.toSourceRange |> Option.toObj,
+            SymbolDescriptions.tryGetDeclaration symbol
+            |> Option.map SourcePaths.toSourceRange
+            |> Option.toObj,
             Signature = description.Signature,
             DocumentationId = description.DocumentationId,
             DocumentationXml = description.DocumentationXml
@@ -31,7 +33,10 @@ let private findReferences (program: ParsedProgram, checkedProgram: CheckedProgr
             yield!
                 checkedProgram.Regions
                 |> List.filter (fun region -> region.Path = file.Path)
-                |> Seq.collect _.Results.Value.GetUsesOfSymbolInFile(SymbolDescriptions.replaceConstructorWithType symbol)
+                |> Seq.collect
+                    _.Results.Value.GetUsesOfSymbolInFile(
+                        SymbolDescriptions.replaceConstructorWithType symbol
+                    )
                 |> Seq.choose (SymbolUses.tryGetNameRange file)
                 |> Seq.distinct
                 |> Seq.sortBy (fun range -> range.Line, range.Column)
@@ -50,7 +55,10 @@ let private replaceNames (references: SourceRange list) (newName: string) (file:
 
     for range in List.rev references do
         if range.Path = file.Path then
-            lines[range.Line - 1] <- lines[range.Line - 1].Remove(range.Column - 1, range.EndColumn - range.Column).Insert(range.Column - 1, newName)
+            lines[range.Line - 1] <-
+                lines[range.Line - 1]
+                    .Remove(range.Column - 1, range.EndColumn - range.Column)
+                    .Insert(range.Column - 1, newName)
 
     ProgramFile(file.Path, String.concat "\n" lines)
 
@@ -58,7 +66,10 @@ let private replaceNames (references: SourceRange list) (newName: string) (file:
 let private changesMeaning (context: EditorContext) (request: RenameRequest) (references: SourceRange list) =
     let countErrors (programRequest: ProgramRequest) =
         let program, checkedProgram = context.CheckProgram(programRequest, request.Path)
-        List.collect _.Diagnostics program.Files @ checkedProgram.Diagnostics |> List.filter _.IsError |> List.length
+
+        List.collect _.Diagnostics program.Files @ checkedProgram.Diagnostics
+        |> List.filter _.IsError
+        |> List.length
 
     let first = references |> List.find (fun range -> range.Path = request.Path)
 
@@ -80,21 +91,30 @@ let private changesMeaning (context: EditorContext) (request: RenameRequest) (re
     || getLines (findReferencesAtCursor context renamed) <> getLines references
 
 let private isValidName (name: string) =
-    let isQuoted = name.Length > 4 && name.StartsWith "``" && name.EndsWith "``" && not (name.Contains '\n')
+    let isQuoted =
+        name.Length > 4
+        && name.StartsWith "``"
+        && name.EndsWith "``"
+        && not (name.Contains '\n')
+
     isQuoted || PrettyNaming.IsIdentifierName name
 
 let getRenameEdits (context: EditorContext) (request: RenameRequest) =
     let refuse reason = RenameEditsReply([||], reason)
     let references = findReferencesAtCursor context request
 
-    match tryFindSymbol context request |> Option.map SymbolDescriptions.replaceConstructorWithType with
+    match
+        tryFindSymbol context request
+        |> Option.map SymbolDescriptions.replaceConstructorWithType
+    with
     | Some symbol when (SymbolDescriptions.tryGetDeclaration symbol).IsNone ->
         refuse $"\"{symbol.DisplayName}\" belongs to a library, so it can't be renamed."
     | Some symbol when references |> List.exists (fun range -> range.Path = request.Path) ->
         if not (isValidName request.NewName) then
             refuse $"\"{request.NewName}\" isn't a valid F# name."
         elif changesMeaning context request references then
-            refuse $"Renaming \"{symbol.DisplayName}\" to \"{request.NewName}\" would cause an error or change what the code means."
+            refuse
+                $"Renaming \"{symbol.DisplayName}\" to \"{request.NewName}\" would cause an error or change what the code means."
         else
             RenameEditsReply([| for range in references -> TextEdit.Create(range, request.NewName) |], null)
     | _ -> refuse "There is no name to rename at the cursor."

@@ -30,9 +30,19 @@ let rec private findContainers (name: string) (entities: FSharpEntity seq) =
             if entity.AccessPath <> "global" && List.contains name (getVisibleNames entity) then
                 entity.AccessPath, entity.DeclarationLocation
 
-            if entity.IsFSharpModule && not (entity.HasAttribute<RequireQualifiedAccessAttribute>()) then
-                if entity.MembersFunctionsAndValues |> Seq.exists (fun value -> value.DisplayName = name) then
-                    (if entity.AccessPath = "global" then entity.DisplayName else entity.AccessPath + "." + entity.DisplayName), entity.DeclarationLocation
+            if
+                entity.IsFSharpModule
+                && not (entity.HasAttribute<RequireQualifiedAccessAttribute>())
+            then
+                if
+                    entity.MembersFunctionsAndValues
+                    |> Seq.exists (fun value -> value.DisplayName = name)
+                then
+                    (if entity.AccessPath = "global" then
+                         entity.DisplayName
+                     else
+                         entity.AccessPath + "." + entity.DisplayName),
+                    entity.DeclarationLocation
 
                 yield! findContainers name entity.NestedEntities
     ]
@@ -41,20 +51,33 @@ let private findUserCandidates (file: ParsedFile) (regions: CheckedRegion list) 
     let ownPrefixes =
         match file.Tree with
         | ParsedInput.ImplFile input ->
-            [ for SynModuleOrNamespace(longId = parts) in input.Contents -> String.Join("", [ for part in parts -> part.idText + "." ]) ]
+            [
+                for SynModuleOrNamespace(longId = parts) in input.Contents ->
+                    String.Join("", [ for part in parts -> part.idText + "." ])
+            ]
         | ParsedInput.SigFile _ -> []
 
     let getDeclarationEnd declarationLine =
-        SourceOutline.getDeclarations file |> List.map _.Range.EndLine |> List.tryFind (fun endLine -> endLine >= declarationLine)
+        SourceOutline.getDeclarations file
+        |> List.map _.Range.EndLine
+        |> List.tryFind (fun endLine -> endLine >= declarationLine)
 
     [
         for region in regions |> List.filter (fun region -> region.Path = file.Path) do
-            for container, declaration in findContainers name region.Results.Value.PartialAssemblySignature.Entities do
+            for container, declaration in
+                findContainers name region.Results.Value.PartialAssemblySignature.Entities do
                 if SourcePaths.getPath declaration.FileName <> file.Path then
                     { Name = container; PrecedingLine = 0 }
                 else
-                    match ownPrefixes |> List.tryFind container.StartsWith, getDeclarationEnd declaration.StartLine with
-                    | Some prefix, Some endLine when endLine < line -> { Name = container.Substring prefix.Length; PrecedingLine = endLine }
+                    match
+                        ownPrefixes |> List.tryFind container.StartsWith,
+                        getDeclarationEnd declaration.StartLine
+                    with
+                    | Some prefix, Some endLine when endLine < line ->
+                        {
+                            Name = container.Substring prefix.Length
+                            PrecedingLine = endLine
+                        }
                     | _ -> ()
     ]
 
@@ -64,12 +87,15 @@ let private createFix (file: ParsedFile) (candidate: Candidate) =
         SourceOutline.getDeclarations file
         |> List.filter (fun declaration -> declaration.Range.StartLine > candidate.PrecedingLine)
         |> fun declarations ->
-            let isHeader (declaration: SynModuleDecl) = declaration.IsOpen || declaration.IsHashDirective
+            let isHeader (declaration: SynModuleDecl) =
+                declaration.IsOpen || declaration.IsHashDirective
+
             List.takeWhile isHeader declarations, List.skipWhile isHeader declarations
 
     List.tryHead body
     |> Option.map (fun next ->
-        let declaration = String(' ', next.Range.StartColumn) + "open " + candidate.Name + "\n"
+        let declaration =
+            String(' ', next.Range.StartColumn) + "open " + candidate.Name + "\n"
 
         let line, text =
             match List.tryLast header with
@@ -84,19 +110,22 @@ let getQuickFixes (context: EditorContext) (request: PositionRequest) =
 
     let isUndefinedName (diagnostic: SourceDiagnostic) =
         diagnostic.Code = "FS0039"
-        && (diagnostic.Path, diagnostic.Line, diagnostic.Column) = (request.Path, request.Line, request.Column)
+        && (diagnostic.Path, diagnostic.Line, diagnostic.Column) =
+            (request.Path, request.Line, request.Column)
 
     match checkedProgram.Diagnostics |> List.tryFind isUndefinedName with
     | None -> QuickFixesReply [||]
     | Some diagnostic ->
-        let name = (file.GetLine diagnostic.Line)[diagnostic.Column - 1 .. diagnostic.EndColumn - 2]
+        let name =
+            (file.GetLine diagnostic.Line)[diagnostic.Column - 1 .. diagnostic.EndColumn - 2]
 
         let libraryCandidates =
             LibraryIndex.findNamespaces program.Frameworks name
             |> List.sortBy (fun candidate -> not (candidate.StartsWith "Twosharp"), candidate.Length)
             |> List.map (fun candidate -> { Name = candidate; PrecedingLine = 0 })
 
-        findUserCandidates file checkedProgram.Regions request.Line name @ libraryCandidates
+        findUserCandidates file checkedProgram.Regions request.Line name
+        @ libraryCandidates
         |> List.distinctBy _.Name
         |> List.choose (createFix file)
         |> List.truncate MaximumFixCount

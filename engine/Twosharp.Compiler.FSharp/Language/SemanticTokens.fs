@@ -27,7 +27,8 @@ let private tryCreateToken (file: ParsedFile) (symbolUse: FSharpSymbolUse) =
     |> Option.filter isName
     |> Option.bind (fun range ->
         tryGetTokenKind (SymbolDescriptions.getKind symbolUse.Symbol)
-        |> Option.map (fun kind -> SemanticToken(range.Line, range.Column, range.EndColumn - range.Column, kind)))
+        |> Option.map (fun kind ->
+            SemanticToken(range.Line, range.Column, range.EndColumn - range.Column, kind)))
 
 let getSemanticTokens (context: EditorContext) (request: SemanticTokensRequest) =
     let program, checkedProgram = context.CheckThroughFile(request, request.Path)
@@ -37,7 +38,8 @@ let getSemanticTokens (context: EditorContext) (request: SemanticTokensRequest) 
         firstLine <= request.EndLine && lastLine >= request.StartLine
 
     checkedProgram.Regions
-    |> Seq.filter (fun region -> region.Path = request.Path && overlapsRequest region.FirstLine region.LastLine)
+    |> Seq.filter (fun region ->
+        region.Path = request.Path && overlapsRequest region.FirstLine region.LastLine)
     |> Seq.collect _.Results.Value.GetAllUsesOfAllSymbolsInFile()
     |> Seq.filter (fun symbolUse -> overlapsRequest symbolUse.Range.EndLine symbolUse.Range.EndLine)
     |> Seq.choose (tryCreateToken file)

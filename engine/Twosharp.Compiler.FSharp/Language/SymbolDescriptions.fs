@@ -20,6 +20,15 @@ let private displayContext = FSharpDisplayContext.Empty.WithShortTypeNames true
 
 let private formatType (symbolType: FSharpType) = symbolType.Format displayContext
 
+/// Returns the type for a constructor, and any other symbol as it is.
+let replaceConstructorWithType (symbol: FSharpSymbol) : FSharpSymbol =
+    match symbol with
+    | :? FSharpMemberOrFunctionOrValue as value when value.IsConstructor ->
+        match value.DeclaringEntity with
+        | Some entity -> entity
+        | None -> symbol
+    | _ -> symbol
+
 let private getEntityKind (entity: FSharpEntity) =
     if entity.IsNamespace then "namespace"
     elif entity.IsFSharpModule then "module"
@@ -30,14 +39,22 @@ let private getEntityKind (entity: FSharpEntity) =
     else "class"
 
 let private getMemberKind (value: FSharpMemberOrFunctionOrValue) =
-    if value.IsProperty || value.IsPropertyGetterMethod || value.IsPropertySetterMethod then "property"
-    elif value.IsEvent then "event"
-    elif value.IsConstructor then "class"
-    elif value.IsMember then "method"
-    elif SymbolInternals.isParameter value then "parameter"
-    elif value.IsFunction then "method"
-    elif value.LiteralValue.IsSome then "constant"
-    else "local"
+    if value.IsProperty || value.IsPropertyGetterMethod || value.IsPropertySetterMethod then
+        "property"
+    elif value.IsEvent then
+        "event"
+    elif value.IsConstructor then
+        "class"
+    elif value.IsMember then
+        "method"
+    elif SymbolInternals.isParameter value then
+        "parameter"
+    elif value.IsFunction then
+        "method"
+    elif value.LiteralValue.IsSome then
+        "constant"
+    else
+        "local"
 
 /// Returns one of the protocol's symbol kinds.
 let getKind (symbol: FSharpSymbol) =
@@ -45,7 +62,10 @@ let getKind (symbol: FSharpSymbol) =
     | :? FSharpEntity as entity -> getEntityKind entity
     | :? FSharpMemberOrFunctionOrValue as value -> getMemberKind value
     | :? FSharpField as field when field.IsLiteral ->
-        if field.DeclaringEntity |> Option.exists _.IsEnum then "enumMember" else "constant"
+        if field.DeclaringEntity |> Option.exists _.IsEnum then
+            "enumMember"
+        else
+            "constant"
     | :? FSharpField -> "field"
     | :? FSharpUnionCase
     | :? FSharpActivePatternCase -> "enumMember"
@@ -58,11 +78,20 @@ let private formatEntity (entity: FSharpEntity) =
         | [] -> ""
         | names -> "<" + String.concat ", " names + ">"
 
-    if entity.IsNamespace then "namespace " + entity.DisplayName
-    elif entity.IsFSharpModule then "module " + entity.DisplayName
-    elif entity.IsFSharpExceptionDeclaration then "exception " + entity.DisplayName
-    elif entity.IsFSharpAbbreviation then "type " + entity.DisplayName + typeParameters () + " = " + formatType entity.AbbreviatedType
-    else "type " + entity.DisplayName + typeParameters ()
+    if entity.IsNamespace then
+        "namespace " + entity.DisplayName
+    elif entity.IsFSharpModule then
+        "module " + entity.DisplayName
+    elif entity.IsFSharpExceptionDeclaration then
+        "exception " + entity.DisplayName
+    elif entity.IsFSharpAbbreviation then
+        "type "
+        + entity.DisplayName
+        + typeParameters ()
+        + " = "
+        + formatType entity.AbbreviatedType
+    else
+        "type " + entity.DisplayName + typeParameters ()
 
 /// Collects a signature's text and the offsets of its parameters.
 type private SignatureBuilder() =
@@ -82,8 +111,15 @@ type private SignatureBuilder() =
     member _.Result = text.ToString(), List.ofSeq parameters
 
 let private formatNamedType (name: string option) (valueType: FSharpType) =
-    let needsParentheses = not valueType.IsAbbreviation && (valueType.IsFunctionType || valueType.IsTupleType)
-    let typeText = if needsParentheses then "(" + formatType valueType + ")" else formatType valueType
+    let needsParentheses =
+        not valueType.IsAbbreviation
+        && (valueType.IsFunctionType || valueType.IsTupleType)
+
+    let typeText =
+        if needsParentheses then
+            "(" + formatType valueType + ")"
+        else
+            formatType valueType
 
     match name with
     | Some name -> name + ": " + typeText
@@ -106,13 +142,32 @@ let private appendMember (builder: SignatureBuilder) (value: FSharpMemberOrFunct
     if value.IsProperty || value.IsPropertyGetterMethod then
         builder.Append(value.DisplayName + ": " + formatType value.ReturnParameter.Type)
     elif groups.Count = 0 || value.IsEvent then
-        builder.Append((if value.IsMutable then "mutable " else "") + value.DisplayName + ": " + formatType value.FullType)
+        builder.Append(
+            (if value.IsMutable then "mutable " else "")
+            + value.DisplayName
+            + ": "
+            + formatType value.FullType
+        )
     elif hasTupledParameters value then
-        let parameters = groups[0] |> Seq.filter (fun parameter -> parameter.Name.IsSome || formatType parameter.Type <> "unit")
-        let name = if value.IsConstructor then value.ApparentEnclosingEntity.Value.DisplayName else value.DisplayName
-        builder.Append(name + "(")
-        builder.AppendParameters(", ", [ for parameter in parameters -> getParameterName parameter, formatParameter parameter ])
-        builder.Append(if value.IsConstructor then ")" else "): " + formatType value.ReturnParameter.Type)
+        let parameters =
+            groups[0]
+            |> Seq.filter (fun parameter -> parameter.Name.IsSome || formatType parameter.Type <> "unit")
+
+        builder.Append((replaceConstructorWithType value).DisplayName + "(")
+
+        builder.AppendParameters(
+            ", ",
+            [
+                for parameter in parameters -> getParameterName parameter, formatParameter parameter
+            ]
+        )
+
+        builder.Append(
+            if value.IsConstructor then
+                ")"
+            else
+                "): " + formatType value.ReturnParameter.Type
+        )
     else
         let formatGroup (group: FSharpParameter seq) =
             if Seq.isEmpty group then
@@ -140,7 +195,8 @@ let private formatSignature (symbol: FSharpSymbol) =
     | :? FSharpUnionCase as case -> appendUnionCase builder case
     | :? FSharpField as field -> builder.Append(field.DisplayName + ": " + formatType field.FieldType)
     | :? FSharpParameter as parameter -> builder.Append(formatParameter parameter)
-    | :? FSharpActivePatternCase as case -> builder.Append(case.DisplayName + ": " + formatType case.Group.OverallType)
+    | :? FSharpActivePatternCase as case ->
+        builder.Append(case.DisplayName + ": " + formatType case.Group.OverallType)
     | _ -> builder.Append symbol.DisplayName
 
     builder.Result
@@ -165,7 +221,8 @@ let describe (symbol: FSharpSymbol) =
     let id, xml =
         match getDocumentation symbol, tryGetDeclaration symbol with
         | Some(Lazy id, _), None when id <> "" -> id, null
-        | Some(_, Lazy(FSharpXmlDoc.FromXmlText comment)), Some _ when not comment.IsEmpty -> null, comment.GetXmlText()
+        | Some(_, Lazy(FSharpXmlDoc.FromXmlText comment)), Some _ when not comment.IsEmpty ->
+            null, comment.GetXmlText()
         | _ -> null, null
 
     {
@@ -174,9 +231,3 @@ let describe (symbol: FSharpSymbol) =
         DocumentationId = id
         DocumentationXml = xml
     }
-
-/// Returns the type for a constructor, and any other symbol as it is.
-let replaceConstructorWithType (symbol: FSharpSymbol) : FSharpSymbol =
-    match symbol with
-    | :? FSharpMemberOrFunctionOrValue as value when value.IsConstructor -> value.ApparentEnclosingEntity.Value
-    | _ -> symbol
