@@ -10,6 +10,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { OverlayHost } from '@/components/overlay';
+import { DeviceHost } from '@/features/devices/device-host';
+import { ImportSheet } from '@/features/import-export/import-sheet';
 import { useSettingsStore } from '@/features/settings/settings-store';
 import { useServices } from '@/services/services';
 import { MONOSPACE_FONT, ThemeProvider, useTheme } from '@/theme';
@@ -33,6 +35,8 @@ export function RootLayout() {
         <ThemeProvider preference={themePreference}>
           <OverlayHost>
             <Navigator />
+            <ImportSheet />
+            <DeviceHost />
           </OverlayHost>
         </ThemeProvider>
       </KeyboardProvider>

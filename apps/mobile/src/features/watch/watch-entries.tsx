@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { type ScrollView, StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/banner';
@@ -23,6 +23,7 @@ export function WatchEntries() {
     (state) => state.results[state.revealedEntryId ?? ''] !== undefined,
   );
   const update = useWatchStore((state) => state.update);
+  const [visibleHeight, setVisibleHeight] = useState(0);
   const scrollRef = useRef<ScrollView>(null);
   useWatchRefresh(useIsFocused() && entries.length > 0);
 
@@ -34,7 +35,11 @@ export function WatchEntries() {
 
   return (
     <>
-      <PanelScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+      <PanelScrollView
+        ref={scrollRef}
+        onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
+        contentContainerStyle={styles.content}
+      >
         {!!saveError && (
           <Banner
             tone="error"
@@ -44,7 +49,7 @@ export function WatchEntries() {
           />
         )}
         {inspectedLine && <RecordedValuesCard {...inspectedLine} />}
-        <ProgramCard />
+        <ProgramCard visibleHeight={visibleHeight} hasEntries={entries.length > 0} />
         {entries.map((entry) => (
           <EntryCard
             key={entry.entryId}

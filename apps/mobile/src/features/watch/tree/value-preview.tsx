@@ -2,6 +2,7 @@ import type { WatchPreview } from '@twosharp/protocol';
 import { ScrollView, View } from 'react-native';
 
 import { Text } from '@/components/text';
+import { ViewPreview } from '@/features/program-view/view-preview';
 import { createStyles, metrics, radius } from '@/theme';
 
 import { ValueChart } from './value-chart';
@@ -48,6 +49,7 @@ export function ValuePreview({ preview }: { preview: WatchPreview }) {
   if (preview.kind === 'color') return null;
   return (
     <View style={styles.preview}>
+      {preview.kind === 'view' && <ViewPreview payload={preview.payload} />}
       {preview.kind === 'chart' && <ValueChart values={preview.values} />}
       {preview.kind === 'table' && <ValueTable {...preview} />}
       {preview.kind !== 'view' && preview.isPartial && (
