@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Diagnostic, InlineValue } from './build';
+import { type Diagnostic, type InlineValue, inlineValueSchema } from './build';
 import type { CompletionItem, SemanticToken, Signature, TextEdit } from './language';
 import type { Language } from './program';
 import { positionSchema } from './program';
@@ -32,7 +32,7 @@ export interface Bubble extends Omit<Diagnostic, 'path'> {
   stackFrames?: StackFrame[];
 }
 
-export type LineValue = Omit<InlineValue, 'path'>;
+
 
 export interface EditorAppearance {
   /** The theme's colour tokens by name. */
@@ -105,7 +105,7 @@ export type EditorCommand =
   | { type: 'unloadFile'; fileId: string }
   | { type: 'showFile'; fileId: string }
   | ({ type: 'setBubbles'; bubbles: Bubble[] } & FileRevision)
-  | ({ type: 'setValues'; values: LineValue[] } & FileRevision)
+  | ({ type: 'setValues'; values: InlineValue[] } & FileRevision)
   | ({ type: 'setSemanticTokens'; tokens: SemanticToken[] } & FileRevision)
   | ({ type: 'applyEdits'; edits: FileEdit[] } & FileRevision)
   | { type: 'setStale'; isStale: boolean }
@@ -173,13 +173,8 @@ export const editorEventSchema = z.discriminatedUnion('type', [
   /** The indexes refer to the file's last `setBubbles`. */
   z.object({ type: z.literal('fixPressed'), fileId: z.string(), bubbleIndex: z.int(), fixIndex: z.int() }),
   z.object({ type: z.literal('stackFramePressed'), path: z.string(), line: z.int() }),
-  z.object({
-    type: z.literal('valuePressed'),
-    line: z.int(),
-    text: z.string(),
-    detail: z.string().optional(),
-    watchExpression: z.string().optional(),
-  }),
+  /** `value` is as the app sent it: its line is that of its build. */
+  z.object({ type: z.literal('valuePressed'), value: inlineValueSchema }),
 ]);
 export type EditorEvent = z.infer<typeof editorEventSchema>;
 export type EditorEventOf<Type extends EditorEvent['type']> = Extract<EditorEvent, { type: Type }>;

@@ -1,7 +1,7 @@
 import { countColumn } from '@codemirror/state';
 import { Decoration, WidgetType } from '@codemirror/view';
 import type { EditorView } from '@codemirror/view';
-import type { LineValue } from '@twosharp/protocol/editor-page';
+import type { InlineValue } from '@twosharp/protocol';
 
 import { getFileContext } from '../app-connection';
 import { createElement } from '../dom';
@@ -13,7 +13,7 @@ const GAP_COLUMN_COUNT = 2;
 
 class ValueWidget extends WidgetType {
   constructor(
-    readonly value: LineValue,
+    readonly value: InlineValue,
     /** The column at which the value starts on a row of its own, or null when it follows the line. */
     readonly rowIndent: number | null,
   ) {
@@ -21,24 +21,16 @@ class ValueWidget extends WidgetType {
   }
 
   override eq({ value, rowIndent }: ValueWidget): boolean {
-    return (
-      rowIndent === this.rowIndent &&
-      value.text === this.value.text &&
-      value.detail === this.value.detail &&
-      value.watchExpression === this.value.watchExpression
-    );
+    return rowIndent === this.rowIndent && JSON.stringify(value) === JSON.stringify(this.value);
   }
 
   toDOM(view: EditorView): HTMLElement {
-    const { text, detail, watchExpression } = this.value;
-    const label = createElement('span', 'inline-value', text);
+    const { value } = this;
+    const label = createElement('span', 'inline-value', value.text);
     label.setAttribute('role', 'button');
-    label.setAttribute('aria-label', `Value: ${text}`);
+    label.setAttribute('aria-label', `Value: ${value.text}`);
     label.addEventListener('mousedown', (event) => event.preventDefault());
-    label.addEventListener('click', () => {
-      const { number: line } = view.state.doc.lineAt(view.posAtDOM(label));
-      getFileContext(view.state).app.emit({ type: 'valuePressed', line, text, detail, watchExpression });
-    });
+    label.addEventListener('click', () => getFileContext(view.state).app.emit({ type: 'valuePressed', value }));
     if (this.rowIndent === null) return label;
 
     const row = createElement('div', 'value-row', label);
@@ -53,7 +45,7 @@ class ValueWidget extends WidgetType {
 }
 
 /** Shows a value after its line when both fit on screen, and otherwise on a row beneath it that never scrolls away. */
-export const inlineValues = defineLineAnnotations<LineValue>({
+export const inlineValues = defineLineAnnotations<InlineValue>({
   needsRedraw: ({ effects }) => effects.some((effect) => effect.is(setVisibleColumnCount)),
   decorateLine(line, [value], state) {
     const columnCount = state.field(visibleColumnCountField);

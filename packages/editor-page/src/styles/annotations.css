@@ -16,10 +16,10 @@
 }
 
 .inline-value {
-  /* The padding widens the target without moving the text. */
+  /* A tap in the gap places the cursor at the end of the line. */
   margin-left: 12px;
-  padding: 3px 24px 3px 0;
-  margin-right: -24px;
+  padding: 3px 8px 3px 0;
+  margin-right: -8px;
   color: var(--inlineValueForeground);
   font-size: 0.9em;
   cursor: pointer;

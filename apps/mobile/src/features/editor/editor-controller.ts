@@ -10,8 +10,10 @@ import {
 } from '@twosharp/protocol/editor-page';
 import { router } from 'expo-router';
 
+import { getDocsStore } from '@/features/docs/docs-store';
 import { getWorkspaceStore } from '@/features/projects/workspace-store';
 import { getRunStore } from '@/features/run/run-store';
+import { getWatchStore } from '@/features/watch/watch-store';
 import type { PageViewHandle } from '@/services/core-services';
 import type { Services } from '@/services/services';
 
@@ -133,7 +135,7 @@ export class EditorController {
 
   showDocs(name: string, symbol: SymbolDescription): void {
     this.runAction('blur');
-    this.showNotice({ tone: 'neutral', title: `${name}: ${symbol.summary || symbol.signature}` });
+    getDocsStore(this.services).getState().openSymbol({ ...symbol, name });
   }
 
   readonly openProjectScreen = (): void => this.openRoute(`/project/${this.projectId}`);
@@ -181,7 +183,8 @@ export class EditorController {
       case 'stackFramePressed':
         return this.revealRange({ path: event.path, line: event.line, column: 1 });
       case 'valuePressed':
-        return this.openSheet({ type: 'value', value: event });
+        this.runAction('blur');
+return getWatchStore(this.services).getState().inspectInlineValue(event.value);
     }
   }
 

@@ -3,6 +3,8 @@ import { Header, navigateBack } from '@/components/screen';
 import { useWorkspaceStore } from '@/features/projects/workspace-store';
 import { useRunStore } from '@/features/run/run-store';
 import { useSettingsStore } from '@/features/settings/settings-store';
+import { useWatchStore } from '@/features/watch/watch-store';
+import { useIsWideWindow } from '@/theme';
 
 import type { EditorController } from './editor-controller';
 import { RunStatusIndicator } from './run-status';
@@ -10,10 +12,18 @@ import { RunStatusIndicator } from './run-status';
 export function EditorHeader({ editor }: { editor: EditorController }) {
   const name = useWorkspaceStore((state) => state.project?.name ?? '');
   const isAutoRunOn = useSettingsStore((state) => state.autoRun);
-  const run = useRunStore((state) => state.run);
+  const isWide = useIsWideWindow();
+const isWatchOpen = useWatchStore((state) => state.isOpen);
+const setWatchOpen = useWatchStore((state) => state.setOpen);
+const run = useRunStore((state) => state.run);
   const needsRun = useRunStore((state) => state.isStale || state.runState === 'idle');
 
-  function play() {
+  function toggleWatch() {
+if (!isWide) editor.runAction('blur');
+setWatchOpen(!isWatchOpen);
+}
+
+function play() {
     if (!isAutoRunOn && needsRun) run();
     editor.openRoute(`/run/${editor.projectId}`);
   }
@@ -21,7 +31,8 @@ export function EditorHeader({ editor }: { editor: EditorController }) {
   return (
     <Header title={name} subtitle={<RunStatusIndicator />} onBack={navigateBack}>
       {!isAutoRunOn && <IconButton label="Run" icon="flash" variant="secondary" onPress={run} />}
-      <IconButton label="Play" icon="play" variant="primary" onPress={play} />
+      <IconButton label="Watch" icon={isWatchOpen ? 'eye' : 'eye-outline'} isSelected={isWatchOpen} onPress={toggleWatch} />
+<IconButton label="Play" icon="play" variant="primary" onPress={play} />
     </Header>
   );
 }

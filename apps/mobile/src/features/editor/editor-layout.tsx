@@ -1,30 +1,45 @@
 import { useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { Banner } from '@/components/banner';
+import { DocsPanel } from '@/features/docs/docs-panel';
+import { useDocsStore } from '@/features/docs/docs-store';
 import { useWorkspaceStore } from '@/features/projects/workspace-store';
-import { ConsoleDrawer } from '@/features/run/console/console-drawer';
-import { RunBanner } from '@/features/run/run-banner';
+import { WatchPanel } from '@/features/watch/watch-panel';
+import { useWatchStore } from '@/features/watch/watch-store';
 import { useServices } from '@/services/services';
-import { createStyles, metrics, radius, useIsWideWindow } from '@/theme';
+import { createStyles, useIsWideWindow } from '@/theme';
 
-import { selectActiveFile } from './active-file';
-import { CodeArea } from './code-area';
+import { CodePane } from './code-pane';
 import { EditorController } from './editor-controller';
 import { EditorHeader } from './editor-header';
 import { EditorSheets } from './editor-sheets';
 import { EditorToolbar } from './editor-toolbar';
-import { KeyRow } from './key-row/key-row';
 import { FileSidebar } from './navigation/file-browser';
 import { FindBar } from './navigation/find-bar';
+import { useKeyboardSpace } from './use-keyboard-space';
 
-/** While typing, the console collapses below the first height, and the header makes way too below the second. */
-const COMPACT_HEIGHT = 620;
-const MINIMAL_HEIGHT = 340;
+const THREE_PANE_BREAKPOINT = 1100;
 const PANE_GAP = 10;
+
+/** The file sidebar and Watch take turns until the window has room for both. */
+function useFileSidebar() {
+  const hasSeveralFiles = useWorkspaceStore((state) => state.files.length > 1);
+  const [isRequested, setIsRequested] = useState(hasSeveralFiles);
+  const hasRoomForBoth = useWindowDimensions().width >= THREE_PANE_BREAKPOINT;
+  const isWatchOpen = useWatchStore((state) => state.isOpen);
+  const setWatchOpen = useWatchStore((state) => state.setOpen);
+  const isOpen = isRequested && (hasRoomForBoth || !isWatchOpen);
+
+  function toggle() {
+    setIsRequested(!isOpen);
+    if (!isOpen && !hasRoomForBoth) setWatchOpen(false);
+  }
+
+  return useIsWideWindow() ? { isOpen, toggle } : undefined;
+}
 
 export function EditorLayout({ projectId }: { projectId: string }) {
   const services = useServices();
@@ -34,61 +49,37 @@ export function EditorLayout({ projectId }: { projectId: string }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideWindow();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const availableHeight = useWindowDimensions().height - keyboardHeight;
-  const hasFocus = useStore(editor.store, (state) => state.hasFocus);
+  const sidebar = useFileSidebar();
+  const { hasKeyboard, isMinimal } = useKeyboardSpace();
   const findRequest = useStore(editor.store, (state) => state.findRequest);
-  const notice = useStore(editor.store, (state) => state.notice);
-  const language = useWorkspaceStore((state) => state.project?.language);
-  const hasTextFile = useWorkspaceStore(
-    (state) => (selectActiveFile(state)?.encoding ?? 'base64') !== 'base64',
-  );
-  const hasSeveralFiles = useWorkspaceStore((state) => state.files.length > 1);
-  const [isSidebarOpen, setIsSidebarOpen] = useState(hasSeveralFiles);
-
-  const hasKeyboard = keyboardHeight > 0;
-  const isEditing = hasFocus || findRequest !== null;
-  const isMinimal = hasKeyboard && availableHeight < MINIMAL_HEIGHT;
-  const sidebar = { isOpen: isSidebarOpen, toggle: () => setIsSidebarOpen(!isSidebarOpen) };
-  const bottomInset = hasKeyboard ? 4 : Math.max(insets.bottom, 8);
+  const isWatchOpen = useWatchStore((state) => state.isOpen);
+  const isDocsOpen = useDocsStore((state) => state.isOpen);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       {!isMinimal && <EditorHeader editor={editor} />}
-      <View style={[styles.panes, isWide && [styles.widePanes, { paddingBottom: bottomInset }]]}>
-        {isWide && isSidebarOpen && <FileSidebar editor={editor} />}
-        <View style={styles.fill}>
-          {findRequest ? (
-            <FindBar key={findRequest.initialText} editor={editor} request={findRequest} />
-          ) : (
-            <EditorToolbar
-              editor={editor}
-              isTypingCode={hasKeyboard && hasFocus}
-              sidebar={isWide ? sidebar : undefined}
-            />
-          )}
-          <View style={[styles.codePane, isWide ? styles.wideCodePane : { paddingBottom: bottomInset }]}>
-            <CodeArea editor={editor} />
-            {notice && (
-              <Banner
-                {...notice}
-                testID="editor-notice"
-                onDismiss={() => editor.showNotice(null)}
-                style={styles.banner}
-              />
+      <View style={styles.row}>
+        <View style={[styles.row, isWide && styles.wideMain, isWide && isWatchOpen && styles.mainBeforeWatch]}>
+          {sidebar?.isOpen && <FileSidebar editor={editor} />}
+          <View style={styles.fill}>
+            {findRequest ? (
+              <FindBar key={findRequest.initialText} editor={editor} request={findRequest} />
+            ) : (
+              <EditorToolbar editor={editor} sidebar={sidebar} />
             )}
-            <RunBanner style={styles.banner} />
-            {!(isMinimal && isEditing) && (
-              <ConsoleDrawer isCompact={isEditing && availableHeight < COMPACT_HEIGHT} />
-            )}
-            {language && hasTextFile && (hasFocus || !hasKeyboard) && (
-              <View style={styles.keyRow}>
-                <KeyRow editor={editor} language={language} />
-              </View>
-            )}
+            <CodePane editor={editor} />
           </View>
         </View>
+        <WatchPanel />
+        <DocsPanel />
       </View>
+      {/* Continues the surface above it under the home indicator. */}
+      <View
+        style={[
+          { height: hasKeyboard ? 0 : insets.bottom },
+          !isWide && (isWatchOpen || isDocsOpen ? styles.sheetSurface : styles.codeSurface),
+        ]}
+      />
       <EditorSheets editor={editor} />
     </KeyboardAvoidingView>
   );
@@ -96,22 +87,10 @@ export function EditorLayout({ projectId }: { projectId: string }) {
 
 const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1, minWidth: 0 },
-  panes: { flex: 1, flexDirection: 'row', gap: PANE_GAP },
-  widePanes: { paddingHorizontal: PANE_GAP },
-  codePane: {
-    flex: 1,
-    borderTopWidth: metrics.hairline,
-    borderColor: colors.outlineColor,
-    backgroundColor: colors.editorBackground,
-  },
-  wideCodePane: {
-    paddingBottom: PANE_GAP,
-    overflow: 'hidden',
-    borderWidth: metrics.hairline,
-    borderRadius: radius.card,
-    borderBottomLeftRadius: radius.pane,
-    borderBottomRightRadius: radius.pane,
-  },
-  banner: { marginHorizontal: metrics.floatingInset, marginVertical: 4 },
-  keyRow: { paddingHorizontal: metrics.floatingInset, paddingTop: 2 },
+  row: { flex: 1, minWidth: 0, flexDirection: 'row' },
+  wideMain: { gap: PANE_GAP, paddingHorizontal: PANE_GAP, paddingBottom: PANE_GAP },
+  // Watch brings its own margin.
+  mainBeforeWatch: { paddingRight: 0 },
+  codeSurface: { backgroundColor: colors.editorBackground },
+  sheetSurface: { backgroundColor: colors.panelBackground },
 }));

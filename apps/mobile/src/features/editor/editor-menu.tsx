@@ -8,6 +8,7 @@ import { Row, SwitchRow } from '@/components/row';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { useDocsStore } from '@/features/docs/docs-store';
 import { useWorkspaceStore } from '@/features/projects/workspace-store';
 import { useRunStore } from '@/features/run/run-store';
 import { useSettingsStore } from '@/features/settings/settings-store';
@@ -31,7 +32,8 @@ export function EditorMenu({ editor }: { editor: EditorController }) {
   const file = useWorkspaceStore(selectActiveFile);
   const wrapLines = useSettingsStore((state) => state.wrapLines);
   const updateSettings = useSettingsStore((state) => state.updateSettings);
-  const isRunning = useRunStore((state) => state.runState === 'running');
+  const openDocs = useDocsStore((state) => state.openSearch);
+const isRunning = useRunStore((state) => state.runState === 'running');
   const stop = useRunStore((state) => state.stop);
   const has = { text: !!file && file.encoding !== 'base64', source: !!file && !!getPathLanguage(file.path) };
 
@@ -65,7 +67,8 @@ export function EditorMenu({ editor }: { editor: EditorController }) {
           hasChevron
           onPress={() => runCommand(editor, 'showProblems')}
         />
-        <Row title="Project settings" icon="options-outline" hasChevron onPress={editor.openProjectScreen} />
+        <Row title="Docs and guide" icon="book-outline" hasChevron onPress={closeThen(openDocs)} />
+<Row title="Project settings" icon="options-outline" hasChevron onPress={editor.openProjectScreen} />
         <SwitchRow
           title="Wrap lines"
           icon="return-down-back"

@@ -10,7 +10,7 @@ import { LocationList } from './navigation/location-list';
 import { RenameSheet } from './navigation/rename-sheet';
 import { SearchSheet } from './navigation/search-sheet';
 import { ProblemsSheet } from './problems/problems-sheet';
-import { ValueSheet } from './value-sheet';
+
 
 export function EditorSheets({ editor }: { editor: EditorController }) {
   const sheet = useStore(editor.store, (state) => state.sheet);
@@ -29,8 +29,7 @@ export function EditorSheets({ editor }: { editor: EditorController }) {
       return <SearchSheet editor={editor} initialQuery={sheet.initialQuery} />;
     case 'rename':
       return <RenameSheet editor={editor} name={sheet.name} position={sheet.position} />;
-    case 'value':
-      return <ValueSheet value={sheet.value} onClose={editor.closeSheet} />;
+    
     case 'references':
       return (
         <Sheet

@@ -11,7 +11,7 @@ export type EditorSheet =
   | { type: 'search'; initialQuery: string }
   | { type: 'references'; name: string; references: Range[] }
   | { type: 'rename'; name: string; position: Position }
-  | { type: 'value'; value: EditorEventOf<'valuePressed'> };
+  ;
 
 /** The progress or outcome of a command, shown until the next edit. */
 export interface Notice {

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/button';
 
@@ -6,15 +7,18 @@ import { runCommand } from './editor-commands';
 import type { EditorController } from './editor-controller';
 import { ProblemsButton } from './problems/problems-sheet';
 import { TabStrip } from './tab-strip';
+import { useKeyboardSpace } from './use-keyboard-space';
 
 interface EditorToolbarProps {
   editor: EditorController;
-  isTypingCode: boolean;
+  
   /** Present while the window is wide enough for the file sidebar. */
   sidebar?: { isOpen: boolean; toggle: () => void };
 }
 
-export function EditorToolbar({ editor, isTypingCode, sidebar }: EditorToolbarProps) {
+export function EditorToolbar({ editor, sidebar }: EditorToolbarProps) {
+const { hasKeyboard } = useKeyboardSpace();
+const hasFocus = useStore(editor.store, (state) => state.hasFocus);
   return (
     <View style={styles.toolbar}>
       <IconButton
@@ -25,7 +29,7 @@ export function EditorToolbar({ editor, isTypingCode, sidebar }: EditorToolbarPr
       />
       <TabStrip />
       <ProblemsButton editor={editor} />
-      {isTypingCode ? (
+      {hasKeyboard && hasFocus ? (
         <IconButton
           label="Hide keyboard"
           icon="chevron-down-circle-outline"

@@ -54,7 +54,8 @@ const useStyles = createStyles(({ colors }) => ({
   sidebar: {
     width: metrics.sidebarWidth,
     maxWidth: '38%',
-    paddingTop: 4,
+    marginTop: 10,
+paddingTop: 4,
     overflow: 'hidden',
     borderRadius: radius.pane,
     borderWidth: metrics.hairline,

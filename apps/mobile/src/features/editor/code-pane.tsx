@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Banner } from '@/components/banner';
+import { useWorkspaceStore } from '@/features/projects/workspace-store';
+import { ConsoleDrawer } from '@/features/run/console/console-drawer';
+import { RunBanner } from '@/features/run/run-banner';
+import { useWatchSheetInset } from '@/features/watch/use-watch-sheet-inset';
+import { createStyles, metrics, radius, useIsWideWindow } from '@/theme';
+
+import { selectActiveFile } from './active-file';
+import { CodeArea } from './code-area';
+import type { EditorController } from './editor-controller';
+import { KeyRow } from './key-row/key-row';
+import { useKeyboardSpace } from './use-keyboard-space';
+
+/** The code, with the banners, the console and the key row beneath it, where they never move a line. */
+export function CodePane({ editor }: { editor: EditorController }) {
+  const styles = useStyles();
+  const isWide = useIsWideWindow();
+  const watchSheetInset = useWatchSheetInset();
+  const { hasKeyboard, isCompact, isMinimal } = useKeyboardSpace();
+  const hasFocus = useStore(editor.store, (state) => state.hasFocus);
+  const isEditing = useStore(editor.store, (state) => state.hasFocus || state.findRequest !== null);
+  const notice = useStore(editor.store, (state) => state.notice);
+  const language = useWorkspaceStore((state) => state.project?.language);
+  const hasTextFile = useWorkspaceStore((state) => (selectActiveFile(state)?.encoding ?? 'base64') !== 'base64');
+
+  const hasWatchSheet = watchSheetInset > 0;
+  const hasConsole = !hasWatchSheet && !(isMinimal && isEditing);
+  // Without a keyboard the row stays for undo and redo. Above one that another field opened, it would mislead.
+  const hasKeyRow = hasTextFile && (hasFocus || !(hasKeyboard || hasWatchSheet));
+
+  return (
+    <View style={[styles.pane, isWide ? styles.widePane : { paddingBottom: watchSheetInset }]}>
+      <CodeArea editor={editor} />
+      {notice && (
+        <Banner {...notice} testID="editor-notice" onDismiss={() => editor.showNotice(null)} style={styles.banner} />
+      )}
+      <RunBanner style={styles.banner} />
+      {hasConsole && <ConsoleDrawer isCompact={isEditing && isCompact} />}
+      {hasKeyRow && language && (
+        <View style={styles.keyRow}>
+          <KeyRow editor={editor} language={language} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  pane: {
+    flex: 1,
+    borderTopWidth: metrics.hairline,
+    borderColor: colors.outlineColor,
+    backgroundColor: colors.editorBackground,
+  },
+  widePane: {
+    paddingBottom: 6,
+    overflow: 'hidden',
+    borderWidth: metrics.hairline,
+    borderRadius: radius.card,
+    borderBottomLeftRadius: radius.pane,
+    borderBottomRightRadius: radius.pane,
+  },
+  banner: { marginHorizontal: metrics.floatingInset, marginVertical: 4 },
+  keyRow: { paddingHorizontal: metrics.floatingInset, paddingTop: 2, paddingBottom: 6 },
+}));

@@ -1,0 +1,19 @@
+import { useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+const COMPACT_HEIGHT = 620;
+const MINIMAL_HEIGHT = 340;
+
+/** Describes the height that the on-screen keyboard leaves. */
+export function useKeyboardSpace() {
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const availableHeight = useWindowDimensions().height - keyboardHeight;
+  const hasKeyboard = keyboardHeight > 0;
+  return {
+    hasKeyboard,
+    /** There is no room for both the code and the open console. */
+    isCompact: availableHeight < COMPACT_HEIGHT,
+    /** As on a phone held sideways: there is room only for the code and its keys. */
+    isMinimal: hasKeyboard && availableHeight < MINIMAL_HEIGHT,
+  };
+}
