@@ -5,7 +5,8 @@ import { openSeededProject } from './support/projects';
 
 const PROJECT_FILES = {
   'Program.cs': 'var area = Shapes.Square(4);\nConsole.WriteLine(Shapes.Square(area));',
-  'Shapes.cs': 'static class Shapes\n{\n    /// <summary>Multiplies a side by itself.</summary>\n    public static int Square(int side) => side * side;\n}',
+  'Shapes.cs':
+    'static class Shapes\n{\n    /// <summary>Multiplies a side by itself.</summary>\n    public static int Square(int side) => side * side;\n}',
 };
 
 test('definitions, references and an undoable rename work across files', async ({ page }) => {
@@ -57,7 +58,10 @@ test('the compiler colours names, explains them and marks the current parameter'
 });
 
 test('one tap adds a missing using, and another raises the language version', async ({ page }) => {
-  await openSeededProject(page, { files: { 'Main.csx': 'var text = new StringBuilder();' }, langVersion: '6' });
+  await openSeededProject(page, {
+    files: { 'Main.csx': 'var text = new StringBuilder();' },
+    langVersion: '6',
+  });
   const editor = getEditor(page);
   await editor.bubbles.getByRole('button', { name: 'using System.Text' }).click();
   await expect(editor.lines.first()).toHaveText('using System.Text;');

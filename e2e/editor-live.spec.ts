@@ -20,7 +20,9 @@ test('acceptance 1: a new C# script shows the value of a typed line', async ({ p
   const lastKeystrokeTime = Date.now();
   await expect(editor.inlineValues).toHaveText('5');
   // Recorded, not asserted: the time depends on the machine. `npm run benchmark` holds the target.
-  test.info().annotations.push({ type: 'keystroke to value', description: `${Date.now() - lastKeystrokeTime} ms` });
+  test
+    .info()
+    .annotations.push({ type: 'keystroke to value', description: `${Date.now() - lastKeystrokeTime} ms` });
   await editor.expectText('var x = 2 + 3;');
 });
 
@@ -42,9 +44,15 @@ test('acceptance 2: a deleted semicolon gets a bubble and marks the program stal
 });
 
 test('acceptance 3: an example builds and runs without a network', async ({ page, context, baseURL }) => {
-  await context.route((url) => url.origin !== new URL(baseURL).origin, (route) => route.abort());
+  await context.route(
+    (url) => url.origin !== new URL(baseURL).origin,
+    (route) => route.abort(),
+  );
   await page.goto('/examples');
-  await page.getByRole('button', { name: /^Variables/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Variables/ })
+    .first()
+    .click();
   const editor = getEditor(page);
   await editor.expectRunState('Running');
   await editor.pressKeys('ControlOrMeta+End', 'Enter');
@@ -116,7 +124,9 @@ test('completion lists List.map in F#, and Return accepts it', async ({ page }) 
   await editor.expectText('List.pairwise');
 });
 
-test('an uncaught exception is a bubble at its line, whose stack frames lead to the callers', async ({ page }) => {
+test('an uncaught exception is a bubble at its line, whose stack frames lead to the callers', async ({
+  page,
+}) => {
   const source = 'int Divide(int a, int b)\n{\n    return a / b;\n}\nDivide(1, 0);';
   await openSeededProject(page, { files: { 'Main.csx': source } });
   const editor = getEditor(page);

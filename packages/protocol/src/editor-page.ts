@@ -32,8 +32,6 @@ export interface Bubble extends Omit<Diagnostic, 'path'> {
   stackFrames?: StackFrame[];
 }
 
-
-
 export interface EditorAppearance {
   /** The theme's colour tokens by name. */
   colors: Record<string, string>;

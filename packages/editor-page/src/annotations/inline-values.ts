@@ -30,7 +30,9 @@ class ValueWidget extends WidgetType {
     label.setAttribute('role', 'button');
     label.setAttribute('aria-label', `Value: ${value.text}`);
     label.addEventListener('mousedown', (event) => event.preventDefault());
-    label.addEventListener('click', () => getFileContext(view.state).app.emit({ type: 'valuePressed', value }));
+    label.addEventListener('click', () =>
+      getFileContext(view.state).app.emit({ type: 'valuePressed', value }),
+    );
     if (this.rowIndent === null) return label;
 
     const row = createElement('div', 'value-row', label);

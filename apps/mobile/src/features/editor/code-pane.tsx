@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/banner';
+import { StorageBanners } from '@/features/projects/storage-banners';
 import { useWorkspaceStore } from '@/features/projects/workspace-store';
 import { ConsoleDrawer } from '@/features/run/console/console-drawer';
 import { RunBanner } from '@/features/run/run-banner';
@@ -24,7 +25,9 @@ export function CodePane({ editor }: { editor: EditorController }) {
   const isEditing = useStore(editor.store, (state) => state.hasFocus || state.findRequest !== null);
   const notice = useStore(editor.store, (state) => state.notice);
   const language = useWorkspaceStore((state) => state.project?.language);
-  const hasTextFile = useWorkspaceStore((state) => (selectActiveFile(state)?.encoding ?? 'base64') !== 'base64');
+  const hasTextFile = useWorkspaceStore(
+    (state) => (selectActiveFile(state)?.encoding ?? 'base64') !== 'base64',
+  );
 
   const hasWatchSheet = watchSheetInset > 0;
   const hasConsole = !hasWatchSheet && !(isMinimal && isEditing);
@@ -35,8 +38,14 @@ export function CodePane({ editor }: { editor: EditorController }) {
     <View style={[styles.pane, isWide ? styles.widePane : { paddingBottom: watchSheetInset }]}>
       <CodeArea editor={editor} />
       {notice && (
-        <Banner {...notice} testID="editor-notice" onDismiss={() => editor.showNotice(null)} style={styles.banner} />
+        <Banner
+          {...notice}
+          testID="editor-notice"
+          onDismiss={() => editor.showNotice(null)}
+          style={styles.banner}
+        />
       )}
+      <StorageBanners style={styles.banner} />
       <RunBanner style={styles.banner} />
       {hasConsole && <ConsoleDrawer isCompact={isEditing && isCompact} />}
       {hasKeyRow && language && (

@@ -135,7 +135,9 @@ export class EditorController {
 
   showDocs(name: string, symbol: SymbolDescription): void {
     this.runAction('blur');
-    getDocsStore(this.services).getState().openSymbol({ ...symbol, name });
+    getDocsStore(this.services)
+      .getState()
+      .openSymbol({ ...symbol, name });
   }
 
   readonly openProjectScreen = (): void => this.openRoute(`/project/${this.projectId}`);
@@ -184,7 +186,7 @@ export class EditorController {
         return this.revealRange({ path: event.path, line: event.line, column: 1 });
       case 'valuePressed':
         this.runAction('blur');
-return getWatchStore(this.services).getState().inspectInlineValue(event.value);
+        return getWatchStore(this.services).getState().inspectInlineValue(event.value);
     }
   }
 

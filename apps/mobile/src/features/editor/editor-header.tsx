@@ -13,17 +13,17 @@ export function EditorHeader({ editor }: { editor: EditorController }) {
   const name = useWorkspaceStore((state) => state.project?.name ?? '');
   const isAutoRunOn = useSettingsStore((state) => state.autoRun);
   const isWide = useIsWideWindow();
-const isWatchOpen = useWatchStore((state) => state.isOpen);
-const setWatchOpen = useWatchStore((state) => state.setOpen);
-const run = useRunStore((state) => state.run);
+  const isWatchOpen = useWatchStore((state) => state.isOpen);
+  const setWatchOpen = useWatchStore((state) => state.setOpen);
+  const run = useRunStore((state) => state.run);
   const needsRun = useRunStore((state) => state.isStale || state.runState === 'idle');
 
   function toggleWatch() {
-if (!isWide) editor.runAction('blur');
-setWatchOpen(!isWatchOpen);
-}
+    if (!isWide) editor.runAction('blur');
+    setWatchOpen(!isWatchOpen);
+  }
 
-function play() {
+  function play() {
     if (!isAutoRunOn && needsRun) run();
     editor.openRoute(`/run/${editor.projectId}`);
   }
@@ -31,8 +31,13 @@ function play() {
   return (
     <Header title={name} subtitle={<RunStatusIndicator />} onBack={navigateBack}>
       {!isAutoRunOn && <IconButton label="Run" icon="flash" variant="secondary" onPress={run} />}
-      <IconButton label="Watch" icon={isWatchOpen ? 'eye' : 'eye-outline'} isSelected={isWatchOpen} onPress={toggleWatch} />
-<IconButton label="Play" icon="play" variant="primary" onPress={play} />
+      <IconButton
+        label="Watch"
+        icon={isWatchOpen ? 'eye' : 'eye-outline'}
+        isSelected={isWatchOpen}
+        onPress={toggleWatch}
+      />
+      <IconButton label="Play" icon="play" variant="primary" onPress={play} />
     </Header>
   );
 }

@@ -59,7 +59,9 @@ export function EditorLayout({ projectId }: { projectId: string }) {
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       {!isMinimal && <EditorHeader editor={editor} />}
       <View style={styles.row}>
-        <View style={[styles.row, isWide && styles.wideMain, isWide && isWatchOpen && styles.mainBeforeWatch]}>
+        <View
+          style={[styles.row, isWide && styles.wideMain, isWide && isWatchOpen && styles.mainBeforeWatch]}
+        >
           {sidebar?.isOpen && <FileSidebar editor={editor} />}
           <View style={styles.fill}>
             {findRequest ? (

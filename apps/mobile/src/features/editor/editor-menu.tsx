@@ -33,7 +33,7 @@ export function EditorMenu({ editor }: { editor: EditorController }) {
   const wrapLines = useSettingsStore((state) => state.wrapLines);
   const updateSettings = useSettingsStore((state) => state.updateSettings);
   const openDocs = useDocsStore((state) => state.openSearch);
-const isRunning = useRunStore((state) => state.runState === 'running');
+  const isRunning = useRunStore((state) => state.runState === 'running');
   const stop = useRunStore((state) => state.stop);
   const has = { text: !!file && file.encoding !== 'base64', source: !!file && !!getPathLanguage(file.path) };
 
@@ -68,7 +68,15 @@ const isRunning = useRunStore((state) => state.runState === 'running');
           onPress={() => runCommand(editor, 'showProblems')}
         />
         <Row title="Docs and guide" icon="book-outline" hasChevron onPress={closeThen(openDocs)} />
-<Row title="Project settings" icon="options-outline" hasChevron onPress={editor.openProjectScreen} />
+        {file && has.text && (
+          <Row
+            title="File history"
+            icon="time-outline"
+            hasChevron
+            onPress={() => editor.openSheet({ type: 'history', fileId: file.id })}
+          />
+        )}
+        <Row title="Project settings" icon="options-outline" hasChevron onPress={editor.openProjectScreen} />
         <SwitchRow
           title="Wrap lines"
           icon="return-down-back"

@@ -1,6 +1,8 @@
 import { useStore } from 'zustand';
 
 import { Sheet } from '@/components/sheet';
+import { FileHistorySheet } from '@/features/projects/file-history-sheet';
+import { NewFileSheet } from '@/features/projects/new-file-sheet';
 
 import type { EditorController } from './editor-controller';
 import { EditorMenu } from './editor-menu';
@@ -11,7 +13,6 @@ import { RenameSheet } from './navigation/rename-sheet';
 import { SearchSheet } from './navigation/search-sheet';
 import { ProblemsSheet } from './problems/problems-sheet';
 
-
 export function EditorSheets({ editor }: { editor: EditorController }) {
   const sheet = useStore(editor.store, (state) => state.sheet);
   switch (sheet?.type) {
@@ -21,6 +22,10 @@ export function EditorSheets({ editor }: { editor: EditorController }) {
       return <EditorMenu editor={editor} />;
     case 'files':
       return <FilesSheet editor={editor} />;
+    case 'newFile':
+      return <NewFileSheet onClose={editor.closeSheet} />;
+    case 'history':
+      return <FileHistorySheet fileId={sheet.fileId} onClose={editor.closeSheet} />;
     case 'problems':
       return <ProblemsSheet editor={editor} />;
     case 'goToLine':
@@ -29,7 +34,7 @@ export function EditorSheets({ editor }: { editor: EditorController }) {
       return <SearchSheet editor={editor} initialQuery={sheet.initialQuery} />;
     case 'rename':
       return <RenameSheet editor={editor} name={sheet.name} position={sheet.position} />;
-    
+
     case 'references':
       return (
         <Sheet

@@ -10,8 +10,7 @@ export type EditorSheet =
   | { type: 'history'; fileId: string }
   | { type: 'search'; initialQuery: string }
   | { type: 'references'; name: string; references: Range[] }
-  | { type: 'rename'; name: string; position: Position }
-  ;
+  | { type: 'rename'; name: string; position: Position };
 
 /** The progress or outcome of a command, shown until the next edit. */
 export interface Notice {

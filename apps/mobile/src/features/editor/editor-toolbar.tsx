@@ -11,14 +11,14 @@ import { useKeyboardSpace } from './use-keyboard-space';
 
 interface EditorToolbarProps {
   editor: EditorController;
-  
+
   /** Present while the window is wide enough for the file sidebar. */
   sidebar?: { isOpen: boolean; toggle: () => void };
 }
 
 export function EditorToolbar({ editor, sidebar }: EditorToolbarProps) {
-const { hasKeyboard } = useKeyboardSpace();
-const hasFocus = useStore(editor.store, (state) => state.hasFocus);
+  const { hasKeyboard } = useKeyboardSpace();
+  const hasFocus = useStore(editor.store, (state) => state.hasFocus);
   return (
     <View style={styles.toolbar}>
       <IconButton

@@ -55,7 +55,7 @@ const useStyles = createStyles(({ colors }) => ({
     width: metrics.sidebarWidth,
     maxWidth: '38%',
     marginTop: 10,
-paddingTop: 4,
+    paddingTop: 4,
     overflow: 'hidden',
     borderRadius: radius.pane,
     borderWidth: metrics.hairline,
