@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/button';
 import { EmptyState, LoadingState } from '@/components/empty-state';
-import { getExtension } from '@/features/projects/model/paths';
+import { FilePreview } from '@/features/projects/file-preview';
 import { useWorkspaceStore } from '@/features/projects/workspace-store';
 import { createStyles } from '@/theme';
 
@@ -35,15 +35,9 @@ export function CodeArea({ editor }: { editor: EditorController }) {
       {isCovered && (
         <View style={styles.cover}>
           {image ? (
-            <Image
-              role="img"
-              aria-label={image.path}
-              source={{
-                uri: `data:image/${getExtension(image.path).replace('.', '')};base64,${image.content}`,
-              }}
-              resizeMode="contain"
-              style={styles.image}
-            />
+            <View style={styles.image}>
+              <FilePreview file={image} />
+            </View>
           ) : hasFile ? (
             <LoadingState label="Opening the editor" />
           ) : (
@@ -65,5 +59,5 @@ const useStyles = createStyles(({ colors }) => ({
   area: { flex: 1, minHeight: 64, overflow: 'hidden' },
   page: { flex: 1 },
   cover: { ...StyleSheet.absoluteFill, backgroundColor: colors.editorBackground },
-  image: { flex: 1, margin: 24 },
+  image: { flex: 1, justifyContent: 'center', padding: 24 },
 }));

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -33,23 +34,29 @@ interface SymbolKeyProps {
 }
 
 export function SymbolKey({ definition: { primary, alternate }, onPress }: SymbolKeyProps) {
-  const pressAlternate = () => onPress(alternate);
+  // A swipe can end on the key, or start after a long press. Either way its touch types one symbol.
+  const [hasTypedAlternate, setHasTypedAlternate] = useState(false);
+  function typeAlternate() {
+    if (!hasTypedAlternate) onPress(alternate);
+    setHasTypedAlternate(true);
+  }
   const swipe = Gesture.Pan()
     .activeOffsetY([-SWIPE_DISTANCE, SWIPE_DISTANCE])
     .failOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
     .runOnJS(true)
-    .onStart(pressAlternate);
+    .onStart(typeAlternate);
   return (
     <GestureDetector gesture={swipe} touchAction="pan-x">
       <View collapsable={false}>
         <Touchable
           aria-label={primary.label}
           accessibilityActions={[{ name: 'alternate', label: alternate.label }]}
-          onAccessibilityAction={pressAlternate}
+          onAccessibilityAction={() => onPress(alternate)}
           feedback="fill"
           delayLongPress={LONG_PRESS_MS}
-          onPress={() => onPress(primary)}
-          onLongPress={pressAlternate}
+          onPressIn={() => setHasTypedAlternate(false)}
+          onPress={() => hasTypedAlternate || onPress(primary)}
+          onLongPress={typeAlternate}
           style={styles.key}
         >
           <Glyph face={alternate} isAlternate />

@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/components/icon';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { formatCount } from '@/features/projects/format';
 import { useWorkspaceStore } from '@/features/projects/workspace-store';
 import { type ColorName, metrics } from '@/theme';
 
@@ -28,7 +29,7 @@ export function ProblemsButton({ editor }: { editor: EditorController }) {
   const count = problems.filter((problem) => problem.severity === severity).length;
   return (
     <Touchable
-      aria-label={`Problems: ${count} ${label.toLowerCase()}${count === 1 ? '' : 's'}`}
+      aria-label={`Problems: ${formatCount(count, label.toLowerCase())}`}
       onPress={() => editor.openSheet({ type: 'problems' })}
       style={styles.button}
     >
