@@ -123,8 +123,6 @@ export const [useWorkspaceStore, getWorkspaceStore] = defineStore<WorkspaceState
       record: ProjectRecord,
       edit: (contents: ProjectContents) => ProjectContents,
     ): Promise<void> {
-      // Unsaved text has to reach storage first, to enter the history of a file that the edit replaces.
-      await writeChanges();
       const contents = await repository.commit(record, edit);
       if (open?.record.id === record.id) setContents(contents);
       await recordEdit(record.id, contents);

@@ -11,6 +11,7 @@ import { SegmentedControl } from '@/components/segmented-control';
 import { Stepper } from '@/components/stepper';
 import { useImportStore } from '@/features/import-export/import-store';
 import { shareBackup } from '@/features/import-export/share';
+import { PermissionSettings } from '@/features/permissions/permission-settings';
 import { useHomeBottomInset } from '@/features/projects/home/home-layout-metrics';
 import { useProjectsStore } from '@/features/projects/projects-store';
 import { useAction } from '@/features/projects/use-action';
@@ -96,6 +97,7 @@ export function SettingsScreen() {
           </Row>
         </Group>
         <BackupSettings />
+        <PermissionSettings />
         <Group
           heading="Privacy"
           footer="This version sends nothing, even with crash reporting on. Your code stays on this device."

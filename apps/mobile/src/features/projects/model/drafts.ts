@@ -3,7 +3,7 @@ import type { FrameworkName, LangVersion, Language, ProgramFile } from '@twoshar
 
 import { setLangVersion } from '../msbuild/edit-project-file';
 import { createBinaryContent, createTextContent, withText } from './file-content';
-import { getBaseName, getFileType, getProjectFileLanguage, isUsableIn } from './paths';
+import { getBaseName, getFileType, getProjectFileLanguage, isCompilableIn } from './paths';
 import { getProjectSettings } from './program';
 import { createId, createTab } from './project';
 import type { FileDraft, ProjectContents, ProjectDraft, ProjectKind, ProjectRecord } from './project';
@@ -76,7 +76,7 @@ export function findEntryFileId(
     const lastPath = getProjectSettings(project, contents).compilePaths.at(-1);
     return contents.files.find(({ path }) => path === lastPath)?.id ?? null;
   }
-  const sources = contents.files.filter(({ path }) => getPathLanguage(path) && isUsableIn(path, project));
+  const sources = contents.files.filter(({ path }) => isCompilableIn(path, project));
   const entryFile =
     sources.find(({ content }) => /\bstatic\b[^\n(;=]{0,60}\bMain\s*\(/.test(content)) ??
     sources.find(({ path }) => /^(program|main)\./i.test(getBaseName(path))) ??

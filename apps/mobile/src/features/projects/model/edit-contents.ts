@@ -4,7 +4,7 @@ import * as projectFile from '../msbuild/edit-project-file';
 import { findEntryFileId } from './drafts';
 import { withText } from './file-content';
 import type { FileContent } from './file-content';
-import { getFileType, isUsableIn } from './paths';
+import { getFileType, isCompilableIn } from './paths';
 import { getProjectFileInput, getProjectSettings } from './program';
 import type { ProjectType } from './program';
 import { createId, createTab } from './project';
@@ -73,17 +73,13 @@ export function addFiles(
   drafts: FileDraft[],
 ): ProjectContents {
   const files = [...contents.files, ...drafts.map((draft) => ({ ...draft, id: createId(), revision: 0 }))];
-  const newPaths = drafts.map(({ path }) => path).filter((path) => isCompilable(path, project));
+  const newPaths = drafts.map(({ path }) => path).filter((path) => isCompilableIn(path, project));
   // A file that the project file already lists, and that was missing, keeps its position.
   const listedPaths = getProjectSettings(project, { ...contents, files }).compilePaths;
   const listedPathSet = new Set(listedPaths);
   const unlistedPaths = newPaths.filter((path) => !listedPathSet.has(path));
   const paths = [...listedPaths.slice(0, -1), ...unlistedPaths, ...listedPaths.slice(-1)];
   return setCompilePaths(project, { ...contents, files }, paths);
-}
-
-function isCompilable(path: string, project: ProjectType): boolean {
-  return isUsableIn(path, project) && getFileType(path) === 'source';
 }
 
 /** `newPaths` maps old paths to new ones. */
@@ -98,9 +94,9 @@ export function moveFiles(
   );
   const keptPaths = getProjectSettings(project, contents).compilePaths.map(getNewPath);
   const convertedPaths = [...newPaths]
-    .filter(([path]) => !isCompilable(path, project))
+    .filter(([path]) => !isCompilableIn(path, project))
     .map(([, path]) => path);
-  const paths = [...convertedPaths, ...keptPaths].filter((path) => isCompilable(path, project));
+  const paths = [...convertedPaths, ...keptPaths].filter((path) => isCompilableIn(path, project));
   // An item must not follow a file that is no longer source code.
   const itemPaths = new Map(
     [...newPaths].map(([path, newPath]) => [

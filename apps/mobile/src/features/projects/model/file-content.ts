@@ -1,6 +1,5 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { windows1252fromString, windows1252toString } from '@exodus/bytes/single-byte.js';
-import { utf16fromStringLoose, utf16toStringLoose } from '@exodus/bytes/utf16.js';
 import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
 import { z } from 'zod';
 
@@ -45,13 +44,27 @@ export function decodeBinary(bytes: Uint8Array): FileContent {
   return createBinaryContent(toBase64(bytes));
 }
 
+// The UTF-16 module of @exodus/bytes 1.16 can throw on import where `TextDecoder` is Expo's, which knows only UTF-8.
+function decodeUtf16(bytes: Uint8Array, isLittleEndian: boolean): string {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const getCharacter = (index: number) => String.fromCharCode(view.getUint16(index * 2, isLittleEndian));
+  return Array.from({ length: bytes.length / 2 }, (_, index) => getCharacter(index)).join('');
+}
+
+function encodeUtf16(text: string, isLittleEndian: boolean): Uint8Array {
+  const view = new DataView(new ArrayBuffer(text.length * 2));
+  for (let index = 0; index < text.length; index++)
+    view.setUint16(index * 2, text.charCodeAt(index), isLittleEndian);
+  return new Uint8Array(view.buffer);
+}
+
 /** Decodes as Roslyn does: by the byte order mark, else as UTF-8, else as Windows-1252. */
 export function decodeText(bytes: Uint8Array): FileContent {
   if (bytes.length % 2 === 0 && bytes[0] === 0xff && bytes[1] === 0xfe) {
-    return createTextContent(utf16toStringLoose(bytes, 'uint8-le'), 'utf-16le');
+    return createTextContent(decodeUtf16(bytes, true), 'utf-16le');
   }
   if (bytes.length % 2 === 0 && bytes[0] === 0xfe && bytes[1] === 0xff) {
-    return createTextContent(utf16toStringLoose(bytes, 'uint8-be'), 'utf-16be');
+    return createTextContent(decodeUtf16(bytes, false), 'utf-16be');
   }
   try {
     return createTextContent(utf8toString(bytes));
@@ -63,8 +76,8 @@ export function decodeText(bytes: Uint8Array): FileContent {
 export function encodeContent(file: FileContent): Uint8Array {
   if (file.encoding === 'base64') return fromBase64(file.content);
   const text = (file.hasByteOrderMark ? BYTE_ORDER_MARK : '') + getExactText(file);
-  if (file.encoding === 'utf-16le') return utf16fromStringLoose(text, 'uint8-le');
-  if (file.encoding === 'utf-16be') return utf16fromStringLoose(text, 'uint8-be');
+  if (file.encoding === 'utf-16le') return encodeUtf16(text, true);
+  if (file.encoding === 'utf-16be') return encodeUtf16(text, false);
   if (file.encoding === 'utf-8') return utf8fromStringLoose(text);
   try {
     return windows1252fromString(text);

@@ -27,7 +27,11 @@ export function isDataFile(path: string): boolean {
 
 /** Tells whether a project of this language and kind can compile or read the file. */
 export function isUsableIn(path: string, project: { language: Language; kind: ProjectKind }): boolean {
-  if (isDataFile(path)) return true;
+  return isDataFile(path) || isCompilableIn(path, project);
+}
+
+/** Tells whether the file is source code for a project of this language and kind. */
+export function isCompilableIn(path: string, project: { language: Language; kind: ProjectKind }): boolean {
   const expectedType = project.kind === 'script' ? 'script' : 'source';
   return getFileType(path) === expectedType && getPathLanguage(path) === project.language;
 }

@@ -1,11 +1,10 @@
-import { getPathLanguage } from '@twosharp/protocol/program';
 import type { Program, ProgramFile } from '@twosharp/protocol/program';
 
 import { readProjectFile } from '../msbuild/read-project-file';
 import type { ProjectFileInput, ProjectSettings } from '../msbuild/read-project-file';
 import { getExactText } from './file-content';
 import type { FileContent } from './file-content';
-import { getFileType, isDataFile, isUsableIn } from './paths';
+import { getFileType, isDataFile, isCompilableIn } from './paths';
 import type { ProjectContents, ProjectRecord, SourceFile } from './project';
 
 export type ProjectType = Pick<ProjectRecord, 'language' | 'kind'>;
@@ -31,7 +30,7 @@ export function getProjectSettings(project: ProjectType, contents: ProjectConten
       langVersion: contents.scriptLangVersion,
       references: [],
       options: {},
-      compilePaths: paths.filter((path) => getPathLanguage(path) && isUsableIn(path, project)),
+      compilePaths: paths.filter((path) => isCompilableIn(path, project)),
       globalUsings: [],
       problems: [],
     };

@@ -7,7 +7,7 @@ import {
 } from '../msbuild/edit-project-file';
 import { createTextContent } from './file-content';
 import { getProjectFileName } from './names';
-import { getSourceExtension, isUsableIn } from './paths';
+import { getSourceExtension, isCompilableIn } from './paths';
 import type { FileDraft, ProjectKind } from './project';
 
 // These compile at every language version, so that changing the version never breaks a new project.
@@ -61,7 +61,7 @@ export function createProjectFile(
   </PropertyGroup>
 </Project>
 `;
-  const compilePaths = paths.filter((path) => isUsableIn(path, { language, kind: 'project' }));
+  const compilePaths = paths.filter((path) => isCompilableIn(path, { language, kind: 'project' }));
   const source = references.reduce(
     (text, framework) => setFrameworkReference(text, framework, true),
     setCompilePaths({ source: template, language, paths }, compilePaths),

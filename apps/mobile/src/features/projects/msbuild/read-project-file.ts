@@ -2,7 +2,7 @@ import { FRAMEWORK_NAMES } from '@twosharp/protocol/program';
 import type { CompilerOptions, FrameworkName, LangVersion, Language } from '@twosharp/protocol/program';
 
 import { PathSet } from '../model/names';
-import { isUsableIn } from '../model/paths';
+import { isCompilableIn } from '../model/paths';
 import { evaluateProject } from './evaluate-project';
 import type { EvaluatedItem, EvaluatedProject } from './evaluate-project';
 import { hasWildcard, matchItemSpec, splitItemSpecs, toSpecPath } from './item-specs';
@@ -83,7 +83,7 @@ function readOptions(project: EvaluatedProject): CompilerOptions {
 }
 
 function readCompilePaths(project: EvaluatedProject, { language, paths }: ProjectFileInput): string[] {
-  const sourcePaths = paths.filter((path) => isUsableIn(path, { language, kind: 'project' })).sort();
+  const sourcePaths = paths.filter((path) => isCompilableIn(path, { language, kind: 'project' })).sort();
   const pathSet = new PathSet(sourcePaths);
   const matchSpecs = (value: string | undefined) =>
     splitItemSpecs(value).flatMap((spec) => matchItemSpec(spec, sourcePaths, pathSet));

@@ -8,7 +8,7 @@ import { FileHistorySheet } from '../file-history-sheet';
 import { FilePreview } from '../file-preview';
 import { formatCount } from '../format';
 import { deleteFiles, moveFiles, setCompilePaths } from '../model/edit-contents';
-import { getBaseName, getDirectory, getFileType, isInDirectory, isUsableIn, joinPath } from '../model/paths';
+import { getBaseName, getDirectory, isInDirectory, isCompilableIn, joinPath } from '../model/paths';
 import type { SourceFile } from '../model/project';
 import { NameSheet } from '../name-sheet';
 import { NewFileSheet } from '../new-file-sheet';
@@ -43,14 +43,7 @@ export function FileDialogs({ project, dialog: { type, path }, onShowDialog, run
     applyEdit((contents) => moveFiles(project, contents, getMovedPaths(paths, path, newPath)));
 
   function getBuildActions({ id }: SourceFile): SheetAction[] {
-    const fileType = getFileType(path);
-    if (
-      id === project.entryFileId ||
-      !isUsableIn(path, project) ||
-      (fileType !== 'source' && fileType !== 'script')
-    ) {
-      return [];
-    }
+    if (id === project.entryFileId || !isCompilableIn(path, project)) return [];
     if (!compilePaths.includes(path)) {
       const newPaths = [...compilePaths.slice(0, -1), path, ...compilePaths.slice(-1)];
       const onPress = () => applyEdit((contents) => setCompilePaths(project, contents, newPaths));

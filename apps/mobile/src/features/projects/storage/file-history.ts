@@ -65,8 +65,7 @@ function getRemovedLength(previous: string, next: string): number {
 /** Tells whether a save of `next` should first keep `previous` as a version. */
 export function isVersionDue(previous: SourceFile, next: SourceFile, lastVersionTime: number): boolean {
   if (previous.content === next.content || previous.content.trim() === '') return false;
-  if (previous.revision !== next.revision || Date.now() - lastVersionTime >= MIN_VERSION_INTERVAL_MS)
-    return true;
+  if (Date.now() - lastVersionTime >= MIN_VERSION_INTERVAL_MS) return true;
   const removedLength = getRemovedLength(previous.content, next.content);
   return removedLength >= Math.min(LARGE_REMOVAL_LENGTH, Math.max(10, previous.content.length / 2));
 }

@@ -142,8 +142,7 @@ export class ProjectRepository {
 
   /** Replaces the contents of the open project in memory. */
   update(projectId: string, contents: ProjectContents): void {
-    const writer = this.writers.get(projectId);
-    if (writer) writer.contents = contents;
+    this.writers.get(projectId)?.update(contents);
   }
 
   /** Edits and saves a project. If this rejects, the project is unchanged. */
@@ -154,8 +153,7 @@ export class ProjectRepository {
     return this.documents.enqueue(async () => {
       const writer = await this.getWriter(record);
       const contents = edit(writer.contents);
-      await writer.save(contents);
-      writer.contents = contents;
+      await writer.commit(contents);
       return contents;
     });
   }

@@ -16,10 +16,21 @@ import {
   toTabState,
 } from './layout';
 
+/** Returns the previous state of each file whose revision changed. A replacement keeps a file's index. */
+function findReplacedFiles(previous: ProjectContents, next: ProjectContents): SourceFile[] {
+  return previous.files.filter(({ id, revision, content }, index) => {
+    const nextFile = next.files[index];
+    return (
+      nextFile?.id === id && nextFile.revision !== revision && nextFile.content !== content && content !== ''
+    );
+  });
+}
+
 /** Saves a project by writing only the documents that differ from what is stored. */
 export class ProjectWriter {
-  /** The latest state in memory. */
-  contents: ProjectContents;
+  private latestContents: ProjectContents;
+  /** Texts that were replaced, and are not in the history yet. */
+  private replacedFiles: SourceFile[] = [];
   private savedContents: ProjectContents | null;
   private readonly storedFiles = new Map<string, SourceFile>();
   private readonly versionTimes = new Map<string, number>();
@@ -34,7 +45,7 @@ export class ProjectWriter {
     contents: ProjectContents,
     repairedFileIds: Set<string> | null,
   ) {
-    this.contents = contents;
+    this.latestContents = contents;
     this.savedContents = repairedFileIds ? null : contents;
     this.storedManifest = repairedFileIds ? null : JSON.stringify(toManifest(contents));
     this.storedTabs = JSON.stringify(toTabState(contents));
@@ -43,8 +54,25 @@ export class ProjectWriter {
     this.committedFiles = new Map(intactFiles.map((file) => [file.id, file]));
   }
 
+  get contents(): ProjectContents {
+    return this.latestContents;
+  }
+
   get hasUnsavedChanges(): boolean {
     return this.contents !== this.savedContents;
+  }
+
+  /** Replaces the state in memory. */
+  update(contents: ProjectContents): void {
+    this.replacedFiles.push(...findReplacedFiles(this.contents, contents));
+    this.latestContents = contents;
+  }
+
+  /** Stores `contents`, and adopts it only if that succeeds. */
+  async commit(contents: ProjectContents): Promise<void> {
+    for (const file of findReplacedFiles(this.contents, contents)) await this.addVersion(file);
+    await this.save(contents);
+    this.latestContents = contents;
   }
 
   /**
@@ -53,6 +81,10 @@ export class ProjectWriter {
    */
   async save(contents = this.contents): Promise<void> {
     this.savedContents = null;
+    for (const file of [...this.replacedFiles]) {
+      await this.addVersion(file);
+      this.replacedFiles.shift();
+    }
     for (const file of contents.files) {
       if (this.storedFiles.get(getFileKey(file)) !== file) await this.writeFile(file);
     }
@@ -73,14 +105,20 @@ export class ProjectWriter {
 
   private async writeFile(file: SourceFile): Promise<void> {
     const previous = this.committedFiles.get(file.id);
-    if (previous && isVersionDue(previous, file, this.versionTimes.get(file.id) ?? 0)) {
-      const addition = addVersion(this.documents, this.directory, previous);
-      // Typing must be saved even if the history cannot be, but a replacement promises to keep the old text.
-      await (previous.revision === file.revision ? ignoreFailure(addition) : addition);
-      this.versionTimes.set(file.id, Date.now());
+    if (
+      previous?.revision === file.revision &&
+      isVersionDue(previous, file, this.versionTimes.get(file.id) ?? 0)
+    ) {
+      // Typing must be saved even if the history cannot be.
+      await ignoreFailure(this.addVersion(previous));
     }
     await this.documents.write(getFilePath(this.directory, getFileKey(file)), FILE_FORMAT, file);
     this.storedFiles.set(getFileKey(file), file);
+  }
+
+  private async addVersion(file: SourceFile): Promise<void> {
+    await addVersion(this.documents, this.directory, file);
+    this.versionTimes.set(file.id, Date.now());
   }
 
   private async deleteUnlistedFiles(files: SourceFile[]): Promise<void> {
