@@ -28,7 +28,7 @@ export async function saveLastRun(services: Services): Promise<void> {
   if (!projectId || runState === 'idle' || hasReadHealthData) return;
   const paths = [...new Set(inlineValues.map(({ path }) => path))];
   await lastRunDocument.write(services, projectId, {
-    consoleLines: [...getConsoleStore(services).getState().lines],
+    consoleLines: getConsoleStore(services).getState().getLatestLines(),
     inlineValues,
     sourceHashes: Object.fromEntries(paths.map((path) => [path, hashText(runSources.get(path) ?? '')])),
   });

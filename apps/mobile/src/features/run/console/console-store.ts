@@ -24,6 +24,8 @@ export interface ConsoleState {
   appendNotice: (text: string, action?: ConsoleAction) => void;
   submitInput: (text: string) => void;
   clear: () => void;
+  /** Includes the output that `lines` does not show yet, and none from an earlier run. */
+  getLatestLines: () => ConsoleLine[];
   /** Starts over for another project. */
   restore: (lines: ConsoleLine[]) => void;
 }
@@ -115,6 +117,7 @@ export const [useConsoleStore, getConsoleStore] = defineStore<ConsoleState>(({ e
       lines = [];
       set({ lines: [], action: null });
     },
+    getLatestLines: () => [...lines],
     restore(restoredLines) {
       lines = [...restoredLines];
       set({ inputKind: null, hasRecordedInput: false, action: null, drawerState: 'automatic' });
