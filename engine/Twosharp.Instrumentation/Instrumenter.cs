@@ -19,7 +19,11 @@ public static class Instrumenter
 
     /// <summary>Adds only guards, for a Watch expression.</summary>
     public static InstrumentationResult AddGuards(byte[] assembly) =>
-        Instrument(ReadModule(assembly, null), ProgramLanguage.CSharp, new Dictionary<string, string>());
+        Instrument(
+            ConstructorArgumentRecorder.InsertRecorders(ReadModule(assembly, null)),
+            ProgramLanguage.CSharp,
+            new Dictionary<string, string>()
+        );
 
     public static ModuleDefinition ReadModule(byte[] assembly, byte[]? portablePdb)
     {

@@ -1,4 +1,5 @@
 using System.Globalization;
+using System.Text.RegularExpressions;
 
 namespace Twosharp.Runtime;
 
@@ -46,6 +47,9 @@ internal static class ProcessState
             File.WriteAllBytes(path, content);
         }
     }
+
+    public static bool IsDefaultRegexTimeout(Exception exception) =>
+        exception is RegexMatchTimeoutException { MatchTimeout.TotalMilliseconds: Guard.TimeLimitMs };
 
     /// <summary>Returns the size of all files, which are held outside the .NET heap.</summary>
     public static long GetFileBytes() =>

@@ -68,7 +68,6 @@ public sealed partial class Run
 
     private void Crash(Exception exception)
     {
-        var isOutOfTime = Environment.TickCount64 >= Guard.Deadline;
         // These wrappers say nothing that their inner exception does not.
         while (
             exception
@@ -79,7 +78,7 @@ public sealed partial class Run
         )
             exception = inner;
         var frames = Program.GetUserFrames(exception);
-        if (isOutOfTime && exception.GetType().Name == "RegexMatchTimeoutException")
+        if (HasTimeLimit && exception is TimeoutException && ProcessState.IsDefaultRegexTimeout(exception))
         {
             End("paused", Guard.PausedMessage, frames);
             return;

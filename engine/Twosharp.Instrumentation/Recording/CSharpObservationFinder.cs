@@ -81,8 +81,9 @@ internal sealed class CSharpObservationFinder : ObservationFinder
                 AddResult(SiteKind.Return, instruction, MethodCode.Method.ReturnType, statement);
                 break;
             case Code.Pop when instruction.Previous?.OpCode.Code is Code.Call or Code.Callvirt:
+                var isAwait = instruction.Previous.Operand is MethodReference { Name: "GetResult" };
                 if (
-                    !MethodCode.IsHidden(instruction)
+                    (isAwait || !MethodCode.IsHidden(instruction))
                     && Stack.ConsumesStack(instruction)
                     && statement.Text.EndsWith(';')
                 )
@@ -149,7 +150,7 @@ internal sealed class CSharpObservationFinder : ObservationFinder
     {
         // Hidden code also stores to variables: after an await, and when a closure captures a parameter.
         var isUserStore = MethodCode.IsHidden(instruction)
-            ? SourceText.ContainsWord(statement.Text, name)
+            ? SourceText.ContainsWord(statement.Prefix + statement.Text, name)
             : !name.Contains('<');
         if (!isUserStore)
             return null;

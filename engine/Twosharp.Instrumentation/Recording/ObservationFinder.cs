@@ -114,7 +114,12 @@ internal abstract class ObservationFinder
             } marker
         )
         {
-            AddResult(SiteKind.Expression, call, marker.GenericArguments[0], statement);
+            AddResult(
+                SiteKind.Expression,
+                call,
+                marker.GenericArguments[0],
+                FindFirstBranch(call) ?? statement
+            );
             return;
         }
         var isArrayStore = callee.DeclaringType.IsArray && callee.Name == "Set";
@@ -127,6 +132,23 @@ internal abstract class ObservationFinder
         var isIndexed = callee.Parameters.Count > 1;
         if (!isIndexed || SourceText.GetAssignmentTarget(statement.Text)?.EndsWith(']') == true)
             ObserveAssignment(call, statement, isIndexed ? null : callee.Name["set_".Length..], type);
+    }
+
+    /// <summary>Returns the statement with the condition of an <c>if</c> or <c>match</c> whose branches join at <paramref name="consumer"/>.</summary>
+    private Statement? FindFirstBranch(Instruction consumer)
+    {
+        if (Stack.GetProducer(consumer, 0) is not { } producer || producer == consumer.Previous)
+            return null;
+        var start = producer;
+        for (var branch = producer.Previous; branch is not null; branch = branch.Previous)
+        {
+            var target =
+                branch.Operand as Instruction
+                ?? (branch.Operand as Instruction[])?.MaxBy(other => other.Offset);
+            if (target?.Offset > start.Offset && target.Offset <= consumer.Offset)
+                start = branch;
+        }
+        return MethodCode.GetStatement(start);
     }
 
     private void ReadLocalNames(ScopeDebugInformation scope)

@@ -94,9 +94,11 @@ internal static class SourceText
             if (
                 text.Contains(name, StringComparison.Ordinal)
                 && (current == previous?.Line || document.GetIndentation(current) <= maximumIndentation)
-                && BindsName(GetCode(document, current, current == line ? column : int.MaxValue), name)
+                && IndexOfBinding(GetCode(document, current, current == line ? column : int.MaxValue), name)
+                    is >= 0
+                        and var index
             )
-                return document.GetLineStart(current);
+                return new SourceLocation(document.Index, current, index + 1);
         }
         return null;
     }
@@ -105,8 +107,8 @@ internal static class SourceText
         statement.Line > other.Point.EndLine
         || (statement.Line == other.Point.EndLine && statement.Point.StartColumn >= other.Point.EndColumn);
 
-    /// <summary>Whether <paramref name="name"/> occurs in the pattern of a binding, loop or match rule.</summary>
-    private static bool BindsName(string code, string name)
+    /// <summary>Finds <paramref name="name"/> in the pattern of a binding, loop or match rule.</summary>
+    private static int IndexOfBinding(string code, string name)
     {
         for (var index = IndexOfWord(code, name); index >= 0; index = IndexOfWord(code, name, index + 1))
         {
@@ -117,12 +119,12 @@ internal static class SourceText
             if (ContainsWord(pattern, "in") || ContainsWord(pattern, "when"))
                 continue;
             if (pattern.Contains("| ", StringComparison.Ordinal))
-                return true;
+                return index;
             foreach (var keyword in BindingKeywords)
                 if (ContainsWord(pattern, keyword))
-                    return true;
+                    return index;
         }
-        return false;
+        return -1;
     }
 
     /// <summary>Returns the text of a line before <paramref name="column"/>, without a line comment.</summary>

@@ -92,6 +92,8 @@ internal sealed record TypeShape(ShapeKind Kind, FieldInfo[] Fields)
             or "Collection"
             or "ImmutableArray" when !type.IsNested:
                 return new(ShapeKind.Wrapper, type.GetFields(DeclaredInstance));
+            case "ExtraTopLevelOperators.DictImpl":
+                return new(ShapeKind.Dictionary, []);
             case "ObservableCollection":
                 return Get(type.BaseType!);
             case "KeyValuePair" or "DictionaryEntry":

@@ -14,7 +14,10 @@ public static class UnionCases
     public static bool IsUnion(Type type)
     {
         var union = GetUnionType(type);
-        return union.GetProperty("Tag", TypeShape.DeclaredInstance) is not null
+        return (
+                union.GetProperty("Tag", TypeShape.DeclaredInstance) is not null
+                || union.GetMethod("GetTag", Static) is not null
+            )
             && union
                 .GetCustomAttributesData()
                 .Any(attribute =>

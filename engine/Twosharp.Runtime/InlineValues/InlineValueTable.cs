@@ -20,11 +20,11 @@ internal sealed class InlineValueTable
         for (var index = 0; index < Histories.Length; index++)
         {
             var site = manifest.Sites[index];
-            var (documentIndex, line, _) = manifest.Locations[site.LocationIndex];
+            var (documentIndex, line, column) = manifest.Locations[site.LocationIndex];
             var key = ((long)documentIndex << 32) + line;
             if (!lines.TryGetValue(key, out var values))
                 lines[key] = values = new LineValues(manifest.Paths[documentIndex], line);
-            values.Add(Histories[index] = new SiteHistory(site, manifest.Language));
+            values.Add(Histories[index] = new SiteHistory(site, manifest.Language), column);
         }
     }
 

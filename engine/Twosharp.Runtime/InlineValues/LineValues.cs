@@ -13,16 +13,20 @@ internal sealed class LineValues(string path, int line)
     private static readonly int[] ValueLengths = [MaximumTextLength, 28, 13];
 
     private readonly List<SiteHistory> histories = [];
+    private readonly List<long> sortKeys = [];
     private long totalCount;
 
     /// <summary>The line's fields in an <c>inlineValues</c> event, or null while it has recorded nothing.</summary>
     public string? EventFields { get; private set; }
 
-    public void Add(SiteHistory history)
+    /// <summary>Keeps the sites ordered by kind, then by column.</summary>
+    public void Add(SiteHistory history, int column)
     {
-        var index = histories.Count;
-        while (index > 0 && histories[index - 1].Site.Kind > history.Site.Kind)
+        var sortKey = ((long)history.Site.Kind << 32) + column;
+        var index = sortKeys.Count;
+        while (index > 0 && sortKeys[index - 1] > sortKey)
             index--;
+        sortKeys.Insert(index, sortKey);
         histories.Insert(index, history);
     }
 

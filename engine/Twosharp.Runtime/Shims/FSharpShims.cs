@@ -38,6 +38,21 @@ public static class FSharpAsyncShim
         throw new TimeoutException();
     }
 
+    public static FSharpAsync<FSharpAsync<T>> StartChild<T>(
+        FSharpAsync<T> computation,
+        FSharpOption<int>? timeoutMs
+    ) =>
+        timeoutMs is null
+            ? FSharpAsync.StartChild(computation, null)
+            : Asyncs.Bind(FSharpAsync.StartChild(computation, null), child =>
+                Asyncs.Return(
+                    Asyncs.GetOrTimeOut(
+                        Asyncs.StartWithTimeout(child, timeoutMs.Value),
+                        "The operation has timed out."
+                    )
+                )
+            );
+
     public static FSharpAsync<bool> AwaitWaitHandle(WaitHandle handle, FSharpOption<int>? timeoutMs) =>
         Asyncs.PollUntil(() => handle.WaitOne(0), timeoutMs?.Value ?? Timeout.Infinite);
 }
@@ -95,17 +110,11 @@ public static class FSharpMailboxProcessorShim<TMessage>
         FSharpMailboxProcessor<TMessage> agent,
         FSharpFunc<FSharpAsyncReplyChannel<TReply>, TMessage> buildMessage,
         FSharpOption<int>? timeoutMs
-    )
-    {
-        var reply = FSharpAsync.StartImmediateAsTask(
+    ) =>
+        Asyncs.StartWithTimeout(
             agent.PostAndAsyncReply(buildMessage, Timeout.Infinite),
-            null
+            timeoutMs?.Value ?? agent.DefaultTimeout
         );
-        return Asyncs.Bind(
-            FSharpAsync.AwaitTask(Task.WhenAny(reply, Task.Delay(timeoutMs?.Value ?? agent.DefaultTimeout))),
-            first => Asyncs.Return(first == reply ? FSharpOption<TReply>.Some(reply.Result) : null)
-        );
-    }
 
     public static FSharpAsync<TMessage> Receive(
         FSharpMailboxProcessor<TMessage> agent,
@@ -141,6 +150,15 @@ internal static class Asyncs
 
     public static FSharpAsync<T> GetOrTimeOut<T>(FSharpAsync<FSharpOption<T>?> computation, string message) =>
         Bind(computation, option => Return((option ?? throw new TimeoutException(message)).Value));
+
+    /// <summary>Starts <paramref name="computation"/> now. The result is None if <paramref name="timeoutMs"/> passes first.</summary>
+    public static FSharpAsync<FSharpOption<T>?> StartWithTimeout<T>(FSharpAsync<T> computation, int timeoutMs)
+    {
+        var task = FSharpAsync.StartImmediateAsTask(computation, null);
+        return Bind(FSharpAsync.AwaitTask(Task.WhenAny(task, Task.Delay(timeoutMs))), first =>
+            Return(first == task ? FSharpOption<T>.Some(task.GetAwaiter().GetResult()) : null)
+        );
+    }
 
     /// <summary>Gives false if <paramref name="timeoutMs"/>, when not negative, passes first.</summary>
     public static FSharpAsync<bool> PollUntil(Func<bool> condition, int timeoutMs) =>
