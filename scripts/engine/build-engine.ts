@@ -13,7 +13,14 @@ import {
   createTargetingPackPart,
   findProjectPath,
 } from './dotnet-parts';
-import { computeKey, ensurePart, isPartCached, ROOT_DIRECTORY, type Part } from './part-cache';
+import {
+  computeKey,
+  ensurePart,
+  isPartCached,
+  ROOT_DIRECTORY,
+  runExclusively,
+  type Part,
+} from './part-cache';
 import { createSnapshotPart, type SnapshotInputs } from './snapshot-part';
 
 /** The libraries that programs compile against, by part name. */
@@ -35,9 +42,12 @@ const LIBRARY_PROJECTS = {
   ...FRAMEWORK_PROJECTS,
 };
 
-const LIBRARY_REFERENCE_NAMES = ['FSharp.Core', 'Twosharp.Runtime', ...Object.values(FRAMEWORK_PROJECTS)].map(
-  (name) => `${name}.dll`,
-);
+const LIBRARY_REFERENCE_NAMES = [
+  'FSharp.Core',
+  'Twosharp.Hosting',
+  'Twosharp.Runtime',
+  ...Object.values(FRAMEWORK_PROJECTS),
+].map((name) => `${name}.dll`);
 
 const STAMP_PATH = join(ENGINE_DIRECTORY, 'build-key.txt');
 const PREVIEW_LINK_PATH = join(ROOT_DIRECTORY, 'apps/mobile/dev/public/engine');
@@ -92,11 +102,7 @@ async function linkPreview(): Promise<void> {
   await symlink(relative(dirname(PREVIEW_LINK_PATH), ENGINE_DIRECTORY), PREVIEW_LINK_PATH, 'junction');
 }
 
-/**
- * Brings the engine directory up to date. With `selectedPartNames`, an optional part that is neither named nor
- * cached is left out of it.
- */
-export async function buildEngine(selectedPartNames: string[] = []): Promise<void> {
+async function updateEngine(selectedPartNames: string[]): Promise<void> {
   const ensureOptionalPart: EnsureOptionalPart = async (part) => {
     const isSelected = selectedPartNames.length === 0 || selectedPartNames.includes(part.name);
     if (isSelected || isPartCached(part)) return ensurePart(part);
@@ -121,4 +127,13 @@ export async function buildEngine(selectedPartNames: string[] = []): Promise<voi
   await buildDocumentation(ENGINE_DIRECTORY, referencePaths, targetingPackDirectory);
   await bundleHost(ENGINE_DIRECTORY);
   await linkPreview();
+}
+
+/**
+ * Brings the engine directory up to date. With `selectedPartNames`, an optional part that is neither named nor
+ * cached is left out of it.
+ */
+export async function buildEngine(selectedPartNames: string[] = []): Promise<void> {
+  const lockName = `engine-${await computeKey([], [ENGINE_DIRECTORY])}`;
+  await runExclusively(lockName, () => updateEngine(selectedPartNames));
 }

@@ -3,12 +3,17 @@ import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readdir, readFile, rename, rm, stat, utimes } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { lock } from 'proper-lockfile';
 
 export const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 const CACHE_DIRECTORY = join(ROOT_DIRECTORY, 'node_modules/.cache/twosharp');
 
 /** The number of versions of each part that the cache keeps. */
 const MAX_VERSION_COUNT = 12;
+
+/** A lock that its process has not renewed for this long was left by a process that was killed. */
+const STALE_LOCK_MS = 60_000;
+const LOCK_POLL_MS = 200;
 
 /** One separately built and cached piece of the engine. */
 export interface Part {
@@ -45,23 +50,40 @@ async function removeOldVersions(part: Part): Promise<void> {
   }
 }
 
-/** Builds `part` unless it is cached, and returns its directory. An interrupted build leaves no entry. */
-export async function ensurePart(part: Part): Promise<string> {
-  const directory = getPartDirectory(part);
-  if (isPartCached(part)) {
-    await utimes(directory, new Date(), new Date());
-    return directory;
-  }
+/** Runs `action` while no other process does so under the same `name`. */
+export async function runExclusively(name: string, action: () => Promise<void>): Promise<void> {
+  await mkdir(CACHE_DIRECTORY, { recursive: true });
+  const releaseLock = await lock(join(CACHE_DIRECTORY, name), {
+    realpath: false,
+    stale: STALE_LOCK_MS,
+    retries: { forever: true, retries: 1, minTimeout: LOCK_POLL_MS },
+  });
+  await action().finally(releaseLock);
+}
+
+/** An interrupted build leaves no entry in the cache. */
+async function buildPart(part: Part): Promise<void> {
   console.error(`Building the engine: ${part.name}`);
   await mkdir(join(CACHE_DIRECTORY, part.name), { recursive: true });
   const outputDirectory = await mkdtemp(join(CACHE_DIRECTORY, 'incomplete-'));
   try {
     await part.build(outputDirectory);
-    // A concurrent build may have stored the same part meanwhile.
-    if (!isPartCached(part)) await rename(outputDirectory, directory);
+    if (!isPartCached(part)) await rename(outputDirectory, getPartDirectory(part));
   } finally {
     await rm(outputDirectory, { recursive: true, force: true });
   }
   await removeOldVersions(part);
+}
+
+/** Builds `part` unless it is cached, and returns its directory. */
+export async function ensurePart(part: Part): Promise<string> {
+  if (!isPartCached(part)) {
+    // Checkouts may share the cache, and another one may be building the same part.
+    await runExclusively(`${part.name}-${part.key}`, async () => {
+      if (!isPartCached(part)) await buildPart(part);
+    });
+  }
+  const directory = getPartDirectory(part);
+  await utimes(directory, new Date(), new Date());
   return directory;
 }
