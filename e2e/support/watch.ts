@@ -1,0 +1,22 @@
+import type { Page } from '@playwright/test';
+
+/** Drives the Watch panel. */
+export function getWatch(page: Page) {
+  const panel = page.getByTestId('watch-panel');
+  const press = (name: string | RegExp) => panel.getByRole('button', { name, exact: true }).click();
+  const field = panel.getByRole('textbox', { name: 'Watch expression' });
+  return {
+    panel,
+    field,
+    press,
+    entries: panel.getByTestId('watch-entry'),
+    open: () => page.getByRole('button', { name: 'Watch', exact: true }).click(),
+    getRow: (label: string | RegExp) => panel.getByLabel(label, { exact: true }),
+    fillArgument: (name: string, text: string) =>
+      panel.getByRole('textbox', { name: `${name} (` }).fill(text),
+    async add(expression: string) {
+      await field.fill(expression);
+      await field.press('Enter');
+    },
+  };
+}
