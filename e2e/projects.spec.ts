@@ -89,6 +89,48 @@ test('files can be added, moved, reordered and deleted, and the result survives 
   await expect(page.getByTestId('compile-order-row')).toHaveText([/Square/, /Models\/Circle/, /Program/]);
 });
 
+test('resizing keeps an open sheet, and the sidebar switches projects without stacking them', async ({
+  page,
+}) => {
+  await seedProjects(page, [
+    { name: 'First', files: { 'First.cs': '' } },
+    { name: 'Second', files: { 'Second.cs': '' } },
+  ]);
+  await page.goto(HOME_URL);
+  await page.getByTestId('new-project').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Half typed');
+
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await expect(page.getByTestId('sidebar')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Half typed');
+  await getButton(page, 'Close New project').click();
+
+  for (const name of ['Second', 'First']) {
+    await page.getByTestId('project-row').filter({ hasText: name }).click();
+    await expect(page.getByTestId('file-row')).toContainText(name);
+  }
+  await expect(page.getByTestId('project-screen')).toHaveCount(1);
+});
+
+test('with 500 projects and 500 files, the lists draw only the rows near the screen', async ({ page }) => {
+  const numbers = Array.from({ length: 500 }, (_, index) => index);
+  const files = Object.fromEntries(numbers.map((number) => [`File${number}.cs`, '']));
+  await seedProjects(page, [
+    ...numbers.map((number) => ({ name: `Script ${number}`, files: { 'Main.csx': '' } })),
+    { name: 'Large', files, ageMs: 60_000 },
+  ]);
+  await page.goto(HOME_URL);
+  await expect(page.getByTestId('project-row').first()).toBeVisible();
+  expect(await page.getByTestId('project-row').count()).toBeLessThan(100);
+
+  await page.getByRole('textbox', { name: 'Search projects' }).fill('large');
+  await getButton(page, /^Large/).click();
+  await getButton(page, 'Show 480 more').click();
+
+  await expect(getButton(page, 'File25.cs')).toBeAttached();
+  expect(await page.getByTestId('file-row').count()).toBeLessThan(150);
+});
+
 test('a failed save is shown, keeps the text, and succeeds on retry', async ({ page }) => {
   await page.goto(HOME_URL);
   await createProject(page);

@@ -22,6 +22,7 @@ interface PackageManifest {
 }
 
 const NUGET_DIRECTORY = process.env.NUGET_PACKAGES ?? path.join(homedir(), '.nuget/packages');
+const BUILD_TIME_PROJECTS = ['engine/Twosharp.SymbolExport'];
 const RUNTIME_PACKAGE_ID = 'microsoft.netcore.app.runtime.mono.browser-wasm';
 
 /** Dependencies that run only on the build machine, together with their own dependencies. */
@@ -120,6 +121,7 @@ async function collectNuGetComponents(): Promise<Component[]> {
   for (const lockPath of await glob('engine/*/packages.lock.json', {
     cwd: REPOSITORY_ROOT,
     absolute: true,
+    ignore: BUILD_TIME_PROJECTS,
   })) {
     const lock = await readJson<{ dependencies: Record<string, Record<string, { resolved?: string }>> }>(
       lockPath,

@@ -1,4 +1,4 @@
-import type { ExternalFile } from '@/services/file-services';
+import type { ExternalFile } from '../../services/file-services';
 
 import type { ReportProgress } from '../projects/storage/project-repository';
 

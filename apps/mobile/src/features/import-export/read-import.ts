@@ -1,4 +1,4 @@
-import type { ExternalFile } from '@/services/file-services';
+import type { ExternalFile } from '../../services/file-services';
 
 import { createDraft } from '../projects/model/drafts';
 import { decodeBinary, decodeText } from '../projects/model/file-content';

@@ -78,7 +78,7 @@ export function FileHistorySheet({ fileId, onClose }: { fileId: string; onClose:
     <Sheet
       title={selected ? formatDateTime(selected.time) : `History of ${getBaseName(file.path)}`}
       testID="file-history-sheet"
-      isFullHeight={!!versions?.length}
+      isFullHeight={selected !== null}
       onClose={onClose}
       onBack={selected ? () => setSelected(null) : undefined}
       footer={

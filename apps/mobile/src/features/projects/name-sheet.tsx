@@ -69,7 +69,8 @@ export function NameSheet({
       {failure && <Banner tone="error" {...failure} />}
       <TextField
         label="Name"
-        value={text}
+        // A sheet receives new props one commit late, which would move the cursor of a controlled native field.
+        defaultValue={initialName}
         onChangeText={setText}
         placeholder={defaultName}
         error={wasSubmitted || !isUnfinished ? error : null}

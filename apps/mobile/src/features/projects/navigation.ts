@@ -8,7 +8,8 @@ export function showEditor(projectId: string): void {
 
 /** Beside the sidebar, one project takes the place of another instead of covering it. */
 export function showProjectScreen(projectId: string): void {
-  router.navigate(`/project/${projectId}`);
+  router.dismissTo('/');
+  router.push(`/project/${projectId}`);
 }
 
 /** A script opens straight into the Editor. */

@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, metrics, useIsWideWindow, useTheme } from '@/theme';
 
+import { HomeDialogs } from './home-dialogs';
+import { HomeStateContext, useCreateHomeState } from './home-state';
 import { ProjectList } from './project-list';
 import { TabBar } from './tab-bar';
 
@@ -24,33 +26,39 @@ export function HomeLayout() {
   const isWide = useIsWideWindow();
   const insets = useSafeAreaInsets();
   const homePath = useHomePath();
+  const homeState = useCreateHomeState();
   const selectedProjectId = /^\/project\/(.+)/.exec(homePath)?.[1];
   const contentStyle = { backgroundColor: useTheme().colors.windowBackground };
   return (
-    <View style={styles.layout}>
-      {isWide && (
-        <View
-          testID="sidebar"
-          style={[
-            styles.sidebar,
-            { width: metrics.sidebarWidth + insets.left, paddingTop: insets.top, paddingLeft: insets.left },
-          ]}
-        >
-          <ProjectList isSidebar selectedProjectId={selectedProjectId} />
-          <TabBar path={homePath} isCompact />
-        </View>
-      )}
-      <View style={styles.mainPane}>
-        <View style={styles.content}>
-          <Stack screenOptions={{ headerShown: false, contentStyle, animation: isWide ? 'none' : 'default' }}>
-            <Stack.Screen name="index" options={TAB_OPTIONS} />
-            <Stack.Screen name="examples" options={TAB_OPTIONS} />
-            <Stack.Screen name="settings" options={TAB_OPTIONS} />
-          </Stack>
-          {!isWide && selectedProjectId === undefined && <TabBar path={homePath} />}
+    <HomeStateContext value={homeState}>
+      <View style={styles.layout}>
+        {isWide && (
+          <View
+            testID="sidebar"
+            style={[
+              styles.sidebar,
+              { width: metrics.sidebarWidth + insets.left, paddingTop: insets.top, paddingLeft: insets.left },
+            ]}
+          >
+            <ProjectList isSidebar selectedProjectId={selectedProjectId} />
+            <TabBar path={homePath} isCompact />
+          </View>
+        )}
+        <View style={styles.mainPane}>
+          <View style={styles.content}>
+            <Stack
+              screenOptions={{ headerShown: false, contentStyle, animation: isWide ? 'none' : 'default' }}
+            >
+              <Stack.Screen name="index" options={TAB_OPTIONS} />
+              <Stack.Screen name="examples" options={TAB_OPTIONS} />
+              <Stack.Screen name="settings" options={TAB_OPTIONS} />
+            </Stack>
+            {!isWide && selectedProjectId === undefined && <TabBar path={homePath} />}
+          </View>
         </View>
       </View>
-    </View>
+      <HomeDialogs />
+    </HomeStateContext>
   );
 }
 

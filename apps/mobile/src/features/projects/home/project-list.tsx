@@ -15,10 +15,8 @@ import { metrics } from '@/theme';
 import { getComparisonKey } from '../model/paths';
 import { useProjectsStore } from '../projects-store';
 import { StorageBanners } from '../storage-banners';
-import { useAction } from '../use-action';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from './home-layout-metrics';
-import { ProjectDialogs } from './project-dialogs';
-import type { ProjectDialog } from './project-dialogs';
+import { useHomeState } from './home-state';
 import { ProjectRow } from './project-row';
 import { Welcome } from './welcome';
 
@@ -47,9 +45,7 @@ export function ProjectList({ isSidebar, selectedProjectId }: ProjectListProps) 
   const projects = useProjectsStore((state) => state.projects);
   const loadProjects = useProjectsStore((state) => state.loadProjects);
   const startImport = useImportStore((state) => state.startImport);
-  const { failure, runAction, dismissFailure } = useAction();
-  const [query, setQuery] = useState('');
-  const [dialog, setDialog] = useState<ProjectDialog | null>(null);
+  const { query, setQuery, showDialog, failure, runAction, dismissFailure } = useHomeState();
   const now = useCurrentTime();
   const paddingBottom = useTabBarOffset() + TAB_BAR_HEIGHT + metrics.pageMargin;
   const queryKey = getComparisonKey(query.trim());
@@ -79,7 +75,7 @@ export function ProjectList({ isSidebar, selectedProjectId }: ProjectListProps) 
         <EmptyState
           icon="search"
           title="No matches"
-          message={`No project is named like “${query.trim()}”.`}
+          message={`No project’s name contains “${query.trim()}”.`}
         />
       );
     }
@@ -111,12 +107,12 @@ export function ProjectList({ isSidebar, selectedProjectId }: ProjectListProps) 
             now={now}
             isSelected={item.id === selectedProjectId}
             isSidebar={isSidebar}
-            onShowDialog={setDialog}
+            onShowDialog={showDialog}
           />
         )}
         ListHeaderComponent={
           <View style={styles.listHeader}>
-            <StorageBanners />
+            {selectedProjectId === undefined && <StorageBanners />}
             {failure && <Banner tone="error" {...failure} onDismiss={dismissFailure} />}
             {projects.length > 0 && (
               <TextField
@@ -146,7 +142,6 @@ export function ProjectList({ isSidebar, selectedProjectId }: ProjectListProps) 
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom }]}
       />
-      {dialog && <ProjectDialogs dialog={dialog} onShowDialog={setDialog} runAction={runAction} />}
     </>
   );
 }

@@ -12,14 +12,14 @@ import { createStyles, metrics } from '@/theme';
 import { formatAge } from '../format';
 import type { ProjectRecord } from '../model/project';
 import { showProject } from '../navigation';
-import type { ProjectDialog } from './project-dialogs';
+import type { HomeDialog } from './home-state';
 
 interface ProjectRowProps {
   project: ProjectRecord;
   now: number;
   isSelected: boolean;
   isSidebar?: boolean;
-  onShowDialog: (dialog: ProjectDialog) => void;
+  onShowDialog: (dialog: HomeDialog) => void;
 }
 
 export function ProjectRow({ project, now, isSelected, isSidebar, onShowDialog }: ProjectRowProps) {

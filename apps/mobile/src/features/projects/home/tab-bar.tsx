@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/button';
@@ -11,7 +10,7 @@ import { Touchable } from '@/components/touchable';
 import { createStyles, metrics, radius } from '@/theme';
 
 import { TAB_BAR_HEIGHT, useTabBarOffset } from './home-layout-metrics';
-import { NewProjectSheet } from './new-project-sheet';
+import { useHomeState } from './home-state';
 
 const TABS = [
   { path: '/', label: 'Projects', icon: 'folder' },
@@ -28,7 +27,7 @@ interface TabBarProps {
 export function TabBar({ path, isCompact }: TabBarProps) {
   const styles = useStyles();
   const bottom = useTabBarOffset();
-  const [isCreating, setIsCreating] = useState(false);
+  const { showDialog } = useHomeState();
   const selectedTab = TABS.find((tab) => tab.path === path) ?? TABS[0];
 
   function selectTab(tabPath: string): void {
@@ -77,9 +76,8 @@ export function TabBar({ path, isCompact }: TabBarProps) {
         icon="add"
         variant="primary"
         size={isCompact ? 52 : TAB_BAR_HEIGHT}
-        onPress={() => setIsCreating(true)}
+        onPress={() => showDialog({ type: 'new' })}
       />
-      {isCreating && <NewProjectSheet onClose={() => setIsCreating(false)} />}
     </View>
   );
 }

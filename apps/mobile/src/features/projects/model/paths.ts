@@ -5,19 +5,25 @@ import type { ProjectKind } from './project';
 
 export type FileType = 'source' | 'script' | 'project' | 'properties' | 'text' | 'image' | 'archive';
 
-const FILE_TYPE_PATTERNS: [FileType, RegExp][] = [
-  ['source', /\.(cs|fsi?)$/i],
-  ['script', /\.[cf]sx$/i],
-  ['project', /\.[cf]sproj$/i],
-  ['properties', /^Directory\.Build\.props$/i],
-  ['text', /\.(txt|csv|json|xml|md)$/i],
-  ['image', /\.(png|jpe?g|gif|webp)$/i],
-  ['archive', /\.zip$/i],
-];
+const EXTENSIONS: Record<Exclude<FileType, 'properties'>, string[]> = {
+  source: ['.cs', '.fs', '.fsi'],
+  script: ['.csx', '.fsx'],
+  project: ['.csproj', '.fsproj'],
+  text: ['.txt', '.csv', '.json', '.xml', '.md'],
+  image: ['.png', '.jpg', '.jpeg', '.gif', '.webp'],
+  archive: ['.zip'],
+};
+const FILE_TYPES = new Map(
+  Object.entries(EXTENSIONS).flatMap(([type, extensions]) =>
+    extensions.map((extension) => [extension, type as FileType]),
+  ),
+);
 
 /** Returns null for a file that the app does not support. */
 export function getFileType(path: string): FileType | null {
-  return FILE_TYPE_PATTERNS.find(([, pattern]) => pattern.test(path))?.[0] ?? null;
+  const lowerCasePath = path.toLowerCase();
+  if (lowerCasePath === 'directory.build.props') return 'properties';
+  return FILE_TYPES.get(getExtension(lowerCasePath)) ?? null;
 }
 
 export function isDataFile(path: string): boolean {
@@ -54,7 +60,8 @@ export function getDirectory(path: string): string {
 }
 
 export function getExtension(path: string): string {
-  return /\.[^./]*$/.exec(path)?.[0] ?? '';
+  const index = path.lastIndexOf('.');
+  return index > path.lastIndexOf('/') ? path.slice(index) : '';
 }
 
 export function removeExtension(path: string): string {

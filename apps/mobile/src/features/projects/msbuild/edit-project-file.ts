@@ -3,7 +3,7 @@ import type { FrameworkName, LangVersion } from '@twosharp/protocol/program';
 import { getComparisonKey } from '../model/paths';
 import { evaluateProject, parseProjectXml } from './evaluate-project';
 import { splitItemSpecs, toItemSpec, toSpecPath } from './item-specs';
-import { findFramework, readProjectFile } from './read-project-file';
+import { APP_LANG_VERSION_PROPERTY, findFramework, readProjectFile } from './read-project-file';
 import type { ProjectFileInput } from './read-project-file';
 import {
   appendChild,
@@ -79,22 +79,37 @@ function mapItemSpecs(source: string, mapSpec: (spec: string, item: XmlElement) 
 
 const getSpecKey = (spec: string) => getComparisonKey(toSpecPath(spec) ?? '');
 
-export function setLangVersion(input: ProjectFileInput, langVersion: LangVersion): string {
-  const { source } = input;
-  const project = evaluateProject(source, input.sharedSource);
-  const value = LANG_VERSION_VALUES[langVersion];
-  const element = project.getPropertyElement('LangVersion');
-  const line = `<LangVersion>${value}</LangVersion>`;
-  const [group] = findGroups(project.root, 'PropertyGroup');
-  const modernProperties = (
-    langVersion === '6' || langVersion === '7' ? ['ImplicitUsings', 'Nullable'] : []
-  ).filter((name) => !/^(|disable|false)$/i.test(project.getProperty(name)));
+/** A new property comes first in its group, so that the conditions after it can read it. */
+function setProperty(source: string, name: string, value: string): string {
+  const project = evaluateProject(source);
+  const element = project.getPropertyElement(name);
+  if (element) return applyEdits(source, [setContent(element, value)]);
+  const lines = [`<${name}>${value}</${name}>`];
+  const firstProperty = findGroups(project.root, 'PropertyGroup')[0]?.children[0];
+  return applyEdits(source, [
+    firstProperty
+      ? insertBefore(source, firstProperty, lines)
+      : appendGroup(source, project.root, 'PropertyGroup', lines),
+  ]);
+}
 
-  // The version comes first in its group, so that the conditions after it can read it.
-  let edit = appendGroup(source, project.root, 'PropertyGroup', [line]);
-  if (element) edit = setContent(element, value);
-  else if (group?.children[0]) edit = insertBefore(source, group.children[0], [line]);
-  return modernProperties.reduce(disableForOldCSharp, applyEdits(source, [edit]));
+function setFSharpLangVersion(input: ProjectFileInput, langVersion: LangVersion): string {
+  if (langVersion === '4')
+    return setProperty(input.source, APP_LANG_VERSION_PROPERTY, LANG_VERSION_VALUES['4']);
+  const element = evaluateProject(input.source).getPropertyElement(APP_LANG_VERSION_PROPERTY);
+  const source = applyEdits(input.source, element ? [removeElement(input.source, element)] : []);
+  const isLatest = readProjectFile({ ...input, source }).langVersion === 'latest';
+  return isLatest ? source : setProperty(source, 'LangVersion', LANG_VERSION_VALUES.latest);
+}
+
+export function setLangVersion(input: ProjectFileInput, langVersion: LangVersion): string {
+  if (input.language === 'fsharp') return setFSharpLangVersion(input, langVersion);
+  const source = setProperty(input.source, 'LangVersion', LANG_VERSION_VALUES[langVersion]);
+  if (langVersion === 'latest') return source;
+  const project = evaluateProject(source, input.sharedSource);
+  return ['ImplicitUsings', 'Nullable']
+    .filter((name) => !/^(|disable|false)$/i.test(project.getProperty(name)))
+    .reduce(disableForOldCSharp, source);
 }
 
 function disableForOldCSharp(source: string, propertyName: string): string {

@@ -198,4 +198,13 @@ describe('editing', () => {
       expect(readProjectFile(input).compilePaths).toEqual(order);
     }
   });
+
+  test('choosing F# 4 and then Latest restores the text', () => {
+    const source = createSdkProject('\n<PropertyGroup>\n  <OutputType>Exe</OutputType>\n</PropertyGroup>');
+    const input = { source, language: 'fsharp', paths: [] };
+    const lowered = { ...input, source: setLangVersion(input, '4') };
+
+    expect(readProjectFile(lowered).langVersion).toBe('4');
+    expect(setLangVersion(lowered, 'latest')).toBe(source);
+  });
 });

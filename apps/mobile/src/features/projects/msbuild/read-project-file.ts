@@ -34,6 +34,9 @@ export interface ProjectSettings {
   problems: ProjectProblem[];
 }
 
+/** The .NET 10 SDK refuses F# 4.7 (error FS3880), so that choice is kept in a property that only the app reads. */
+export const APP_LANG_VERSION_PROPERTY = 'TwosharpLangVersion';
+
 const UNSUPPORTED_ITEM_LABELS = new Map([
   ['packagereference', 'The package'],
   ['projectreference', 'The referenced project'],
@@ -57,7 +60,8 @@ export function findFramework(name: string): FrameworkName | undefined {
   return FRAMEWORK_NAMES.find((framework) => framework.toLowerCase() === name.toLowerCase());
 }
 
-function readLangVersion(value: string, language: Language): LangVersion {
+function readLangVersion(project: EvaluatedProject, language: Language): LangVersion {
+  const value = project.getProperty(APP_LANG_VERSION_PROPERTY) || project.getProperty('LangVersion');
   const version = /^iso-/i.test(value) ? 1 : parseFloat(value);
   if (language === 'fsharp') return version < 5 ? '4' : 'latest';
   if (version < 7) return '6';
@@ -160,7 +164,7 @@ export function readProjectFile(input: ProjectFileInput): ProjectSettings {
   const project = evaluateProject(input.source, input.sharedSource);
   const referenceNames = project.items.filter(({ type }) => type.endsWith('reference')).flatMap(getItemNames);
   return {
-    langVersion: readLangVersion(project.getProperty('LangVersion'), input.language),
+    langVersion: readLangVersion(project, input.language),
     references: FRAMEWORK_NAMES.filter((name) => referenceNames.map(findFramework).includes(name)),
     options: readOptions(project),
     compilePaths: readCompilePaths(project, input),

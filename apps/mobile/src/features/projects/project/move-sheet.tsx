@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { Banner } from '@/components/banner';
 import { Group } from '@/components/group';
 import { Row } from '@/components/row';
 import { Sheet } from '@/components/sheet';
@@ -18,10 +19,18 @@ interface MoveSheetProps {
 
 export function MoveSheet({ path, paths, getError, onMove, onClose }: MoveSheetProps) {
   const [isNamingDirectory, setIsNamingDirectory] = useState(false);
+  const [error, setError] = useState<string | null>(null);
   const name = getBaseName(path);
   const destinations = ['', ...getDirectories(paths)].filter(
     (directory) => directory !== getDirectory(path) && !isInDirectory(`${directory}/`, path),
   );
+
+  function moveTo(directory: string): void {
+    const moveError = getError(joinPath(directory, name));
+    if (moveError !== null) return setError(moveError);
+    onClose();
+    onMove(joinPath(directory, name));
+  }
 
   if (isNamingDirectory) {
     return (
@@ -37,25 +46,22 @@ export function MoveSheet({ path, paths, getError, onMove, onClose }: MoveSheetP
     );
   }
   return (
-    <Sheet title={`Move ${name}`} testID="move-sheet" onClose={onClose}>
+    <Sheet
+      title={`Move ${name}`}
+      testID="move-sheet"
+      onClose={onClose}
+      footer={error && <Banner tone="error" title="It can’t go there" message={error} />}
+    >
       <Group>
         <Row title="New folder" icon="add" onPress={() => setIsNamingDirectory(true)} />
-        {destinations.map((directory) => {
-          const error = getError(joinPath(directory, name));
-          return (
-            <Row
-              key={directory}
-              title={directory || 'Top level'}
-              subtitle={error ?? undefined}
-              icon={directory ? 'folder-outline' : 'home-outline'}
-              disabled={error !== null}
-              onPress={() => {
-                onClose();
-                onMove(joinPath(directory, name));
-              }}
-            />
-          );
-        })}
+        {destinations.map((directory) => (
+          <Row
+            key={directory}
+            title={directory || 'Top level'}
+            icon={directory ? 'folder-outline' : 'home-outline'}
+            onPress={() => moveTo(directory)}
+          />
+        ))}
       </Group>
     </Sheet>
   );

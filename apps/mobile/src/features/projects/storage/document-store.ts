@@ -1,7 +1,7 @@
 import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
 import { z } from 'zod';
 
-import type { FileStore } from '@/services/file-services';
+import type { FileStore } from '../../../services/file-services';
 
 import { getDirectory } from '../model/paths';
 

@@ -63,7 +63,10 @@ export async function rebuildRecord(
 
 async function rebuildManifest(documents: DocumentStore, record: ProjectRecord): Promise<Manifest> {
   const files = await readUnlistedFiles(documents, getProjectDirectory(record.id));
-  const paths = files.map(({ path }) => path);
+  // The order of F# files is lost, except that the entry file comes last.
+  const paths = files
+    .map(({ path }) => path)
+    .sort((first, second) => Number(first === record.entryPath) - Number(second === record.entryPath));
   return {
     files: files.map(({ id, path, revision }) => ({ id, path, revision })),
     entryFileId: files.find(({ path }) => path === record.entryPath)?.id ?? null,

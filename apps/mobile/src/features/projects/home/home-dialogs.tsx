@@ -4,27 +4,21 @@ import { shareProject } from '@/features/import-export/share';
 import { useServices } from '@/services/services';
 
 import { getProjectNameError } from '../model/names';
-import type { ProjectRecord } from '../model/project';
 import { NameSheet } from '../name-sheet';
 import { showProjectScreen } from '../navigation';
 import { useProjectsStore } from '../projects-store';
+import { useHomeState } from './home-state';
+import { NewProjectSheet } from './new-project-sheet';
 
-export interface ProjectDialog {
-  type: 'menu' | 'rename' | 'delete';
-  project: ProjectRecord;
-}
-
-interface ProjectDialogsProps {
-  dialog: ProjectDialog;
-  onShowDialog: (dialog: ProjectDialog | null) => void;
-  runAction: (failureTitle: string, action: () => Promise<unknown>) => void;
-}
-
-export function ProjectDialogs({ dialog: { type, project }, onShowDialog, runAction }: ProjectDialogsProps) {
+export function HomeDialogs() {
+  const { dialog, showDialog, runAction } = useHomeState();
   const services = useServices();
   const { projects, renameProject, duplicateProject, deleteProject } = useProjectsStore((state) => state);
-  const close = () => onShowDialog(null);
+  const close = () => showDialog(null);
 
+  if (!dialog) return null;
+  if (dialog.type === 'new') return <NewProjectSheet onClose={close} />;
+  const { type, project } = dialog;
   if (type === 'rename') {
     const otherNames = projects.filter(({ id }) => id !== project.id).map(({ name }) => name);
     return (
@@ -64,7 +58,7 @@ export function ProjectDialogs({ dialog: { type, project }, onShowDialog, runAct
           icon: 'options-outline',
           onPress: () => showProjectScreen(project.id),
         },
-        { label: 'Rename', icon: 'pencil-outline', onPress: () => onShowDialog({ type: 'rename', project }) },
+        { label: 'Rename', icon: 'pencil-outline', onPress: () => showDialog({ type: 'rename', project }) },
         {
           label: 'Duplicate',
           icon: 'copy-outline',
@@ -81,7 +75,7 @@ export function ProjectDialogs({ dialog: { type, project }, onShowDialog, runAct
           label: 'Delete',
           icon: 'trash-outline',
           isDestructive: true,
-          onPress: () => onShowDialog({ type: 'delete', project }),
+          onPress: () => showDialog({ type: 'delete', project }),
         },
       ]}
     />
