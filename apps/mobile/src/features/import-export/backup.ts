@@ -61,7 +61,7 @@ export async function createBackup(
 }
 
 export function isBackup({ entries }: ImportSource): boolean {
-  return entries.length > 1 && entries.some(({ path }) => path === INDEX_FILE_NAME);
+  return entries.some(({ path }) => path === INDEX_FILE_NAME);
 }
 
 export async function readBackup(
