@@ -47,19 +47,23 @@ async function listProjectInputs(projectPath: string): Promise<string[]> {
   return inputPaths;
 }
 
-async function computeProjectKey(projectPath: string): Promise<string> {
+/** A published project, with its dependencies and their XML documentation. `arrange` may then move its files. */
+export async function createLibraryPart(
+  name: string,
+  projectPath: string,
+  arrange?: (outputDirectory: string) => Promise<void>,
+): Promise<Part> {
   const sharedPaths = await glob(['global.json', 'engine/Directory.*'], {
     cwd: ROOT_DIRECTORY,
     absolute: true,
   });
-  return computeKey([...sharedPaths, ...(await listProjectInputs(projectPath))]);
-}
-
-/** A class library with its dependencies and their XML documentation. */
-export async function createLibraryPart(name: string, projectPath: string): Promise<Part> {
+  const inputPaths = [...sharedPaths, ...(await listProjectInputs(projectPath))];
+  // A restore may rewrite the lock files.
+  const sourcePaths = inputPaths.filter((path) => !path.endsWith('packages.lock.json'));
+  const sourceKey = await computeKey(sourcePaths);
   return {
     name,
-    key: await computeProjectKey(projectPath),
+    key: await computeKey(inputPaths),
     async build(outputDirectory) {
       await runDotnet([
         'publish',
@@ -67,23 +71,21 @@ export async function createLibraryPart(name: string, projectPath: string): Prom
         `-property:PublishDir=${outputDirectory}`,
         '-property:CopyDocumentationFilesFromPackages=true',
       ]);
+      if ((await computeKey(sourcePaths)) !== sourceKey) {
+        throw new Error(`The sources of ${name} changed during its build. Build again.`);
+      }
+      await arrange?.(outputDirectory);
     },
   };
 }
 
 /** The WebAssembly runtime, the standard library and the bridge. */
-export async function createRuntimePart(): Promise<Part> {
+export function createRuntimePart(): Promise<Part> {
   const projectPath = join(SOLUTION_DIRECTORY, 'Twosharp.Worker/Twosharp.Worker.csproj');
-  return {
-    name: 'runtime',
-    key: await computeProjectKey(projectPath),
-    async build(outputDirectory) {
-      const publishDirectory = join(outputDirectory, 'publish');
-      await runDotnet(['publish', projectPath, `-property:PublishDir=${publishDirectory}`]);
-      await cp(join(publishDirectory, 'wwwroot/_framework'), outputDirectory, { recursive: true });
-      await rm(publishDirectory, { recursive: true });
-    },
-  };
+  return createLibraryPart('runtime', projectPath, async (outputDirectory) => {
+    await cp(join(outputDirectory, 'wwwroot/_framework'), outputDirectory, { recursive: true });
+    await rm(join(outputDirectory, 'wwwroot'), { recursive: true });
+  });
 }
 
 /** The standard library's reference assemblies and XML documentation, from the SDK's targeting pack. */
