@@ -18,7 +18,12 @@ describe.each(examples)('$category/$name', ({ name, category, files, entryPath }
     // A program that waits for a permission never returns, so each device call is granted.
     const unsubscribe = engine.subscribe((message) => {
       if (message.type === 'programMessage' && message.callId)
-        void engine.send({ type: 'programEvent', channel: message.channel, callId: message.callId, payload: '' });
+        void engine.send({
+          type: 'programEvent',
+          channel: message.channel,
+          callId: message.callId,
+          payload: '',
+        });
     });
     const sourceFiles = files.filter(({ path }) => !path.endsWith('proj'));
     const result = await engine.run({ projectId: name, files: sourceFiles, entryPath }, CONSOLE_INPUT[name]);
@@ -31,7 +36,10 @@ describe.each(examples)('$category/$name', ({ name, category, files, entryPath }
       const player = new ScenePlayer(engine);
       const touch = { id: 1, x: 200, y: 300, point: [0, 2, 0], direction: [0, 0, -1] };
       await player.tick(0);
-      await player.tick(1, ['touchDown', 'touchMove', 'touchUp', 'tap'].map((kind) => ({ kind, ...touch })));
+      await player.tick(
+        1,
+        ['touchDown', 'touchMove', 'touchUp', 'tap'].map((kind) => ({ kind, ...touch })),
+      );
       await player.play(2);
       expect(player.model.nodes.size).toBeGreaterThan(5);
     } else if (category === 'basics') expect(result.output).not.toBe('');

@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 
 import { InputQueue } from './input';
 
-const takeAll = (queue: InputQueue) => queue.take((x) => ({ x })).map(({ kind, id, x }) => `${kind} ${id} ${x}`);
+const takeAll = (queue: InputQueue) =>
+  queue.take((x) => ({ x })).map(({ kind, id, x }) => `${kind} ${id} ${x}`);
 
 test("each finger's moves between two ticks merge into the last one", () => {
   const queue = new InputQueue();

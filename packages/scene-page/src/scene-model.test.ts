@@ -12,10 +12,20 @@ const mesh = { id: 2, parentId: 1, kind: 'mesh', size: [1, 1, 1], vertices: enco
 
 /** Applies each of `frames` to a 2D scene that has one root. */
 function applyFrames(...frames: object[]): SceneModel {
-  const settings = { dimensions: 2, width: 9, height: 9, fillsView: false, background: '#000000', horizon: '#000000' };
+  const settings = {
+    dimensions: 2,
+    width: 9,
+    height: 9,
+    fillsView: false,
+    background: '#000000',
+    horizon: '#000000',
+  };
   return [{ isFull: true, settings, nodes: [createGroup(1, 0)] }, ...frames].reduce(
     (model, frame) =>
-      SceneModel.fromFrame(sceneFrameSchema.parse({ type: 'frame', tickId: 1, revision: 1, stepCount: 1, ...frame }), model),
+      SceneModel.fromFrame(
+        sceneFrameSchema.parse({ type: 'frame', tickId: 1, revision: 1, stepCount: 1, ...frame }),
+        model,
+      ),
     null,
   );
 }
@@ -40,11 +50,19 @@ test.each([
   ['deep nesting', [{ nodes: createGroups(64, (id) => id - 1) }], 'too deeply'],
   ['too many nodes', [{ nodes: createGroups(10_000, () => 1) }], 'too many nodes'],
   ['too many textures', Array(129).fill({ textures: ['ball'] }), 'too many textures'],
-  ['images that add up', Array(3).fill({ textures: [`data:image/png;base64,${'A'.repeat(3e6)}`] }), 'too large'],
+  [
+    'images that add up',
+    Array(3).fill({ textures: [`data:image/png;base64,${'A'.repeat(3e6)}`] }),
+    'too large',
+  ],
   ['a remote image', [{ textures: ['https://example.invalid/a.png'] }], 'textures'],
   ['values for no node', [{ values: encodeFloats(64 + 1, 0, 0) }], 'names no node'],
   ['truncated values', [{ values: encodeFloats(32 + 1, 0) }], 'truncated'],
-  ['an index past the vertices', [{ nodes: [{ ...mesh, indices: encode(new Uint16Array([0, 0, 1])) }] }], 'do not agree'],
+  [
+    'an index past the vertices',
+    [{ nodes: [{ ...mesh, indices: encode(new Uint16Array([0, 0, 1])) }] }],
+    'do not agree',
+  ],
   ['a full frame without settings', [{ isFull: true }], 'must have settings'],
   ['CSS in a colour', [{ effects: [{ kind: 'burst', x: 0, y: 0, count: 1, color: 'url(a)' }] }], 'color'],
 ])('%s is refused', (_, frames, message) => {

@@ -196,7 +196,11 @@ test.each([
   ['var a = new Node(); while (true) { var b = new Node(); a.Add(b); a = b; }', 'at most 64 deep'],
 ])('%s crashes at its line', async (statement, message) => {
   const { runState } = await runGame(engine, 'Game2D', statement);
-  expect(runState).toMatchObject({ state: 'crashed', line: BODY_LINE, error: expect.stringContaining(message) });
+  expect(runState).toMatchObject({
+    state: 'crashed',
+    line: BODY_LINE,
+    error: expect.stringContaining(message),
+  });
 });
 
 test('an exception in an update handler crashes the program', async () => {

@@ -27,7 +27,9 @@ test('each shape falls and rests on the floor at its own height', async () => {
     for (var i = 0; i < 4; i++) { shapes[i].MoveTo(i * 4 - 6, 1.5, 0); shapes[i].Body = Body.Dynamic(); }
     scene.Add(shapes);`);
   await player.play(2);
-  const heights = ['sphere', 'cylinder', 'cone', 'torus'].map((kind) => player.findNodes(kind)[0].position[1]);
+  const heights = ['sphere', 'cylinder', 'cone', 'torus'].map(
+    (kind) => player.findNodes(kind)[0].position[1],
+  );
   expect(heights).toEqual([0.4, 0.6, 0.5, 0.3].map((height) => expect.closeTo(height, 1)));
 });
 
@@ -100,5 +102,9 @@ test.each([
   ['new PointLight().Body = Body.Static();', 'has no shape for a Body'],
 ])('%s crashes at its line', async (statement, message) => {
   const { runState } = await runGame(engine, 'Game3D', statement);
-  expect(runState).toMatchObject({ state: 'crashed', line: BODY_LINE, error: expect.stringContaining(message) });
+  expect(runState).toMatchObject({
+    state: 'crashed',
+    line: BODY_LINE,
+    error: expect.stringContaining(message),
+  });
 });

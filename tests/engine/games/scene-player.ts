@@ -28,7 +28,11 @@ export class ScenePlayer {
     const tick = { id: ++this.tickId, revision: this.frame?.revision ?? 0, stepCount, inputs };
     return new Promise((resolve, reject) => {
       const unsubscribe = engine.subscribe((message) => {
-        if (message.type === 'programMessage' && message.channel === channel && message.payload.includes('"frame"'))
+        if (
+          message.type === 'programMessage' &&
+          message.channel === channel &&
+          message.payload.includes('"frame"')
+        )
           resolve(message.payload);
         else if (message.type === 'runState' && message.error) reject(new Error(message.error));
         else return;
@@ -59,6 +63,8 @@ export class ScenePlayer {
   }
 
   getLabelTexts(): string[] {
-    return this.findNodes('label').map(({ description }) => (description.kind === 'label' ? description.text : ''));
+    return this.findNodes('label').map(({ description }) =>
+      description.kind === 'label' ? description.text : '',
+    );
   }
 }

@@ -52,7 +52,7 @@ test('each opening makes one copy under a unique name, even after a double tap',
 
 test('a failed copy shows an error and can be tried again', async () => {
   const { services, getProjects } = renderExamples();
-  const write = jest.spyOn(services.fileStore, 'writeText').mockRejectedValue(new Error('The disk is full.'));
+  const write = jest.spyOn(services.fileStore, 'write').mockRejectedValue(new Error('The disk is full.'));
   pressExample('unions');
   await screen.findByText("Couldn't copy “Unions”");
   expect(getProjects()).toEqual([]);

@@ -30,7 +30,13 @@ function renderSceneView() {
       return () => listeners.delete(listener);
     },
   };
-  const renderViews = (count: number) => <>{Array.from({ length: count }, (_, key) => <SceneView key={key} sceneId={3} />)}</>;
+  const renderViews = (count: number) => (
+    <>
+      {Array.from({ length: count }, (_, key) => (
+        <SceneView key={key} sceneId={3} />
+      ))}
+    </>
+  );
   const { rerender } = renderWithServices(renderViews(1), createTestServices({ engine, PageView }));
   const postPageEvent = (event: string) => act(() => pages.at(-1).props.onMessage(event));
   postPageEvent('ready');
