@@ -47,7 +47,8 @@ export function SceneView({ sceneId }: { sceneId: number }) {
 
   useEffect(() => {
     if (!isActive || loadCount === 0) return;
-    const postCommand = (command: string) => pageRef.current?.postMessage(command);
+    const page = pageRef.current;
+    const postCommand = (command: string) => page?.postMessage(command);
     const relay = startSceneRelay({ engine, sceneId, postCommand, onFailure: setStatus });
     relayRef.current = relay;
     return () => {
