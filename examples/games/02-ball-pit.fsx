@@ -17,7 +17,8 @@ for row in 0..3 do
     for column in 0 .. 3 - row % 2 do
         let peg = CircleNode(7.0)
         let x = 45 + column * 90 + row % 2 * 45
-        peg.MoveTo(float x, 240 + row * 75)
+        let y = 240 + row * 75
+        peg.MoveTo(float x, float y)
         peg.Body <- Body.Static()
         scene.Add peg
 

@@ -14,9 +14,9 @@ scene.Background <- Colors.Blue
 scene.Horizon <- Color.FromHex "#BFE6FF"
 let random = System.Random()
 
-for i in 0..3 do
+for x, y in [ 60, 470; 290, 390; 140, 190 ] do
     let cloud = SpriteNode(Texture.Cloud, 110.0)
-    cloud.MoveTo(i * 110, 150 + i * 230 % 400)
+    cloud.MoveTo(float x, float y)
     cloud.Opacity <- 0.8
     scene.Add cloud
 

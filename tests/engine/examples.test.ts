@@ -22,13 +22,14 @@ describe.each(examples)('$category/$name', ({ name, category, files, entryPath }
           type: 'programEvent',
           channel: message.channel,
           callId: message.callId,
-          payload: '',
+          payload: 'ok ',
         });
     });
     const sourceFiles = files.filter(({ path }) => !path.endsWith('proj'));
     const result = await engine.run({ projectId: name, files: sourceFiles, entryPath }, CONSOLE_INPUT[name]);
     unsubscribe();
     expect(result.diagnostics).toEqual([]);
+    expect(result.runState).toMatchObject({ state: 'running', error: null });
 
     const channels = result.getMessages('programMessage').map(({ channel }) => channel);
     if (category === 'games') {
@@ -45,7 +46,6 @@ describe.each(examples)('$category/$name', ({ name, category, files, entryPath }
     } else if (category === 'basics') expect(result.output).not.toBe('');
     else expect(channels).not.toEqual([]);
 
-    expect(result.runState).toMatchObject({ state: 'running', error: null });
     expect(result.getMessages('console').filter(({ stream }) => stream === 'error')).toEqual([]);
   });
 });
