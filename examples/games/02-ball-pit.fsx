@@ -38,9 +38,9 @@ let drop x y =
     scene.Add ball
 
 scene.Every(0.1, fun () ->
-    match scene.Touches with
-    | [||] -> ()
-    | all -> drop all[0].X all[0].Y)
+    // Every finger pours its own balls.
+    for touch in scene.Touches do
+        drop touch.X touch.Y)
 
 scene.Every(0.25, fun () ->
     drop (180.0 + 120.0 * sin scene.Time) 670.0)

@@ -33,12 +33,16 @@ scene.Add(grass, bird, label)
 
 let mutable score = 0
 
-let addPipe y =
+// side is 1 above the gap, and -1 below it.
+let addPipe middle side =
     let pipe = SpriteNode(Texture.Pipe, 64, 500)
     pipe.Name <- "pipe"
-    pipe.MoveTo(400, y)
-    // A sensor notices contacts, but is not
-    // solid.
+    pipe.X <- 400
+    pipe.Y <- middle + side * (gap / 2. + 250.)
+    let rim = SpriteNode(Texture.Pipe, 74, 26)
+    rim.Y <- side * -237.0
+    pipe.Add rim
+    // A sensor reports hits but is not solid.
     pipe.Body <- Body.Sensor()
     pipe.Run(
         Actions.MoveBy(-450, 0, 3),
@@ -47,9 +51,9 @@ let addPipe y =
     pipe
 
 let addPipes () =
-    let middle = float (random.Next(200, 480))
-    addPipe (middle + gap / 2. + 250.) |> ignore
-    let low = addPipe (middle - gap / 2. - 250.)
+    let middle = float (random.Next(230, 450))
+    addPipe middle 1.0 |> ignore
+    let low = addPipe middle -1.0
     // By then, the bird has passed this pair.
     low.Run(
         Actions.Wait 2.3,

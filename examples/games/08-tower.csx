@@ -12,7 +12,7 @@ var ballMass = 6;
 var scene = new Scene { FogDistance = 60 };
 scene.Background = Colors.Blue;
 scene.Horizon = Color.FromHex("#CDEBFF");
-scene.Camera.MoveTo(4, 4.5, 11);
+scene.Camera.MoveTo(-3, 4.5, 11);
 scene.Camera.LookAt(0, 2.6, 0);
 
 scene.Add(new BoxNode(160, 1, 160)
@@ -31,7 +31,7 @@ for (var x = y; x < floors; x++)
     {
         X = (x - (floors + y - 1) / 2.0) * 1.1,
         Y = y + 0.5,
-        Color = Color.FromHsl(y * 9, 0.9, 0.6),
+        Color = Color.FromHsl(y * 9, 1, 0.7),
         Material = wood,
         Body = Body.Dynamic(),
     });
@@ -42,7 +42,7 @@ scene.OnTap(touch =>
     // Throw it along the line from your eye
     // to the point under your finger.
     var aim = touch.Direction;
-    var ball = new SphereNode(0.45)
+    var ball = new SphereNode(0.6)
     {
         Position = touch.Point - aim * 8,
         Color = Colors.Navy,

@@ -1,4 +1,4 @@
-import type { SceneFrame, ScenePageEvent, SceneSettings } from '@twosharp/protocol/scene';
+import type { SceneFrame, ScenePageEvent } from '@twosharp/protocol/scene';
 
 import { Renderer2D } from './2d/renderer-2d';
 import { Renderer3D } from './3d/renderer-3d';
@@ -59,7 +59,6 @@ export class Stage {
     if (!renderer.hasOwnMotion() && !this.needsDraw && sizeKey === this.drawnSize) return;
     this.needsDraw = false;
     this.drawnSize = sizeKey;
-    this.container.style.background = getSkyGradient(this.model.settings);
     renderer.draw(this.model, size);
     if (this.isFullFramePending) this.postEvent('drawn');
     this.isFullFramePending = false;
@@ -118,9 +117,4 @@ function getViewSize(): ViewSize {
     height: innerHeight,
     pixelRatio: Math.min(devicePixelRatio, MAXIMUM_PIXEL_RATIO),
   };
-}
-
-function getSkyGradient({ background, horizon, dimensions }: SceneSettings): string {
-  // In 3D the ground usually meets the sky near the middle of the view.
-  return `linear-gradient(${background}, ${horizon} ${dimensions === 2 ? 100 : 55}%)`;
 }

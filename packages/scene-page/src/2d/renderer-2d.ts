@@ -19,7 +19,7 @@ import {
 } from './transforms';
 
 /** Darkens the part of the view that a scene of another shape leaves free. */
-const MARGIN_COLOR = '#00000059';
+const MARGIN_COLOR = '#000000B3';
 const FLIP_Y: Transform = [1, 0, 0, -1, 0, 0];
 
 /** Draws 2D scenes on a canvas. */
@@ -64,6 +64,7 @@ export class Renderer2D implements Renderer {
     if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height });
     const { view, bounds } = getViewport(model, width, height);
 
+    canvas.style.background = `linear-gradient(${model.settings.background}, ${model.settings.horizon})`;
     context.clearRect(0, 0, width, height);
     context.fillStyle = MARGIN_COLOR;
     context.fillRect(0, 0, width, height);

@@ -26,6 +26,13 @@ export class CameraRig {
     return Math.max(this.controls.getDistance(), 0.1);
   }
 
+  /** Returns the height of the horizon in the view: 0 at the top and 1 at the bottom. It may lie outside. */
+  getHorizonFraction(): number {
+    const downwardAngle = Math.PI / 2 - this.controls.getPolarAngle();
+    const offset = Math.tan(downwardAngle) / Math.tan(MathUtils.degToRad(this.camera.fov / 2));
+    return MathUtils.clamp((1 - offset) / 2, -1, 2);
+  }
+
   /** Applies the user's orbiting. Returns whether the camera moved. */
   updateOrbit(): boolean {
     return this.controls.update();

@@ -19,7 +19,7 @@ export function createUnitGeometries(): Partial<Record<SolidDescription['kind'],
   return {
     box: new BoxGeometry(),
     sphere: new SphereGeometry(0.5, 32, 20),
-    cylinder: new CylinderGeometry(0.5, 0.5, 1, 32),
+    cylinder: new CylinderGeometry(0.5, 0.5, 1, 48),
     // The physics engine puts a cone's origin at its centre of mass.
     cone: new ConeGeometry(0.5, 1, 24).translate(0, 0.25, 0),
   };

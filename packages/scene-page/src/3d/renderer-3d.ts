@@ -26,7 +26,7 @@ const IDENTITY = new Matrix4();
 
 /** Draws 3D scenes with three.js. The constructor throws if WebGL 2 is not available. */
 export class Renderer3D implements Renderer {
-  // The page's background shows through as the sky.
+  // The canvas's background shows through as the sky.
   private readonly renderer = new WebGLRenderer({ antialias: true, alpha: true });
   readonly canvas = this.renderer.domElement;
   private readonly scene = new Scene();
@@ -65,6 +65,10 @@ export class Renderer3D implements Renderer {
     rig.updateProjection(size);
     this.lighting.update(lightSources, rig);
 
+    // Fog must meet a sky of its own colour. Without fog, the gradient spans the view.
+    const horizonPercent = settings.fogDistance > 0 ? Math.round(rig.getHorizonFraction() * 100) : 100;
+    const zenithPercent = settings.fogDistance > 0 ? horizonPercent - 40 : 0;
+    this.canvas.style.background = `linear-gradient(${settings.background} ${zenithPercent}%, ${settings.horizon} ${horizonPercent}%)`;
     stars.visible = settings.hasStars;
     stars.position.copy(rig.camera.position);
     stars.scale.setScalar(rig.camera.far / 2);

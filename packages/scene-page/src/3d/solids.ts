@@ -78,6 +78,8 @@ export class Solids {
     // A clone shares the pixels and has its own repeat count.
     material.map = material.emissiveMap = texture.clone();
     material.map.repeat.setScalar(repeat);
+    // Cuts out a picture's transparent parts, which would be black.
+    material.alphaTest = 0.05;
     material.needsUpdate = true;
   }
 
