@@ -83,7 +83,9 @@ test('editing a constant restarts the game on the same canvas', async ({ page })
   await expect(scene.canvas).toHaveAttribute('data-is-original');
 });
 
-test('a 3D object in a layout is picked by touch, also after the graphics context is lost', async ({ page }) => {
+test('a 3D object in a layout is picked by touch, also after the graphics context is lost', async ({
+  page,
+}) => {
   await openSeededProject(
     page,
     createGame(
@@ -112,7 +114,10 @@ App.Show(new VerticalStackLayout(label, scene.View));`,
 
 test('an example opens as a copy, and plays', async ({ page }) => {
   await page.goto('/');
-  await page.getByRole('button', { name: /examples/i }).first().click();
+  await page
+    .getByRole('button', { name: /examples/i })
+    .first()
+    .click();
   await openExample(page, 'brick-breaker');
   const scene = await playFullScreen(page);
   await expect(scene.labels).toHaveText('Touch to play');

@@ -17,6 +17,9 @@ internal sealed class AetherWorld : PhysicsWorld
     private const float MinimumArea = 0.0003f;
     private const float MinimumRadius = 0.01f;
 
+    /// <summary>In metres per second. A slower body moves under 4 points a step, so it cannot pass through a wall.</summary>
+    private const float ContinuousCollisionSpeed = 6;
+
     private readonly Scene scene;
     private readonly World world = new();
 
@@ -73,6 +76,7 @@ internal sealed class AetherWorld : PhysicsWorld
         var engineBody = (EngineBody)body.EngineBody!;
         engineBody.LinearVelocity = ToMetres(body.velocity.X, body.velocity.Y);
         engineBody.AngularVelocity = ToRadians(body.angularVelocity.Z);
+        engineBody.IgnoreCCD = false;
     }
 
     protected override void StepEngine()
@@ -104,6 +108,7 @@ internal sealed class AetherWorld : PhysicsWorld
         }
         var node = (Node)body.OwnerNode!;
         var (position, velocity) = (engineBody.Position, engineBody.LinearVelocity);
+        engineBody.IgnoreCCD = velocity.LengthSquared() < ContinuousCollisionSpeed * ContinuousCollisionSpeed;
         body.velocity.X = velocity.X * PointsPerMetre;
         body.velocity.Y = velocity.Y * PointsPerMetre;
         body.angularVelocity.Z = float.RadiansToDegrees(engineBody.AngularVelocity);
