@@ -14,35 +14,30 @@ internal static class GuardInserter
             foreach (var handler in code.Method.Body.ExceptionHandlers)
                 GuardHandler(code, handler, runtime);
 
-        var canRecurse = false;
-        foreach (var instruction in code.Instructions)
-        {
-            var operand = instruction.Operand;
-            if (operand is null)
-                continue;
-            if (operand is MethodReference callee)
-                canRecurse |= callee.Name != ".ctor" || callee.DeclaringType.Scope == code.Method.Module;
-            else if (IsBackwardBranch(instruction))
-                code.InsertBefore(
-                    instruction,
-                    runtime.CreateCall(typeof(Guard), nameof(Guard.RepeatLoop), types.Void)
-                );
-        }
+        foreach (var branch in code.BackwardBranches)
+            code.InsertBefore(
+                branch,
+                runtime.CreateCall(typeof(Guard), nameof(Guard.RepeatLoop), types.Void)
+            );
 
         if (code.Method is { Name: "Finalize", IsVirtual: true, HasParameters: false })
             DeferFinalizer(code, runtime);
         // A leaf method with statements needs the check too: a loop in library code may be calling it.
-        if (canRecurse || code.Statements.Count > 0)
+        if (code.Statements.Count > 0 || CanRecurse(code))
             code.Prologue.Add(runtime.CreateCall(typeof(Guard), nameof(Guard.EnterMethod), types.Void));
     }
 
-    private static bool IsBackwardBranch(Instruction instruction) =>
-        instruction.Operand switch
-        {
-            Instruction target => target.Offset <= instruction.Offset,
-            Instruction[] targets => Array.Exists(targets, target => target.Offset <= instruction.Offset),
-            _ => false,
-        };
+    /// <summary>Accessors and closure constructors, which are most of F#'s generated methods, cannot.</summary>
+    private static bool CanRecurse(MethodCode code)
+    {
+        foreach (var instruction in code.Instructions)
+            if (
+                instruction.Operand is MethodReference callee
+                && (callee.Name != ".ctor" || callee.DeclaringType.Scope == code.Method.Module)
+            )
+                return true;
+        return false;
+    }
 
     /// <summary>Keeps an interrupted program from running its <c>catch</c> and <c>finally</c> blocks.</summary>
     private static void GuardHandler(MethodCode code, ExceptionHandler handler, RuntimeReferences runtime)

@@ -9,8 +9,12 @@ public sealed record InstrumentedProgram(byte[] Assembly, ProgramManifest Manife
     /// <summary>Returns the bytes that the runner loads: the PE image, then the manifest.</summary>
     public byte[] ToPayload() => Manifest.AppendTo(Assembly);
 
-    /// <summary>Replaces the PE image with a patched copy whose tokens and IL offsets are unchanged.</summary>
-    public InstrumentedProgram WithAssembly(byte[] assembly) => new(assembly, Manifest);
+    /// <summary>Adds the assembly that this one references, which was instrumented with the preceding site indexes.</summary>
+    public InstrumentedProgram WithLibrary(InstrumentedProgram library) =>
+        this with
+        {
+            Manifest = Manifest with { LibraryPayload = library.ToPayload() },
+        };
 
     /// <summary>
     /// Moves the positions in <paramref name="path"/> after an edit to comments or spacing. The edit must

@@ -66,17 +66,26 @@ internal sealed class MethodCode
         // Until the module is written, each offset holds the instruction's index.
         for (var index = 0; index < Instructions.Length; index++)
             Instructions[index].Offset = index;
+        foreach (var instruction in Instructions)
+            if (GetEarliestTarget(instruction)?.Offset <= instruction.Offset)
+                BackwardBranches.Add(instruction);
     }
 
     public MethodDefinition Method { get; }
     public Instruction[] Instructions { get; }
     public List<Statement> Statements { get; } = [];
+    public List<Instruction> BackwardBranches { get; } = [];
 
     /// <summary>Runs once on entry: a branch to the first instruction skips it.</summary>
     public List<Instruction> Prologue { get; } = [];
 
     /// <summary>Returns the last visible statement that starts at or before <paramref name="instruction"/>.</summary>
     public Statement? GetStatement(Instruction instruction) => statementAt[instruction.Offset];
+
+    public bool IsInLoop(Instruction instruction) =>
+        BackwardBranches.Exists(branch =>
+            GetEarliestTarget(branch)!.Offset <= instruction.Offset && instruction.Offset <= branch.Offset
+        );
 
     public bool IsHidden(Instruction instruction) => isHiddenAt[instruction.Offset];
 
@@ -129,6 +138,9 @@ internal sealed class MethodCode
                 output.Add(code[index]);
         }
     }
+
+    private static Instruction? GetEarliestTarget(Instruction branch) =>
+        branch.Operand as Instruction ?? (branch.Operand as Instruction[])?.MinBy(target => target.Offset);
 
     /// <summary>Retargets a branch, and gives branches and integer constants their long forms.</summary>
     private void UpdateOperand(Instruction instruction)

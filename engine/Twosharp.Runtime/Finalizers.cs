@@ -17,7 +17,7 @@ public static class Finalizers
     {
         if (ReferenceEquals(instance, finalizing))
             return false;
-        if (instance.GetType().Assembly == Run.Current.ProgramAssembly)
+        if (Run.Current.Program.Contains(instance.GetType().Assembly))
             ThreadPool.UnsafeQueueUserWorkItem(RunFinalizer, instance);
         return true;
     }

@@ -16,8 +16,8 @@ public static class Guard
         "Stack overflow: the calls are nested too deeply. Check that the recursion has a base case and reaches it.";
 
     /// <summary>At most 16 calls pass between two polls, which the runtime's stack reserve covers.</summary>
-    private const int CallCost = 16;
-    private const int MaximumInterval = 256;
+    private const int CallCost = MaximumInterval / 16;
+    private const int MaximumInterval = 4096;
 
     /// <summary>How long a program that is out of time may continue in order to reach its loop, which is the line to report.</summary>
     private const int LoopSearchMs = 100;
@@ -98,7 +98,7 @@ public static class Guard
         countdown = 0;
         ThrowIfInterrupted();
         if (!RuntimeHelpers.TryEnsureSufficientExecutionStack())
-            Interrupt(InterruptionKind.Crashed, StackOverflowMessage);
+            InterruptForStackOverflow();
 
         var now = Environment.TickCount64;
         if (now == lastPollTime)
@@ -117,6 +117,17 @@ public static class Guard
         if (now - graceMs >= Deadline)
             Interrupt(InterruptionKind.Paused, PausedMessage);
         Run.Current.ReportProgress(now);
+    }
+
+    [DoesNotReturn]
+    private static void InterruptForStackOverflow()
+    {
+        var overflow = RequestInterruption(InterruptionKind.Crashed, StackOverflowMessage);
+        // An exception's trace holds only the innermost frames, and they may all be compiler-generated.
+        var program = Run.Current.Program;
+        if (program.GetUserFrames(CallStack.CaptureInnermostFrames()).Count == 0)
+            overflow.OutermostFrames = CallStack.CaptureOutermostFrames();
+        throw overflow;
     }
 
     /// <summary>Kept apart so that <see cref="Guard"/> has no static constructor, which would slow every check.</summary>

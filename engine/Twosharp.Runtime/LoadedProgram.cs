@@ -17,8 +17,14 @@ internal sealed class LoadedProgram
     public LoadedProgram(byte[] payload)
     {
         Manifest = ProgramManifest.Read(payload);
+        if (Manifest.LibraryPayload is [_, ..] library)
+            Images.Add((LoadAssembly(library), ProgramManifest.Read(library)));
         Assembly = LoadAssembly(payload);
+        Images.Add((Assembly, Manifest));
     }
+
+    /// <summary>The program's assemblies, in the order of their site indexes. The last has the entry point.</summary>
+    public List<(Assembly Assembly, ProgramManifest Manifest)> Images { get; } = [];
 
     public ProgramManifest Manifest { get; }
     public Assembly Assembly { get; }
@@ -45,19 +51,27 @@ internal sealed class LoadedProgram
     }
 
     /// <summary>Returns the innermost frames of <paramref name="exception"/> that have a line in the user's files.</summary>
-    public List<UserFrame> GetUserFrames(Exception exception)
+    public List<UserFrame> GetUserFrames(Exception exception) =>
+        GetUserFrames(
+            (exception as RunInterruptedException)?.OutermostFrames ?? new StackTrace(exception).GetFrames()
+        );
+
+    public List<UserFrame> GetUserFrames(StackFrame[] stackFrames)
     {
         var frames = new List<UserFrame>();
-        foreach (var frame in new StackTrace(exception).GetFrames())
+        foreach (var frame in stackFrames)
         {
-            if (frame.GetMethod() is not { } method || method.Module.Assembly != Assembly)
+            if (
+                frame.GetMethod() is not { } method
+                || Images.Find(image => image.Assembly == method.Module.Assembly).Manifest is not { } manifest
+            )
                 continue;
-            if (FindLocation(method.MetadataToken, frame.GetILOffset()) is not { } location)
+            if (FindLocation(manifest, method.MetadataToken, frame.GetILOffset()) is not { } location)
                 continue;
             frames.Add(
                 new UserFrame(
                     MethodNames.Format(method),
-                    Manifest.Paths[location.DocumentIndex],
+                    manifest.Paths[location.DocumentIndex],
                     location.Line
                 )
             );
@@ -67,12 +81,12 @@ internal sealed class LoadedProgram
         return frames;
     }
 
-    private SourceLocation? FindLocation(int methodToken, int offset)
+    private static SourceLocation? FindLocation(ProgramManifest manifest, int methodToken, int offset)
     {
         SourceLocation? location = null;
-        foreach (var statement in Manifest.Statements)
+        foreach (var statement in manifest.Statements)
             if (statement.MethodToken == methodToken && (location is null || statement.Offset <= offset))
-                location = Manifest.Locations[statement.LocationIndex];
+                location = manifest.Locations[statement.LocationIndex];
         return location;
     }
 

@@ -40,6 +40,9 @@ public sealed record ProgramManifest(
     StatementOffset[] Statements
 )
 {
+    /// <summary>The payload of an assembly that holds the program's earlier files. Its sites precede this one's.</summary>
+    public byte[] LibraryPayload { get; init; } = [];
+
     /// <summary>Returns <paramref name="assembly"/>, this manifest, and the length of the assembly.</summary>
     public byte[] AppendTo(byte[] assembly)
     {
@@ -64,6 +67,7 @@ public sealed record ProgramManifest(
             writer.Write(site.WatchExpression ?? "");
         }
         WriteStructs(writer, Statements);
+        WriteStructs(writer, LibraryPayload);
         writer.Write(assembly.Length);
         return stream.ToArray();
     }
@@ -90,7 +94,10 @@ public sealed record ProgramManifest(
                 reader.ReadString(),
                 reader.ReadString() is [_, ..] watchExpression ? watchExpression : null
             );
-        return new(language, entryPointToken, paths, locations, sites, ReadStructs<StatementOffset>(reader));
+        return new(language, entryPointToken, paths, locations, sites, ReadStructs<StatementOffset>(reader))
+        {
+            LibraryPayload = ReadStructs<byte>(reader),
+        };
     }
 
     internal static int GetAssemblyLength(byte[] payload) =>

@@ -14,8 +14,11 @@ public static class Recorder
     /// <summary>The current run's histories, by site index.</summary>
     internal static SiteHistory[] Histories = null!;
 
+    // Inlining makes a recorder several times faster, but adds its variables to the caller's frame, which
+    // limits the depth of recursion. So only the numbers inside a loop use the inlined forms.
+
     [MethodImpl(MethodImplOptions.AggressiveInlining)]
-    public static void RecordInteger(long value, int siteIndex)
+    public static void RecordIntegerInLoop(long value, int siteIndex)
     {
         var history = Histories[siteIndex];
         history.LastInteger = value;
@@ -24,7 +27,7 @@ public static class Recorder
     }
 
     [MethodImpl(MethodImplOptions.AggressiveInlining)]
-    public static void RecordFloat(double value, int siteIndex)
+    public static void RecordFloatInLoop(double value, int siteIndex)
     {
         var history = Histories[siteIndex];
         history.LastFloat = value;
@@ -32,7 +35,13 @@ public static class Recorder
             history.KeepLastValue();
     }
 
-    [MethodImpl(MethodImplOptions.AggressiveInlining)]
+    [MethodImpl(MethodImplOptions.NoInlining)]
+    public static void RecordInteger(long value, int siteIndex) => RecordIntegerInLoop(value, siteIndex);
+
+    [MethodImpl(MethodImplOptions.NoInlining)]
+    public static void RecordFloat(double value, int siteIndex) => RecordFloatInLoop(value, siteIndex);
+
+    [MethodImpl(MethodImplOptions.NoInlining)]
     public static void RecordObject(object? value, int siteIndex)
     {
         var history = Histories[siteIndex];

@@ -29,7 +29,7 @@ public sealed partial class Run
         Output = new ConsoleOutput(journal);
         Input = new ConsoleInput(this, request.RecordedInput);
         services = new FrameworkServices(request.RunId, journal);
-        inlineValues = new InlineValueTable(Program.Manifest);
+        inlineValues = new InlineValueTable(Program.Images.ConvertAll(image => image.Manifest));
     }
 
     /// <summary>The latest run. A replay of console input replaces it with a new instance.</summary>
@@ -37,6 +37,9 @@ public sealed partial class Run
 
     public ProgramLanguage Language => Program.Manifest.Language;
     public Assembly ProgramAssembly => Program.Assembly;
+
+    /// <summary>An F# project may have its earlier files in an assembly that precedes <see cref="ProgramAssembly"/>.</summary>
+    public IReadOnlyList<Assembly> ProgramAssemblies => Program.Images.ConvertAll(image => image.Assembly);
 
     /// <summary>The object whose fields are a C# script's top-level variables, or null for other programs.</summary>
     public object? ScriptInstance => Program.ScriptInstance;

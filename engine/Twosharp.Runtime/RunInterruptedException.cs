@@ -1,3 +1,5 @@
+using System.Diagnostics;
+
 namespace Twosharp.Runtime;
 
 internal enum InterruptionKind
@@ -15,6 +17,9 @@ internal sealed class RunInterruptedException(InterruptionKind kind, string mess
 
     /// <summary>Whether the interrupted code was started by Watch, so that the program continues.</summary>
     public bool IsIsolated { get; } = Guard.IsIsolated.Value;
+
+    /// <summary>Replaces the stack trace when that has no line of the user's.</summary>
+    public StackFrame[]? OutermostFrames { get; set; }
 
     public static bool IsCauseOf(Exception? exception) =>
         exception is not null

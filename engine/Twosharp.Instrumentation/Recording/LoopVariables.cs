@@ -12,13 +12,9 @@ internal static class LoopVariables
 {
     public static void MoveToLoopHeads(MethodCode code, StackAnalysis stack, List<Observation> observations)
     {
-        foreach (var branch in code.Instructions)
+        foreach (var branch in code.BackwardBranches)
         {
-            if (
-                branch.Operand is not Instruction head
-                || head.Offset > branch.Offset
-                || code.GetStatement(branch) is not { } header
-            )
+            if (branch.Operand is not Instruction head || code.GetStatement(branch) is not { } header)
                 continue;
             var keywordIndex = SourceText.IndexOfWord(header.Document.GetLine(header.Line), "for");
             if (keywordIndex < 0)

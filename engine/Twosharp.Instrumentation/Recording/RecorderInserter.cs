@@ -65,7 +65,8 @@ internal sealed class RecorderInserter
     {
         var type = GenericTypes.RemoveModifiers(observation.Type);
         var typeCode = RecordableTypes.GetPrimitiveCode(type);
-        if (CreateRecorderCall(type, typeCode) is not { } call)
+        var isInLoop = observation.Placement != Placement.Prologue && code.IsInLoop(observation.Instruction);
+        if (CreateRecorderCall(type, typeCode, isInLoop) is not { } call)
             return;
         var site = new RecordingSite(
             0,
@@ -95,13 +96,13 @@ internal sealed class RecorderInserter
             code.InsertAfter(observation.Instruction, [.. recorder]);
     }
 
-    private Instruction? CreateRecorderCall(TypeReference type, TypeCode typeCode)
+    private Instruction? CreateRecorderCall(TypeReference type, TypeCode typeCode, bool isInLoop)
     {
         var types = runtime.Types;
         if (typeCode is TypeCode.Single or TypeCode.Double)
             return runtime.CreateCall(
                 typeof(Recorder),
-                nameof(Recorder.RecordFloat),
+                isInLoop ? nameof(Recorder.RecordFloatInLoop) : nameof(Recorder.RecordFloat),
                 types.Void,
                 types.Double,
                 types.Int32
@@ -109,7 +110,7 @@ internal sealed class RecorderInserter
         if (typeCode != TypeCode.Object)
             return runtime.CreateCall(
                 typeof(Recorder),
-                nameof(Recorder.RecordInteger),
+                isInLoop ? nameof(Recorder.RecordIntegerInLoop) : nameof(Recorder.RecordInteger),
                 types.Void,
                 types.Int64,
                 types.Int32

@@ -9,30 +9,32 @@ internal sealed class InlineValueTable
     /// <summary>Sending takes at most one part in this many of the program's time.</summary>
     private const int IntervalToCostRatio = 25;
 
-    private readonly ProgramManifest manifest;
+    private readonly ProgramLanguage language;
     private readonly Dictionary<long, LineValues> lines = [];
     private bool hasSent;
 
-    public InlineValueTable(ProgramManifest manifest)
+    public InlineValueTable(List<ProgramManifest> manifests)
     {
-        this.manifest = manifest;
-        Histories = new SiteHistory[manifest.Sites.Length];
-        for (var index = 0; index < Histories.Length; index++)
+        language = manifests[0].Language;
+        var histories = new List<SiteHistory>();
+        foreach (var manifest in manifests)
+        foreach (var site in manifest.Sites)
         {
-            var site = manifest.Sites[index];
             var (documentIndex, line, column) = manifest.Locations[site.LocationIndex];
             var key = ((long)documentIndex << 32) + line;
             if (!lines.TryGetValue(key, out var values))
                 lines[key] = values = new LineValues(manifest.Paths[documentIndex], line);
-            values.Add(Histories[index] = new SiteHistory(site, manifest.Language), column);
+            histories.Add(new SiteHistory(site, language));
+            values.Add(histories[^1], column);
         }
+        Histories = [.. histories];
     }
 
     public SiteHistory[] Histories { get; }
 
     /// <summary>Receives, and never formats, the values of code that Watch runs.</summary>
     public SiteHistory[] DiscardedHistories =>
-        field ??= Array.ConvertAll(manifest.Sites, site => new SiteHistory(site, manifest.Language)
+        field ??= Array.ConvertAll(Histories, history => new SiteHistory(history.Site, language)
         {
             Count = SiteHistory.FirstValueCount,
         });

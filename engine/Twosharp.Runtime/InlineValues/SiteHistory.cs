@@ -1,3 +1,4 @@
+using System.Runtime.CompilerServices;
 using Twosharp.Runtime.Formatting;
 
 namespace Twosharp.Runtime.InlineValues;
@@ -21,6 +22,7 @@ internal sealed class SiteHistory(RecordingSite site, ProgramLanguage language)
     public List<string> FirstValues => field ??= [];
 
     /// <summary>Formats the last value at once, because the program may go on to change it.</summary>
+    [MethodImpl(MethodImplOptions.NoInlining)]
     public void KeepLastValue()
     {
         FirstValues.Add(FormatLastValue());
