@@ -87,7 +87,7 @@ internal static class Repeatability
                 || (type.IsArray && callee.Name == "Get");
         }
         // The expression's own assembly holds only the wrappers that its compiler generated.
-        if (type.Assembly != Run.Current.ProgramAssembly)
+        if (!Run.Current.ProgramAssemblies.Contains(type.Assembly))
             return opCode == OpCodes.Newobj || OnlyReads(callee, visited);
         return isAccessorOrOperator
             && FindImplementations(callee).All(implementation => OnlyReads(implementation, visited));
@@ -95,8 +95,8 @@ internal static class Repeatability
 
     private static IEnumerable<MethodBase> FindImplementations(MethodBase method) =>
         method.IsVirtual
-            ? method
-                .Module.GetTypes()
+            ? Run
+                .Current.ProgramAssemblies.SelectMany(assembly => assembly.GetTypes())
                 .SelectMany(type => type.GetMethods(TypeShape.DeclaredInstance))
                 .Where(other => other.Name.EndsWith(method.Name, StringComparison.Ordinal))
             : [method];

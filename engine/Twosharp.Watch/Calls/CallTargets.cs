@@ -64,7 +64,11 @@ internal static class CallTargets
     }
 
     private static Type[] GetProgramTypes() =>
-        Array.FindAll(Run.Current.ProgramAssembly.GetTypes(), IsDeclaredInSource);
+        [
+            .. Run
+                .Current.ProgramAssemblies.SelectMany(assembly => assembly.GetTypes())
+                .Where(IsDeclaredInSource),
+        ];
 
     /// <summary>Returns the type whose members are in scope unqualified: a C# script's class, or the only F# module.</summary>
     private static Type? FindScriptType(Type[] types) =>

@@ -83,6 +83,8 @@ function MeasuredSheet({
         animationConfigs={motion.spring}
         enableDynamicSizing={false}
         enablePanDownToClose
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         // A drag in the content belongs to its lists and to the running program.
         enableContentPanningGesture={false}
         handleComponent={Handle}

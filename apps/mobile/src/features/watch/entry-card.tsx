@@ -46,7 +46,7 @@ export function EntryCard({ entry, onLayout }: { entry: WatchEntry; onLayout: Vi
           style={styles.expression}
         />
         {!!root?.typeName && entry.kind !== 'instance' && (
-          <Text variant="caption" color="tertiaryForeground" numberOfLines={1} style={styles.typeName}>
+          <Text variant="codeSmall" color="tertiaryForeground" numberOfLines={1} style={styles.typeName}>
             {root.typeName}
           </Text>
         )}
