@@ -7,7 +7,6 @@ namespace Twosharp.Compiler;
 public static class BundledAssemblies
 {
     private const string FSharpCore = "FSharp.Core";
-    private const string Hosting = "Twosharp.Hosting";
 
     private static readonly Lazy<string[]> Names = new(() =>
         [
@@ -66,12 +65,7 @@ public static class BundledAssemblies
         var pending = new Stack<string>(references.Select(FindAssemblyName).OfType<string>());
         while (pending.TryPop(out var name))
         {
-            if (
-                !IsFrameworkPart(name)
-                || name == Hosting
-                || !Names.Value.Contains(name)
-                || !resolved.Add(name)
-            )
+            if (!IsFrameworkPart(name) || !Names.Value.Contains(name) || !resolved.Add(name))
                 continue;
             foreach (var dependency in GetDependencies(name))
                 pending.Push(dependency);

@@ -9,9 +9,12 @@ namespace Twosharp.Compiler.CSharp.Building;
 internal static partial class DiagnosticConverter
 {
     /// <summary>More than a person reads: a file of binary data can have an error in each character.</summary>
-    private const int MaxDiagnosticCount = 500;
+    public const int MaxDiagnosticCount = 500;
 
     private const string NestingTooDeepCode = "CS8078";
+
+    public static bool IsShown(Diagnostic diagnostic) =>
+        diagnostic.Severity != DiagnosticSeverity.Hidden && !diagnostic.IsSuppressed;
 
     public static List<SourceDiagnostic> Convert(
         CSharpProgram program,
@@ -20,9 +23,7 @@ internal static partial class DiagnosticConverter
         Sort(
             program,
             diagnostics
-                .Where(diagnostic =>
-                    diagnostic.Severity != DiagnosticSeverity.Hidden && !diagnostic.IsSuppressed
-                )
+                .Where(IsShown)
                 .OrderByDescending(diagnostic => diagnostic.Severity)
                 .Take(MaxDiagnosticCount)
                 .Select(diagnostic => Convert(program, diagnostic))
@@ -30,17 +31,11 @@ internal static partial class DiagnosticConverter
 
     public static SourceDiagnostic Convert(CSharpProgram program, InstrumentationError error)
     {
-        var range = EngineDiagnostics.GetFileStart(program.MainDocument.Path);
-        if (program.FindDocument(error.Path) is { } document)
-        {
-            var lines = document.Trees[0].GetText().Lines;
-            int GetPosition(SourcePosition position) =>
-                Math.Min(
-                    lines[Math.Min(position.Line, lines.Count) - 1].Start + position.Column - 1,
-                    lines[^1].End
-                );
-            range = document.GetRange(TextSpan.FromBounds(GetPosition(error.Start), GetPosition(error.End)));
-        }
+        var range = program.FindDocument(error.Path) is { } document
+            ? document.GetRange(
+                TextSpan.FromBounds(document.GetPosition(error.Start), document.GetPosition(error.End))
+            )
+            : EngineDiagnostics.GetFileStart(program.MainDocument.Path);
         return SourceDiagnostic.Create(range, Severities.Error, error.Code, error.Message);
     }
 
@@ -88,19 +83,17 @@ internal static partial class DiagnosticConverter
     public static SourceDiagnostic CreateSemicolonExpected(SourceRange range) =>
         SourceDiagnostic.Create(range, Severities.Error, "CS1002", "; expected");
 
-    private static SourceDiagnostic Convert(CSharpProgram program, Diagnostic diagnostic)
-    {
-        if (program.FindDocument(diagnostic.Location.SourceTree?.FilePath) is not { } document)
-            return Convert(diagnostic, EngineDiagnostics.GetFileStart(program.MainDocument.Path));
+    /// <param name="span">The diagnostic's span in the document's compiled text.</param>
+    public static SourceDiagnostic Convert(SourceDocument document, Diagnostic diagnostic, TextSpan span) =>
+        diagnostic.Id == "CS0411"
+        && document.FindInsertion(span.Start) is { Kind: InsertionKind.BareExpressionStart } insertion
+            ? ConvertValuelessExpression(document, insertion)
+            : Convert(diagnostic, document.GetRange(span));
 
-        var span = diagnostic.Location.SourceSpan;
-        if (
-            diagnostic.Id == "CS0411"
-            && document.FindInsertion(span.Start) is { Kind: InsertionKind.BareExpressionStart } insertion
-        )
-            return ConvertValuelessExpression(document, insertion);
-        return Convert(diagnostic, document.GetRange(span));
-    }
+    private static SourceDiagnostic Convert(CSharpProgram program, Diagnostic diagnostic) =>
+        program.FindDocument(diagnostic.Location.SourceTree?.FilePath) is { } document
+            ? Convert(document, diagnostic, diagnostic.Location.SourceSpan)
+            : Convert(diagnostic, EngineDiagnostics.GetFileStart(program.MainDocument.Path));
 
     /// <summary>A bare expression without a type is what C# takes it for: an unfinished or invalid statement.</summary>
     private static SourceDiagnostic ConvertValuelessExpression(SourceDocument document, Insertion insertion)

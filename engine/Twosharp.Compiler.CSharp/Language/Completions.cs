@@ -110,8 +110,12 @@ internal static class Completions
         return (parameters.Length * 2) + (isFamiliar ? 0 : 1);
     }
 
+    private static bool IsEngineNamespace(ISymbol symbol) =>
+        symbol is INamespaceSymbol { Name: "Hosting" or "Runtime", ContainingNamespace.Name: "Twosharp" };
+
     private static bool IsUserVisible(ISymbol symbol) =>
         symbol.CanBeReferencedByName
+        && !IsEngineNamespace(symbol)
         && symbol.Name is not (CSharpProgram.ScriptClassName or "Finalize")
         && !symbol.Name.Contains(Placeholder, StringComparison.Ordinal);
 

@@ -112,7 +112,7 @@ internal static class BareExpressions
         type is IdentifierNameSyntax { IsVar: false } or QualifiedNameSyntax { Right: IdentifierNameSyntax }
         && type.GetTrailingTrivia().Any(SyntaxKind.EndOfLineTrivia);
 
-    private static bool IsAssignment(ExpressionSyntax expression) =>
+    public static bool IsAssignment(SyntaxNode expression) =>
         expression is AssignmentExpressionSyntax
         || expression.Kind()
             is SyntaxKind.PreIncrementExpression

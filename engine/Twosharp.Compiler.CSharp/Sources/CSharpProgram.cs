@@ -23,6 +23,9 @@ internal sealed record CSharpProgram(
         FindDocument(path)
         ?? throw new ArgumentException($"The program has no C# file at '{path}'.", nameof(path));
 
+    public Dictionary<string, string> GetCompiledSources() =>
+        Documents.ToDictionary(document => document.Path, document => document.CompiledContent);
+
     /// <summary>Returns null for a location that the user did not write.</summary>
     public SourceRange? GetRange(Location location) =>
         FindDocument(location.SourceTree?.FilePath) is { } document

@@ -5,6 +5,8 @@ internal sealed class DocumentParser(string path)
 {
     private readonly IncrementalParser originalParser = new(path);
     private readonly IncrementalParser regularParser = new(path);
+    private readonly IncrementalParser loweredParser = new(path);
+    private readonly IncrementalParser disposalParser = new($"<disposal of {path}>");
     private readonly IncrementalParser codeParser = new(path);
     private readonly IncrementalParser typesParser = new(path);
     private (SourceDocument Document, SourceSettings Settings, ScriptLayout? Layout)? last;
@@ -44,15 +46,25 @@ internal sealed class DocumentParser(string path)
 
     private SourceDocument ParseScript(string content, SourceSettings settings, ScriptLayout? forcedLayout)
     {
+        CompilationUnitSyntax ParseAsRegular(string text) =>
+            regularParser.Parse(text, settings.ParseOptions).GetCompilationUnitRoot();
+
         var root = originalParser.Parse(content, settings.ScriptParseOptions).GetCompilationUnitRoot();
-        var regularRoot = new Lazy<CompilationUnitSyntax>(() =>
-            regularParser.Parse(content, settings.ParseOptions).GetCompilationUnitRoot()
-        );
-        var layout = forcedLayout ?? ScriptLayouts.Choose(root, () => regularRoot.Value);
+        var usings =
+            forcedLayout is null && root.ContainsDiagnostics
+                ? UsingDeclarations.Lower(ParseAsRegular(content))
+                : null;
+        var script = usings?.Script ?? content;
+        if (usings is not null)
+            root = loweredParser.Parse(script, settings.ScriptParseOptions).GetCompilationUnitRoot();
+
+        var layout = forcedLayout ?? ScriptLayouts.Choose(root, () => ParseAsRegular(script));
+        if (layout == ScriptLayout.Regular)
+            (script, usings) = (content, null);
         var directives = TextBlanking.GetDirectives(root).Where(directive => directive.IsActive).ToList();
 
         var (repairedRoot, bareExpressions) = FindBareExpressions(
-            layout == ScriptLayout.Regular ? regularRoot.Value : root
+            layout == ScriptLayout.Regular ? ParseAsRegular(script) : root
         );
         var parts = ScriptParts.Create(repairedRoot, bareExpressions);
         Insertion[] insertions =
@@ -68,7 +80,7 @@ internal sealed class DocumentParser(string path)
                 .OrderBy(insertion => (insertion.Offset, insertion.Kind)),
         ];
 
-        var characters = content.ToCharArray();
+        var characters = script.ToCharArray();
         foreach (var directive in directives.Where(IsResolvedByTwosharp))
             TextBlanking.Blank(characters, directive.Span);
 
@@ -79,7 +91,8 @@ internal sealed class DocumentParser(string path)
                 layout,
                 [.. GetReferences(directives)],
                 [.. GetLoads(directives)],
-                bareExpressions
+                bareExpressions,
+                usings is null ? null : disposalParser.Parse(usings.Disposal, settings.ScriptParseOptions)
             ),
         };
     }

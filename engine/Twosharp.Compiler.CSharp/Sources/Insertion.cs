@@ -11,6 +11,7 @@ internal enum InsertionKind
     Receiver,
     BareExpressionEnd,
     MainMethodEnd,
+    Stub,
 }
 
 /// <summary>Text that is compiled as if it stood at an offset of the user's text. It moves no code to another line.</summary>

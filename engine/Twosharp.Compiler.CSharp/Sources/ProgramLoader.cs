@@ -109,6 +109,13 @@ internal sealed class ProgramLoader
             yield return argumentsParser.Parse("string[] args = new string[0];", settings.ScriptParseOptions);
         foreach (var tree in trees)
             yield return tree;
+        foreach (
+            var disposal in documents
+                .Select(document => document.Script?.Disposal)
+                .OfType<SyntaxTree>()
+                .Reverse()
+        )
+            yield return disposal;
         if (GetMainCall(scriptMembers) is { } mainCall)
             yield return mainCallParser.Parse(mainCall, settings.ScriptParseOptions);
     }

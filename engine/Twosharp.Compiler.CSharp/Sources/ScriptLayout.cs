@@ -18,11 +18,15 @@ internal enum ScriptLayout
 
 internal static class ScriptLayouts
 {
-    /// <summary>Errors about a variable that would be valid as a local of a synchronous method.</summary>
+    /// <summary>Errors about a variable that would be valid, or better reported, as a local of a synchronous method.</summary>
     private static readonly string[] NotALocalCodes =
     [
         "CS0212",
         "CS0610",
+        "CS1674",
+        "CS8410",
+        "CS8417",
+        "CS8418",
         "CS4012",
         "CS4007",
         "CS8177",
@@ -72,11 +76,7 @@ internal static class ScriptLayouts
             return [];
 
         var isAsync = parts
-            .Code.SelectMany(member =>
-                member.DescendantNodes(node =>
-                    node is not (AnonymousFunctionExpressionSyntax or LocalFunctionStatementSyntax)
-                )
-            )
+            .Code.SelectMany(GetNodesOutsideFunctions)
             .Any(node => node is AwaitExpressionSyntax);
         var returnType = isAsync ? "async global::System.Threading.Tasks.Task" : "void";
         return
@@ -89,6 +89,11 @@ internal static class ScriptLayouts
             new(parts.Root.FullSpan.End, "\n} }", InsertionKind.MainMethodEnd),
         ];
     }
+
+    public static IEnumerable<SyntaxNode> GetNodesOutsideFunctions(SyntaxNode code) =>
+        code.DescendantNodesAndSelf(node =>
+            node is not (AnonymousFunctionExpressionSyntax or LocalFunctionStatementSyntax)
+        );
 
     public static bool IsTypeOrNamespace(MemberDeclarationSyntax member) =>
         member is BaseTypeDeclarationSyntax or DelegateDeclarationSyntax or BaseNamespaceDeclarationSyntax;

@@ -4,9 +4,11 @@ namespace Twosharp.Compiler.CSharp.Sources;
 internal sealed record ScriptDirective(string Argument, TextSpan Span);
 
 /// <summary>What a script holds beyond regular C#.</summary>
+/// <param name="Disposal">Statements that dispose the variables of its using declarations.</param>
 internal sealed record ScriptOutline(
     ScriptLayout Layout,
     IReadOnlyList<ScriptDirective> References,
     IReadOnlyList<ScriptDirective> Loads,
-    IReadOnlyList<BareExpression> BareExpressions
+    IReadOnlyList<BareExpression> BareExpressions,
+    SyntaxTree? Disposal
 );

@@ -1,3 +1,5 @@
+using Twosharp.Instrumentation;
+
 namespace Twosharp.Compiler.CSharp.Sources;
 
 /// <summary>
@@ -7,6 +9,8 @@ namespace Twosharp.Compiler.CSharp.Sources;
 internal sealed class SourceDocument(string path, string content, IReadOnlyList<Insertion> insertions)
 {
     private readonly EditedText userText = new(content);
+
+    private EditedText CompiledText => field ??= insertions.Count == 0 ? userText : new(CompiledContent);
 
     public string Path => path;
 
@@ -41,6 +45,18 @@ internal sealed class SourceDocument(string path, string content, IReadOnlyList<
                 || (insertion.Offset == offset && insertion.Kind < InsertionKind.BareExpressionEnd)
             )
             .Sum(insertion => insertion.Text.Length);
+
+    /// <summary>Converts a line and column of the compiled text, as a PDB has them, to a position in it.</summary>
+    public int GetPosition(SourcePosition compiled) => CompiledText.GetOffset(compiled.Line, compiled.Column);
+
+    public SourcePosition GetCompiledPosition(int position)
+    {
+        var linePosition = CompiledText.Lines.GetLinePosition(position);
+        return new SourcePosition(linePosition.Line + 1, linePosition.Character + 1);
+    }
+
+    /// <summary>Returns the line, counted from 1, of a position in the compiled text.</summary>
+    public int GetLineNumber(int position) => CompiledText.Lines.IndexOf(position) + 1;
 
     /// <summary>Converts a span of the compiled text to the user's lines and columns.</summary>
     public SourceRange GetRange(TextSpan span) =>

@@ -21,7 +21,11 @@ internal sealed class WatchScope
         var program = build.Program.Compilation;
         emptyCompilation = CSharpCompilation.Create(
             WatchSource.TypeName,
-            references: [.. program.References, MetadataReferences.Create(PublicImage.Create(build.Image))],
+            references:
+            [
+                .. program.References,
+                MetadataReferences.Create(PublicImage.Create(build.Output.Assembly)),
+            ],
             options: Options
         );
         ScriptMembers =

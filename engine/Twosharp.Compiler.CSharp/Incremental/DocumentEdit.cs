@@ -1,0 +1,105 @@
+using Twosharp.Compiler.CSharp.Sources;
+using Twosharp.Instrumentation;
+
+namespace Twosharp.Compiler.CSharp.Incremental;
+
+/// <summary>The difference between two programs that differ in one stretch of one file's compiled text.</summary>
+internal sealed class DocumentEdit(SourceDocument oldDocument, SourceDocument newDocument)
+{
+    private readonly TextChangeRange change = EditedText.FindChange(
+        oldDocument.CompiledContent,
+        newDocument.CompiledContent
+    );
+
+    public SourceDocument Old => oldDocument;
+
+    public SourceDocument New => newDocument;
+
+    public TextSpan OldSpan => change.Span;
+
+    public TextSpan NewSpan => new(change.Span.Start, change.NewLength);
+
+    public int LengthChange => change.NewLength - change.Span.Length;
+
+    public bool IsEmpty => OldSpan.IsEmpty && NewSpan.IsEmpty;
+
+    /// <summary>Returns null when the programs differ in more than that, or in a directive.</summary>
+    public static DocumentEdit? Find(CSharpProgram oldProgram, CSharpProgram newProgram)
+    {
+        var (oldCompilation, newCompilation) = (oldProgram.Compilation, newProgram.Compilation);
+        var hasSameSettings =
+            oldCompilation.AssemblyName == newCompilation.AssemblyName
+            && oldCompilation.Options.Equals(newCompilation.Options)
+            && oldCompilation.ExternalReferences.SequenceEqual(newCompilation.ExternalReferences)
+            && oldCompilation.SyntaxTrees.Length == newCompilation.SyntaxTrees.Length
+            && oldCompilation
+                .SyntaxTrees.Zip(newCompilation.SyntaxTrees)
+                .All(pair => IsSameFile(newProgram, pair.First, pair.Second));
+        if (!hasSameSettings)
+            return null;
+
+        var changed = oldProgram
+            .Documents.Zip(newProgram.Documents)
+            .Where(pair => pair.First.Content != pair.Second.Content)
+            .ToList();
+        var edit = changed switch
+        {
+            [] => new DocumentEdit(oldProgram.MainDocument, newProgram.MainDocument),
+            [var (oldDocument, newDocument)] => new DocumentEdit(oldDocument, newDocument),
+            _ => null,
+        };
+        return edit is not null && edit.KeepsDirectives() ? edit : null;
+    }
+
+    /// <summary>Maps a position outside the edit. One inside goes to the edit's start.</summary>
+    public int MovePosition(int position) =>
+        position >= OldSpan.End ? position + LengthChange : Math.Min(position, OldSpan.Start);
+
+    /// <summary>Applies <paramref name="move"/>, which maps offsets in the compiled text, to the program's manifest.</summary>
+    public void MoveManifest(EditableProgram program, Func<int, int> move)
+    {
+        var (firstLine, lastLine) = (Old.GetLineNumber(OldSpan.Start), Old.GetLineNumber(OldSpan.End));
+        var lineCountChange = New.GetLineNumber(NewSpan.End) - lastLine;
+        program.MovePositions(New.Path, position => position.Line < firstLine ? position
+            : position.Line > lastLine ? new SourcePosition(position.Line + lineCountChange, position.Column)
+            : New.GetCompiledPosition(move(Old.GetPosition(position))));
+    }
+
+    public SourceDiagnostic MoveDiagnostic(SourceDiagnostic diagnostic, Func<int, int> move)
+    {
+        var hasLocation = diagnostic is not { Line: 1, Column: 1, EndLine: 1, EndColumn: 1 };
+        if (diagnostic.Path != New.Path || !hasLocation)
+            return diagnostic;
+
+        var (start, end) = (
+            Old.GetPosition(diagnostic.Line, diagnostic.Column),
+            Old.GetPosition(diagnostic.EndLine, diagnostic.EndColumn)
+        );
+        var range = New.GetRange(
+            TextSpan.FromBounds(move(start), end > start ? move(end - 1) + 1 : move(start))
+        );
+        return SourceDiagnostic.Create(range, diagnostic.Severity, diagnostic.Code, diagnostic.Message);
+    }
+
+    private static bool IsSameFile(CSharpProgram program, SyntaxTree oldTree, SyntaxTree newTree) =>
+        oldTree == newTree
+        || (
+            oldTree.FilePath == newTree.FilePath
+            && oldTree.Options.Equals(newTree.Options)
+            && program.FindDocument(newTree.FilePath) is not null
+        );
+
+    private bool KeepsDirectives()
+    {
+        var oldDirectives = TextBlanking.GetDirectives(Old.Trees[0].GetRoot()).ToList();
+        var newDirectives = TextBlanking.GetDirectives(New.Trees[0].GetRoot()).ToList();
+        return oldDirectives.Count == newDirectives.Count
+            && oldDirectives
+                .Zip(newDirectives)
+                .All(pair =>
+                    pair.First is not LineOrSpanDirectiveTriviaSyntax
+                    && MovePosition(pair.First.SpanStart) == pair.Second.SpanStart
+                    && pair.First.ToString() == pair.Second.ToString()
+                );
+    }
+}

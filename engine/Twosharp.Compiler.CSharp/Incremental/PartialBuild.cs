@@ -1,0 +1,136 @@
+using Twosharp.Compiler.CSharp.Building;
+using Twosharp.Compiler.CSharp.Sources;
+using Twosharp.Instrumentation;
+
+namespace Twosharp.Compiler.CSharp.Incremental;
+
+/// <summary>One unit, compiled among stubs.</summary>
+internal sealed class PartialBuild(
+    CSharpProgram program,
+    BuildUnit unit,
+    CSharpCompilation compilation,
+    EmittedAssembly emitted
+)
+{
+    public bool IsSuccess => emitted.IsSuccess;
+
+    /// <summary>Returns the unit's diagnostics, or null when a full build might report others.</summary>
+    public List<SourceDiagnostic>? GetDiagnostics()
+    {
+        var diagnostics = new List<SourceDiagnostic>();
+        foreach (var diagnostic in emitted.Diagnostics.Where(DiagnosticConverter.IsShown))
+        {
+            var isError = diagnostic.Severity == DiagnosticSeverity.Error;
+            if (
+                program.FindDocument(diagnostic.Location.SourceTree?.FilePath) is { } document
+                && GetSpan(document, diagnostic.Location) is var span
+                && unit.Contains(document.Path, span.Start)
+            )
+                diagnostics.Add(DiagnosticConverter.Convert(document, diagnostic, span));
+            else if (isError)
+                return null;
+        }
+        var mayNeedOtherLayout =
+            !IsSuccess && ScriptLayouts.ChooseFallback(program, emitted.Diagnostics) is not null;
+        return
+            mayNeedOtherLayout
+            || emitted.Diagnostics.Any(MayNameTopLevelLocal)
+            || diagnostics.Count > DiagnosticConverter.MaxDiagnosticCount
+            ? null
+            : diagnostics;
+    }
+
+    /// <summary>Returns false when the unit cannot be spliced. <paramref name="target"/> is then unusable.</summary>
+    public bool TrySplice(EditableProgram target, BuildUnit oldUnit, DocumentEdit edit)
+    {
+        try
+        {
+            var replacesFields =
+                unit.Kind == BuildUnitKind.TopLevelCode && compilation.ScriptClass is not null;
+            return target.TryReplaceMethods(
+                () =>
+                    MethodSplicer.Splice(
+                        Instrumenter.ReadModule(emitted.Image, emitted.Pdb),
+                        target.Module,
+                        GetMethods(),
+                        replacesFields
+                    ),
+                oldUnit.CreateLineFilter(),
+                () => edit.MoveManifest(target, edit.MovePosition),
+                program.GetCompiledSources()
+            );
+        }
+        catch (SpliceException)
+        {
+            return false;
+        }
+    }
+
+    private static TextSpan GetSpan(SourceDocument document, Location location)
+    {
+        var lineSpan = location.GetLineSpan();
+        int GetPosition(LinePosition position) =>
+            document.GetPosition(new SourcePosition(position.Line + 1, position.Character + 1));
+        return TextSpan.FromBounds(
+            GetPosition(lineSpan.StartLinePosition),
+            GetPosition(lineSpan.EndLinePosition)
+        );
+    }
+
+    /// <summary>With the top-level statements present, such a name gets a more specific error.</summary>
+    private bool MayNameTopLevelLocal(Diagnostic diagnostic)
+    {
+        if (
+            diagnostic.Id != "CS0103"
+            || unit.Kind == BuildUnitKind.TopLevelCode
+            || program.Compilation.ScriptClass is not null
+        )
+            return false;
+        var name = diagnostic.Location.SourceTree!.GetText().ToString(diagnostic.Location.SourceSpan);
+        return program
+            .Compilation.SyntaxTrees.SelectMany(tree =>
+                tree.GetCompilationUnitRoot().Members.OfType<GlobalStatementSyntax>()
+            )
+            .Any(statement =>
+                statement.ToString().Contains(name)
+                && statement.DescendantTokens().Any(token => token.Text == name)
+            );
+    }
+
+    private List<IMethodSymbol> GetMethods()
+    {
+        if (unit.Kind == BuildUnitKind.TopLevelCode)
+            return
+            [
+                compilation.ScriptClass is { } script
+                    ? ScriptMembers.GetInitializer(script)
+                    : compilation.GetEntryPoint(CancellationToken.None)!,
+            ];
+
+        var original = unit.Members[0];
+        var start = original.SyntaxTree.GetLineSpan(original.Span).StartLinePosition;
+        var member = compilation
+            .SyntaxTrees.Where(tree => tree.FilePath == original.SyntaxTree.FilePath)
+            .Select(tree =>
+                tree.GetRoot()
+                    .FindToken(tree.GetText().Lines.GetPosition(start))
+                    .Parent!.FirstAncestorOrSelf<MemberDeclarationSyntax>()
+            )
+            .First(candidate =>
+                candidate?.RawKind == original.RawKind
+                && candidate.SyntaxTree.GetLineSpan(candidate.Span).StartLinePosition == start
+            )!;
+
+        var model = compilation.GetSemanticModel(member.SyntaxTree);
+        IMethodSymbol?[] methods = model.GetDeclaredSymbol(
+            unit.Kind == BuildUnitKind.Constructors ? member.Parent! : member
+        ) switch
+        {
+            INamedTypeSymbol type => [.. type.Constructors.Where(MethodSplicer.IsEmitted)],
+            IPropertySymbol property => [property.GetMethod, property.SetMethod],
+            IEventSymbol @event => [@event.AddMethod, @event.RemoveMethod],
+            var method => [(IMethodSymbol?)method],
+        };
+        return [.. methods.OfType<IMethodSymbol>()];
+    }
+}

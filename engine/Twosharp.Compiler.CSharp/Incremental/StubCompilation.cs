@@ -1,0 +1,237 @@
+using Twosharp.Compiler.CSharp.Language;
+using Twosharp.Compiler.CSharp.Sources;
+
+namespace Twosharp.Compiler.CSharp.Incremental;
+
+/// <summary>
+/// Reduces a program to one unit and the declarations that it may depend on, without their bodies. A type or a
+/// script's variable is needed if its name occurs anywhere in the text of what is needed.
+/// </summary>
+internal sealed class StubCompilation
+{
+    /// <summary>Stands for the class that holds a regular program's top-level statements.</summary>
+    private const string TopLevelClassName = "Program";
+
+    private readonly CSharpProgram program;
+    private readonly BuildUnit unit;
+    private readonly HashSet<SyntaxNode> unitMembers;
+    private readonly HashSet<SyntaxNode> needed = [];
+    private readonly Dictionary<SyntaxTree, string> textsByTree = [];
+
+    private StubCompilation(CSharpProgram program, BuildUnit unit)
+    {
+        this.program = program;
+        this.unit = unit;
+        unitMembers = [.. unit.Members];
+    }
+
+    /// <summary>The unit's code has the same lines and columns in the result as in <paramref name="program"/>.</summary>
+    /// <param name="parsers">Keeps the stubs' trees between builds.</param>
+    public static CSharpCompilation Create(
+        CSharpProgram program,
+        BuildUnit unit,
+        Dictionary<(string, SourceCodeKind, int), IncrementalParser> parsers
+    )
+    {
+        var texts = new StubCompilation(program, unit).FindNeededTexts();
+        var original = program.Compilation;
+
+        SyntaxTree Parse(string path, int index, string text, CSharpParseOptions options)
+        {
+            var key = (path, options.Kind, index);
+            return (
+                parsers.TryGetValue(key, out var parser) ? parser : parsers[key] = new IncrementalParser(path)
+            ).Parse(text, options);
+        }
+
+        var trees = original
+            .SyntaxTrees.Index()
+            .Where(entry => texts.ContainsKey(entry.Item))
+            .Select(entry =>
+                Parse(
+                    entry.Item.FilePath,
+                    entry.Index,
+                    texts[entry.Item],
+                    (CSharpParseOptions)entry.Item.Options
+                )
+            )
+            .ToList();
+        var namespaces = original
+            .SyntaxTrees.SelectMany(GetDeclarations)
+            .Select(GetNamespaceName)
+            .Distinct()
+            .Where(name => name.Length > 0);
+        if (
+            string.Concat(namespaces.Select(name => $"namespace {name} {{ }}\n")) is
+            { Length: > 0 } namespacesText
+        )
+            trees.Add(Parse("<namespaces>", 0, namespacesText, program.Settings.ParseOptions));
+
+        var hasTopLevelCode = trees.Exists(tree =>
+            tree.Options.Kind == SourceCodeKind.Script
+            || tree.GetCompilationUnitRoot().Members.Any(SyntaxKind.GlobalStatement)
+        );
+        var options = hasTopLevelCode
+            ? original.Options
+            : original.Options.WithOutputKind(OutputKind.DynamicallyLinkedLibrary);
+        return original.RemoveAllSyntaxTrees().WithOptions(options).AddSyntaxTrees(trees);
+    }
+
+    /// <summary>Returns a tree's top-level members, and those of its namespaces.</summary>
+    private static IEnumerable<MemberDeclarationSyntax> GetDeclarations(SyntaxTree tree) =>
+        GetDeclarations(tree.GetCompilationUnitRoot().Members);
+
+    private static IEnumerable<MemberDeclarationSyntax> GetDeclarations(
+        SyntaxList<MemberDeclarationSyntax> members
+    ) =>
+        members.SelectMany(member =>
+            member is BaseNamespaceDeclarationSyntax { Members.Count: > 0 } container
+                ? GetDeclarations(container.Members)
+                : [member]
+        );
+
+    private static string GetNamespaceName(MemberDeclarationSyntax member) =>
+        member.Parent is CompilationUnitSyntax && member is not BaseNamespaceDeclarationSyntax
+            ? ""
+            : string.Join(
+                '.',
+                member
+                    .AncestorsAndSelf()
+                    .OfType<BaseNamespaceDeclarationSyntax>()
+                    .Reverse()
+                    .Select(container => container.Name)
+            );
+
+    private static IEnumerable<string> GetNames(MemberDeclarationSyntax member) =>
+        member switch
+        {
+            BaseTypeDeclarationSyntax type =>
+            [
+                type.Identifier.ValueText,
+                type.Identifier.ValueText.Replace(SymbolFinder.AttributeSuffix, ""),
+            ],
+            DelegateDeclarationSyntax type => [type.Identifier.ValueText],
+            FieldDeclarationSyntax { Declaration: { Type.IsVar: true } declaration } =>
+                declaration.Variables.Select(variable => variable.Identifier.ValueText),
+            GlobalStatementSyntax { SyntaxTree.Options.Kind: SourceCodeKind.Regular } => [TopLevelClassName],
+            _ => [],
+        };
+
+    /// <summary>Code can use extension members, and the compiler the types of <c>System</c>, without naming them.</summary>
+    private static bool IsUsedWithoutName(MemberDeclarationSyntax member) =>
+        GetNamespaceName(member).StartsWith("System", StringComparison.Ordinal)
+        || (member is ClassDeclarationSyntax type && type.Members.Any(IsExtension));
+
+    private static bool IsExtension(MemberDeclarationSyntax member) =>
+        member is ExtensionBlockDeclarationSyntax
+        || (
+            member is MethodDeclarationSyntax { ParameterList.Parameters: [var first, ..] }
+            && first.Modifiers.Any(SyntaxKind.ThisKeyword)
+        );
+
+    private static bool AffectsOtherFiles(CompilationUnitSyntax root) =>
+        root.AttributeLists.Count > 0 || root.Usings.Any(directive => directive.GlobalKeyword != default);
+
+    /// <summary>In a script, <c>out var x</c> and patterns declare members too.</summary>
+    private static bool DeclaresExpressionVariable(MemberDeclarationSyntax member) =>
+        member
+            .DescendantNodes(node => node is not (BlockSyntax or AnonymousFunctionExpressionSyntax))
+            .Any(node => node is SingleVariableDesignationSyntax)
+        || member is GlobalStatementSyntax { Statement: LabeledStatementSyntax };
+
+    private Dictionary<SyntaxTree, string> FindNeededTexts()
+    {
+        var trees = program.Compilation.SyntaxTrees;
+        var isInScript = unit.Members[0].SyntaxTree.Options.Kind == SourceCodeKind.Script;
+        var usableTrees = trees
+            .Where(tree => isInScript || tree.Options.Kind == SourceCodeKind.Regular)
+            .ToList();
+        var candidates = usableTrees.SelectMany(GetDeclarations).ToList();
+
+        needed.UnionWith(unit.Members.SelectMany(member => member.AncestorsAndSelf()));
+        needed.UnionWith(candidates.Where(IsUsedWithoutName));
+        if (isInScript && unit.Kind != BuildUnitKind.TopLevelCode)
+            needed.UnionWith(
+                candidates.Where(member =>
+                    BuildUnit.IsTopLevelCode(member) && DeclaresExpressionVariable(member)
+                )
+            );
+
+        var changedTrees = needed
+            .Select(node => node.SyntaxTree)
+            .Concat(
+                usableTrees.Where(tree =>
+                    tree.Options.Kind == SourceCodeKind.Script
+                    || AffectsOtherFiles(tree.GetCompilationUnitRoot())
+                )
+            )
+            .ToHashSet();
+        while (changedTrees.Count > 0)
+        {
+            foreach (var tree in changedTrees)
+                textsByTree[tree] = CreateText(tree);
+
+            var searchedText = string.Concat(changedTrees.Select(GetSearchedText));
+            var named = candidates.FindAll(member =>
+                !needed.Contains(member) && GetNames(member).Any(searchedText.Contains)
+            );
+            needed.UnionWith(named);
+            changedTrees = [.. named.Select(member => member.SyntaxTree)];
+        }
+        return textsByTree;
+    }
+
+    /// <summary>A script's stub declares all its variables, so only the names in its other code count as uses.</summary>
+    private string GetSearchedText(SyntaxTree tree) =>
+        tree.Options.Kind == SourceCodeKind.Script && unit.Kind != BuildUnitKind.TopLevelCode
+            ? CreateText(tree, omitsUnusedVariables: true)
+            : textsByTree[tree];
+
+    private string CreateText(SyntaxTree tree, bool omitsUnusedVariables = false)
+    {
+        var text = new StubText(tree);
+        var isScript = tree.Options.Kind == SourceCodeKind.Script;
+        foreach (var member in GetDeclarations(tree).Where(member => !unitMembers.Contains(member)))
+        {
+            var isNeeded = needed.Contains(member);
+            if (isScript && isNeeded && member is GlobalStatementSyntax or FieldDeclarationSyntax)
+                continue;
+            if (member is GlobalStatementSyntax)
+                text.Remove(member, isNeeded ? "{}" : "");
+            else if (
+                !isNeeded
+                && (
+                    !isScript
+                    || (
+                        omitsUnusedVariables
+                        && member is FieldDeclarationSyntax { Declaration.Type.IsVar: true }
+                    )
+                )
+            )
+                text.Remove(member);
+            else
+                RemoveBodies(text, member);
+        }
+        return text.ToString();
+    }
+
+    /// <summary>The fields for a primary constructor's parameters count among the members, and so shift the unit's ordinal.</summary>
+    private bool MayCaptureParameter(MemberDeclarationSyntax member) =>
+        member.Parent == unit.Members[0].Parent
+        && member is not BaseTypeDeclarationSyntax
+        && member.Parent is TypeDeclarationSyntax { ParameterList: { } list } and not RecordDeclarationSyntax
+        && list.Parameters.Any(parameter => member.ToString().Contains(parameter.Identifier.Text));
+
+    private void RemoveBodies(StubText text, MemberDeclarationSyntax member)
+    {
+        if (member is not TypeDeclarationSyntax type)
+            text.RemoveBody(member);
+        else
+            foreach (
+                var child in type.Members.Where(child =>
+                    !unitMembers.Contains(child) && !MayCaptureParameter(child)
+                )
+            )
+                RemoveBodies(text, child);
+    }
+}
