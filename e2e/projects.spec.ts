@@ -2,7 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/app';
 import { getEditor } from './support/editor';
-import { createProject, seedProjects, setDiskFull, writeStoredFiles } from './support/projects';
+import {
+  createProject,
+  openSeededProject,
+  seedProjects,
+  setDiskFull,
+  writeStoredFiles,
+} from './support/projects';
 
 // These tests need no compiler.
 const HOME_URL = '/?engine=silent';
@@ -147,6 +153,20 @@ test('a failed save is shown, keeps the text, and succeeds on retry', async ({ p
   await page.getByTestId('project-row').click();
 
   await editor.expectText('var precious = 1;');
+});
+
+test('a framework switched on from the Editor appears in the script, in the same Editor', async ({
+  page,
+}) => {
+  await openSeededProject(page, { files: { 'Main.csx': 'var x = 1;' } }, '?engine=silent');
+  const editor = getEditor(page);
+
+  await editor.chooseMenuItem('Project settings');
+  await page.getByRole('switch', { name: 'Twosharp.Drawing' }).click();
+  await getButton(page, 'Open editor').click();
+
+  await editor.expectText('#r "Twosharp.Drawing"\nvar x = 1;');
+  await expect(page.getByTestId('editor-screen')).toHaveCount(1);
 });
 
 test('an earlier version can be previewed and restored', async ({ page }) => {

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { strToU8, zipSync } from 'fflate';
 
@@ -103,6 +104,34 @@ test('Project', async ({ page }) => {
   await captureScreenshots(page, 'project-save-error');
 });
 
+test('Project with an image, and one that cannot be opened', async ({ page }) => {
+  const files = { 'Main.csx': '', 'icon.png': await readFile('apps/mobile/assets/icon.png', 'base64') };
+  const [imageId, newerId] = await seedProjects(page, [{ name: 'Sprites', files }, SEEDS[0]]);
+  await writeStoredFiles(page, [[`projects/${newerId}/manifest.json`, '{"version":99,"data":{}}']]);
+  await page.goto(`/project/${imageId}${QUERY}`);
+  await pressButton(page, 'icon.png');
+  await captureScreenshots(page, 'project-image');
+  await page.goto(`/project/${newerId}${QUERY}`);
+  await expect(page.getByText('newer version')).toBeVisible();
+  await captureScreenshots(page, 'project-unreadable');
+});
+
+test('restoring a backup', async ({ page }) => {
+  await seedProjects(page, SEEDS);
+  await page.goto(`/settings${QUERY}`);
+  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, /Back up all/)]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, /Restore a backup/),
+  ]);
+  await chooser.setFiles({
+    name: 'backup.zip',
+    mimeType: 'application/zip',
+    buffer: await readFile(await download.path()),
+  });
+  await captureScreenshots(page, 'import-restore');
+});
+
 test('file history', async ({ page }) => {
   const [id] = await seedProjects(page, SEEDS);
   await page.goto(`/project/${id}${QUERY}`);
@@ -134,6 +163,8 @@ test('Import', async ({ page }) => {
   await captureScreenshots(page, 'import-unsupported');
   await pickFiles(page, 'Choose another file', { 'Desktop.csproj': PROJECT_XML });
   await captureScreenshots(page, 'import-folder');
+  await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Choose folder')]);
+  await captureScreenshots(page, 'import-progress');
   await pressButton(page, 'Close Import');
 
   const paths = [
