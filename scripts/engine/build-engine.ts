@@ -11,7 +11,7 @@ import {
   createLibraryPart,
   createRuntimePart,
   createTargetingPackPart,
-  findProjectPath,
+  getProjectPath,
 } from './dotnet-parts';
 import {
   computeKey,
@@ -42,6 +42,8 @@ const LIBRARY_PROJECTS = {
   ...FRAMEWORK_PROJECTS,
 };
 
+const OPTIONAL_PART_NAMES = [...Object.keys(LIBRARY_PROJECTS), 'csharp-snapshot', 'fsharp-snapshot'];
+
 const LIBRARY_REFERENCE_NAMES = [
   'FSharp.Core',
   'Twosharp.Hosting',
@@ -58,9 +60,7 @@ type EnsureOptionalPart = (part: Part) => Promise<string | undefined>;
 async function ensureLibraries(ensureOptionalPart: EnsureOptionalPart): Promise<Map<string, string>> {
   const directories = new Map<string, string>();
   for (const [name, projectName] of Object.entries(LIBRARY_PROJECTS)) {
-    const projectPath = findProjectPath(projectName);
-    if (!projectPath) continue;
-    const directory = await ensureOptionalPart(await createLibraryPart(name, projectPath));
+    const directory = await ensureOptionalPart(await createLibraryPart(name, getProjectPath(projectName)));
     if (directory) directories.set(name, directory);
   }
   return directories;
@@ -134,6 +134,9 @@ async function updateEngine(selectedPartNames: string[]): Promise<void> {
  * cached is left out of it.
  */
 export async function buildEngine(selectedPartNames: string[] = []): Promise<void> {
+  const unknownName = selectedPartNames.find((name) => !OPTIONAL_PART_NAMES.includes(name));
+  if (unknownName)
+    throw new Error(`There is no part ${unknownName}. The parts are: ${OPTIONAL_PART_NAMES.join(', ')}.`);
   const lockName = `engine-${await computeKey([], [ENGINE_DIRECTORY])}`;
   await runExclusively(lockName, () => updateEngine(selectedPartNames));
 }

@@ -26,10 +26,9 @@ async function runDotnet(commandArguments: string[]): Promise<string> {
   }
 }
 
-export function findProjectPath(projectName: string): string | undefined {
-  return ['csproj', 'fsproj']
-    .map((extension) => join(SOLUTION_DIRECTORY, projectName, `${projectName}.${extension}`))
-    .find((path) => existsSync(path));
+export function getProjectPath(projectName: string): string {
+  const pathStem = join(SOLUTION_DIRECTORY, projectName, projectName);
+  return existsSync(`${pathStem}.fsproj`) ? `${pathStem}.fsproj` : `${pathStem}.csproj`;
 }
 
 /** Lists the files of a project, those that it links, and those of the projects that it references. */
@@ -81,7 +80,7 @@ export async function createLibraryPart(
 
 /** The WebAssembly runtime, the standard library and the bridge. */
 export function createRuntimePart(): Promise<Part> {
-  const projectPath = join(SOLUTION_DIRECTORY, 'Twosharp.Worker/Twosharp.Worker.csproj');
+  const projectPath = getProjectPath('Twosharp.Worker');
   return createLibraryPart('runtime', projectPath, async (outputDirectory) => {
     await cp(join(outputDirectory, 'wwwroot/_framework'), outputDirectory, { recursive: true });
     await rm(join(outputDirectory, 'wwwroot'), { recursive: true });
@@ -90,7 +89,7 @@ export function createRuntimePart(): Promise<Part> {
 
 /** The standard library's reference assemblies and XML documentation, from the SDK's targeting pack. */
 export async function createTargetingPackPart(): Promise<Part> {
-  const projectPath = join(SOLUTION_DIRECTORY, 'Twosharp.Hosting/Twosharp.Hosting.csproj');
+  const projectPath = getProjectPath('Twosharp.Hosting');
   return {
     name: 'targeting-pack',
     key: await computeKey([join(ROOT_DIRECTORY, 'global.json')]),

@@ -70,6 +70,18 @@ it('recreates a page that died, and sends it the requests that follow', () => {
   expect(requests).toEqual([{ type: 'stop' }]);
 });
 
+it('sends whole files again to a recreated page', () => {
+  const { engine, listeners, requests, sendFromPage } = createReadyClient();
+  const files = [{ path: 'Main.csx', content: '1' }];
+  const compile = () =>
+    engine.compile({ projectId: 'project', langVersion: 'latest', references: [], files });
+  compile();
+  listeners[0]!.onTerminated();
+  compile();
+  sendFromPage({ type: 'pageReady' });
+  expect(requests).toMatchObject([{ files }, { files }]);
+});
+
 it("recreates the page once on request, and ignores the old page's last messages", () => {
   const { listeners, messages, sendFromPage } = createReadyClient();
   sendFromPage({ type: 'restartRequested' });

@@ -5,6 +5,7 @@ import {
   type MessageOf,
 } from '@twosharp/protocol';
 import { pageMessageSchemas } from '@twosharp/protocol/engine-page';
+import { createRequestEncoder } from '@twosharp/protocol/request-encoding';
 import { z } from 'zod';
 
 import type { Engine } from './engine';
@@ -41,6 +42,7 @@ export function createEngineClient(page: EnginePage): Engine {
   let queuedRequests: EngineRequest[] = [];
   let startTimer: ReturnType<typeof setTimeout> | undefined;
   let attemptCount = 0;
+  let encodeRequest = createRequestEncoder();
 
   function emit(message: EngineMessage) {
     for (const listener of [...listeners]) listener(message);
@@ -87,6 +89,7 @@ export function createEngineClient(page: EnginePage): Engine {
   function handlePageReady() {
     clearTimeout(startTimer);
     state = 'ready';
+    encodeRequest = createRequestEncoder();
     attemptCount = 0;
     for (const request of queuedRequests.splice(0)) send(request);
   }
@@ -107,7 +110,7 @@ export function createEngineClient(page: EnginePage): Engine {
   }
 
   function send(request: EngineRequest) {
-    if (state === 'ready') return page.postMessage(JSON.stringify(request));
+    if (state === 'ready') return page.postMessage(encodeRequest(request));
     if (request.type === 'releaseMemory') return;
     queuedRequests.push(request);
     if (state === 'stopped') startPage();

@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { MAX_HOLD_MS } from '../build-reporter';
-import { MAX_COMPILER_HEAP_SIZE, MIN_CALLS_BEFORE_REPLACEMENT } from '../compiler/compiler-client';
+import { BASELINE_CALL_COUNT, MAX_HEAP_SIZE } from '../compiler/compiler-process';
 import { createFakeHost, flushTasks } from './fake-host';
 
 const ERROR = {
@@ -166,13 +166,22 @@ describe('replacement of a compiler', () => {
     expect(host.getMessages('built')).toMatchObject([{ assemblyRef: null }]);
   });
 
+  it('keeps a worker whose project has needed a large heap from the start', async () => {
+    const worker = await startFirstBuild();
+    for (let callCount = 0; callCount <= BASELINE_CALL_COUNT; callCount++) {
+      await worker.succeed(2 * MAX_HEAP_SIZE);
+      await host.compile('repeated');
+    }
+    expect(host.workers).toEqual([worker]);
+  });
+
   it('keeps a grown worker in service until its successor has compiled the running build', async () => {
     const worker = await startFirstBuild();
-    await worker.succeed();
-    for (let callCount = 1; callCount < MIN_CALLS_BEFORE_REPLACEMENT; callCount++) {
+    for (let callCount = 0; callCount < BASELINE_CALL_COUNT; callCount++) {
+      await worker.succeed();
       await host.compile('repeated');
-      await worker.succeed(MAX_COMPILER_HEAP_SIZE + 1);
     }
+    await worker.succeed(MAX_HEAP_SIZE + 1);
     const successor = host.workers[1];
     await successor.becomeReady();
     expect(worker.isTerminated).toBe(false);

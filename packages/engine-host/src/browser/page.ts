@@ -1,5 +1,6 @@
 import type { EngineMessage } from '@twosharp/protocol';
 import type { EngineBridge, PageMessage } from '@twosharp/protocol/engine-page';
+import { createRequestDecoder } from '@twosharp/protocol/request-encoding';
 
 import { createEngineHost } from '..';
 import { browserPlatform } from './browser-platform';
@@ -22,6 +23,7 @@ if (unavailable) {
     // The delay lets the messages that describe the pause go out first.
     requestRestart: () => isWebKit && setTimeout(() => emit({ type: 'restartRequested' })),
   });
-  bridge.onmessage = (event) => void host.handleRequest(JSON.parse(event.data));
+  const decodeRequest = createRequestDecoder();
+  bridge.onmessage = (event) => void host.handleRequest(decodeRequest(event.data));
   emit({ type: 'pageReady' });
 }

@@ -5,12 +5,6 @@ import type { ServiceReply } from '../worker/boot-runtime';
 import { CompilerExitError, CompilerProcess } from './compiler-process';
 import { JobQueue, type CompilerJob, type QueuedJob } from './job-queue';
 
-/** A compiler whose heap is larger is replaced, because a WebAssembly memory never shrinks. */
-export const MAX_COMPILER_HEAP_SIZE = 256 * 1024 * 1024;
-
-/** Keeps a project that needs a large heap from having its compiler replaced after every call. */
-export const MIN_CALLS_BEFORE_REPLACEMENT = 50;
-
 const WARM_UP_FILES: Record<Language, { path: string; content: string }> = {
   csharp: { path: 'WarmUp.csx', content: 'var sum = 1 + 2;\nConsole.WriteLine($"{sum}");' },
   fsharp: { path: 'WarmUp.fsx', content: 'let sum = 1 + 2\nprintfn "%d" sum' },
@@ -135,9 +129,7 @@ export class CompilerClient {
 
   /** Prepares a successor, including its state for incremental builds, while `process` keeps serving. */
   private replaceIfGrown(process: CompilerProcess): void {
-    if (process.heapSize <= MAX_COMPILER_HEAP_SIZE || process.callCount < MIN_CALLS_BEFORE_REPLACEMENT)
-      return;
-    if (this.replacement?.process.isAlive) return;
+    if (!process.hasGrown || this.replacement?.process.isAlive) return;
 
     const successor = new CompilerProcess(this.options.platform, this.options.language);
     const replacement = (this.replacement = { process: successor, isReady: false as boolean });

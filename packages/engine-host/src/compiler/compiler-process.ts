@@ -9,6 +9,13 @@ const BASE_TIMEOUT_MS = 90_000;
 /** Compile time grows with the program, so the timeout does too. */
 const TIMEOUT_MS_PER_CHARACTER = 5;
 
+/** A WebAssembly memory never shrinks, so only a new worker gives back what a heap has grown by. */
+export const MAX_HEAP_SIZE = 256 * 2 ** 20;
+
+/** A large project may need more. The heap after this many calls counts as what the project needs. */
+export const BASELINE_CALL_COUNT = 5;
+const MAX_GROWTH_OVER_BASELINE = 1.25;
+
 /** The worker died or stopped replying, as opposed to an exception that the compiler reported. */
 export class CompilerExitError extends Error {
   constructor(
@@ -30,12 +37,13 @@ export class CompilerProcess {
   /** Resolves when the runtime has started. */
   readonly started: Promise<{ isRestored: boolean }>;
   isAlive = true;
-  heapSize = 0;
+  hasGrown = false;
   callCount = 0;
   /** The request of the build that this compiler evaluates Watch expressions against. */
   watchedBuildJson: string | undefined;
 
   private readonly worker: WorkerHandle<CompilerCall>;
+  private baselineHeapSize = 0;
   private pending: PendingOutput | undefined;
 
   constructor(platform: HostPlatform, language: Language) {
@@ -56,7 +64,9 @@ export class CompilerProcess {
     const timeoutMs = BASE_TIMEOUT_MS + call.json.length * TIMEOUT_MS_PER_CHARACTER;
     const output = await this.waitForOutput(timeoutMs, onEvent);
     if (output.type !== 'reply') throw new Error(output.type === 'failure' ? output.error : output.type);
-    this.heapSize = output.heapSize;
+    if (this.callCount <= BASELINE_CALL_COUNT) this.baselineHeapSize = output.heapSize;
+    this.hasGrown =
+      output.heapSize > Math.max(MAX_HEAP_SIZE, this.baselineHeapSize * MAX_GROWTH_OVER_BASELINE);
     return output.reply;
   }
 

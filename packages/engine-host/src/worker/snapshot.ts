@@ -8,6 +8,9 @@ const PAGE_SIZE = 4096;
 /** Keeps each response small enough for a web view to pass between its processes without a memory peak. */
 const PAGES_PER_CHUNK = 2048;
 
+/** A block of this size fits no gap in a newly booted heap, so it shows where the used part ends. */
+const TOP_PROBE_SIZE = 1024 * 1024;
+
 const FREE_BLOCK_SIZE = 16 * 1024;
 
 export interface Snapshot {
@@ -33,7 +36,7 @@ function computeChecksum(content: Uint8Array): number {
  * a runtime whose boot made the same allocations.
  */
 export function probeHeapLayout({ Module }: Heap): string {
-  const pointers = [16, 256, 4096, 1024 * 1024].map((byteLength) => Module._malloc(byteLength));
+  const pointers = [16, 256, 4096, TOP_PROBE_SIZE].map((byteLength) => Module._malloc(byteLength));
   for (const pointer of pointers) Module._free(pointer);
   return pointers.join();
 }
@@ -99,7 +102,9 @@ export function restoreSnapshot(heap: Heap, { index, contents }: Snapshot): void
   const getHeapSize = () => heap.localHeapViewU8().byteLength;
   const bootHeapSize = getHeapSize();
   while (getHeapSize() < index.heapSize) {
-    if (!heap.Module._malloc(index.heapSize - getHeapSize())) throw new Error('The heap could not grow.');
+    // One request for exactly the missing range avoids the 20% by which Emscripten overshoots a small one.
+    const endAddress = heap.Module._malloc(TOP_PROBE_SIZE) + TOP_PROBE_SIZE;
+    if (!heap.Module._malloc(index.heapSize - endAddress)) throw new Error('The heap could not grow.');
   }
 
   const bytes = heap.localHeapViewU8();
