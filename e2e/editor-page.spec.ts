@@ -63,7 +63,12 @@ for (const [platform, userAgent] of [
       ]) {
         for (const step of steps) {
           await inputMethod.compose(step);
-          await app.send({ type: 'setValues', fileId: 'a', revision: 0, values: [{ line: 1, text: step }] });
+          await app.send({
+            type: 'setValues',
+            fileId: 'a',
+            revision: 0,
+            values: [{ path: 'a', line: 1, text: step }],
+          });
           await app.send({
             type: 'setBubbles',
             fileId: 'a',
@@ -124,6 +129,34 @@ test('a typed curly quote becomes a straight one, and a pasted one gets a bubble
   await page.getByRole('button', { name: 'Use plain spaces' }).click();
   await editor.expectText('f("a");\ng("b");\nvar c;');
   await expect(editor.bubbles).toHaveCount(0);
+});
+
+test('a block typed in full ends in one brace', async ({ page }) => {
+  const { editor } = await openFile(page, '');
+  await editor.type('class A\n{\nvoid F() {\nG("}");\n}\n}\nH();');
+  await editor.expectText('class A\n{\n    void F() {\n        G("}");\n    }\n}\nH();');
+});
+
+test('the code is never corrected or capitalised', async ({ page }) => {
+  const { editor } = await openFile(page, '');
+  await expect(editor.content).toHaveAttribute('spellcheck', 'false');
+  await expect(editor.content).toHaveAttribute('autocorrect', 'off');
+  await expect(editor.content).toHaveAttribute('autocapitalize', 'off');
+});
+
+test('a bubble above the cursor does not push it off screen', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 300 });
+  const { app, editor } = await openFile(page, 'x\n'.repeat(9), { line: 10 });
+  const bubbles = [1, 2, 3].map((line) => ({
+    line,
+    column: 1,
+    severity: 'error' as const,
+    code: '',
+    message: 'Bad',
+  }));
+  await app.send({ type: 'setBubbles', fileId: 'a', revision: 0, bubbles });
+  await expect(editor.bubbles).toHaveCount(3);
+  await expect(editor.lines.last()).toBeInViewport({ ratio: 1 });
 });
 
 test('the value of a long line stays on screen', async ({ page }) => {

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { captureScreenshots, expect, test } from '../support/app';
 import { getEditor } from '../support/editor';
-import { openSeededProject, setDiskFull } from '../support/projects';
+import { openSeededProject, setDiskFull, writeStoredFiles } from '../support/projects';
 
 /** The share of the window that is left above a phone's keyboard. */
 const WITH_KEYBOARD = { heightRatio: 0.56 };
@@ -98,6 +98,7 @@ test('faults', async ({ page }) => {
   await editor.setText('var count = 0;\nwhile (true)\n{\n    count++;\n}');
   await editor.expectRunState('Paused');
   await captureScreenshots(page, 'editor/paused-and-unsaved');
+  await captureScreenshots(page, 'editor/paused-above-keyboard', WITH_KEYBOARD);
 });
 
 test('a project and its navigation', async ({ page }) => {
@@ -141,6 +142,23 @@ test('a project and its navigation', async ({ page }) => {
   await page.getByLabel('Find', { exact: true }).fill('decimal');
   await press(page, 'Replace and options');
   await captureScreenshots(page, 'editor/find', WITH_KEYBOARD);
+});
+
+test('a large font without wrapping, and auto-run off', async ({ page }) => {
+  const settings = { version: 1, data: { fontSize: 24, wrapLines: false, autoRun: false } };
+  await writeStoredFiles(page, [
+    ['app', null],
+    ['app/settings.json', JSON.stringify(settings)],
+  ]);
+  await openSeededProject(page, { name: 'Savings', files: { 'Main.csx': SCRIPT } });
+  const editor = getEditor(page);
+  await editor.expectRunState('Not running');
+  await press(page, 'Run');
+  await editor.expectValue(2, '1000');
+  await editor.moveCursor(4);
+  await editor.type('balance.');
+  await expect(editor.completions.first()).toBeVisible();
+  await captureScreenshots(page, 'editor/large-font');
 });
 
 test('without the engine or the project', async ({ page }) => {

@@ -15,7 +15,7 @@ export function getCodeEditor(page: Page, frame: FrameLocator | Page) {
       for (const child of element.children) {
         if (child.matches('.cm-line')) {
           const copy = child.cloneNode(true) as Element;
-          copy.querySelector('.inline-value')?.remove();
+          copy.querySelectorAll('.inline-value, .cm-placeholder').forEach((widget) => widget.remove());
           result.push({ text: copy.textContent, value: null, bubbles: [] });
         }
         const value = child.querySelector('.inline-value');
@@ -75,7 +75,7 @@ export function getCodeEditor(page: Page, frame: FrameLocator | Page) {
         let remaining = (targetColumn ?? Infinity) - 1;
         getSelection().collapse(element, 0);
         for (let node = walker.nextNode(); node && remaining > 0; node = walker.nextNode()) {
-          if (node.parentElement.closest('.inline-value')) break;
+          if (node.parentElement.closest('.inline-value, .cm-placeholder')) break;
           getSelection().collapse(node, Math.min(remaining, node.textContent.length));
           remaining -= node.textContent.length;
         }

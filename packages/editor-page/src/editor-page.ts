@@ -13,6 +13,7 @@ import { inlineValues } from './annotations/inline-values';
 import { createAnchors } from './annotations/line-annotations';
 import { createSemanticTokenEffect } from './annotations/semantic-colors';
 import type { AppConnection } from './app-connection';
+import { isCursorVisible, revealCursor } from './cursor-visibility';
 import { getExtensions } from './extensions';
 import { FileSession } from './file-session';
 import { ACTIONS } from './input/actions';
@@ -37,6 +38,7 @@ export class EditorPage {
   private readonly sessions = new Map<string, FileSession>();
   private readonly scrollPositions = new WeakMap<FileSession, StateEffect<unknown>>();
   private shown: { session: FileSession; view: EditorView } | null = null;
+  private height = innerHeight;
   private isWrapping = false;
   private searchOptions: SearchOptions | null = null;
 
@@ -93,17 +95,18 @@ export class EditorPage {
     }
   }
 
-  /** Scrolls the cursor above the keyboard or a sheet, after either has made the page shorter. */
-  revealCursor(): void {
+  /** Keeps the cursor's line in view when the keyboard, a sheet or the console has made the page shorter. */
+  handleResize(): void {
     const view = this.shown?.view;
-    if (view?.hasFocus) view.dispatch({ effects: EditorView.scrollIntoView(view.state.selection.main.head) });
+    if (view && innerHeight < this.height && isCursorVisible(view, this.height)) revealCursor(view);
+    this.height = innerHeight;
   }
 
   private setAppearance({ colors, colorScheme, fontSize, isWrapping }: EditorAppearance): void {
     const { style } = this.root;
     for (const [name, color] of Object.entries(colors)) style.setProperty(`--${name}`, color);
     style.setProperty('--font-size', `${fontSize}px`);
-    style.colorScheme = colorScheme;
+    this.root.dataset.colorScheme = style.colorScheme = colorScheme;
     this.isWrapping = isWrapping;
     this.shown?.view.dispatch({ effects: createWrappingEffect(isWrapping) });
     this.shown?.view.requestMeasure();
@@ -162,10 +165,14 @@ export class EditorPage {
     { fileId, revision }: { fileId: string; revision: number },
     createEffects: (doc: Text, changes: ChangeSet) => StateEffect<unknown>[],
   ): void {
+    const view = this.shown?.view;
+    const wasCursorVisible = view?.hasFocus && isCursorVisible(view);
     this.updateFile(fileId, (session) => {
       const base = session.getRevision(revision);
       return base && { effects: createEffects(base.doc, base.changes) };
     });
+    // New rows above the cursor can push it under the keyboard.
+    if (wasCursorVisible && !isCursorVisible(view)) revealCursor(view);
   }
 
   private undoFile(fileId: string): void {

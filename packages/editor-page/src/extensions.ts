@@ -22,6 +22,7 @@ import { visibleColumns } from './annotations/visible-columns';
 import { completion } from './assistance/completion';
 import { signatureHelp } from './assistance/signature-help';
 import { symbolPress } from './assistance/symbol-press';
+import { closingBrace } from './input/closing-brace';
 import { numberDragging } from './input/number-dragging';
 import { shortcuts } from './input/shortcuts';
 import { straightQuotes } from './input/typing';
@@ -70,6 +71,7 @@ const codeEditing = [
   syntaxHighlighting(highlighter),
   bracketMatching(),
   closeBrackets(),
+  closingBrace,
   indentOnInput(),
   straightQuotes,
   visibleColumns,

@@ -5,8 +5,8 @@ import type { EditorCommand } from '@twosharp/protocol/editor-page';
 import { AppConnection } from './app-connection';
 import { EditorPage } from './editor-page';
 
-const bridge = (window as { ReactNativeWebView?: { postMessage(text: string): void } }).ReactNativeWebView;
-const app = new AppConnection((event) => bridge?.postMessage(JSON.stringify(event)));
+const host = window as { ReactNativeWebView?: { postMessage(text: string): void } };
+const app = new AppConnection((event) => host.ReactNativeWebView?.postMessage(JSON.stringify(event)));
 const page = new EditorPage(document.body, app);
 
 function receiveCommand(event: Event): void {
@@ -15,7 +15,7 @@ function receiveCommand(event: Event): void {
 
 // Capturing on `window` also receives the message that Android dispatches on `document`, and each only once.
 window.addEventListener('message', receiveCommand, { capture: true });
-window.addEventListener('resize', () => page.revealCursor());
+window.addEventListener('resize', () => page.handleResize());
 // iOS scrolls the page itself to reveal a focused field, which would push the first lines out of reach.
 window.addEventListener('scroll', () => window.scrollTo(0, 0));
 

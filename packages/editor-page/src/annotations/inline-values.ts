@@ -10,6 +10,9 @@ import { setVisibleColumnCount, visibleColumnCountField } from './visible-column
 
 /** The gap between a line and its value, in characters. */
 const GAP_COLUMN_COUNT = 2;
+/** As in `annotations.css`. */
+const VALUE_FONT_SCALE = 0.9;
+const MAX_ROW_INDENT = 12;
 
 class ValueWidget extends WidgetType {
   constructor(
@@ -50,12 +53,11 @@ class ValueWidget extends WidgetType {
 export const inlineValues = defineLineAnnotations<InlineValue>({
   needsRedraw: ({ effects }) => effects.some((effect) => effect.is(setVisibleColumnCount)),
   decorateLine(line, [value], state) {
-    const columnCount = state.field(visibleColumnCountField);
-    const spareColumnCount = columnCount - GAP_COLUMN_COUNT - value.text.length;
+    const valueColumnCount = GAP_COLUMN_COUNT + value.text.length * VALUE_FONT_SCALE;
     const isBeside =
-      line.length <= spareColumnCount && countColumn(line.text, state.tabSize) <= spareColumnCount;
+      countColumn(line.text, state.tabSize) + valueColumnCount <= state.field(visibleColumnCountField);
     const lineIndent = countColumn(line.text, state.tabSize, line.text.search(/\S|$/));
-    const rowIndent = isBeside ? null : Math.max(0, Math.min(lineIndent, spareColumnCount));
+    const rowIndent = isBeside ? null : Math.min(lineIndent, MAX_ROW_INDENT);
     const widget = new ValueWidget(value, rowIndent);
     return [Decoration.widget({ widget, side: 1, block: !isBeside }).range(line.to)];
   },

@@ -10,7 +10,7 @@ export const visibleColumnCountField = StateField.define<number>({
     effects.findLast((effect) => effect.is(setVisibleColumnCount))?.value ?? count,
 });
 
-/** The horizontal padding of a line, as in `styles.css`. */
+/** The horizontal padding of a line, as in `code.css`. */
 const LINE_PADDING = 16;
 
 const measureColumns = EditorView.updateListener.of(({ view, geometryChanged }) => {

@@ -4,14 +4,22 @@ import { getTokenAt } from '../languages/syntax';
 
 const DECIMAL_LITERAL = /^(-?)(\d+)(?:\.(\d+))?([fFdDmMlLuUysI]{0,2})$/;
 
+/** Returns true for a minus at `offset` that has no operand on its left. */
+function isMinusSign(state: EditorState, offset: number): boolean {
+  if (offset < 0 || state.sliceDoc(offset, offset + 1) !== '-') return false;
+  const { from, text } = state.doc.lineAt(offset);
+  const textBefore = text.slice(0, offset - from).trimEnd();
+  if (textBefore === '' || getTokenAt(state, from + textBefore.length, -1).name === 'keyword') return true;
+  return /[=([{,;:<>+*/%?|&]$/.test(textBefore);
+}
+
 /** Returns the range of the decimal literal at `offset`, with its minus sign unless that is a subtraction. */
 export function findNumberLiteral(state: EditorState, offset: number): { from: number; to: number } | null {
   const token = [getTokenAt(state, offset, -1), getTokenAt(state, offset, 1)].find(
     ({ name }) => name === 'number',
   );
   if (!token || !DECIMAL_LITERAL.test(state.sliceDoc(token.from, token.to))) return null;
-  const textBefore = state.sliceDoc(Math.max(state.doc.lineAt(token.from).from, token.from - 2), token.from);
-  const hasSign = /(?:^|[^\w)\]-])-$/.test(textBefore);
+  const hasSign = isMinusSign(state, token.from - 1);
   return { from: hasSign ? token.from - 1 : token.from, to: token.to };
 }
 

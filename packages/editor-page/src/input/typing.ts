@@ -3,10 +3,13 @@ import { Prec } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
 
 import { straightenQuote } from '../annotations/lookalike-characters';
+import { stepOverClosingBrace } from './closing-brace';
 
 /** Inserts `text` as the keyboard would: brackets pair up, the line reindents, and completion opens. */
 export function typeText(view: EditorView, text: string): void {
   const { state } = view;
+  const braceStep = text === '}' ? stepOverClosingBrace(state) : null;
+  if (braceStep) return view.dispatch(braceStep);
   const bracketPair = text.length === 1 ? insertBracket(state, text) : null;
   view.dispatch(
     bracketPair ??

@@ -1,6 +1,7 @@
 import { snippetCompletion } from '@codemirror/autocomplete';
 import { StreamLanguage } from '@codemirror/language';
 import type { Extension } from '@codemirror/state';
+import { placeholder } from '@codemirror/view';
 import type { Language } from '@twosharp/protocol';
 
 import { csharp } from './csharp';
@@ -16,6 +17,8 @@ export interface LanguageDefinition {
   /** A line whose text up to the cursor matches is indented again. */
   reindentPattern: RegExp;
   getIndent: (input: IndentationInput) => number;
+  /** Shown in an empty file. */
+  placeholder: string;
   /** Templates in CodeMirror's snippet syntax, by label. */
   snippets: Record<string, string>;
 }
@@ -40,7 +43,7 @@ function createSupport(definition: LanguageDefinition): Extension {
       snippets,
     },
   });
-  return [language, createIndentation(definition.getIndent)];
+  return [language, createIndentation(definition.getIndent), placeholder(definition.placeholder)];
 }
 
 export const LANGUAGE_SUPPORT: Record<Language, Extension> = {

@@ -26,13 +26,18 @@
   transition: opacity 200ms;
 }
 
+/* As dim as a contrast of 4.5 allows. */
 .is-stale .inline-value {
   font-style: italic;
-  opacity: 0.55;
+  opacity: 0.73;
+}
+
+.is-stale[data-color-scheme='light'] .inline-value {
+  opacity: 0.9;
 }
 
 .value-row {
-  padding: 0 8px 0 calc(8px + var(--indent));
+  padding: 0 8px 0 calc(8px + var(--indent) + 2ch);
   overflow-wrap: anywhere;
 }
 
@@ -48,7 +53,7 @@
   display: inline-block;
   width: 0.8ch;
   height: 0.6em;
-  margin: 0 0.7ch 0.3em 0.4ch;
+  margin: 0 0.9ch 0.3em -1.8ch;
   border: solid var(--checkboxBorderColor);
   border-width: 0 0 1px 1px;
   border-bottom-left-radius: 4px;

@@ -20,7 +20,7 @@ body {
 
 body {
   --code-font: 'JetBrains Mono', monospace;
-  --text-font: system-ui, -apple-system, 'Segoe UI', Roboto, sans-serif;
+  --text-font: -apple-system, Roboto, system-ui, sans-serif;
   /* Prose in bubbles and cards grows with the code, within bounds. */
   --text-size: clamp(12px, var(--font-size) - 1px, 20px);
   background: var(--editorBackground);
@@ -118,6 +118,12 @@ body .cm-editor {
   .cm-searchMatch-selected {
     background: var(--warningBackground);
     outline-color: var(--warningForeground);
+  }
+
+  .cm-placeholder {
+    color: var(--tertiaryForeground);
+    font-style: italic;
+    text-indent: 0;
   }
 
   .cm-specialChar {

@@ -1,7 +1,14 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 
 import { EditorScreen } from '@/features/editor/editor-screen';
 
 export default function EditorRoute() {
-  return <EditorScreen projectId={useLocalSearchParams<{ id: string }>().id} />;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <>
+      {/* From iOS 26 a swipe anywhere goes back, which would take the drags of numbers and of the cursor. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
+      <EditorScreen projectId={id} />
+    </>
+  );
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/banner';
@@ -37,16 +37,19 @@ export function CodePane({ editor }: { editor: EditorController }) {
   return (
     <View style={[styles.pane, isWide ? styles.widePane : { paddingBottom: watchSheetInset }]}>
       <CodeArea editor={editor} />
-      {notice && (
-        <Banner
-          {...notice}
-          testID="editor-notice"
-          onDismiss={() => editor.showNotice(null)}
-          style={styles.banner}
-        />
-      )}
-      <StorageBanners style={styles.banner} />
-      <RunBanner style={styles.banner} />
+      {/* The banners scroll when they would push the key row under the keyboard. */}
+      <ScrollView keyboardShouldPersistTaps="always" alwaysBounceVertical={false} style={styles.banners}>
+        {notice && (
+          <Banner
+            {...notice}
+            testID="editor-notice"
+            onDismiss={() => editor.showNotice(null)}
+            style={styles.banner}
+          />
+        )}
+        <StorageBanners style={styles.banner} />
+        <RunBanner style={styles.banner} />
+      </ScrollView>
       {hasConsole && <ConsoleDrawer isCompact={isEditing && isCompact} />}
       {hasKeyRow && language && (
         <View style={styles.keyRow}>
@@ -72,6 +75,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomLeftRadius: radius.pane,
     borderBottomRightRadius: radius.pane,
   },
+  banners: { flexGrow: 0 },
   banner: { marginHorizontal: metrics.floatingInset, marginVertical: 4 },
   keyRow: { paddingHorizontal: metrics.floatingInset, paddingTop: 2, paddingBottom: 6 },
 }));

@@ -103,7 +103,7 @@ describe('engine replies', () => {
 
   test('a silent engine leaves the state at Building and the last values stale', async () => {
     const editor = await openEditor('canned');
-    editor.engine.emit({ type: 'compilerState', language: 'csharp', state: 'ready' });
+    await act(() => editor.engine.emit({ type: 'compilerState', language: 'csharp', state: 'ready' }));
     editor.engine.mode = 'silent';
     await editor.typeAtStart('x');
     await advanceTime(60_000);

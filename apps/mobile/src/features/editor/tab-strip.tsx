@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -65,9 +65,17 @@ export function TabStrip() {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const fileIds = useWorkspaceStore(useShallow(({ tabs }) => tabs.map(({ fileId }) => fileId)));
+  const [activeTabX, setActiveTabX] = useState(0);
+  const [stripWidth, setStripWidth] = useState(0);
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: Math.max(0, activeTabX - SCROLL_MARGIN), animated: false });
+  }, [activeTabX, stripWidth]);
+
   return (
     <ScrollView
       ref={scrollRef}
+      onLayout={({ nativeEvent }) => setStripWidth(nativeEvent.layout.width)}
       role="tablist"
       aria-label="Open files"
       horizontal
@@ -76,14 +84,7 @@ export function TabStrip() {
       contentContainerStyle={styles.strip}
     >
       {fileIds.map((fileId) => (
-        <Tab
-          key={fileId}
-          fileId={fileId}
-          canClose={fileIds.length > 1}
-          onActiveLayout={(x) =>
-            scrollRef.current?.scrollTo({ x: Math.max(0, x - SCROLL_MARGIN), animated: false })
-          }
-        />
+        <Tab key={fileId} fileId={fileId} canClose={fileIds.length > 1} onActiveLayout={setActiveTabX} />
       ))}
     </ScrollView>
   );

@@ -67,7 +67,7 @@ function createActionFace(label: string, glyph: KeyFace['glyph'], action: Editin
 }
 
 const INDENT_KEY: KeyDefinition = {
-  primary: createActionFace('Indent', { icon: 'arrow-forward' }, 'indent'),
+  primary: createActionFace('Indent', { text: 'tab' }, 'indent'),
   alternate: createActionFace('Outdent', { icon: 'arrow-back' }, 'outdent'),
 };
 

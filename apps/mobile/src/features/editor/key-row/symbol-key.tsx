@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.code,
   },
   glyph: { alignItems: 'center', justifyContent: 'center' },
-  primary: { fontSize: 18, lineHeight: 24 },
+  primary: { fontSize: 17, lineHeight: 24 },
   alternate: { fontSize: 11, lineHeight: 14 },
 });

@@ -1,4 +1,5 @@
 import type { EditorEventOf, SearchOptions } from '@twosharp/protocol/editor-page';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, type TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -46,7 +47,7 @@ export function FindBar({ editor, request }: { editor: EditorController; request
 
   useEffect(() => inputRef.current?.focus(), [request]);
   useEffect(() => editor.send({ type: 'setSearch', options }), [editor, options, isPageReady]);
-  useBackButton(close);
+  useBackButton(close, useIsFocused());
 
   return (
     <View testID="find-bar">

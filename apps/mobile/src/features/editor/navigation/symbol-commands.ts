@@ -32,7 +32,7 @@ async function lookUpSymbol(
     editor.showNotice(null);
     if (lookupNumber !== latestLookupNumber || program !== editor.workspace.getState().getProgram()) return;
     if (symbol) await handleSymbol(symbol, position);
-    else editor.showNotice({ tone: 'neutral', title: 'Put the cursor on a name that the compiler knows.' });
+    else editor.showNotice({ tone: 'neutral', title: 'There’s no name here that the compiler knows.' });
   } catch {
     editor.showNotice({ tone: 'error', title: ENGINE_FAILURE });
   }
