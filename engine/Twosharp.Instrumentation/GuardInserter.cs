@@ -14,11 +14,8 @@ internal static class GuardInserter
             foreach (var handler in code.Method.Body.ExceptionHandlers)
                 GuardHandler(code, handler, runtime);
 
-        foreach (var branch in code.BackwardBranches)
-            code.InsertBefore(
-                branch,
-                runtime.CreateCall(typeof(Guard), nameof(Guard.RepeatLoop), types.Void)
-            );
+        if (code.BackwardBranches.Count > 0)
+            GuardLoops(code, runtime);
 
         if (code.Method is { Name: "Finalize", IsVirtual: true, HasParameters: false })
             DeferFinalizer(code, runtime);
@@ -37,6 +34,28 @@ internal static class GuardInserter
             )
                 return true;
         return false;
+    }
+
+    /// <summary>Inserts <c>if (remaining-- == 0) remaining = Guard.RepeatLoop();</c> at the end of each iteration.</summary>
+    private static void GuardLoops(MethodCode code, RuntimeReferences runtime)
+    {
+        var remaining = code.AddLocal(runtime.Types.Int32);
+        foreach (var branch in code.BackwardBranches)
+        {
+            var resume = Instruction.Create(OpCodes.Nop);
+            code.InsertBefore(
+                branch,
+                Instruction.Create(OpCodes.Ldloc, remaining),
+                Instruction.Create(OpCodes.Dup),
+                Instruction.Create(OpCodes.Ldc_I4_1),
+                Instruction.Create(OpCodes.Sub),
+                Instruction.Create(OpCodes.Stloc, remaining),
+                Instruction.Create(OpCodes.Brtrue, resume),
+                runtime.CreateCall(typeof(Guard), nameof(Guard.RepeatLoop), runtime.Types.Int32),
+                Instruction.Create(OpCodes.Stloc, remaining),
+                resume
+            );
+        }
     }
 
     /// <summary>Keeps an interrupted program from running its <c>catch</c> and <c>finally</c> blocks.</summary>

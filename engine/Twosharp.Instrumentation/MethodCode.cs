@@ -89,6 +89,15 @@ internal sealed class MethodCode
 
     public bool IsHidden(Instruction instruction) => isHiddenAt[instruction.Offset];
 
+    /// <summary>Adds a local that starts at zero.</summary>
+    public VariableDefinition AddLocal(TypeReference type)
+    {
+        var local = new VariableDefinition(type);
+        Method.Body.Variables.Add(local);
+        Method.Body.InitLocals = true;
+        return local;
+    }
+
     /// <summary>Inserts code that runs whenever control reaches <paramref name="instruction"/>.</summary>
     public void InsertBefore(Instruction instruction, params ReadOnlySpan<Instruction> code)
     {

@@ -18,6 +18,7 @@ public static class Guard
     /// <summary>At most 16 calls pass between two polls, which the runtime's stack reserve covers.</summary>
     private const int CallCost = MaximumInterval / 16;
     private const int MaximumInterval = 4096;
+    private const int MaximumLoopBatch = 256;
 
     /// <summary>How long a program that is out of time may continue in order to reach its loop, which is the line to report.</summary>
     private const int LoopSearchMs = 100;
@@ -39,11 +40,15 @@ public static class Guard
             Poll(LoopSearchMs);
     }
 
-    [MethodImpl(MethodImplOptions.AggressiveInlining)]
-    public static void RepeatLoop()
+    /// <summary>Returns the number of iterations that the caller counts down by itself before it calls again.</summary>
+    [MethodImpl(MethodImplOptions.NoInlining)]
+    public static int RepeatLoop()
     {
-        if (--countdown < 0)
+        if (countdown <= 0)
             Poll(0);
+        var iterationCount = countdown < MaximumLoopBatch ? countdown : MaximumLoopBatch;
+        countdown -= iterationCount;
+        return iterationCount;
     }
 
     public static void EnterCatch(object exception)

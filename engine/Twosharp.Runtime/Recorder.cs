@@ -14,39 +14,38 @@ public static class Recorder
     /// <summary>The current run's histories, by site index.</summary>
     internal static SiteHistory[] Histories = null!;
 
-    // Inlining makes a recorder several times faster, but adds its variables to the caller's frame, which
-    // limits the depth of recursion. So only the numbers inside a loop use the inlined forms.
+    /// <summary>For a number inside a loop, instrumented code updates the history itself, which is faster than a call.</summary>
+    public static SiteHistory GetHistory(int siteIndex) => Histories[siteIndex];
 
-    [MethodImpl(MethodImplOptions.AggressiveInlining)]
-    public static void RecordIntegerInLoop(long value, int siteIndex)
+    // An inlined recorder would add its variables to the caller's frame, and so limit the depth of recursion.
+
+    [MethodImpl(MethodImplOptions.NoInlining)]
+    public static void RecordInteger(long value, int siteIndex)
     {
         var history = Histories[siteIndex];
         history.LastInteger = value;
-        if (++history.Count <= SiteHistory.FirstValueCount)
+        history.Count++;
+        if (!history.HasFirstValues)
             history.KeepLastValue();
     }
 
-    [MethodImpl(MethodImplOptions.AggressiveInlining)]
-    public static void RecordFloatInLoop(double value, int siteIndex)
+    [MethodImpl(MethodImplOptions.NoInlining)]
+    public static void RecordFloat(double value, int siteIndex)
     {
         var history = Histories[siteIndex];
         history.LastFloat = value;
-        if (++history.Count <= SiteHistory.FirstValueCount)
+        history.Count++;
+        if (!history.HasFirstValues)
             history.KeepLastValue();
     }
-
-    [MethodImpl(MethodImplOptions.NoInlining)]
-    public static void RecordInteger(long value, int siteIndex) => RecordIntegerInLoop(value, siteIndex);
-
-    [MethodImpl(MethodImplOptions.NoInlining)]
-    public static void RecordFloat(double value, int siteIndex) => RecordFloatInLoop(value, siteIndex);
 
     [MethodImpl(MethodImplOptions.NoInlining)]
     public static void RecordObject(object? value, int siteIndex)
     {
         var history = Histories[siteIndex];
         history.LastObject = value;
-        if (++history.Count <= SiteHistory.FirstValueCount)
+        history.Count++;
+        if (!history.HasFirstValues)
             history.KeepLastValue();
     }
 
@@ -57,7 +56,8 @@ public static class Recorder
         if (history.LastObject is not ValueCell<T> cell)
             history.LastObject = cell = new ValueCell<T>();
         cell.Value = value;
-        if (++history.Count <= SiteHistory.FirstValueCount)
+        history.Count++;
+        if (!history.HasFirstValues)
             history.KeepLastValue();
     }
 

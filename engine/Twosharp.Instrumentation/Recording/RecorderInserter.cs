@@ -37,11 +37,12 @@ internal sealed class RecorderInserter
         if (statements.Count == 0 || IsGeneratedMember(method))
             return;
 
+        var loopRecorders = new LoopRecorders(code, runtime);
         var isLambda =
             method.Name.Contains(">b__", StringComparison.Ordinal) || method.DeclaringType.Name.Contains('@');
         if (method.HasParameters && method != manifest.EntryPoint)
             foreach (var observation in Parameters.FindObservations(code, statements, language))
-                InsertRecorder(code, observation, isLambda);
+                InsertRecorder(code, loopRecorders, observation, isLambda);
         if (code.Statements.Count == 0)
             return;
 
@@ -50,7 +51,7 @@ internal sealed class RecorderInserter
                 ? new CSharpObservationFinder(code, manifest.ScriptClass)
                 : new FSharpObservationFinder(code);
         foreach (var observation in finder.FindObservations())
-            InsertRecorder(code, observation, isLambda);
+            InsertRecorder(code, loopRecorders, observation, isLambda);
     }
 
     /// <summary>Auto-properties and the members of records and unions have sequence points, but no code of the user's.</summary>
@@ -61,12 +62,17 @@ internal sealed class RecorderInserter
             attribute.AttributeType.Name == "CompilerGeneratedAttribute"
         );
 
-    private void InsertRecorder(MethodCode code, Observation observation, bool isLambda)
+    private void InsertRecorder(
+        MethodCode code,
+        LoopRecorders loopRecorders,
+        Observation observation,
+        bool isLambda
+    )
     {
         var type = GenericTypes.RemoveModifiers(observation.Type);
         var typeCode = RecordableTypes.GetPrimitiveCode(type);
-        var isInLoop = observation.Placement != Placement.Prologue && code.IsInLoop(observation.Instruction);
-        if (CreateRecorderCall(type, typeCode, isInLoop) is not { } call)
+
+        if (CreateRecorderCall(type, typeCode) is not { } call)
             return;
         var site = new RecordingSite(
             0,
@@ -78,15 +84,31 @@ internal sealed class RecorderInserter
             observation.WatchExpression
         );
 
-        var recorder = observation.Load ?? [Instruction.Create(OpCodes.Dup)];
-        if (typeCode != TypeCode.Object)
-            recorder.Add(
+        if (observation.Load is null && Operands.IsLocalStore(observation.Instruction.OpCode.Code))
+        {
+            // Reading the local back is faster than copying the value.
+            observation.Load =
+            [
                 Instruction.Create(
-                    typeCode is TypeCode.Single or TypeCode.Double ? OpCodes.Conv_R8 : OpCodes.Conv_I8
-                )
-            );
-        recorder.Add(Instruction.Create(OpCodes.Ldc_I4, manifest.AddSite(observation.Location, site)));
-        recorder.Add(call);
+                    OpCodes.Ldloc,
+                    Operands.GetLocal(code.Method.Body, observation.Instruction)
+                ),
+            ];
+            observation.Placement = Placement.After;
+        }
+        var recorder = observation.Load ?? [Instruction.Create(OpCodes.Dup)];
+        var isFloat = typeCode is TypeCode.Single or TypeCode.Double;
+        if (typeCode != TypeCode.Object)
+            recorder.Add(Instruction.Create(isFloat ? OpCodes.Conv_R8 : OpCodes.Conv_I8));
+        var siteIndex = manifest.AddSite(observation.Location, site);
+        if (
+            typeCode != TypeCode.Object
+            && observation.Placement != Placement.Prologue
+            && code.IsInLoop(observation.Instruction)
+        )
+            recorder = [.. loopRecorders.CreateCode(recorder, siteIndex, isFloat)];
+        else
+            recorder.AddRange(Instruction.Create(OpCodes.Ldc_I4, siteIndex), call);
 
         if (observation.Placement == Placement.Prologue)
             code.Prologue.AddRange(recorder);
@@ -96,13 +118,13 @@ internal sealed class RecorderInserter
             code.InsertAfter(observation.Instruction, [.. recorder]);
     }
 
-    private Instruction? CreateRecorderCall(TypeReference type, TypeCode typeCode, bool isInLoop)
+    private Instruction? CreateRecorderCall(TypeReference type, TypeCode typeCode)
     {
         var types = runtime.Types;
         if (typeCode is TypeCode.Single or TypeCode.Double)
             return runtime.CreateCall(
                 typeof(Recorder),
-                isInLoop ? nameof(Recorder.RecordFloatInLoop) : nameof(Recorder.RecordFloat),
+                nameof(Recorder.RecordFloat),
                 types.Void,
                 types.Double,
                 types.Int32
@@ -110,7 +132,7 @@ internal sealed class RecorderInserter
         if (typeCode != TypeCode.Object)
             return runtime.CreateCall(
                 typeof(Recorder),
-                isInLoop ? nameof(Recorder.RecordIntegerInLoop) : nameof(Recorder.RecordInteger),
+                nameof(Recorder.RecordInteger),
                 types.Void,
                 types.Int64,
                 types.Int32

@@ -36,7 +36,7 @@ internal sealed class InlineValueTable
     public SiteHistory[] DiscardedHistories =>
         field ??= Array.ConvertAll(Histories, history => new SiteHistory(history.Site, language)
         {
-            Count = SiteHistory.FirstValueCount,
+            HasFirstValues = true,
         });
 
     public long NextSendTime { get; private set; } = Environment.TickCount64 + FirstDelayMs;

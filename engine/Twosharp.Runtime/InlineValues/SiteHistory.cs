@@ -4,7 +4,7 @@ using Twosharp.Runtime.Formatting;
 namespace Twosharp.Runtime.InlineValues;
 
 /// <summary>The first values, the last value and the number of values that one site has recorded.</summary>
-internal sealed class SiteHistory(RecordingSite site, ProgramLanguage language)
+public sealed class SiteHistory(RecordingSite site, ProgramLanguage language)
 {
     public const int FirstValueCount = 5;
 
@@ -13,6 +13,7 @@ internal sealed class SiteHistory(RecordingSite site, ProgramLanguage language)
     private const int LaterValueLength = 80;
 
     public long Count;
+    public bool HasFirstValues;
     public long LastInteger;
     public double LastFloat;
     public object? LastObject;
@@ -25,6 +26,7 @@ internal sealed class SiteHistory(RecordingSite site, ProgramLanguage language)
     [MethodImpl(MethodImplOptions.NoInlining)]
     public void KeepLastValue()
     {
+        HasFirstValues = Count == FirstValueCount;
         FirstValues.Add(FormatLastValue());
         // The program expects an object that it no longer references to be collected.
         LastObject = null;
