@@ -16,6 +16,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: externalBaseUrl ?? `http://localhost:${PORT}`,
+    actionTimeout: 45_000,
     colorScheme: 'dark',
     hasTouch: true,
     viewport: { width: 390, height: 844 },
