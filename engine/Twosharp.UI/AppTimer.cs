@@ -1,5 +1,4 @@
 using System.Diagnostics;
-using Twosharp.Hosting;
 
 namespace Twosharp.UI;
 
@@ -31,7 +30,7 @@ public sealed class AppTimer
         if (IsRunning)
             return;
         cancellation = new CancellationTokenSource();
-        RunTicks(cancellation.Token, ProgramRun.Current.GetState<RunLifetime>());
+        RunTicks(cancellation.Token);
     }
 
     /// <summary>Stops the timer. It can be started again.</summary>
@@ -42,7 +41,7 @@ public sealed class AppTimer
     }
 
     // The method is async void so that an exception in tick reaches the runner and crashes the program.
-    private async void RunTicks(CancellationToken stopToken, RunLifetime lifetime)
+    private async void RunTicks(CancellationToken stopToken)
     {
         var clock = Stopwatch.StartNew();
         var dueMilliseconds = 0.0;
@@ -56,16 +55,9 @@ public sealed class AppTimer
                 TimeSpan.FromMilliseconds(Math.Ceiling(dueMilliseconds - now)),
                 CancellationToken.None
             );
-            if (stopToken.IsCancellationRequested || lifetime.HasEnded)
+            if (stopToken.IsCancellationRequested)
                 return;
             tick();
         }
-    }
-
-    private sealed class RunLifetime : IDisposable
-    {
-        public bool HasEnded { get; private set; }
-
-        public void Dispose() => HasEnded = true;
     }
 }

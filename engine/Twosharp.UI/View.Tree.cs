@@ -58,13 +58,7 @@ public abstract partial class View
     protected internal virtual void PrepareToWrite() { }
 
     /// <summary>Sends the view to the app again when the program next sleeps, awaits or returns.</summary>
-    protected internal void Invalidate()
-    {
-        if (IsDirty || tree is null)
-            return;
-        IsDirty = true;
-        tree.EnqueueDirtyView(this);
-    }
+    protected internal void Invalidate() => tree?.MarkDirty(this);
 
     /// <summary>Assigns a property's field and invalidates the view. Returns whether the value changed.</summary>
     protected bool Set<T>(ref T storage, T value)

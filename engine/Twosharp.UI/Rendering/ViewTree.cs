@@ -6,12 +6,17 @@ namespace Twosharp.UI.Rendering;
 internal sealed class ViewTree
 {
     private const string Channel = "views";
+    private const int RateWindowMilliseconds = 50;
+    private const int MaximumPatchCountInWindow = 6;
 
     private readonly IProgramRun run = ProgramRun.Current;
     private readonly Dictionary<int, View> attachedViews = [];
     private readonly List<View> dirtyViews = [];
     private Window? window;
     private int lastViewId;
+    private bool isFlushScheduled;
+    private long rateWindowStart;
+    private int patchCountInWindow;
 
     public static ViewTree Current => ProgramRun.Current.GetState<ViewTree>();
 
@@ -36,11 +41,45 @@ internal sealed class ViewTree
 
     public void Unregister(int viewId) => attachedViews.Remove(viewId);
 
-    public void EnqueueDirtyView(View view)
+    public void MarkDirty(View view)
     {
-        dirtyViews.Add(view);
-        if (dirtyViews.Count == 1)
-            run.ScheduleFlush(SendPatch);
+        if (!view.IsDirty)
+            dirtyViews.Add(view);
+        view.IsDirty = true;
+        ScheduleFlush();
+    }
+
+    private void ScheduleFlush()
+    {
+        if (isFlushScheduled)
+            return;
+        isFlushScheduled = true;
+        run.ScheduleFlush(Flush);
+    }
+
+    /// <summary>Sends a patch, unless the program changes its views faster than the app can draw them.</summary>
+    private void Flush()
+    {
+        var now = Environment.TickCount64;
+        if (now - rateWindowStart >= RateWindowMilliseconds)
+            (rateWindowStart, patchCountInWindow) = (now, 0);
+        if (++patchCountInWindow == MaximumPatchCountInWindow + 1)
+            ScheduleFlushInNextWindow();
+        try
+        {
+            if (patchCountInWindow <= MaximumPatchCountInWindow && dirtyViews.Count > 0)
+                SendPatch();
+        }
+        finally
+        {
+            isFlushScheduled = false;
+        }
+    }
+
+    private async void ScheduleFlushInNextWindow()
+    {
+        await Task.Delay(RateWindowMilliseconds);
+        ScheduleFlush();
     }
 
     private void SendPatch()
