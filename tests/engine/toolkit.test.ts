@@ -12,7 +12,8 @@ const engine = createSharedEngine();
 const references = ['Twosharp.NativeUI', 'Twosharp.Drawing', 'Twosharp.Devices'];
 const usings = [...references, 'Twosharp.UI'].map((name) => `using ${name};`).join(' ');
 
-const openScript = (code) => ProgramScreen.open(engine, createCSharpScript(`${usings} ${code}`, { references }));
+const openScript = (code) =>
+  ProgramScreen.open(engine, createCSharpScript(`${usings} ${code}`, { references }));
 const getShapes = (screen) => screen.findAll('canvasLayer').flatMap((layer) => layer.properties.shapes);
 const replyToDevices = (reply) => onTestFinished(answerDeviceCalls(engine, reply));
 
@@ -50,7 +51,11 @@ describe('Twosharp.UI', () => {
         throw new InvalidOperationException("No luck");
       }));`);
     await screen.tap('Go');
-    expect(screen.result.runState).toMatchObject({ state: 'crashed', line: 3, error: expect.stringContaining('No luck') });
+    expect(screen.result.runState).toMatchObject({
+      state: 'crashed',
+      line: 3,
+      error: expect.stringContaining('No luck'),
+    });
   });
 
   test('moves a view that is added to a second layout', async () => {
@@ -97,7 +102,9 @@ describe('Twosharp.UI', () => {
   });
 
   test('pushes and pops pages, but never the first one', async () => {
-    const screen = await openScript('App.Show(new Label("first")); App.Pop(); App.Push(new Label("second"));');
+    const screen = await openScript(
+      'App.Show(new Label("first")); App.Pop(); App.Push(new Label("second"));',
+    );
     expect(screen.labels).toEqual(['first', 'second']);
     await screen.send(screen.find('window'), 'back');
     expect(screen.labels).toEqual(['first']);
@@ -187,7 +194,11 @@ describe('Twosharp.Drawing', () => {
 
   test.each([
     ['bars', 'AddBars(["a", "b"], [1500, 4000])', ['0', '1k', '2k', '3k', '4k', 'a', 'b']],
-    ['a line with a gap', 'AddLine([0, double.NaN, 0.4])', ['0', '0.1', '0.2', '0.3', '0.4', '0', '0.5', '1', '1.5', '2']],
+    [
+      'a line with a gap',
+      'AddLine([0, double.NaN, 0.4])',
+      ['0', '0.1', '0.2', '0.3', '0.4', '0', '0.5', '1', '1.5', '2'],
+    ],
     ['no data', 'Clear()', ['0', '0.2', '0.4', '0.6', '0.8', '1', '0', '0.2', '0.4', '0.6', '0.8', '1']],
   ])('labels the axes of a plot with %s', async (_name, call, expected) => {
     const screen = await openScript(`App.Show(new Plot().${call});`);
@@ -236,7 +247,9 @@ describe('Twosharp.Devices', () => {
   test('crashes with a readable exception when a sensor is denied', async () => {
     replyToDevices('denied Not allowed.');
     const screen = await openScript('Sensors.Accelerometer.Start(_ => { });');
-    await expect.poll(() => screen.result.runState.error, { timeout: 30_000 }).toMatch(/PermissionException.*Not allowed\./);
+    await expect
+      .poll(() => screen.result.runState.error, { timeout: 30_000 })
+      .toMatch(/PermissionException.*Not allowed\./);
   });
 
   test('reads heart rate samples for a range in Unix milliseconds', async () => {

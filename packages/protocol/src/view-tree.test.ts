@@ -3,7 +3,13 @@ import { describe, expect, test } from 'vitest';
 
 import { applyViewPatch, VIEW_TREE_LIMITS, ViewPatchError } from './view-tree';
 
-const createNode = (id, type, properties, childIds = [], style = {}) => ({ id, type, style, properties, childIds });
+const createNode = (id, type, properties, childIds = [], style = {}) => ({
+  id,
+  type,
+  style,
+  properties,
+  childIds,
+});
 const createContainer = (id, childIds = []) => createNode(id, 'content', {}, childIds);
 const createImage = (id, uri) => createNode(id, 'image', { uri, aspect: 0 });
 const createLayer = (id, ...paths) =>
@@ -22,7 +28,10 @@ describe('a valid patch', () => {
   });
 
   test('drops the views that the root no longer reaches', () => {
-    const tree = applyViewPatch(null, createPatch(createContainer(1, [2]), createContainer(2, [3]), createContainer(3)));
+    const tree = applyViewPatch(
+      null,
+      createPatch(createContainer(1, [2]), createContainer(2, [3]), createContainer(3)),
+    );
     expect([...applyViewPatch(tree, createPatch(createContainer(1))).nodes.keys()]).toEqual([1]);
   });
 
@@ -42,7 +51,11 @@ test.each([
   ['null', 'null', /no list of views/],
   ['an unknown type', createPatch(createNode(1, 'constructor', {})), /views\.0\.type/],
   ['a missing property', createPatch(createNode(1, 'page', {})), /properties\.title/],
-  ['a colour that is not hexadecimal', createPatch(createNode(1, 'content', {}, [], { backgroundColor: 'red' })), /backgroundColor/],
+  [
+    'a colour that is not hexadecimal',
+    createPatch(createNode(1, 'content', {}, [], { backgroundColor: 'red' })),
+    /backgroundColor/,
+  ],
   ['an image that is not inline', createPatch(createImage(1, 'file:///photo.png')), /uri/],
   ['an SVG image', createPatch(createImage(1, 'data:image/svg+xml;base64,AAAA')), /uri/],
   ['a truncated path', createPatch(createLayer(1, [0, 5])), /path/],
@@ -50,13 +63,20 @@ test.each([
   ['a child that was never described', createPatch(createContainer(1, [2])), /never described/],
   ['a cycle', createPatch(createContainer(1, [2]), createContainer(2, [1])), /more than once/],
   ['a view with two parents', createPatch(createContainer(1, [2, 2]), createContainer(2)), /more than once/],
-  ['deep nesting', createPatch(...createRange(1, 100).map((id) => createContainer(id, [id + 1]))), /48 levels/],
+  [
+    'deep nesting',
+    createPatch(...createRange(1, 100).map((id) => createContainer(id, [id + 1]))),
+    /48 levels/,
+  ],
   ['too many views', createPatch(...createRange(1, 5001).map((id) => createContainer(id))), /5,000 views/],
   ['too many shapes', createPatch(createLayer(1, ...createRange(0, 20_001).map(() => []))), /20,000 shapes/],
   ['too many characters', ' '.repeat(VIEW_TREE_LIMITS.characterCount + 1), /8,000,000 characters/],
   [
     'too many scenes',
-    createPatch(createContainer(1, createRange(2, 5)), ...createRange(2, 5).map((id) => createNode(id, 'scene', { sceneId: id }))),
+    createPatch(
+      createContainer(1, createRange(2, 5)),
+      ...createRange(2, 5).map((id) => createNode(id, 'scene', { sceneId: id })),
+    ),
     /4 game scenes/,
   ],
 ])('refuses %s', (_name, payload, reason) => {
@@ -66,7 +86,9 @@ test.each([
 test('refuses a tree that outgrows the size limit over several patches', () => {
   const uri = `data:image/png;base64,${'A'.repeat(5_000_000)}`;
   const tree = applyViewPatch(null, createPatch(createContainer(1, [2]), createImage(2, uri)));
-  expect(() => applyViewPatch(tree, createPatch(createContainer(1, [2, 3]), createImage(3, uri)))).toThrow(/characters/);
+  expect(() => applyViewPatch(tree, createPatch(createContainer(1, [2, 3]), createImage(3, uri)))).toThrow(
+    /characters/,
+  );
 });
 
 test('throws nothing but ViewPatchError for arbitrary JSON', () => {
@@ -77,7 +99,10 @@ test('throws nothing but ViewPatchError for arbitrary JSON', () => {
     properties: fc.jsonValue(),
     childIds: fc.array(fc.nat(3)),
   });
-  const payload = fc.oneof(fc.json(), fc.array(node).map((views) => createPatch(...views)));
+  const payload = fc.oneof(
+    fc.json(),
+    fc.array(node).map((views) => createPatch(...views)),
+  );
   const isHandled = (text) => {
     try {
       return applyViewPatch(null, text).nodes.has(1);

@@ -1,6 +1,12 @@
 import { DEVICES_CHANNEL } from '@twosharp/protocol/devices';
 import { applyViewPatch, type ViewTree } from '@twosharp/protocol/view-tree';
-import { formatViewEvent, type ViewEvent, type ViewNodeOf, VIEWS_CHANNEL, type ViewType } from '@twosharp/protocol/views';
+import {
+  formatViewEvent,
+  type ViewEvent,
+  type ViewNodeOf,
+  VIEWS_CHANNEL,
+  type ViewType,
+} from '@twosharp/protocol/views';
 
 import type { ProgramInput } from './programs';
 import type { RunResult } from './run-result';
@@ -51,7 +57,10 @@ export class ProgramScreen {
     const node = this.findAll(type).find(
       ({ properties }) => text === undefined || ('text' in properties && properties.text === text),
     );
-    if (!node) throw new Error(`The screen has no ${type} ${text ?? ''}. Run state: ${JSON.stringify(this.result.runState)}`);
+    if (!node)
+      throw new Error(
+        `The screen has no ${type} ${text ?? ''}. Run state: ${JSON.stringify(this.result.runState)}`,
+      );
     return node;
   }
 
@@ -59,7 +68,11 @@ export class ProgramScreen {
   waitForPatch(): Promise<void> {
     return new Promise((resolve) => {
       const unsubscribe = this.engine.subscribe((message) => {
-        if (message.type !== 'runState' && !(message.type === 'programMessage' && message.channel === VIEWS_CHANNEL)) return;
+        if (
+          message.type !== 'runState' &&
+          !(message.type === 'programMessage' && message.channel === VIEWS_CHANNEL)
+        )
+          return;
         unsubscribe();
         resolve();
       });
@@ -86,6 +99,11 @@ export class ProgramScreen {
 export function answerDeviceCalls(engine: TestEngine, reply: string): () => void {
   return engine.subscribe((message) => {
     if (message.type === 'programMessage' && message.channel === DEVICES_CHANNEL && message.callId)
-      void engine.send({ type: 'programEvent', channel: DEVICES_CHANNEL, payload: reply, callId: message.callId });
+      void engine.send({
+        type: 'programEvent',
+        channel: DEVICES_CHANNEL,
+        payload: reply,
+        callId: message.callId,
+      });
   });
 }
