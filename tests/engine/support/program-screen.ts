@@ -3,6 +3,7 @@ import { applyViewPatch, type ViewTree } from '@twosharp/protocol/view-tree';
 import {
   formatViewEvent,
   type ViewEvent,
+  type ViewNode,
   type ViewNodeOf,
   VIEWS_CHANNEL,
   type ViewType,
@@ -49,7 +50,8 @@ export class ProgramScreen {
     const { patches } = this;
     this.tree = patches.slice(this.appliedPatchCount).reduce(applyViewPatch, this.tree);
     this.appliedPatchCount = patches.length;
-    return [...(this.tree?.nodes.values() ?? [])].filter((node) => node.type === type) as ViewNodeOf<Type>[];
+    const nodes: ViewNode[] = [...(this.tree?.nodes.values() ?? [])];
+    return nodes.filter((node): node is ViewNodeOf<Type> => node.type === type);
   }
 
   /** Returns the first view of a type, or the first with the given text. */
