@@ -6,6 +6,7 @@ import {
   dragAcross,
   playProject,
 } from '../support/play';
+import { openSeededProject } from '../support/projects';
 
 const examples = {
   'ui/01-counter.csx': (view) => view.getByRole('button', { name: '+' }).click(),
@@ -79,6 +80,16 @@ test('play controls, the console drawer, a dialog and a crash', async ({ page })
   await view.getByRole('button', { name: 'Crash' }).click();
   await page.getByTestId('run-console-capsule').click();
   await captureScreenshots(page, 'play-crash-and-console');
+});
+
+test('play the program card and previews in Watch', async ({ page }) => {
+  await openSeededProject(page, createExampleSeed('ui/04-drawing-pad.csx'));
+  await page.getByRole('button', { name: 'Watch', exact: true }).click();
+  await expect(page.getByTestId('program-view')).toContainText('Sketch');
+  await page.getByRole('textbox', { name: /expression/i }).fill('new Plot().AddFunction(Math.Sin, 0, 9)');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('img', { name: 'Preview' })).toBeAttached();
+  await captureScreenshots(page, 'play-in-watch');
 });
 
 test('play permission prompt and settings', async ({ page }) => {

@@ -39,7 +39,11 @@ public abstract partial class View
             if (views[index].childViews is { } children)
                 views.AddRange(children);
         }
-        return ViewTree.CreatePatch(this, views);
+        // A snapshot numbers its views itself, so that watching a view never changes the ids of a run.
+        var ids = new Dictionary<View, int>(ReferenceEqualityComparer.Instance);
+        foreach (var view in views)
+            ids.Add(view, ids.Count + 1);
+        return ViewTree.CreatePatch(this, views, view => ids[view]);
     }
 
     /// <summary>Writes all the properties that the view's renderer needs.</summary>
@@ -115,10 +119,10 @@ public abstract partial class View
             OnEvent(name, value);
     }
 
-    internal void WriteNode(PropertyWriter writer)
+    internal void WriteNode(PropertyWriter writer, Func<View, int> getId)
     {
         writer.StartObject(null);
-        writer.Write("id", Id);
+        writer.Write("id", getId(this));
         writer.WriteUnescaped("type", RendererName);
         WriteNumber(writer, "sequence", lastEventSequence, 0);
         writer.StartObject("style");
@@ -129,7 +133,7 @@ public abstract partial class View
         writer.EndObject();
         writer.StartArray("childIds");
         for (var index = 0; index < childViews?.Count; index++)
-            writer.Write(null, childViews[index].Id);
+            writer.Write(null, getId(childViews[index]));
         writer.EndArray();
         writer.EndObject();
     }

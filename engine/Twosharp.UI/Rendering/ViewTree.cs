@@ -89,7 +89,10 @@ internal sealed class ViewTree
             // Preparing a view can attach more views, which extends the list.
             for (var index = 0; index < dirtyViews.Count; index++)
                 dirtyViews[index].PrepareToWrite();
-            run.Send(Channel, CreatePatch(Window, dirtyViews.FindAll(view => view.IsAttached)));
+            run.Send(
+                Channel,
+                CreatePatch(Window, dirtyViews.FindAll(view => view.IsAttached), view => view.Id)
+            );
         }
         finally
         {
@@ -99,13 +102,13 @@ internal sealed class ViewTree
         }
     }
 
-    public static string CreatePatch(View root, List<View> views)
+    public static string CreatePatch(View root, List<View> views, Func<View, int> getId)
     {
         var writer = new PropertyWriter();
-        writer.Write("rootId", root.Id);
+        writer.Write("rootId", getId(root));
         writer.StartArray("views");
         foreach (var view in views)
-            view.WriteNode(writer);
+            view.WriteNode(writer, getId);
         writer.EndArray();
         return writer.ToString();
     }

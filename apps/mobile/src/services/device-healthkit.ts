@@ -15,7 +15,8 @@ const quantityTypes = {
 } as const;
 
 function createFilter({ start, end }: TimeRange) {
-  return { date: { startDate: start, endDate: end } };
+  // Without `strictStartDate`, a sample that spans midnight would match both days.
+  return { date: { startDate: start, endDate: end, strictStartDate: true } };
 }
 
 export const healthKit: Health = {

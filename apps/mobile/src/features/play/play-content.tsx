@@ -51,14 +51,16 @@ export function PlayContent({ onClose }: { onClose: () => void }) {
 function ConsoleOrStatus({ onClose }: { onClose: () => void }) {
   const styles = useStyles();
   const status = useRunStore(getRunStatus);
+  const hasSession = useRunStore((state) => state.projectId !== null);
   const hasRun = useRunStore((state) => state.runState !== 'idle');
   const hasReturned = useRunStore((state) => state.exitCode !== null);
   const firstError = useRunStore((state) => state.diagnostics.find(({ severity }) => severity === 'error'));
   const run = useRunStore((state) => state.run);
   const hasOutput = useConsoleStore((state) => state.lines.length > 0 || state.inputKind !== null);
 
+  if (!hasSession) return <LoadingState label="Opening…" />;
   if (!hasRun && firstError && status === 'error') {
-    const message = `${firstError.path}, line ${firstError.line}: ${firstError.message}`;
+    const message = `${firstError.path}, line ${firstError.line}\n${firstError.message}`;
     return (
       <EmptyState icon="alert-circle-outline" title="The code has an error" message={message}>
         <Button label="Back to the code" variant="primary" onPress={onClose} />

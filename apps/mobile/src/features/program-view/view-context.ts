@@ -8,12 +8,13 @@ import type { ProgramViewState } from './program-view-store';
 export type ViewSource = Pick<
   ProgramViewState,
   'tree' | 'treeVersion' | 'isLive' | 'sendEvent' | 'recordUserActivation' | 'consumeUserActivation'
->;
+> & { isSnapshot?: true };
 type ViewSourceStore = Pick<StoreApi<ViewSource>, 'getState' | 'getInitialState' | 'subscribe'>;
 
 export function createSnapshotSource(tree: ViewSource['tree']): ViewSourceStore {
   return createStore<ViewSource>(() => ({
     tree,
+    isSnapshot: true,
     treeVersion: 0,
     isLive: false,
     sendEvent: () => undefined,
@@ -35,8 +36,8 @@ export interface ContentInsets {
 export const NO_INSETS: ContentInsets = { top: 0, bottom: 0 };
 export const ContentInsetsContext = createContext(NO_INSETS);
 
-/** How a parent lays a view out: along an axis, as its only content, or stretched over a grid cell. */
-export type Placement = 'column' | 'row' | 'content' | 'cell';
+/** How a parent lays a view out: along an axis, as a view's or a page's only content, or over a grid cell. */
+export type Placement = 'column' | 'row' | 'content' | 'page' | 'cell';
 
 export type RendererProps<Type extends ViewType> = NodeProps<ViewNodeOf<Type>>;
 

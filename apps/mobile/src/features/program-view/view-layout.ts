@@ -41,7 +41,8 @@ export function getLayoutStyle(node: ViewNode, placement: Placement): ViewStyle 
     );
     if (needsHeight) style.alignSelf = 'stretch';
   } else {
-    const fillsParent = placement === 'cell' || (placement === 'content' && containerTypes.has(node.type));
+    const isOnlyContent = placement === 'content' || placement === 'page';
+    const fillsParent = placement === 'cell' || (isOnlyContent && containerTypes.has(node.type));
     style.flexGrow = grow || Number(needsHeight || (fillsParent && !height));
     if (needsWidth) style.alignSelf = 'stretch';
   }

@@ -29,7 +29,7 @@ export function ViewPreview({ payload }: { payload: string }) {
   return (
     <ViewErrorBoundary resetKey={payload}>
       <View accessible role="img" aria-label="Preview" style={[styles.frame, isScreen && styles.screenFrame]}>
-        <ViewSourceContext value={source}>{renderViewNode(tree.rootId, 'content')}</ViewSourceContext>
+        <ViewSourceContext value={source}>{renderViewNode(tree.rootId, 'page')}</ViewSourceContext>
       </View>
     </ViewErrorBoundary>
   );

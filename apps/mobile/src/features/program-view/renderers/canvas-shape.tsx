@@ -8,7 +8,7 @@ import { useColorResolver } from '../view-colors';
 const textAnchors = ['start', 'middle', 'end', 'start'] as const;
 
 /** SVG text has a serif face by default in a browser, and the system's face on a device. */
-const FONT_FAMILY = Platform.select({ web: 'system-ui, sans-serif' });
+const FONT_FAMILY = Platform.select({ web: '-apple-system, Roboto, Helvetica, Arial, sans-serif' });
 
 export function CanvasShape({ shape }: { shape: Shape }) {
   const { transform } = shape.attributes;

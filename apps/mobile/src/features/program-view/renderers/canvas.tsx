@@ -17,7 +17,7 @@ export function CanvasRenderer({ node, placement }: RendererProps<'canvas'>) {
   const [box, setBox] = useState({ width: 0, height: 0 });
   const scale = Math.min(box.width / width, box.height / height);
   const naturalHeight = Math.min(MAX_NATURAL_HEIGHT, (box.width * height) / width);
-  const isFlexible = !!node.style.grow || placement === 'content';
+  const isFlexible = !!node.style.grow || placement === 'page';
   const minHeight = node.style.height
     ? 0
     : isFlexible

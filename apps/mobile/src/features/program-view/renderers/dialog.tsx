@@ -48,9 +48,10 @@ export function ActionSheetRenderer({ node }: RendererProps<'actionSheet'>) {
   const sendEvent = useTapEvent(node.id);
   const isLive = useViewSource((source) => source.isLive);
   const consumeUserActivation = useViewSource((source) => source.consumeUserActivation);
-  const [wasRequestedByTap] = useState(consumeUserActivation);
+  const treeVersion = useViewSource((source) => source.treeVersion);
+  const [tappedTreeVersion] = useState(() => (consumeUserActivation() ? treeVersion : null));
   const { title, buttons } = node.properties;
-  if (!wasRequestedByTap || !isLive) return <DialogRenderer node={node} />;
+  if (tappedTreeVersion !== treeVersion || !isLive) return <DialogRenderer node={node} />;
   return (
     <ActionSheet
       title={title}

@@ -1,10 +1,11 @@
 import { Image, StyleSheet, Text, View } from 'react-native';
 
+import { Icon } from '@/components/icon';
 import { SceneView } from '@/features/scene/scene-view';
 import { radius, typography } from '@/theme';
 
 import { CONTROL_COLOR, useColorResolver } from '../view-colors';
-import { type RendererProps } from '../view-context';
+import { type RendererProps, useViewSource } from '../view-context';
 
 const textAlignments = ['auto', 'center', 'right', 'justify'] as const;
 const resizeModes = ['contain', 'cover', 'stretch'] as const;
@@ -66,11 +67,19 @@ export function ImageRenderer({ node }: RendererProps<'image'>) {
 }
 
 export function SceneRenderer({ node }: RendererProps<'scene'>) {
+  // A scene draws in one view at a time, so a snapshot of it would take it from the live view.
+  if (useViewSource((source) => source.isSnapshot))
+    return (
+      <View style={styles.centered}>
+        <Icon name="game-controller-outline" size={40} color="checkboxBorderColor" />
+      </View>
+    );
   return <SceneView sceneId={node.properties.sceneId} />;
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  centered: { alignItems: 'center' },
   track: { overflow: 'hidden', borderRadius: radius.capsule },
   bar: { height: '100%', borderRadius: radius.capsule },
 });

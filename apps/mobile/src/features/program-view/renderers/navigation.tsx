@@ -74,7 +74,7 @@ export function PageRenderer({ node, renderChild }: RendererProps<'page'>) {
             hasHeader && !isEdgeToEdge && styles.underHeader,
           ]}
         >
-          {node.childIds.map((id) => renderChild(id, 'content'))}
+          {node.childIds.map((id) => renderChild(id, 'page'))}
         </View>
       </ScrollView>
     </View>

@@ -1,9 +1,13 @@
 import { use } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Stepper } from '@/components/stepper';
+import { IconButton } from '@/components/button';
+import { Text } from '@/components/text';
 import { useServices } from '@/services/services';
+import { radius } from '@/theme';
 
 import { TintedSlider } from '../tinted-slider';
+import { CONTROL_COLOR, useColorResolver } from '../view-colors';
 import { IsDisabledContext, type RendererProps, useInputValue } from '../view-context';
 
 /** Removes the binary rounding error of repeated steps, as in 0.1 + 0.2. */
@@ -40,16 +44,34 @@ export function SliderRenderer({ node }: RendererProps<'slider' | 'nativeSlider'
 
 export function StepperRenderer({ node }: RendererProps<'stepper'>) {
   const isDisabled = use(IsDisabledContext);
+  const resolveColor = useColorResolver();
   const { minimum, maximum, increment } = node.properties;
   const [value, sendValue] = useInputValue(node, 'number', node.properties.value);
+  const label = node.style.accessibilityLabel ?? 'value';
+  const changeBy = (difference: number) =>
+    sendValue(Math.min(maximum, Math.max(minimum, roundStepError(value + difference))));
   return (
-    <Stepper
-      label={node.style.accessibilityLabel ?? 'value'}
-      value={value}
-      minimum={isDisabled ? value : minimum}
-      maximum={isDisabled ? value : maximum}
-      step={increment}
-      onChange={(nextValue) => sendValue(roundStepError(nextValue))}
-    />
+    <View style={[styles.stepper, { backgroundColor: resolveColor(CONTROL_COLOR) }]}>
+      <IconButton
+        label={`Decrease ${label}`}
+        icon="remove"
+        disabled={isDisabled || value <= minimum}
+        onPress={() => changeBy(-increment)}
+      />
+      <Text variant="headline" aria-live="polite" style={styles.value}>
+        {value}
+      </Text>
+      <IconButton
+        label={`Increase ${label}`}
+        icon="add"
+        disabled={isDisabled || value >= maximum}
+        onPress={() => changeBy(increment)}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.field },
+  value: { flexGrow: 1, minWidth: 28, textAlign: 'center' },
+});
