@@ -1,4 +1,4 @@
-import BottomSheet from '@gorhom/bottom-sheet';
+import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { createContext, type ReactNode, use, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -28,11 +28,14 @@ interface PanelSheetProps {
 }
 
 /** A half or full bottom sheet that leaves the screen behind it usable. It is open while it is mounted. */
-export function PanelSheet({ onContainerHeightChange, style, ...props }: PanelSheetProps) {
+export function PanelSheet({ label, testID, onContainerHeightChange, style, ...props }: PanelSheetProps) {
   const [containerHeight, setContainerHeight] = useState(0);
   useBackButton(props.onClose);
   return (
     <View
+      role="region"
+      aria-label={label}
+      testID={testID}
       style={[useStyles().container, style]}
       onLayout={({ nativeEvent: { layout } }) => {
         setContainerHeight(layout.height);
@@ -57,17 +60,19 @@ function Handle() {
   );
 }
 
+/** The library's own background announces itself as a slider. */
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
 function MeasuredSheet({
   containerHeight,
-  label,
   isFull,
   onFullChange,
   onClose,
   header,
-  testID,
   children,
-}: PanelSheetProps & { containerHeight: number }) {
-  const styles = useStyles();
+}: Omit<PanelSheetProps, 'label' | 'testID'> & { containerHeight: number }) {
   const position = useSharedValue(containerHeight);
   const halfHeight = getHalfSheetHeight(containerHeight);
   // The library lays content out at the full height. Fitting it to the visible part keeps footers on screen.
@@ -89,13 +94,13 @@ function MeasuredSheet({
         enableContentPanningGesture={false}
         handleComponent={Handle}
         accessible={false}
-        backgroundStyle={styles.background}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={Background}
         onChange={(index) => index >= 0 && onFullChange(index === 1)}
         onClose={onClose}
       >
-        <Animated.View role="region" aria-label={label} testID={testID} style={contentStyle}>
-          {children}
-        </Animated.View>
+        <Animated.View style={contentStyle}>{children}</Animated.View>
       </BottomSheet>
     </HeaderContext>
   );
@@ -106,8 +111,6 @@ const useStyles = createStyles(({ colors }) => ({
   background: {
     borderTopLeftRadius: radius.pane,
     borderTopRightRadius: radius.pane,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
     borderWidth: metrics.hairline,
     borderColor: colors.outlineColor,
     backgroundColor: colors.panelBackground,

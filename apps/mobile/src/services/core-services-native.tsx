@@ -34,6 +34,8 @@ function WebPageView({ html, label, testID, onMessage, onTerminated, ref }: Page
       testID={testID}
       style={styles.page}
       scrollEnabled={false}
+      // On Android, this keeps a scroll view around the page from taking its drags.
+      nestedScrollEnabled
       bounces={false}
       overScrollMode="never"
       textZoom={100}

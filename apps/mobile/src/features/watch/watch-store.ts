@@ -9,6 +9,7 @@ import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
 import { defineProjectDocument } from '@/features/projects/storage/documents';
+import { getProgramViewStore } from '@/features/program-view/program-view-store';
 import { getRunStore } from '@/features/run/run-store';
 import { defineStore } from '@/state/define-store';
 
@@ -83,6 +84,7 @@ export const [useWatchStore, getWatchStore] = defineStore<WatchState>((services)
   const { engine } = services;
   const runStore = getRunStore(services);
   let loading = Promise.resolve();
+  let hasShownView = false;
 
   const sendEntry = (entry: WatchEntry) => engine.send({ type: 'watch', ...entry });
 
@@ -96,8 +98,9 @@ export const [useWatchStore, getWatchStore] = defineStore<WatchState>((services)
   function switchProject(projectId: string | null): void {
     if (get().entries.length > 0) engine.send({ type: 'removeWatch' });
     set(EMPTY_PROJECT_STATE);
+    hasShownView = false;
     if (projectId) loading = loadEntries(projectId);
-    else set({ isOpen: false });
+    else set({ isOpen: false, isFull: false });
   }
 
   async function saveEntries(): Promise<void> {
@@ -124,6 +127,12 @@ export const [useWatchStore, getWatchStore] = defineStore<WatchState>((services)
   });
   runStore.subscribe(({ projectId }, previous) => {
     if (projectId !== previous.projectId) switchProject(projectId);
+  });
+  // A program's view is drawn only here, so a session's first view opens the panel.
+  getProgramViewStore(services).subscribe(({ tree }) => {
+    if (!tree || hasShownView) return;
+    hasShownView = true;
+    set({ isOpen: true });
   });
   const { projectId } = runStore.getState();
   if (projectId) loading = loadEntries(projectId);
