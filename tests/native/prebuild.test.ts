@@ -103,6 +103,11 @@ describe('Android', () => {
     expect(permissions.filter((name) => !expectedPattern.test(name))).toEqual([]);
   });
 
+  it('has no network permission in a release', async () => {
+    const releaseManifest = await readProjectFile('android/app/src/release/AndroidManifest.xml');
+    expect(releaseManifest).toMatch(/android\.permission\.INTERNET"\s+tools:node="remove"/);
+  });
+
   it('keeps its activity through rotation and resizing', async () => {
     const manifest = await readManifest();
     expect(manifest).toMatch(/android:configChanges="[^"]*orientation\|screenSize\|screenLayout/);

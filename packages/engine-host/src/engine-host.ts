@@ -54,6 +54,7 @@ export class EngineHost {
       files: platform.files,
       emit,
       callCompiler: async (method, json, supersedeKey) => {
+        if (this.isDisposed) throw new Error('The engine was disposed.');
         if (!this.scheduler.runningBuild) throw new Error('No program has run yet.');
         const { language, json: requiredBuildJson } = this.scheduler.runningBuild;
         return compilers[language].enqueue({
