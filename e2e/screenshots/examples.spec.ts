@@ -16,7 +16,7 @@ test('the Examples screen', async ({ page }) => {
   await page.getByRole('button', { name: 'Games' }).click();
   await captureScreenshots(page, 'examples-games');
 
-  await page.getByRole('button', { name: 'All' }).click();
+  await page.getByRole('button', { name: 'All', exact: true }).click();
   await page.getByRole('button', { name: 'Only F#' }).click();
   await setDiskFull(page, true);
   await page.getByTestId('example-unions').click();

@@ -1,5 +1,5 @@
 // Variables
-// Name a value and watch it appear beside the line.
+// Name a value and see it beside the line.
 
 // Try: change the number of guests.
 var guests = 6;

@@ -1,5 +1,5 @@
 // Values and functions
-// Name values with let, then build functions from them.
+// Name values and functions with let.
 
 // Try: change the temperature.
 let celsius = 21.0

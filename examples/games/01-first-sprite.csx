@@ -28,7 +28,7 @@ for (var i = 0; i < 40; i++)
 rocket.Add(new EmitterNode(Colors.Orange)
 {
     Y = -44, Direction = -90, Spread = 30,
-    Speed = 160, Size = 18,
+    Speed = 160, Size = 18, ZIndex = -1,
 });
 rocket.MoveTo(180, 320);
 scene.Add(rocket);

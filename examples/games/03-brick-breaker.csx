@@ -22,7 +22,9 @@ var ball = new CircleNode(8)
 {
     Body = Body.Dynamic(bounce: 1, friction: 0),
 };
-ball.Add(new EmitterNode(Colors.Cyan));
+var trail = new EmitterNode(Colors.Cyan);
+trail.ZIndex = -1;
+ball.Add(trail);
 var label = new LabelNode { X = 180, Y = 600 };
 scene.Add(paddle, ball, label);
 

@@ -1,5 +1,5 @@
 // Island
-// Shape a terrain with maths. Tap to plant trees.
+// Shape a terrain, then tap to plant trees.
 #r "Twosharp.Game3D"
 using Twosharp.Game3D;
 using Twosharp.Scenes;

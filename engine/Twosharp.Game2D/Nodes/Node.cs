@@ -30,7 +30,7 @@ public class Node : SceneNode<Node>
         }
     }
 
-    /// <summary>The drawing order among the parent's children: higher is in front. Equal ones are drawn in the order added.</summary>
+    /// <summary>The drawing order among the parent's children: higher is in front, and below 0 is behind the parent.</summary>
     public int ZIndex
     {
         get;

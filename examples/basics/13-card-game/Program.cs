@@ -1,5 +1,5 @@
 // Card game
-// A project with several files and a namespace.
+// A project with several files.
 
 // Card and Deck are in the Cards folder.
 using Cards;

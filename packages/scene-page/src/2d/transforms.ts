@@ -43,7 +43,7 @@ export function getLocalTransform({ position, rotation, scale }: SceneNode): Tra
 
 type NodeVisitor = (node: SceneNode, transform: Transform, opacity: number) => void;
 
-/** Visits `node` and its visible descendants from back to front. */
+/** Visits `node` and its visible descendants from back to front. A child with a negative `zIndex` is behind it. */
 export function visitNodes(
   node: SceneNode,
   parentTransform: Transform,
@@ -53,10 +53,10 @@ export function visitNodes(
   const opacity = parentOpacity * node.opacity;
   if (opacity === 0) return;
   const transform = multiply(parentTransform, getLocalTransform(node));
-  visit(node, transform, opacity);
-  if (node.children.size === 0) return;
-  const children = [...node.children].sort(
-    (first, second) => (first.description.zIndex ?? 0) - (second.description.zIndex ?? 0),
-  );
-  for (const child of children) visitNodes(child, transform, visit, opacity);
+  if (node.children.size === 0) return visit(node, transform, opacity);
+  const getZIndex = (other: SceneNode) => (other === node ? -0.5 : (other.description.zIndex ?? 0));
+  for (const other of [node, ...node.children].sort((first, second) => getZIndex(first) - getZIndex(second))) {
+    if (other === node) visit(node, transform, opacity);
+    else visitNodes(other, transform, visit, opacity);
+  }
 }

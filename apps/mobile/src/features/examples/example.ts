@@ -2,10 +2,10 @@ import type { Language, ProgramFile } from '@twosharp/protocol/program';
 
 /** Each id is a directory of `examples/`. */
 export const EXAMPLE_CATEGORIES = [
-  { id: 'basics', title: 'Language basics' },
   { id: 'ui', title: 'UI' },
   { id: 'games', title: 'Games' },
   { id: 'sensors', title: 'Sensors' },
+  { id: 'basics', title: 'Language basics' },
 ] as const;
 export type ExampleCategory = (typeof EXAMPLE_CATEGORIES)[number]['id'];
 
