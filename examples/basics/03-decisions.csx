@@ -8,7 +8,7 @@ var isRaining = false;
 // && means "and", || "or", and ! "not".
 var isDaytime = hour >= 7 && hour < 20;
 
-// Only the branch that runs shows a value.
+// Only the branch that runs has values.
 string plan;
 if (!isDaytime)
     plan = "count the stars";
@@ -17,7 +17,7 @@ else if (isRaining)
 else
     plan = "go to the park";
 
-// switch takes the first case that matches.
+// switch takes the first case to fit.
 var greeting = hour switch
 {
     < 5 => "Good night",
@@ -26,4 +26,5 @@ var greeting = hour switch
     _ => "Good evening",
 };
 
-Console.WriteLine($"{greeting}! Let's {plan}.");
+Console.WriteLine($"{greeting}!");
+Console.WriteLine($"Let's {plan}.");

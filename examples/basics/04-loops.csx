@@ -4,17 +4,19 @@
 // Try: grow a taller tree.
 var height = 6;
 
-// for counts: start; keep going while; step.
+// for counts: start; test; step.
 for (var row = 0; row < height; row++)
 {
-    var gap = new string(' ', height - row);
-    var leaves = new string('*', row * 2 + 1);
+    var gap = "".PadLeft(height - row);
+    var width = row * 2 + 1;
+    var leaves = new string('*', width);
     Console.WriteLine(gap + leaves);
 }
-Console.WriteLine("|".PadLeft(height + 1));
+Console.Write("".PadLeft(height));
+Console.WriteLine("|");
 
-// while repeats as long as its test is true.
-// How often must paper be folded in half
+// while repeats until its test fails.
+// How many times must paper be folded
 // before it reaches the Moon?
 var metres = 0.0001;
 var folds = 0;
@@ -23,4 +25,4 @@ while (metres < 384_400_000)
     metres *= 2;
     folds++;
 }
-Console.WriteLine($"Just {folds} folds.");
+Console.WriteLine($"{folds} folds!");

@@ -5,17 +5,17 @@
 // a result. This one returns a bool.
 bool IsPrime(int number)
 {
-    for (var d = 2; d * d <= number; d++)
+    for (var d = 2; d < number; d++)
     {
-        // % gives the remainder of a division.
+        // % is a division's remainder.
         if (number % d == 0)
             return false;
     }
     return number > 1;
 }
 
-// A method may call itself. With =>, its
-// body is a single expression.
+// A method may call itself. After =>,
+// its body is a single expression.
 long Factorial(int n) =>
     n <= 1 ? 1 : n * Factorial(n - 1);
 
@@ -24,5 +24,8 @@ var year = 2027;
 var isPrimeYear = IsPrime(year);
 
 var orders = Factorial(10);
-Console.WriteLine($"Prime: {isPrimeYear}");
-Console.WriteLine($"10 books, {orders} orders");
+Console.WriteLine(isPrimeYear
+    ? $"{year} is prime."
+    : $"{year} is not prime.");
+Console.WriteLine("10 books line up");
+Console.WriteLine($"in {orders} ways");

@@ -10,16 +10,17 @@ List<string> votes =
 ];
 votes.Add("curry");
 
-// A dictionary finds a value by its key.
-var counts = new Dictionary<string, int>();
+// A dictionary finds values by key.
+Dictionary<string, int> counts = [];
 foreach (var vote in votes)
 {
-    var count = counts.GetValueOrDefault(vote);
-    counts[vote] = count + 1;
+    counts.TryAdd(vote, 0);
+    counts[vote]++;
 }
 
 foreach (var (food, count) in counts)
 {
-    var bar = new string('█', count * 3);
-    Console.WriteLine($"{food,-6} {bar}");
+    var bar = new string('█', count);
+    Console.Write(food.PadRight(7));
+    Console.WriteLine(bar);
 }

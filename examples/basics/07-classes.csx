@@ -11,8 +11,8 @@ tom.Play();
 tom.Feed(30);
 tom.Play();
 
-// Open Watch and add rex. You can call his
-// methods there while the program runs.
+// Open Watch and add rex. You can call
+// his methods while the program runs.
 var energyLeft = rex.Energy;
 
 class Pet(string name, int energy)
@@ -20,23 +20,31 @@ class Pet(string name, int energy)
     public string Name { get; } = name;
 
     // Only this class can change it.
-    public int Energy { get; private set; }
-        = energy;
+    public int Energy
+    {
+        get; private set;
+    } = energy;
 
     public void Feed(int grams)
     {
         Energy += grams;
-        Console.WriteLine($"{Name} eats.");
+        Say("Yum.");
     }
 
     public void Play()
     {
         if (Energy < 20)
         {
-            Console.WriteLine($"{Name} naps.");
+            Say("Zzz...");
             return;
         }
         Energy -= 20;
-        Console.WriteLine($"{Name} plays!");
+        Say("Again, again!");
+    }
+
+    private void Say(string words)
+    {
+        Console.Write($"{Name}: ");
+        Console.WriteLine(words);
     }
 }

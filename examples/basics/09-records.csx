@@ -2,21 +2,22 @@
 // Describe data, then match on its shape.
 
 // Try: make the parcel heavier.
-var parcel = new Parcel("Oslo", 1.5, false);
+var parcel = new Parcel("Oslo", 1.5);
 
-// "with" makes a copy with some changes.
-var rushed = parcel with { IsExpress = true };
+// "with" makes a changed copy.
+var rushed =
+    parcel with { IsExpress = true };
 
-// Records are equal when their values are.
-var twin = new Parcel("Oslo", 1.5, false);
+// Records with equal values are equal.
+var twin = new Parcel("Oslo", 1.5);
 var isSame = parcel == twin;
 
 var price = GetPrice(parcel);
 var rushedPrice = GetPrice(rushed);
 Console.WriteLine(parcel);
-Console.WriteLine($"{price} or {rushedPrice}");
+Console.WriteLine($"Price: {price}");
 
-// A pattern tests an object's properties.
+// A pattern tests properties.
 int GetPrice(Parcel item) => item switch
 {
     { Kilos: > 20 } => 40,
@@ -26,4 +27,6 @@ int GetPrice(Parcel item) => item switch
 };
 
 record Parcel(
-    string City, double Kilos, bool IsExpress);
+    string City,
+    double Kilos,
+    bool IsExpress = false);

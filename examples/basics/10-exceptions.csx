@@ -1,9 +1,9 @@
 // Exceptions
 // Catch what goes wrong and carry on.
 
-// Try: add "99999999999". Nothing catches
-// that one, so the editor shows the crash.
-string[] answers = ["4", "0", "six", "3"];
+// Try: add "99999999999". Nothing
+// catches that, so the program crashes.
+string[] answers = ["4", "0", "six"];
 
 int ShareSweets(string people) =>
     24 / int.Parse(people);
@@ -14,7 +14,7 @@ foreach (var answer in answers)
     try
     {
         var each = ShareSweets(answer);
-        Console.WriteLine($"{each} each");
+        Console.WriteLine(each);
     }
     catch (FormatException)
     {

@@ -1,13 +1,12 @@
 // Async and await
 // Wait for several slow things at once.
 
-async Task<string> Cook(string dish, int ms)
+async Task Cook(string dish, int ms)
 {
-    Console.WriteLine($"Starting the {dish}");
-    // await lets other work run meanwhile.
+    Console.WriteLine($"Start {dish}");
+    // await lets other work run.
     await Task.Delay(ms);
-    Console.WriteLine($"Finished the {dish}");
-    return dish;
+    Console.WriteLine($"Serve {dish}");
 }
 
 // Calling an async method starts it.
@@ -17,6 +16,6 @@ var toast = Cook("toast", 300);
 var tea = Cook("tea", 600);
 
 // This takes 900 ms, not 1,800.
-var meal = await Task.WhenAll(eggs, toast, tea);
+await Task.WhenAll(eggs, toast, tea);
 
-Console.WriteLine(string.Join(" + ", meal));
+Console.WriteLine("Breakfast!");

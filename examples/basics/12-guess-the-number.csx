@@ -1,21 +1,22 @@
 // Guess the number
 // Read what the player types in the console.
 
-// Try: 1000 needs only three more guesses.
+// Try: 1000 takes three more guesses.
 var highest = 100;
-var secret = Random.Shared.Next(1, highest + 1);
+var secret =
+    Random.Shared.Next(1, highest + 1);
 
-Console.WriteLine($"Guess from 1 to {highest}");
+Console.WriteLine($"1 to {highest}?");
 
 var tries = 0;
 var guess = 0;
 while (guess != secret)
 {
-    // The program waits here for a line.
+    // The program waits for a line.
     var line = Console.ReadLine();
     if (!int.TryParse(line, out guess))
     {
-        Console.WriteLine("Digits, please.");
+        Console.WriteLine("A number?");
         continue;
     }
 
@@ -26,4 +27,4 @@ while (guess != secret)
         Console.WriteLine("Lower!");
 }
 
-Console.WriteLine($"Got it in {tries}!");
+Console.WriteLine($"{tries} tries!");

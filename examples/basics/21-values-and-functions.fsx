@@ -4,7 +4,7 @@
 // Try: change the temperature.
 let celsius = 21.0
 
-// The grey text is the value of each line.
+// The grey text is each line's value.
 let fahrenheit = celsius * 1.8 + 32.0
 
 // A function is a let with parameters.
@@ -13,10 +13,10 @@ let toKelvin degrees = degrees + 273.15
 // Calling one needs no brackets.
 let kelvin = toKelvin celsius
 
-// if gives a value, like everything in F#.
+// In F#, even if gives a value.
 let advice =
     if celsius < 12.0 then "Take a coat"
-    elif celsius < 24.0 then "Just right"
+    elif celsius < 24.0 then "Lovely"
     else "Find some shade"
 
 printfn "%.0f °F. %s." fahrenheit advice

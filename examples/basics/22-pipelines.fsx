@@ -4,7 +4,7 @@
 // Try: count to 20.
 let numbers = [ 1 .. 10 ]
 
-// |> passes a value on to the next function.
+// |> passes a value to the next step.
 let oddSquares =
     numbers
     |> List.filter (fun n -> n % 2 = 1)
@@ -12,10 +12,11 @@ let oddSquares =
 
 let total = List.sum oddSquares
 
-// A list never changes. :: makes a new one
-// with an extra item in front.
+// A list never changes. :: makes a new
+// one with an extra item in front.
 let longer = 0 :: numbers
 
 for square in oddSquares do
-    let bar = String.replicate (square / 4) "█"
+    let size = square / 4
+    let bar = String.replicate size "█"
     printfn "%3d %s" square bar

@@ -21,9 +21,9 @@ let describe names =
     | [] -> "Nobody is here"
     | [ one ] -> $"{one} is alone"
     | first :: rest ->
-        $"{first} and {List.length rest} more"
+        $"{first} + {rest.Length} more"
 
-let party = describe [ "Ada"; "Bo"; "Cy" ]
+let party = describe [ "Ada"; "Bo" ]
 
 for n in 1..15 do
     printf "%s " (say n)

@@ -6,13 +6,17 @@ type Hero =
       Level: int
       Health: int }
 
-// F# knows the type from the field names.
+// The field names tell F# the type.
 let hero =
-    { Name = "Mira"; Level = 1; Health = 30 }
+    { Name = "Mira"
+      Level = 1
+      Health = 30 }
 
-// A record never changes: "with" copies it.
+// A record never changes. "with" makes
+// a copy.
 let hit damage h =
-    { h with Health = h.Health - damage }
+    let health = h.Health - damage
+    { h with Health = health }
 
 let levelUp h =
     { h with Level = h.Level + 1 }

@@ -18,7 +18,7 @@ let mutable week = 0
 while not bank.IsFull do
     week <- week + 1
     bank.Add(week * 2)
-    printfn "Week %d: %d" week bank.Coins
+    printfn "%d: %d" week bank.Coins
 
-// Open Watch and add bank to look inside it.
+// Add bank to Watch to look inside it.
 let saved = bank.Coins

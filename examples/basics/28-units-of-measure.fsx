@@ -12,12 +12,12 @@ let time = 2.0<h>
 // F# works out that this is in km/h.
 let speed = marathon / time
 
-// Remove the // below. Adding kilometres to
-// hours is an error before anything runs.
+// Remove the // below: adding km to h
+// is an error before anything runs.
 // let nonsense = marathon + time
 
 let toMoon = 384_400.0<km> / speed
 let days = toMoon / 24.0<h>
 
 printfn "%.1f km/h" speed
-printfn "The Moon is %.0f days away." days
+printfn "%.0f days to the Moon" days

@@ -1,13 +1,13 @@
 // Async race
 // Run several jobs at the same time.
 
-// async { } describes work without starting
-// it. do! waits, and lets others run.
-let race name msPerLap =
+// async { } is work that has not begun.
+// do! waits, and lets others run.
+let race name (msPerLap: int) =
     async {
         for lap in 1..3 do
-            do! Async.Sleep(msPerLap: int)
-            printfn "%s: lap %d" name lap
+            do! Async.Sleep msPerLap
+            printfn $"{name}: lap {lap}"
         return name, msPerLap * 3
     }
 

@@ -1,17 +1,20 @@
 // Quiz
 // Ask questions and read the answers.
 
+open System
+
 // Try: add a question of your own.
 let questions =
     [ "What is 6 × 7?", "42"
       "Which planet is red?", "mars"
-      "Which word names a value in F#?", "let" ]
+      "F# names a value with?", "let" ]
 
 let ask (question, answer) =
     printfn "%s" question
-    // The program waits here for a line.
-    let reply = System.Console.ReadLine()
-    if reply.Trim().ToLower() = answer then
+    // The program waits for a line.
+    let line = Console.ReadLine()
+    let reply = line.Trim().ToLower()
+    if reply = answer then
         printfn "Right!"
         1
     else
@@ -19,4 +22,4 @@ let ask (question, answer) =
         0
 
 let score = List.sumBy ask questions
-printfn "%d out of %d" score questions.Length
+printfn $"{score} of {questions.Length}"

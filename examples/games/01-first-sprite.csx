@@ -7,7 +7,8 @@ using Twosharp.UI;
 
 // Try: a slower trip, or Texture.Ghost.
 var seconds = 0.8;
-var rocket = new SpriteNode(Texture.Rocket, 90);
+var rocket =
+    new SpriteNode(Texture.Rocket, 90);
 
 // A scene is 360 wide and 640 high.
 // (0, 0) is its bottom left corner.
@@ -16,19 +17,19 @@ scene.Horizon = Colors.Purple;
 
 for (var i = 0; i < 40; i++)
 {
-    var size = Random.Shared.Next(5, 16);
-    scene.Add(new SpriteNode(Texture.Star, size)
-    {
-        X = Random.Shared.Next(360),
-        Y = Random.Shared.Next(640),
-    });
+    var star = new SpriteNode(
+        Texture.Star, 5 + i % 11);
+    star.X = Random.Shared.Next(360);
+    star.Y = Random.Shared.Next(640);
+    scene.Add(star);
 }
 
-// A child moves and turns with its parent.
-rocket.Add(new EmitterNode(Colors.Orange)
+// A child moves with its parent.
+rocket.Add(new EmitterNode(Colors.Gold)
 {
-    Y = -44, Direction = -90, Spread = 30,
-    Speed = 160, Size = 18, ZIndex = -1,
+    Y = -44, ZIndex = -1,
+    Direction = -90, Spread = 30,
+    Speed = 160, Size = 18,
 });
 rocket.MoveTo(180, 320);
 scene.Add(rocket);
@@ -36,13 +37,16 @@ scene.Add(rocket);
 scene.OnTouchDown(touch =>
 {
     var angle = Math.Atan2(
-        rocket.X - touch.X, touch.Y - rocket.Y);
-    rocket.Rotation = angle * 180 / Math.PI;
+        rocket.X - touch.X,
+        touch.Y - rocket.Y);
+    rocket.Rotation =
+        angle * 180 / Math.PI;
 
-    // An action changes a node over time.
+    // An action plays out over time.
     rocket.StopActions();
     rocket.Run(Actions.MoveTo(
-        touch.X, touch.Y, seconds, Easing.Out));
+        touch.X, touch.Y,
+        seconds, Easing.Out));
     scene.Play(Sound.Jump);
 });
 

@@ -8,7 +8,8 @@ open Twosharp.UI
 // Try: 0.0 is clay and 0.95 is rubber.
 let bounce = 0.55
 
-let scene = Scene(Horizon = Colors.Indigo)
+let scene = Scene()
+scene.Horizon <- Colors.Indigo
 let random = System.Random()
 scene.AddWalls(top = false)
 
@@ -16,18 +17,22 @@ scene.AddWalls(top = false)
 for row in 0..3 do
     for column in 0 .. 3 - row % 2 do
         let peg = CircleNode(7.0)
-        let x = 45 + column * 90 + row % 2 * 45
+        let shift = 45 + row % 2 * 45
+        let x = shift + column * 90
         let y = 240 + row * 75
         peg.MoveTo(float x, float y)
         peg.Body <- Body.Static()
         scene.Add peg
 
 let drop x y =
-    let size = float (random.Next(24, 42))
-    let ball = SpriteNode(Texture.Ball, size)
+    let size = random.Next(24, 42)
+    let ball =
+        SpriteNode(Texture.Ball, size)
     let hue = scene.Time * 90.0
-    ball.Color <- Color.FromHsl(hue, 0.85, 0.6)
-    ball.MoveTo(x + random.NextDouble(), y)
+    ball.Color <-
+        Color.FromHsl(hue, 0.85, 0.6)
+    ball.X <- x + random.NextDouble()
+    ball.Y <- y
 
     // A dynamic body falls and bounces.
     ball.Body <- Body.Dynamic(bounce)
@@ -43,6 +48,7 @@ scene.Every(0.1, fun () ->
         drop touch.X touch.Y)
 
 scene.Every(0.25, fun () ->
-    drop (180.0 + 120.0 * sin scene.Time) 670.0)
+    let sway = 120.0 * sin scene.Time
+    drop (180.0 + sway) 670.0)
 
 scene.Show()

@@ -1,40 +1,45 @@
 // Brick breaker
-// Clear the wall with a paddle and a ball.
+// Clear the wall with a bat and a ball.
 #r "Twosharp.Game2D"
 using Twosharp.Game2D;
 using Twosharp.Scenes;
 using Twosharp.UI;
+using static System.Math;
 
-// Try: a faster ball or a wider paddle.
+// Try: a faster ball or a wider bat.
 var speed = 400;
-var paddleWidth = 90;
+var width = 90;
 
 var scene = new Scene { GravityY = 0 };
-scene.Horizon = Color.FromHex("#3B2A6B");
+scene.Horizon = Colors.Indigo;
 scene.AddWalls(bottom: false);
 
-var paddle = new RectangleNode(paddleWidth, 14)
+var bat = new RectangleNode(width, 14)
 {
     X = 180, Y = 90, CornerRadius = 7,
     Body = Body.Static(),
 };
 var ball = new CircleNode(8)
 {
-    Body = Body.Dynamic(bounce: 1, friction: 0),
+    Body = Body.Dynamic(
+        bounce: 1, friction: 0),
 };
-var trail = new EmitterNode(Colors.Cyan);
-trail.ZIndex = -1;
-ball.Add(trail);
-var label = new LabelNode { X = 180, Y = 600 };
-scene.Add(paddle, ball, label);
+ball.Add(new EmitterNode(Colors.Cyan)
+{
+    ZIndex = -1,
+});
+var label = new LabelNode();
+label.MoveTo(180, 600);
+scene.Add(bat, ball, label);
 
 var score = 0;
 var isPlaying = false;
 
 void NewGame(string message)
 {
-    foreach (var old in scene.FindAll("brick"))
-        old.Remove();
+    var old = scene.FindAll("brick");
+    foreach (var brick in old)
+        brick.Remove();
     for (var i = 0; i < 42; i++)
         AddBrick(i % 7, i / 7);
     label.Text = message;
@@ -46,26 +51,29 @@ void NewGame(string message)
 void AddBrick(int column, int row) =>
     scene.Add(new RectangleNode(44, 20)
     {
-        Name = "brick", CornerRadius = 5,
+        Name = "brick",
+        CornerRadius = 5,
         X = 36 + column * 48,
         Y = 540 - row * 24,
-        Color = Color.FromHsl(row * 40, .9, .6),
+        Color = Color.FromHsl(
+            row * 40, 0.9, 0.6),
         Body = Body.Static(),
     });
 
 ball.OnContact(other =>
 {
     scene.Play(Sound.Bounce);
-    if (other == paddle)
+    if (other == bat)
     {
-        // The paddle's ends send it sideways.
-        var offset = ball.X - paddle.X;
-        ball.Body.SetVelocity(offset * 6, 300);
+        // Its ends send the ball wide.
+        var x = (ball.X - bat.X) * 6;
+        ball.Body.SetVelocity(x, 300);
     }
     if (other.Name != "brick")
         return;
     other.Remove();
-    scene.Burst(other.X, other.Y, other.Color);
+    scene.Burst(
+        other.X, other.Y, other.Color);
     label.Text = $"Score {++score}";
     if (score == 42)
         NewGame("You win!");
@@ -82,16 +90,18 @@ void Serve()
 
 scene.OnTouchDown(touch => Serve());
 scene.OnKeyDown(key => Serve());
-scene.OnTouchMove(touch => paddle.X = touch.X);
+scene.OnTouchMove(
+    touch => bat.X = touch.X);
 
 // dt is the time since the last frame.
 scene.OnUpdate(dt =>
 {
     if (scene.IsKeyDown(Key.Left))
-        paddle.X -= 400 * dt;
+        bat.X -= 400 * dt;
     if (scene.IsKeyDown(Key.Right))
-        paddle.X += 400 * dt;
-    paddle.X = Math.Clamp(paddle.X, 0, 360);
+        bat.X += 400 * dt;
+    bat.X =
+        Clamp(bat.X, 0, 360);
 
     if (ball.Y < -20)
     {
@@ -99,9 +109,11 @@ scene.OnUpdate(dt =>
         NewGame($"You scored {score}");
     }
     if (!isPlaying)
-        ball.MoveTo(paddle.X, 110);
-    // A level ball would never come back.
-    else if (Math.Abs(ball.Body.VelocityY) < 60)
+        ball.MoveTo(bat.X, 110);
+
+    // A level ball would never return.
+    var rise = ball.Body.VelocityY;
+    if (isPlaying && Abs(rise) < 60)
         ball.Body.VelocityY = -70;
     ball.Body.Speed = speed;
 });

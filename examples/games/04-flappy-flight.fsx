@@ -14,35 +14,42 @@ scene.Background <- Colors.Blue
 scene.Horizon <- Color.FromHex "#BFE6FF"
 let random = System.Random()
 
-for x, y in [ 60, 470; 290, 390; 140, 190 ] do
-    let cloud = SpriteNode(Texture.Cloud, 110.0)
+for x, y in [ 70, 470; 290, 250 ] do
+    let cloud = SpriteNode Texture.Cloud
+    cloud.Scale <- 2.4
     cloud.MoveTo(float x, float y)
     cloud.Opacity <- 0.8
     scene.Add cloud
 
-let grass = RectangleNode(360, 60, Colors.Lime)
+let grass = RectangleNode(360, 60)
+grass.Color <- Colors.Lime
 grass.MoveTo(180, 30)
 grass.ZIndex <- 1
 grass.Body <- Body.Static()
 
-let bird = SpriteNode(Texture.Bird, 44.0)
+let bird = SpriteNode(Texture.Bird, 44)
 bird.Body <- Body.Dynamic()
-let label = LabelNode("", 32, ZIndex = 1)
+let label = LabelNode("", 32)
+label.ZIndex <- 1
 label.MoveTo(180, 560)
 scene.Add(grass, bird, label)
 
 let mutable score = 0
 
-// side is 1 above the gap, and -1 below it.
+let makePipe w h =
+    SpriteNode(Texture.Pipe, w, h)
+
+// side is 1 above the gap, -1 below.
 let addPipe middle side =
-    let pipe = SpriteNode(Texture.Pipe, 64, 500)
+    let pipe = makePipe 64.0 500.0
     pipe.Name <- "pipe"
     pipe.X <- 400
-    pipe.Y <- middle + side * (gap / 2. + 250.)
-    let rim = SpriteNode(Texture.Pipe, 74, 26)
+    let offset = gap / 2.0 + 250.0
+    pipe.Y <- middle + side * offset
+    let rim = makePipe 74.0 26.0
     rim.Y <- side * -237.0
     pipe.Add rim
-    // A sensor reports hits but is not solid.
+    // A sensor is felt, but not solid.
     pipe.Body <- Body.Sensor()
     pipe.Run(
         Actions.MoveBy(-450, 0, 3),
@@ -51,10 +58,10 @@ let addPipe middle side =
     pipe
 
 let addPipes () =
-    let middle = float (random.Next(230, 450))
+    let middle = random.Next(230, 450)
     addPipe middle 1.0 |> ignore
     let low = addPipe middle -1.0
-    // By then, the bird has passed this pair.
+    // By then, the bird has passed.
     low.Run(
         Actions.Wait 2.3,
         Actions.Call(fun () ->
@@ -79,11 +86,13 @@ let jump () =
 
 bird.OnContact(fun _ ->
     scene.IsPaused <- true
-    label.Text <- $"Score {score}\nTap to retry"
+    label.Text <-
+        $"Score {score}\nTap to retry"
     scene.Play Sound.Lose)
 
 scene.OnUpdate(fun _ ->
-    bird.Rotation <- bird.Body.VelocityY / 15.)
+    let rise = bird.Body.VelocityY
+    bird.Rotation <- rise / 15.0)
 
 scene.OnTouchDown(fun _ -> jump ())
 scene.OnKeyDown(fun _ -> jump ())

@@ -27,20 +27,24 @@ string[] map =
 ];
 
 var scene = new Scene(360, 660);
-var label = new LabelNode { X = 180, Y = 630 };
-var ball = new SpriteNode(Texture.Ball, 28);
-ball.Body = Body.Dynamic(0.3, friction: 0);
+var label = new LabelNode();
+label.MoveTo(180, 630);
+var ball = new SpriteNode(
+    Texture.Ball, 28);
+ball.Body = Body.Dynamic(friction: 0);
 ball.Body.Damping = 1;
 scene.Add(label);
 
-Node CreateTile(char symbol) => symbol switch
+Node CreateTile(char c) => c switch
 {
-    '#' => new SpriteNode(Texture.Brick, 40)
+    '#' => new SpriteNode(
+        Texture.Brick, 40)
     {
         Color = Colors.Indigo,
         Body = Body.Static(),
     },
-    '*' => new SpriteNode(Texture.Gem, 26)
+    '*' => new SpriteNode(
+        Texture.Gem, 26)
     {
         Name = "gem",
         Body = Body.Sensor(),
@@ -54,13 +58,15 @@ for (var x = 0; x < map[y].Length; x++)
     if (map[y][x] == ' ')
         continue;
     var tile = CreateTile(map[y][x]);
-    tile.MoveTo(20 + x * 40, 580 - y * 40);
+    tile.X = 20 + x * 40;
+    tile.Y = 580 - y * 40;
     scene.Add(tile);
 }
 
 void ShowProgress()
 {
-    var left = scene.FindAll("gem").Length;
+    var left =
+        scene.FindAll("gem").Length;
     label.Text = left > 0
         ? $"Gems left: {left}"
         : $"Done in {scene.Time:F1} s!";
@@ -71,26 +77,29 @@ ball.OnContact(other =>
     if (other.Name != "gem")
         return;
     other.Remove();
-    scene.Burst(other.X, other.Y, other.Color);
+    scene.Burst(
+        other.X, other.Y, other.Color);
     scene.Play(Sound.Coin);
     ShowProgress();
 });
 
-// Gravity follows the tilt, or a finger.
+// Gravity follows the tilt or a finger.
 scene.OnUpdate(dt =>
 {
     scene.GravityX = scene.TiltX * 1200;
     scene.GravityY = scene.TiltY * 1200;
     foreach (var touch in scene.Touches)
     {
-        scene.GravityX = (touch.X - ball.X) * 4;
-        scene.GravityY = (touch.Y - ball.Y) * 4;
+        var x = touch.X - ball.X;
+        var y = touch.Y - ball.Y;
+        scene.GravityX = x * 4;
+        scene.GravityY = y * 4;
     }
 });
 
 ShowProgress();
 scene.Show();
 
-// The app asks you first. Dragging works
-// whatever you answer.
+// The app asks you first. Dragging
+// works whatever you answer.
 await scene.StartTiltAsync();

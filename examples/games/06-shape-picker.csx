@@ -26,23 +26,24 @@ void AddShape(
     double x, double z, double hue)
 {
     shape.MoveTo(x, 0.7, z);
-    shape.Color = Color.FromHsl(hue, 0.9, 0.58);
+    shape.Color =
+        Color.FromHsl(hue, 0.9, 0.58);
     shape.Material = Material.Glossy;
     scene.Add(shape);
 
     shape.OnTap(() =>
     {
         label.Text = $"That's a {name}";
-        scene.Play(new Sound(300 + hue));
+        scene.Play(Sound.Jump);
         shape.Run(Actions.RotateBy(
-            360, 0, 0, 0.7, Easing.InOut));
+            360, 0, 0, seconds: 0.7));
         shape.Run(Hop(jump, Easing.Out),
             Hop(-jump, Easing.In));
     });
 }
 
-NodeAction Hop(double y, Easing easing) =>
-    Actions.MoveBy(0, y, 0, 0.35, easing);
+NodeAction Hop(double y, Easing ease) =>
+    Actions.MoveBy(0, y, 0, 0.35, ease);
 
 var ball = new SphereNode(0.8);
 var box = new BoxNode(1.3, 1.3, 1.3);
@@ -53,8 +54,8 @@ AddShape("ball", ball, 0, 0, 350);
 AddShape("box", box, -1.8, 1.4, 35);
 AddShape("ring", ring, 1.8, 1.5, 145);
 AddShape("cone", cone, -1.7, -1.6, 200);
-AddShape("cylinder", can, 1.7, -1.6, 270);
+AddShape("can", can, 1.7, -1.6, 270);
 
 // A scene is a view, like a label.
-App.Show(
-    new VerticalStackLayout(label, scene.View));
+App.Show(new VerticalStackLayout(
+    label, scene.View));

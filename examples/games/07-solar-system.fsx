@@ -9,32 +9,38 @@ open Twosharp.UI
 let year = 10.0
 
 let scene = Scene(HasStars = true)
-scene.Background <- Color.FromHex "#05060F"
+scene.Background <- Color(5, 6, 15)
 scene.Camera.MoveTo(0, 20, 15)
 
-let sun = SphereNode(1.6, Color = Colors.Gold)
+let sun = SphereNode 1.6
+sun.Color <- Colors.Gold
 sun.Material <- Material.Glowing
-let light = PointLight(CastsShadows = false)
+let light = PointLight()
+light.CastsShadows <- false
 scene.Add(sun, light, AmbientLight 0.45)
 
-// See-through shells make the sun's halo.
+// See-through shells make a halo.
 for radius in [ 1.75; 2.0 ] do
-    let halo = SphereNode(radius, Opacity = 0.2)
+    let halo = SphereNode radius
+    halo.Opacity <- 0.2
     halo.Color <- Colors.Orange
     halo.Material <- Material.Glowing
     sun.Add halo
 
-// A child of a turning node goes in a circle.
-let orbit (centre: Node) distance years node =
-    let time = years * year
-    let turn = Actions.RotateBy(0, 360, 0, time)
-    let arm = Node(RotationY = distance * 250.)
+let spin seconds =
+    Actions.RotateBy(0, 360, 0, seconds)
+
+// A child of a turning node orbits it.
+let orbit centre distance years node =
+    let arm = Node()
+    arm.RotationY <- distance * 250.0
     arm.Add(node: Node)
     node.X <- distance
-    arm.Run(Actions.Forever turn)
-    centre.Add arm
+    let time = years * year
+    arm.Run(Actions.Forever(spin time))
+    (centre: Node).Add arm
 
-let addPlanet radius color distance years =
+let add radius distance years color =
     let planet = SphereNode(radius)
     planet.Color <- color
     orbit sun distance years planet
@@ -45,19 +51,22 @@ let addPlanet radius color distance years =
     scene.Add path
     planet
 
-// Radius, colour, distance, years per orbit.
-let mercury = addPlanet 0.2 Colors.Gray 2.4 0.24
-let venus = addPlanet 0.4 Colors.Gold 3.2 0.62
-let earth = addPlanet 0.5 Colors.Blue 4.4 1.0
-let mars = addPlanet 0.35 Colors.Red 5.6 1.9
-let jupiter = addPlanet 0.9 Colors.Orange 7. 12.
-let saturn = addPlanet 0.7 Colors.Gold 9.0 29.
+// Radius, distance, years per orbit.
+let mercury =
+    add 0.2 2.4 0.24 Colors.Gray
+let venus = add 0.4 3.2 0.6 Colors.Gold
+let earth = add 0.5 4.4 1.0 Colors.Blue
+let mars = add 0.35 5.6 1.9 Colors.Red
+let jupiter = add 0.9 7 12 Colors.Orange
+let saturn = add 0.7 9 29 Colors.Gold
 
 orbit earth 0.75 0.08 (SphereNode 0.13)
-jupiter.Material <- Material Texture.Stripes
-saturn.Material <- Material Texture.Stripes
+let bands = Material Texture.Stripes
+jupiter.Material <- bands
+saturn.Material <- bands
 
-let rings = TorusNode(1.15, 0.25, ScaleY = 0.05)
+let rings = TorusNode(1.15, 0.25)
+rings.ScaleY <- 0.05
 rings.RotationZ <- 25
 saturn.Add rings
 

@@ -23,7 +23,7 @@ test('a script is copied without its number', () => {
   expect(examples.find(({ name }) => name === 'brick-breaker')).toMatchObject({
     category: 'games',
     title: 'Brick breaker',
-    description: 'Clear the wall with a paddle and a ball.',
+    description: 'Clear the wall with a bat and a ball.',
     entryPath: 'BrickBreaker.csx',
   });
 });

@@ -1,19 +1,21 @@
 // Card game
 // A project with several files.
 
-// Card and Deck are in the Cards folder.
+// Card and Deck are in other files.
 using Cards;
 
-// Try: another seed shuffles differently.
+// Try: shuffle with another seed.
 var deck = new Deck(seed: 7);
 
-foreach (var player in new[] { "Ada", "Bo" })
+string[] players = ["Ada", "Bo"];
+foreach (var player in players)
 {
     var hand = deck.Deal(5);
     var cards = string.Join(" ", hand);
-    var points = hand.Sum(card => card.Rank);
-    Console.WriteLine($"{player}: {cards}");
-    Console.WriteLine($"  {points} points");
+    var points = hand.Sum(c => c.Rank);
+    Console.Write($"{player} scores ");
+    Console.WriteLine(points);
+    Console.WriteLine(cards);
 }
 
-Console.WriteLine($"{deck.Count} cards left");
+var cardsLeft = deck.Count;

@@ -1,7 +1,10 @@
 namespace Cards;
 
-// An enum is a fixed set of named values.
-enum Suit { Clubs, Diamonds, Hearts, Spades }
+// An enum is a set of named values.
+enum Suit
+{
+    Clubs, Diamonds, Hearts, Spades,
+}
 
 record Card(int Rank, Suit Suit)
 {

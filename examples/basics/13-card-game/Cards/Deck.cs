@@ -6,12 +6,13 @@ class Deck
 
     public Deck(int seed)
     {
-        Card[] cards =
-        [
-            .. from s in Enum.GetValues<Suit>()
-            from rank in Enumerable.Range(2, 13)
-            select new Card(rank, s),
-        ];
+        var cards = new Card[52];
+        for (var i = 0; i < 52; i++)
+        {
+            var suit = (Suit)(i % 4);
+            var rank = i / 4 + 2;
+            cards[i] = new(rank, suit);
+        }
         new Random(seed).Shuffle(cards);
         pile = new Stack<Card>(cards);
     }

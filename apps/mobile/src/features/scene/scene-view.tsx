@@ -1,7 +1,7 @@
 import type { SceneFailure } from '@twosharp/protocol/scene';
 import { SCENE_PAGE_HTML } from '@twosharp/scene-page';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { EmptyState, LoadingState } from '@/components/empty-state';
@@ -91,7 +91,7 @@ export function SceneView({ sceneId }: { sceneId: number }) {
         />
       )}
       {status !== 'drawn' && (
-        <View style={styles.overlay}>
+        <ScrollView style={styles.overlay} contentContainerStyle={styles.overlayContent}>
           {status === 'loading' ? (
             <LoadingState label="Waiting for the scene" />
           ) : (
@@ -99,7 +99,7 @@ export function SceneView({ sceneId }: { sceneId: number }) {
               <Button size="small" label="Try again" onPress={recreatePage} />
             </EmptyState>
           )}
-        </View>
+        </ScrollView>
       )}
     </View>
   );
@@ -108,4 +108,5 @@ export function SceneView({ sceneId }: { sceneId: number }) {
 const useStyles = createStyles(({ colors }) => ({
   container: { flex: 1, minHeight: 160, overflow: 'hidden' },
   overlay: { ...StyleSheet.absoluteFill, backgroundColor: colors.editorBackground },
+  overlayContent: { flexGrow: 1 },
 }));
