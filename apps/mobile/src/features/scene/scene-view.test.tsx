@@ -4,6 +4,7 @@ import { SCENE_LIMITS } from '@twosharp/protocol/scene';
 import { useImperativeHandle, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { getRunStore } from '@/features/run/run-store';
 import type { PageViewProps } from '@/services/core-services';
 
 import { createTestServices } from '../../../test/create-test-services';
@@ -37,11 +38,13 @@ function renderSceneView() {
       ))}
     </>
   );
-  const { rerender } = renderWithServices(renderViews(1), createTestServices({ engine, PageView }));
+  const services = createTestServices({ engine, PageView });
+  const { rerender } = renderWithServices(renderViews(1), services);
   const postPageEvent = (event: string) => act(() => pages.at(-1).props.onMessage(event));
   postPageEvent('ready');
   return {
     pages,
+    services,
     engine,
     postPageEvent,
     setViewCount: (count: number) => rerender(renderViews(count)),
@@ -68,6 +71,13 @@ test('an oversized frame shows an error, which the next good scene clears', () =
   expect(screen.getByText("Can't draw this scene")).toBeTruthy();
   postPageEvent('drawn');
   expect(screen.queryByText("Can't draw this scene")).toBeNull();
+});
+
+test('a view that has no picture yet says so when the program has crashed', () => {
+  const { services } = renderSceneView();
+  expect(screen.getByText('Waiting for the scene')).toBeTruthy();
+  act(() => getRunStore(services).setState({ runState: 'crashed' }));
+  expect(screen.getByText('The game has stopped')).toBeTruthy();
 });
 
 test('a view sleeps while a newer one shows the same scene', () => {

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { EmptyState, LoadingState } from '@/components/empty-state';
+import { useRunStore } from '@/features/run/run-store';
 import type { PageViewHandle } from '@/services/core-services';
 import { useServices } from '@/services/services';
 import { createStyles } from '@/theme';
@@ -93,7 +94,7 @@ export function SceneView({ sceneId }: { sceneId: number }) {
       {status !== 'drawn' && (
         <ScrollView style={styles.overlay} contentContainerStyle={styles.overlayContent}>
           {status === 'loading' ? (
-            <LoadingState label="Waiting for the scene" />
+            <PendingScene />
           ) : (
             <EmptyState icon="game-controller-outline" {...FAILURE_TEXTS[status]}>
               <Button size="small" label="Try again" onPress={recreatePage} />
@@ -102,6 +103,20 @@ export function SceneView({ sceneId }: { sceneId: number }) {
         </ScrollView>
       )}
     </View>
+  );
+}
+
+/** A new page has no picture until the program answers, which an ended program never does. */
+function PendingScene() {
+  const hasEnded = useRunStore(({ runState }) => runState !== 'running' && runState !== 'idle');
+  return hasEnded ? (
+    <EmptyState
+      icon="game-controller-outline"
+      title="The game has stopped"
+      message="Edit the code or restart the program to play again."
+    />
+  ) : (
+    <LoadingState label="Waiting for the scene" />
   );
 }
 
