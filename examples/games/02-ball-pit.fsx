@@ -25,7 +25,7 @@ for row in 0..3 do
         scene.Add peg
 
 let drop x y =
-    let size = random.Next(24, 42)
+    let size = random.Next(22, 36)
     let ball =
         SpriteNode(Texture.Ball, size)
     let hue = scene.Time * 90.0

@@ -57,5 +57,6 @@ AddShape("cone", cone, -1.7, -1.6, 200);
 AddShape("can", can, 1.7, -1.6, 270);
 
 // A scene is a view, like a label.
+scene.View.CornerRadius = 22;
 App.Show(new VerticalStackLayout(
     label, scene.View));
