@@ -73,8 +73,8 @@ test('a 2D game is steered by touch and keys, and survives the death of its page
 test('editing a constant restarts the game on the same canvas', async ({ page }) => {
   await page.setViewportSize({ width: 390, height: 844 });
   await openSeededProject(page, PADDLE_GAME);
-  await page.getByRole('button', { name: 'Watch', exact: true }).click();
   const scene = getScene(page);
+  await scene.waitUntilDrawn();
   await expect.poll(() => scene.getColor(0.5, 0.5)).toEqual(RED);
   await scene.canvas.evaluate((canvas) => (canvas.dataset.isOriginal = 'true'));
 

@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { readExamples } from '../../scripts/assets/read-examples';
 import { ScenePlayer } from './games/scene-player';
 import { createSharedEngine } from './support';
+import { answerDeviceCalls } from './support/program-screen';
 
 const examples = await readExamples();
 const engine = createSharedEngine();
@@ -16,15 +17,7 @@ const CONSOLE_INPUT: Record<string, string[]> = {
 describe.each(examples)('$category/$name', ({ name, category, files, entryPath }) => {
   test('builds and runs without an error or a warning', async () => {
     // A program that waits for a permission never returns, so each device call is granted.
-    const unsubscribe = engine.subscribe((message) => {
-      if (message.type === 'programMessage' && message.callId)
-        void engine.send({
-          type: 'programEvent',
-          channel: message.channel,
-          callId: message.callId,
-          payload: 'ok ',
-        });
-    });
+    const unsubscribe = answerDeviceCalls(engine, 'ok 5');
     const sourceFiles = files.filter(({ path }) => !path.endsWith('proj'));
     const result = await engine.run({ projectId: name, files: sourceFiles, entryPath }, CONSOLE_INPUT[name]);
     unsubscribe();

@@ -55,7 +55,9 @@ export function visitNodes(
   const transform = multiply(parentTransform, getLocalTransform(node));
   if (node.children.size === 0) return visit(node, transform, opacity);
   const getZIndex = (other: SceneNode) => (other === node ? -0.5 : (other.description.zIndex ?? 0));
-  for (const other of [node, ...node.children].sort((first, second) => getZIndex(first) - getZIndex(second))) {
+  for (const other of [node, ...node.children].sort(
+    (first, second) => getZIndex(first) - getZIndex(second),
+  )) {
     if (other === node) visit(node, transform, opacity);
     else visitNodes(other, transform, visit, opacity);
   }
