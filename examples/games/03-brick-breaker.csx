@@ -45,6 +45,7 @@ void NewGame(string message)
     label.Text = message;
     score = 0;
     isPlaying = false;
+    ball.MoveTo(bat.X, 110);
     ball.Body.Speed = 0;
 }
 
