@@ -49,10 +49,7 @@ test('acceptance 3: an example builds and runs without a network', async ({ page
     (route) => route.abort(),
   );
   await page.goto('/examples');
-  await page
-    .getByRole('button', { name: /^Variables/ })
-    .first()
-    .click();
+  await page.getByTestId('example-variables').click();
   const editor = getEditor(page);
   await editor.expectRunState('Running');
   await editor.pressKeys('ControlOrMeta+End', 'Enter');
@@ -66,7 +63,7 @@ test('acceptance 4: a tuple is an error in C# 6, and switching to 7 clears it', 
   const editor = getEditor(page);
   await editor.expectValue(5, '5');
   await editor.moveCursor(5);
-  await editor.type('\nvar pair = (count, 2);');
+  await editor.type('\nvar pair = (count, 2);\ncount = pair.Item2;');
   await editor.expectBubble(6, 'language version');
 
   await editor.chooseMenuItem('Project settings');
@@ -140,13 +137,21 @@ test('a dragged number changes the running program', async ({ page }) => {
   await openSeededProject(page, { files: { 'Main.csx': 'var area = 10 * 3;' } });
   const editor = getEditor(page);
   await editor.expectValue(1, '30');
-  await editor.getToken('10').click();
+  await editor.getToken('10').tap();
   const { x, y } = await editor.frame.locator('.active-number').boundingBox();
-  await page.mouse.move(x + 4, y + 4);
-  await page.mouse.down();
-  await page.mouse.move(x + 46, y + 4, { steps: 5 });
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x: x + 4, y: y + 8 }],
+  });
+  for (const distance of [20, 30, 42]) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [{ x: x + 4 + distance, y: y + 8 }],
+    });
+  }
   await editor.expectValue(1, '45');
-  await page.mouse.up();
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await editor.frame.getByRole('button', { name: 'Decrease number' }).click();
   await editor.expectText('var area = 14 * 3;');
   await editor.expectValue(1, '42');

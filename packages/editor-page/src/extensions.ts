@@ -56,7 +56,7 @@ const textEditing = [
   keymap.of([...closeBracketsKeymap, ...defaultKeymap, ...historyKeymap, indentWithTab]),
   EditorView.contentAttributes.of({ 'aria-label': 'Code' }),
   // Keeps room under the cursor for the line's value or the start of its bubble.
-  EditorView.scrollMargins.of(() => ({ bottom: 48, right: 32 })),
+  EditorView.scrollMargins.of(() => ({ bottom: Math.min(48, innerHeight / 5), right: 32 })),
   tooltips({
     tooltipSpace: () => ({
       top: TOOLTIP_INSET,

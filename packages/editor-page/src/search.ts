@@ -18,7 +18,7 @@ import { createElement } from './dom';
 const MAX_MATCH_COUNT = 1000;
 const COUNT_DELAY_MS = 60;
 
-export function countMatches(state: EditorState): EditorEventOf<'searchResult'> {
+function countMatches(state: EditorState): EditorEventOf<'searchResult'> {
   const query = getSearchQuery(state);
   const { main } = state.selection;
   let matchCount = 0;

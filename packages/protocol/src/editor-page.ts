@@ -116,7 +116,7 @@ export type EditorCommand =
   /** `result` is null when the engine could not answer. */
   | { type: 'queryResult'; queryId: number; result: LanguageResults[LanguageQuery['type']] | null };
 
-export const shortcutSchema = z.enum([
+const shortcutSchema = z.enum([
   'find',
   'searchProject',
   'goToLine',

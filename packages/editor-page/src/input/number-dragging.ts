@@ -7,20 +7,27 @@ import { endComposition } from './composition';
 import { findNumberLiteral, stepNumberLiteral } from './number-literal';
 
 const PIXELS_PER_STEP = 8;
+const SELECTION_DELAY_MS = 50;
 
 /** Marks an edit that the program should follow at once. */
 export const liveEdit = Annotation.define<true>();
 
-/** The number that the user has tapped. Any other edit or cursor movement releases it. */
+const tap = Annotation.define<true>();
+
+/** The number that the user has tapped. Any other edit releases it, as does moving the cursor away. */
 const activeNumberField = StateField.define<{ from: number; to: number } | null>({
   create: () => null,
   update(range, transaction) {
-    const { changes, state, selection } = transaction;
+    const { changes, state } = transaction;
     if (range && transaction.annotation(liveEdit))
       return { from: range.from, to: changes.mapPos(range.to, 1) };
-    if (changes.empty && !selection) return range;
-    const isTap = transaction.isUserEvent('select.pointer') && state.selection.main.empty;
-    return isTap ? findNumberLiteral(state, state.selection.main.head) : null;
+    if (transaction.annotation(tap)) return findNumberLiteral(state, state.selection.main.head);
+    const isCursorInside =
+      range &&
+      state.selection.main.empty &&
+      state.selection.main.head >= range.from &&
+      state.selection.main.head <= range.to;
+    return changes.empty && isCursorInside ? range : null;
   },
   provide: (self) => [
     EditorView.decorations.from(self, (range) =>
@@ -104,6 +111,15 @@ export const numberDragging = [
   EditorView.domEventHandlers({
     pointerdown(event, view) {
       if (isOnActiveNumber(event)) startDrag(view, event);
+    },
+    // A touch moves the cursor natively, which CodeMirror reports like any other selection change, and later.
+    click({ target }, view) {
+      const isOnNumber = target instanceof Element && target.closest('.syntax-number') !== null;
+      if (isOnNumber)
+        setTimeout(
+          () => view.state.selection.main.empty && view.dispatch({ annotations: tap.of(true) }),
+          SELECTION_DELAY_MS,
+        );
     },
     // Keeps a mouse drag from selecting text. A double click still selects the number.
     mousedown: (event) => event.detail === 1 && isOnActiveNumber(event),

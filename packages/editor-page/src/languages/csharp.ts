@@ -50,7 +50,7 @@ export const csharp: LanguageDefinition = {
   pairedCharacters: ['(', '[', '{', '"', "'"],
   reindentPattern: /^\s*(?:[{})\]]|case |default:)$/,
   getIndent,
-  placeholder: 'Type some C#, such as\nvar x = 2 + 3;',
+  placeholder: 'Try: var x = 2 + 3;',
   snippets: {
     cw: 'Console.WriteLine(${});',
     for: 'for (int ${i} = 0; ${i} < ${count}; ${i}++)\n{\n\t${}\n}',

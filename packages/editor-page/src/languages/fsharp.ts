@@ -48,7 +48,7 @@ export const fsharp: LanguageDefinition = {
   pairedCharacters: ['(', '[', '{', '"'],
   reindentPattern: /^\s*(?:\|?[})\]]|\| |else|elif |with|finally)$/,
   getIndent,
-  placeholder: 'Type some F#, such as\nlet x = 2 + 3',
+  placeholder: 'Try: let x = 2 + 3',
   snippets: {
     printfn: 'printfn $"${}"',
     match: 'match ${value} with\n| ${pattern} -> ${result}\n| _ -> ${}',

@@ -173,6 +173,9 @@
 }
 
 .active-number {
+  /* `touch-action` has no effect on an inline element. */
+  display: inline-block;
+  text-indent: 0;
   border-radius: 4px;
   background: var(--warningBackground);
   outline: 2px solid var(--warningBackground);

@@ -57,7 +57,7 @@ export function EditorLayout({ projectId }: { projectId: string }) {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      {!isMinimal && <EditorHeader editor={editor} />}
+      {!(isMinimal && hasKeyboard) && <EditorHeader editor={editor} />}
       <View style={styles.row}>
         <View
           style={[styles.row, isWide && styles.wideMain, isWide && isWatchOpen && styles.mainBeforeWatch]}

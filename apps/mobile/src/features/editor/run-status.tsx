@@ -24,7 +24,8 @@ const APPEARANCES: Record<RunStatus, { label: string; icon?: IconName; color?: C
 const ANNOUNCEMENT_DELAY_MS = 700;
 
 export function RunStatusIndicator() {
-  const { label, icon, color = 'tertiaryForeground' } = APPEARANCES[useRunStore(getRunStatus)];
+  const status = useRunStore((state) => (state.projectId === null ? 'starting' : getRunStatus(state)));
+  const { label, icon, color = 'tertiaryForeground' } = APPEARANCES[status];
   const isStale = useRunStore((state) => state.isStale);
 
   useEffect(() => {

@@ -14,6 +14,6 @@ export function useKeyboardSpace() {
     /** There is no room for both the code and the open console. */
     isCompact: availableHeight < COMPACT_HEIGHT,
     /** As on a phone held sideways: there is room only for the code and its keys. */
-    isMinimal: hasKeyboard && availableHeight < MINIMAL_HEIGHT,
+    isMinimal: availableHeight < MINIMAL_HEIGHT,
   };
 }

@@ -55,6 +55,6 @@ export function KeyRow({ editor, language }: { editor: EditorController; languag
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  bar: { height: 48, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 2 },
+  bar: { height: 48, flexDirection: 'row', alignItems: 'center' },
   divider: { width: metrics.hairline, height: 24, backgroundColor: colors.outlineColor },
 }));
