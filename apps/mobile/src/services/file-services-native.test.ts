@@ -49,6 +49,27 @@ test('a shared file has its name and its bytes', async () => {
   expect([file.name, ...(await file.bytes())]).toEqual(['My App.zip', 7]);
 });
 
+test('a shared file has a URI that java.net.URI accepts', async () => {
+  await createNativeFileServices().shareFile({
+    name: 'Sums [v2].zip',
+    mimeType: 'application/zip',
+    bytes: Uint8Array.of(7),
+  });
+
+  expect(jest.mocked(shareAsync).mock.lastCall[0]).toMatch(/\/Sums%20%5Bv2%5D\.zip$/);
+});
+
+test('a write that a full disk truncates without an exception is reported', async () => {
+  const { write } = File.prototype;
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(function (this: File, bytes) {
+    write.call(this, bytes.slice(0, 1));
+  });
+
+  await expect(
+    createNativeFileServices().fileStore.write('file.json', Uint8Array.of(1, 2, 3)),
+  ).rejects.toThrow('ENOSPC: wrote 1 of 3 bytes');
+});
+
 test('the file that launched the app is reported, and leaves the iOS inbox', async () => {
   const { uri } = writeFile(Paths.document, 'Inbox/Main.cs');
   jest.mocked(Linking.getInitialURL).mockResolvedValue(uri);

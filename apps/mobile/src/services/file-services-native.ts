@@ -6,7 +6,7 @@ import { Linking } from 'react-native';
 
 import { isFileUrl } from './file-services';
 import type { ExternalDirectory, ExternalFile, FileServices, SharedFile } from './file-services';
-import { nativeFileStore } from './file-store-native';
+import { nativeFileStore, writeFile } from './file-store-native';
 
 const MAX_COPY_MEGABYTES = 500;
 const MAX_DIRECTORY_ENTRY_COUNT = 50_000;
@@ -73,8 +73,9 @@ async function pickDirectory(
 }
 
 async function shareFile({ name, mimeType, bytes }: SharedFile): Promise<void> {
-  const file = new File(createTemporaryDirectory('outgoing'), name);
-  file.write(bytes);
+  // `new File(directory, name)` leaves `[`, `]` and `^` unescaped, and Android rejects such a URI.
+  const file = new File(`${createTemporaryDirectory('outgoing').uri}/${encodeURIComponent(name)}`);
+  writeFile(file, bytes);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 

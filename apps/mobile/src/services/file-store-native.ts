@@ -17,13 +17,21 @@ function runAsync<Result>(operation: () => Result): Promise<Result> {
   return Promise.resolve().then(operation);
 }
 
+/** Android writes with one `FileChannel.write` and ignores its result, so a full disk truncates without an exception. */
+export function writeFile(file: File, bytes: Uint8Array): void {
+  file.write(bytes);
+  if (file.size !== bytes.length) {
+    throw new Error(`ENOSPC: wrote ${file.size} of ${bytes.length} bytes to ${file.name}.`);
+  }
+}
+
 export const nativeFileStore: FileStore = {
   exists: (path) => runAsync(() => findEntry(path) !== null),
   async read(path) {
     const file = getFile(path);
     return file.exists ? file.bytes() : null;
   },
-  write: (path, bytes) => runAsync(() => getFile(path).write(bytes)),
+  write: (path, bytes) => runAsync(() => writeFile(getFile(path), bytes)),
   async move(source, destination) {
     const entry = findEntry(source);
     if (!entry) throw new Error(`Cannot move ${source}: it does not exist.`);
