@@ -1,5 +1,5 @@
 import { createContext, Fragment, type ReactNode, use, useId, useLayoutEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 type SetLayer = (id: string, content: ReactNode) => void;
 
@@ -33,10 +33,15 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   );
 }
 
-/** Renders `children` in the host, where they see the root's contexts and not the route's. */
+/**
+ * Renders `children` in the host, where they see the root's contexts and not the route's. They arrive one commit
+ * late, so give a text field `defaultValue`: a late `value` resets a native field's text and cursor on every key.
+ */
 export function Overlay({ children }: { children: ReactNode }) {
   const id = useId();
   const setLayer = use(SetLayerContext);
+  // A covered field would keep the keyboard, and a scroll view would spend the first tap on dismissing it.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   useLayoutEffect(() => setLayer(id, children), [id, setLayer, children]);
   useLayoutEffect(() => () => setLayer(id, null), [id, setLayer]);
   return null;

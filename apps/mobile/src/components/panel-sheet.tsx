@@ -1,4 +1,5 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import { createContext, type ReactNode, use, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -30,7 +31,8 @@ interface PanelSheetProps {
 /** A half or full bottom sheet that leaves the screen behind it usable. It is open while it is mounted. */
 export function PanelSheet({ label, testID, onContainerHeightChange, style, ...props }: PanelSheetProps) {
   const [containerHeight, setContainerHeight] = useState(0);
-  useBackButton(props.onClose);
+  // The sheet stays mounted under a pushed screen, whose back button it must not take.
+  useBackButton(props.onClose, useIsFocused());
   return (
     <View
       role="region"
