@@ -18,7 +18,7 @@ const examples = {
     for (const name of '1÷7=') await view.getByRole('button', { name }).click();
   },
   'ui/04-drawing-pad.csx': async (view) => {
-    await view.getByRole('button', { name: 'Ink #E5484D' }).click();
+    await view.getByRole('button', { name: '#E5484D' }).click();
     const spiral = Array.from({ length: 40 }, (_, step) => [
       0.5 + (step / 110) * Math.cos(step / 3),
       0.5 + (step / 165) * Math.sin(step / 3),

@@ -7,7 +7,7 @@ public sealed class DrawingPath
     private const double UnitsPerPoint = 100;
     private const double MaximumCoordinate = 1_000_000;
 
-    private enum Operation
+    internal enum Operation
     {
         Move,
         Line,

@@ -9,38 +9,43 @@ using Twosharp.UI;
 // Try: set your own daily goal.
 var goal = 10_000.0;
 
-var today = new Label("–")
+var total = new Label("–")
 {
     FontSize = 52,
     IsBold = true,
 };
-var caption = new Label("Reading your steps…");
-caption.TextColor = Colors.SecondaryText;
-var bar = new ProgressBar { Height = 12 };
+var note = new Label("Reading steps…");
+note.TextColor = Colors.SecondaryText;
+var bar = new ProgressBar();
 bar.ProgressColor = Colors.Green;
+bar.Height = 12;
 var plot = new Plot();
+var week = new Label("Last seven days");
 
 App.Show(new Page("Steps",
     new VerticalStackLayout(
-        new Card(today, caption, bar),
-        new Card(
-            new Label("The last seven days"),
-            plot))));
+        new Card(total, note, bar),
+        new Card(week, plot))));
+
+// The first read asks for permission.
+Task<int> ReadSteps(DateTime day) =>
+    Health.GetStepsAsync(
+        day, day.AddDays(1));
 
 var names = new List<string>();
 var steps = new List<double>();
 try
 {
+    var today = DateTime.Today;
     for (var age = 6; age >= 0; age--)
     {
-        var day = DateTime.Today.AddDays(-age);
+        var day = today.AddDays(-age);
         names.Add($"{day:ddd}");
-        // The first read asks for permission.
-        steps.Add(await Health.GetStepsAsync(
-            day, day.AddDays(1)));
+        steps.Add(await ReadSteps(day));
     }
-    today.Text = $"{steps[^1]:N0}";
-    caption.Text = $"of {goal:N0} steps today";
+    total.Text = $"{steps[^1]:N0}";
+    note.Text =
+        $"of {goal:N0} steps today";
     bar.Progress = steps[^1] / goal;
     plot.AddBars(names, steps);
 }
@@ -48,6 +53,6 @@ catch (Exception error) when (error
     is PermissionException
     or NotSupportedException)
 {
-    caption.Text = error.Message;
+    note.Text = error.Message;
     Console.WriteLine(error.Message);
 }

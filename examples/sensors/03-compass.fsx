@@ -9,26 +9,27 @@ open Twosharp.UI
 
 // Try: a mark every 30 degrees.
 let markStep = 5
+let center = Alignment.Center
 
 let dial = Canvas(300, 300, Grow = 1)
 dial.TranslateBy(150, 150)
 dial.FillColor <- Colors.Surface
 dial.FillCircle(0, 0, 148)
 dial.FontSize <- 24
-
-// Each mark is drawn at the top, and then
-// the canvas is turned for the next one.
 dial.StrokeColor <- Colors.SecondaryText
-for degrees in 0..markStep..359 do
-    let isMajor = degrees % 30 = 0
-    let inner = if isMajor then 124.0 else 133.0
+
+// The canvas turns, so that each mark
+// can be drawn at the top.
+for angle in 0..markStep..359 do
     dial.SaveState()
-    dial.RotateBy(float degrees)
-    dial.DrawLine(0, -140, 0, -inner)
-    if degrees % 90 = 0 then
-        let name = string "NESW".[degrees / 90]
+    dial.RotateBy(float angle)
+    dial.DrawLine(0, -140, 0, -133)
+    if angle % 30 = 0 then
+        dial.DrawLine(0, -140, 0, -124)
+    if angle % 90 = 0 then
+        let name = "NESW".[angle / 90]
         dial.DrawString(
-            name, 0, -98, Alignment.Center)
+            string name, 0, -98, center)
     dial.RestoreState()
 
 let drawNeedle color (tip: float) =
@@ -43,21 +44,23 @@ drawNeedle Colors.Red -84.0
 drawNeedle Colors.Gray 84.0
 
 let heading = Label("0°", FontSize = 56)
-heading.TextAlignment <- Alignment.Center
-let hint = Label("Hold the phone flat")
-hint.TextAlignment <- Alignment.Center
+heading.TextAlignment <- center
+let hint = Label "Hold the phone flat"
+hint.TextAlignment <- center
 hint.TextColor <- Colors.SecondaryText
 
 let content =
-    VerticalStackLayout(dial, heading, hint)
+    VerticalStackLayout(
+        dial, heading, hint)
 App.Show(Page("Compass", content))
 
-// The field points north, so the dial turns
-// to follow it.
+// The field points north, so the dial
+// turns to follow it.
 Sensors.Magnetometer.Start(fun field ->
     let north =
-        atan2 (float field.X) (float field.Y)
+        atan2 field.X field.Y
+        |> float
         |> Double.RadiansToDegrees
     dial.Rotation <- north
-    let degrees = int (round (360.0 - north))
-    heading.Text <- $"{degrees % 360}°")
+    let angle = int (360.5 - north)
+    heading.Text <- $"{angle % 360}°")

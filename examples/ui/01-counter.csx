@@ -7,14 +7,16 @@ using Twosharp.UI;
 var step = 1;
 var count = 0;
 
+// Grow takes the spare room in a stack.
 var number = new Label("0")
 {
     FontSize = 96,
     IsBold = true,
     TextAlignment = Alignment.Center,
+    Grow = 1,
 };
 
-// Setting a property updates the screen.
+// Set a property to update the screen.
 async void Add(int amount)
 {
     count += amount;
@@ -23,19 +25,16 @@ async void Add(int amount)
     await number.ScaleToAsync(1, 120);
 }
 
-var minus = new Button("−", () => Add(-step))
-{
-    Style = ButtonStyle.Secondary,
-    FontSize = 28,
-};
-var plus = new Button("+", () => Add(step))
-{
-    FontSize = 28,
-};
+var minus = new Button("−");
+minus.Style = ButtonStyle.Secondary;
+minus.Clicked += (_, _) => Add(-step);
 
-// Grow takes the spare room in a stack.
-number.Grow = 1;
+var plus = new Button("+");
+plus.Clicked += (_, _) => Add(step);
+
+minus.FontSize = plus.FontSize = 28;
 var keys = new Grid(2, minus, plus);
 keys.Height = 72;
 
-App.Show(new VerticalStackLayout(number, keys));
+App.Show(new VerticalStackLayout(
+    number, keys));

@@ -10,69 +10,68 @@ class Todo(string title)
 }
 
 // Try: start with tasks of your own.
-var todos = new List<Todo>
-{
-    new("Open an example") { IsDone = true },
+List<Todo> todos =
+[
+    new("Open this") { IsDone = true },
     new("Change the code"),
     new("Build an app of my own"),
-};
+];
 
-var summary = new Label { FontSize = 14 };
+var status = new Label();
 var bar = new ProgressBar();
 var entry = new Entry("New task");
-// The list calls CreateRow for each task.
-var list = new ListView<Todo>(todos, CreateRow);
-list.EmptyText = "Nothing to do. Enjoy!";
+// The list makes a row for each task.
+var list = new ListView<Todo>(
+    todos, CreateRow);
+list.EmptyText = "Nothing to do.";
 
 void Update()
 {
     double total = todos.Count;
-    var done = todos.Count(todo => todo.IsDone);
-    summary.Text = $"{done} of {total} done";
-    bar.Progress = total > 0 ? done / total : 0;
+    var done = todos.Sum(
+        todo => todo.IsDone ? 1 : 0);
+    status.Text = $"{done} of {total}";
+    bar.Progress = done / total;
     list.Refresh();
 }
 
 View CreateRow(Todo todo)
 {
-    var box = new CheckBox(todo.Title)
+    var box = new CheckBox(todo.Title);
+    box.IsChecked = todo.IsDone;
+    box.Opacity = todo.IsDone ? 0.6 : 1;
+    box.Grow = 1;
+    box.CheckedChanged += (_, isDone) =>
     {
-        IsChecked = todo.IsDone,
-        Opacity = todo.IsDone ? 0.6 : 1,
-        Grow = 1,
-    };
-    box.CheckedChanged += (_, isChecked) =>
-    {
-        todo.IsDone = isChecked;
+        todo.IsDone = isDone;
         Update();
     };
-    var bin = new Button
-    {
-        Icon = "trash-outline",
-        Style = ButtonStyle.Plain,
-        AccessibilityLabel = "Delete",
-    };
-    bin.Clicked += (_, _) =>
+    var bin = new Button("", () =>
     {
         todos.Remove(todo);
         Update();
-    };
-    return new HorizontalStackLayout(box, bin);
+    });
+    bin.Icon = "trash-outline";
+    bin.Style = ButtonStyle.Plain;
+    bin.AccessibilityLabel = "Delete";
+    return new HorizontalStackLayout(
+        box, bin);
 }
 
-void AddTodo()
+void Add()
 {
-    if (entry.Text.Trim() == "") return;
-    todos.Insert(0, new Todo(entry.Text));
+    var title = entry.Text.Trim();
+    if (title == "") return;
+    todos.Insert(0, new Todo(title));
     entry.Text = "";
     Update();
 }
 
-entry.Completed += (_, _) => AddTodo();
-var add = new Button("Add", AddTodo);
-var top = new HorizontalStackLayout(entry, add);
+entry.Completed += (_, _) => Add();
+var form = new HorizontalStackLayout(
+    entry, new Button("Add", Add));
 
 Update();
 App.Show(new Page("Today",
     new VerticalStackLayout(
-        top, summary, bar, list)));
+        form, status, bar, list)));

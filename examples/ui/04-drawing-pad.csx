@@ -6,16 +6,17 @@ using Twosharp.Devices;
 using Twosharp.Drawing;
 using Twosharp.UI;
 
-// Try: replace a colour with Colors.Pink.
+// Try: add Colors.Pink.
 Color[] inks =
 [
-    Colors.Navy, Colors.Red, Colors.Gold,
-    Colors.Green, Colors.Blue,
+    Colors.Navy, Colors.Red,
+    Colors.Gold, Colors.Green,
+    Colors.Blue,
 ];
 
 var canvas = new Canvas(360, 540)
 {
-    BackgroundColor = "#FFF9EC",
+    BackgroundColor = "#F8F0DD",
     CornerRadius = 18,
     Grow = 1,
     StrokeColor = inks[0],
@@ -23,7 +24,7 @@ var canvas = new Canvas(360, 540)
     AccessibilityLabel = "Drawing",
 };
 
-// Each step of a drag adds one short line.
+// Each step of a drag adds a line.
 canvas.Dragged += (_, drag) =>
     canvas.DrawLine(
         drag.Previous, drag.Position);
@@ -31,37 +32,47 @@ canvas.Dragged += (_, drag) =>
 var palette = new Grid(inks.Length);
 foreach (var ink in inks)
 {
-    var swatch = new Button
+    var pot = new Button
     {
         BackgroundColor = ink,
-        Icon = ink == inks[0] ? "brush" : "",
-        AccessibilityLabel = $"Ink {ink}",
+        AccessibilityLabel = $"{ink}",
     };
-    swatch.Clicked += (_, _) =>
+    if (ink == inks[0])
+        pot.Icon = "brush";
+    pot.Clicked += (_, _) =>
     {
         canvas.StrokeColor = ink;
-        foreach (Button other in palette)
-            other.Icon = "";
-        swatch.Icon = "brush";
+        foreach (Button b in palette)
+            b.Icon = "";
+        pot.Icon = "brush";
     };
-    palette.Add(swatch);
+    palette.Add(pot);
 }
 
-var size = new Slider(2, 30, canvas.StrokeSize);
+var size = new Slider(2, 30, 6);
 size.AccessibilityLabel = "Brush size";
 size.ValueChanged += (_, value) =>
     canvas.StrokeSize = value;
 
-var clear = new Button("Clear", canvas.Clear);
+var clear = new Button(
+    "Clear", canvas.Clear);
 clear.Style = ButtonStyle.Secondary;
 
 var share = new Button("Share");
 share.Clicked += async (_, _) =>
-    await Share.ImageAsync(canvas);
+{
+    try
+    {
+        await Share.ImageAsync(canvas);
+    }
+    catch (PermissionException)
+    {
+        // The console explains why.
+    }
+};
 
+var tools = new HorizontalStackLayout(
+    size, clear, share);
 App.Show(new Page("Sketch",
     new VerticalStackLayout(
-        canvas,
-        palette,
-        new HorizontalStackLayout(
-            size, clear, share))));
+        canvas, palette, tools)));

@@ -11,7 +11,7 @@ meal.SelectedIndex = 1;
 
 var date = new DatePicker("Day");
 var time = new TimePicker("Time");
-var outside = new NativeSwitch("Sit outside");
+var view = new NativeSwitch("Sea view");
 
 var count = new Label("Table for 2");
 var guests = new NativeSlider(1, 10, 2);
@@ -20,43 +20,44 @@ guests.AccessibilityLabel = "Guests";
 guests.ValueChanged += (_, value) =>
     count.Text = $"Table for {value}";
 
-void MoveTo(int days) =>
-    date.Date = DateTime.Today.AddDays(days);
+void Jump(int days) => date.Date =
+    DateTime.Today.AddDays(days);
 
 var shortcuts = new Menu("Jump to",
-    new("Today", () => MoveTo(0)),
-    new("Tomorrow", () => MoveTo(1)),
-    new("Next week", () => MoveTo(7)));
+    new("Today", () => Jump(0)),
+    new("Tomorrow", () => Jump(1)),
+    new("Next week", () => Jump(7)));
 
 async void Book()
 {
     // The result is null after Cancel.
-    var seat = await ActionSheet.ShowAsync(
-        "Where would you like to sit?",
-        "By the window", "In a quiet corner");
+    var seat = await ActionSheet
+        .ShowAsync("Where to sit?",
+            "Terrace", "Dining room");
     if (seat is null) return;
+    if (view.IsToggled)
+        seat += ", with a sea view";
 
     var start = date.Date + time.Time;
-    var place =
-        outside.IsToggled ? "Terrace" : "Hall";
     var ticket = new Card(
         new Label(meal.SelectedItem)
         {
             FontSize = 28,
             IsBold = true,
         },
-        new Label($"{start:ddd d MMM, HH:mm}"),
+        new Label($"{start:f}"),
         new Label(count.Text),
-        new Label($"{place}: {seat}"));
+        new Label(seat));
 
-    // Push opens a page with a Back button.
+    // Push adds a Back button.
     App.Push(new Page("Booked",
-        new VerticalStackLayout(ticket)));
+        new VerticalStackLayout(
+            ticket)));
 }
 
 App.Show(new Page("Book a table",
     new VerticalStackLayout(
         meal,
         new Card(date, time, shortcuts),
-        new Card(count, guests, outside),
+        new Card(count, guests, view),
         new Button("Book", Book))));

@@ -5,27 +5,30 @@ open System
 open Twosharp.Drawing
 open Twosharp.UI
 
-// Try: a damping of 0.0, or 1000 rolls.
+// Try: damping 0.05, or 1000 rolls.
 let damping = 0.25
 let rolls = 200
 
-let decay time = exp (-damping * time)
-let swing time = decay time * cos (3.0 * time)
+let decay t = exp (-damping * t)
+let swing t = decay t * cos (3.0 * t)
 
 let spring =
     Plot()
-        .AddFunction(swing, 0, 10, "Position")
-        .AddFunction(decay, 0, 10, "Limit")
+     .AddFunction(swing, 0, 10, "Swing")
+     .AddFunction(decay, 0, 10, "Limit")
 
 // The same seed gives the same numbers.
 let random = Random 1
 let roll () = random.Next(1, 7)
 let sums =
-    List.init rolls (fun _ -> roll () + roll ())
+    [ for _ in 1..rolls ->
+        roll () + roll () ]
 
 let countOf total =
-    sums |> List.filter ((=) total)
-    |> List.length |> float
+    sums
+    |> List.filter ((=) total)
+    |> List.length
+    |> float
 
 let totals = [ 2..12 ]
 let dice =
@@ -36,15 +39,16 @@ let dice =
 // Seeds turn by the golden angle.
 let seed index =
     let angle = 2.39996 * float index
-    let radius = sqrt (float index)
-    Point(
-        radius * cos angle, radius * sin angle)
+    let r = sqrt (float index)
+    Point(r * cos angle, r * sin angle)
 
-let flower =
-    Plot().AddScatter(List.init 200 seed)
+let seeds = List.init 200 seed
+let flower = Plot().AddScatter seeds
 
-let card (title: string) (plot: Plot) =
-    Card(Label(title, IsBold = true), plot)
+let card title (plot: Plot) =
+    let label = Label(Text = title)
+    label.IsBold <- true
+    Card(label, plot)
 
 let content =
     VerticalStackLayout(

@@ -10,44 +10,45 @@ let minutes = 25.0
 
 let total = TimeSpan.FromMinutes minutes
 let second = TimeSpan.FromSeconds 1.0
-let mutable remaining = total
+let mutable rest = total
 
-let canvas = Canvas(300, 300, Grow = 1)
-canvas.StrokeSize <- 16
-canvas.FontSize <- 60
+let ring = Canvas(300, 300, Grow = 1)
+ring.TranslateBy(150, 150)
+ring.StrokeSize <- 16
+ring.FontSize <- 60
 
 let draw () =
-    let time = remaining.ToString @"mm\:ss"
-    let sweep = 360.0 * (remaining / total)
-    canvas.Clear()
-    canvas.StrokeColor <- Colors.Surface
-    canvas.DrawCircle(150, 150, 130)
-    canvas.StrokeColor <- Colors.Red
-    canvas.DrawArc(150, 150, 130, 0, sweep)
-    canvas.DrawString(
-        time, 150, 171, Alignment.Center)
-    canvas.AccessibilityLabel <- time
+    let time = rest.ToString @"mm\:ss"
+    let sweep = 360.0 * (rest / total)
+    ring.Clear()
+    ring.StrokeColor <- Colors.Surface
+    ring.DrawCircle(0, 0, 130)
+    ring.StrokeColor <- Colors.Red
+    ring.DrawArc(0, 0, 130, 0, sweep)
+    ring.DrawString(
+        time, 0, 21, Alignment.Center)
+    ring.AccessibilityLabel <- time
 
 let start = Button("Start", Height = 56)
 let mutable isRunning = false
 
-let setRunning value =
-    isRunning <- value
+let setRunning on =
+    isRunning <- on
     start.Text <-
-        if value then "Pause" else "Start"
+        if on then "Pause" else "Start"
 
 let reset () =
-    remaining <- total
+    rest <- total
     setRunning false
     draw ()
 
 let tick () =
     if isRunning then
-        remaining <- remaining - second
+        rest <- rest - second
         draw ()
-    if remaining <= TimeSpan.Zero then
+    if rest <= TimeSpan.Zero then
         reset ()
-        App.DisplayAlertAsync "Take a break"
+        App.DisplayAlertAsync "Break!"
         |> ignore
 
 // The timer calls tick once a second.
@@ -60,5 +61,6 @@ again.Style <- ButtonStyle.Secondary
 draw ()
 
 let keys = Grid(2, again, start)
-let content = VerticalStackLayout(canvas, keys)
+let content =
+    VerticalStackLayout(ring, keys)
 App.Show(Page("Focus", content))
