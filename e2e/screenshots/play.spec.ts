@@ -84,7 +84,6 @@ test('play controls, the console drawer, a dialog and a crash', async ({ page })
 
 test('play the program card and previews in Watch', async ({ page }) => {
   await openSeededProject(page, createExampleSeed('ui/04-drawing-pad.csx'));
-  await page.getByRole('button', { name: 'Watch', exact: true }).click();
   await expect(page.getByTestId('program-view')).toContainText('Sketch');
   await page.getByRole('textbox', { name: /expression/i }).fill('new Plot().AddFunction(Math.Sin, 0, 9)');
   await page.keyboard.press('Enter');
