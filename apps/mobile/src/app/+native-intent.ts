@@ -1,7 +1,7 @@
-import { isFileUrl } from '@/services/file-services';
+import { isFileUrl, SHARE_URL } from '@/services/file-services';
 
-/** A file that another app opens is not a route. The import sheet receives it over the current screen. */
+/** A file that another app opens or shares is not a route. The import sheet receives it over the current screen. */
 export function redirectSystemPath({ path, initial }: { path: string; initial: boolean }): string | null {
-  if (!isFileUrl(path)) return path;
+  if (!isFileUrl(path) && path !== SHARE_URL) return path;
   return initial ? '/' : null;
 }

@@ -1,12 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
-import { Linking } from 'react-native';
+import { getSharedPayloads, shareAsync } from 'expo-sharing';
+import { Linking, Platform } from 'react-native';
 
 import { redirectSystemPath } from '@/app/+native-intent';
 
 import { createNativeFileServices } from './file-services-native';
 
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(), getSharedPayloads: jest.fn() }));
 
 function writeFile(directory: Directory, path: string): File {
   const file = new File(directory, path);
@@ -80,8 +80,20 @@ test('the file that launched the app is reported, and leaves the iOS inbox', asy
   expect(new File(uri).exists).toBe(false);
 });
 
+test('a file that an Android app shares is reported', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  jest.mocked(getSharedPayloads).mockReturnValue([{ value: writeFile(Paths.cache, 'Shared.cs').uri }]);
+  jest.mocked(Linking.getInitialURL).mockResolvedValue('twosharp://expo-sharing');
+
+  const file = await new Promise((resolve) => createNativeFileServices().subscribeToIncomingFiles(resolve));
+  platform.restore();
+
+  expect([file.path, ...(await file.read())]).toEqual(['Shared.cs', 1, 2, 3]);
+});
+
 test('a file URL never becomes a route', () => {
   expect(redirectSystemPath({ path: 'file:///Inbox/Main.cs', initial: true })).toBe('/');
   expect(redirectSystemPath({ path: 'content://provider/1', initial: false })).toBeNull();
+  expect(redirectSystemPath({ path: 'twosharp://expo-sharing', initial: false })).toBeNull();
   expect(redirectSystemPath({ path: 'twosharp://settings', initial: false })).toBe('twosharp://settings');
 });

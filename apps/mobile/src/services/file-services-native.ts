@@ -1,10 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
-import { Linking } from 'react-native';
+import { getSharedPayloads, shareAsync } from 'expo-sharing';
+import { Linking, Platform } from 'react-native';
 
-import { isFileUrl } from './file-services';
+import { isFileUrl, SHARE_URL } from './file-services';
 import type { ExternalDirectory, ExternalFile, FileServices, SharedFile } from './file-services';
 import { nativeFileStore, writeFile } from './file-store-native';
 
@@ -95,7 +95,9 @@ export function createNativeFileServices(): FileServices {
     shareFile,
     subscribeToIncomingFiles(listener) {
       const handleUrl = (url: string | null) => {
-        if (url !== null && isFileUrl(url)) listener(openIncomingFile(url));
+        // `getSharedPayloads` throws on iOS, where the app has no share extension.
+        const fileUrl = url === SHARE_URL && Platform.OS === 'android' ? getSharedPayloads()[0]?.value : url;
+        if (fileUrl && isFileUrl(fileUrl)) listener(openIncomingFile(fileUrl));
       };
       if (!isInitialUrlHandled) void Linking.getInitialURL().then(handleUrl);
       isInitialUrlHandled = true;

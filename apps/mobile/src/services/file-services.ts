@@ -57,6 +57,9 @@ export interface FileServices {
   subscribeToIncomingFiles: (listener: (file: Promise<ExternalFile>) => void) => () => void;
 }
 
+/** expo-sharing opens this URL when an Android app shares a file. */
+export const SHARE_URL = 'twosharp://expo-sharing';
+
 export function isFileUrl(url: string): boolean {
   return /^(file|content):/i.test(url);
 }
