@@ -20,15 +20,14 @@ internal static class ShimTable
         var name = type.DeclaringType?.Name.EndsWith('1') == true ? type.Name + "`1" : type.Name;
         if (!ClassesByTypeName.TryGetValue(name, out var shimClass))
             ClassesByTypeName[name] = shimClass = LoadShimClass(name);
-        if (shimClass is null)
+        var shimName = GetShimName(callee.Name);
+        if (shimClass?.Names.Contains(shimName) != true)
             return null;
 
         var parameterNames = callee.Parameters.Select(parameter => GetTypeKey(parameter.ParameterType));
         if (callee.HasThis && callee.Name != ".ctor")
             parameterNames = parameterNames.Prepend(IsStruct(type) ? type.Name + "&" : type.Name);
-        return shimClass.Signatures.Contains(GetSignature(GetShimName(callee.Name), parameterNames))
-            ? shimClass.Type
-            : null;
+        return shimClass.Signatures.Contains(GetSignature(shimName, parameterNames)) ? shimClass.Type : null;
     }
 
     /// <summary>Maps <c>.ctor</c> to <c>Create</c>, and an accessor such as <c>get_X</c> to <c>GetX</c>.</summary>
@@ -60,14 +59,14 @@ internal static class ShimTable
         var type = typeof(Network).Assembly.GetType($"{typeof(Network).Namespace}.{shimName}");
         if (type is null)
             return null;
-        var signatures = type.GetMethods(BindingFlags.Public | BindingFlags.Static)
-            .Select(method =>
-                GetSignature(
-                    method.Name,
-                    method.GetParameters().Select(parameter => GetTypeKey(parameter.ParameterType))
-                )
-            );
-        return new ShimClass(type, [.. signatures]);
+        var methods = type.GetMethods(BindingFlags.Public | BindingFlags.Static);
+        var signatures = methods.Select(method =>
+            GetSignature(
+                method.Name,
+                method.GetParameters().Select(parameter => GetTypeKey(parameter.ParameterType))
+            )
+        );
+        return new ShimClass(type, [.. methods.Select(method => method.Name)], [.. signatures]);
     }
 
     private static string GetSignature(string name, IEnumerable<string> parameterNames) =>
@@ -79,5 +78,5 @@ internal static class ShimTable
     private static string GetTypeKey(TypeReference type) =>
         type.GetElementType().IsGenericParameter ? "T" : type.Name;
 
-    private sealed record ShimClass(Type Type, HashSet<string> Signatures);
+    private sealed record ShimClass(Type Type, HashSet<string> Names, HashSet<string> Signatures);
 }

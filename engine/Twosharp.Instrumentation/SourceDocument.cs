@@ -47,6 +47,9 @@ internal sealed class Statement(SourceDocument document, SequencePoint point, In
     /// <summary>The part of the statement that is on its first line.</summary>
     public string Text => field ??= ReadText();
 
+    /// <summary>The statement's first line from where the statement starts.</summary>
+    public string RestOfLine => document.GetLine(Line)[Prefix.Length..];
+
     /// <summary>The text that precedes the statement on its first line.</summary>
     public string Prefix
     {

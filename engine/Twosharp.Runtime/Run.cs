@@ -3,6 +3,7 @@ using Twosharp.Hosting;
 using Twosharp.Runtime.Consoles;
 using Twosharp.Runtime.InlineValues;
 using Twosharp.Runtime.Scheduling;
+using Twosharp.Runtime.Shims;
 
 namespace Twosharp.Runtime;
 
@@ -49,7 +50,7 @@ public sealed partial class Run
     internal EventLoop Loop { get; }
     internal ConsoleOutput Output { get; }
     internal ConsoleInput Input { get; }
-    internal Random SeedSource => field ??= new Random(request.Seed);
+
     internal bool HasPendingCalls => services.HasPendingCalls;
 
     /// <summary>As on a desktop, the program has not finished while a foreground thread is alive.</summary>
@@ -145,6 +146,7 @@ public sealed partial class Run
         var run = current = new Run(request, journal);
         ProgramRun.Current = run.services;
         Recorder.Histories = run.inlineValues.Histories;
+        RandomShim.SeedSharedGenerators(request.Seed, run.Language);
         Assembly.SetEntryAssembly(run.ProgramAssembly);
         Console.SetOut(new ConsoleWriter(run.Output, isError: false));
         Console.SetError(new ConsoleWriter(run.Output, isError: true));

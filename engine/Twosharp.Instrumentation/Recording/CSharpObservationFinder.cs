@@ -148,11 +148,17 @@ internal sealed class CSharpObservationFinder : ObservationFinder
         FieldReference? field = null
     )
     {
-        // Hidden code also stores to variables: after an await, and when a closure captures a parameter.
-        var isUserStore = MethodCode.IsHidden(instruction)
-            ? SourceText.ContainsWord(statement.Prefix + statement.Text, name)
-            : !name.Contains('<');
-        if (!isUserStore)
+        // Generated code completes a store after an await. It also captures parameters, and clears the fields
+        // of a state machine at the end of their scope.
+        var isHidden = MethodCode.IsHidden(instruction);
+        var isClearing =
+            instruction.OpCode.Code == Code.Initobj || instruction.Previous?.OpCode.Code == Code.Ldnull;
+        if (name.Contains('<') || (isHidden && isClearing))
+            return null;
+        if (
+            (isHidden || isClearing)
+            && (statement.Text == "}" || !SourceText.ContainsWord(statement.Prefix + statement.Text, name))
+        )
             return null;
         var observation = new Observation(SiteKind.Variable, name, type, statement.Location, instruction)
         {

@@ -65,6 +65,10 @@ internal sealed class FSharpObservationFinder(MethodCode methodCode) : Observati
             AddResult(SiteKind.Return, instruction, MethodCode.Method.ReturnType, statement);
     }
 
+    /// <summary>The sequence point of <c>items[0] &lt;- 1</c> covers only its target.</summary>
+    protected override string? GetAssignmentTarget(Statement statement) =>
+        SourceText.GetAssignmentTarget(statement.Text.EndsWith(']') ? statement.RestOfLine : statement.Text);
+
     private static bool IsAssignmentTo(Statement statement, string name) =>
         statement.Text.Contains("<-", StringComparison.Ordinal)
         && SourceText.GetAssignmentTarget(statement.Text) is { } target

@@ -73,6 +73,9 @@ internal abstract class ObservationFinder
         }
     }
 
+    protected virtual string? GetAssignmentTarget(Statement statement) =>
+        SourceText.GetAssignmentTarget(statement.Text);
+
     protected string? GetLocalName(VariableDefinition local) => localNames[local.Index];
 
     protected void AddResult(
@@ -91,11 +94,7 @@ internal abstract class ObservationFinder
         TypeReference? type
     )
     {
-        if (
-            type is null
-            || !Stack.ConsumesStack(store)
-            || SourceText.GetAssignmentTarget(statement.Text) is not { } target
-        )
+        if (type is null || !Stack.ConsumesStack(store) || GetAssignmentTarget(statement) is not { } target)
             return;
         if (memberName is null ? target.StartsWith('(') : !SourceText.ContainsWord(target, memberName))
             return;
@@ -130,7 +129,7 @@ internal abstract class ObservationFinder
             return;
         var type = GenericTypes.Substitute(callee.Parameters[^1].ParameterType, callee);
         var isIndexed = callee.Parameters.Count > 1;
-        if (!isIndexed || SourceText.GetAssignmentTarget(statement.Text)?.EndsWith(']') == true)
+        if (!isIndexed || GetAssignmentTarget(statement)?.EndsWith(']') == true)
             ObserveAssignment(call, statement, isIndexed ? null : callee.Name["set_".Length..], type);
     }
 

@@ -53,6 +53,9 @@ internal static class RecordableTypes
             return definition.CustomAttributes.Any(attribute =>
                 attribute.AttributeType.Name == "IsByRefLikeAttribute"
             );
+        // The F# compiler moves files to a library image only when they declare no ref struct.
+        if (type.Scope.Name.EndsWith(".Library", StringComparison.Ordinal))
+            return false;
         var name = $"{type.FullName.Replace('/', '+')}, {type.Scope.Name}";
         if (!IsRefStructByName.TryGetValue(name, out var isRefStruct))
             IsRefStructByName[name] = isRefStruct = Type.GetType(name)?.IsByRefLike ?? true;

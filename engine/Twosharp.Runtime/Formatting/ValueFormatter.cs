@@ -14,8 +14,16 @@ public static class ValueFormatter
             language == ProgramLanguage.FSharp
                 ? new FSharpValueWriter(maxLength)
                 : new CSharpValueWriter(maxLength);
-        writer.WriteValue(value, null);
-        return Truncate(writer.ToString(), maxLength);
+        try
+        {
+            writer.WriteValue(value, null);
+            return Truncate(writer.ToString(), maxLength);
+        }
+        catch (Exception exception) when (exception is not OutOfMemoryException)
+        {
+            // A disposed object, or a collection in the middle of a change, must not make the program fail.
+            return Truncate(TypeNames.Format(value!.GetType(), language), maxLength);
+        }
     }
 
     internal static string Truncate(string text, int maxLength)

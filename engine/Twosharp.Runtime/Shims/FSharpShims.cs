@@ -4,7 +4,23 @@ using Microsoft.FSharp.Core;
 
 namespace Twosharp.Runtime.Shims;
 
-// FSharp.Core is not instrumented, so the members that block or register a wait inside it are replaced whole.
+// FSharp.Core is not instrumented, so the members that exit, block or register a wait inside it are replaced whole.
+
+public static class OperatorsShim
+{
+    public static T Lock<TLock, T>(TLock target, FSharpFunc<Unit, T> action)
+        where TLock : class
+    {
+        MonitorShim.Acquire(target);
+        return Operators.Lock(target, action);
+    }
+
+    public static T? Exit<T>(int exitCode)
+    {
+        EnvironmentShim.Exit(exitCode);
+        return default;
+    }
+}
 
 public static class FSharpAsyncShim
 {

@@ -1,4 +1,5 @@
 using System.Collections;
+using System.Diagnostics;
 using System.Reflection;
 
 namespace Twosharp.Runtime.Shims;
@@ -72,6 +73,30 @@ public static class DebugShim
             Fail(message);
     }
 
+    public static void Assert(bool condition, ref Debug.AssertInterpolatedStringHandler message)
+    {
+        if (!condition)
+            Fail(null);
+    }
+
     public static void Fail(string? message) =>
         Guard.Interrupt(InterruptionKind.Crashed, $"Assertion failed. {message}".TrimEnd());
+}
+
+public static class TraceShim
+{
+    public static void Assert(bool condition) => DebugShim.Assert(condition);
+
+    public static void Assert(bool condition, string? message) => DebugShim.Assert(condition, message);
+
+    public static void Fail(string? message) => DebugShim.Fail(message);
+
+    public static TraceListenerCollection GetListeners() => Run.Current.GetState<RunListeners>().Listeners;
+
+    private sealed class RunListeners : IDisposable
+    {
+        public TraceListenerCollection Listeners => Trace.Listeners;
+
+        public void Dispose() => Listeners.Clear();
+    }
 }

@@ -1,0 +1,165 @@
+import { describe, expect, it } from 'vitest';
+
+import { createCSharpScript, createFSharpScript, createSharedEngine } from './support';
+
+const engine = createSharedEngine();
+
+describe('C#', () => {
+  it.each([
+    [
+      'task waits',
+      `var task = Task.Run(() => { Thread.Sleep(5); return 1; });
+      Console.Write(task.Result);
+      Console.Write(Task.Run(() => Task.Run(() => 2).Result).GetAwaiter().GetResult());
+      Console.Write(Task.Run(() => 3).ConfigureAwait(false).GetAwaiter().GetResult());
+      Console.Write(Task.WaitAny(Task.Delay(60000), Task.Delay(1)));
+      Console.Write(Task.Delay(60000).Wait(1));`,
+      '1231False',
+    ],
+    [
+      'threads',
+      `var thread = new Thread(text => Console.Write($"{Thread.CurrentThread.Name} {text} ")) { Name = "worker" };
+      thread.Start("ran");
+      thread.Join();
+      Console.Write(thread.IsAlive);
+      new Thread(() => { Thread.Sleep(20); Console.Write(" last"); }).Start();`,
+      'worker ran False last',
+    ],
+    [
+      'locks and semaphores that are held during a sleep',
+      `var (total, gate, semaphore) = (0, new object(), new SemaphoreSlim(1));
+      void Increment() { var read = total; Thread.Sleep(1); total = read + 1; }
+      await Task.WhenAll(Enumerable.Range(0, 5).Select(_ => Task.Run(() => { lock (gate) Increment(); })));
+      await Task.WhenAll(Enumerable.Range(0, 5).Select(_ => Task.Run(() => { semaphore.Wait(); Increment(); semaphore.Release(); })));
+      Console.Write(total);`,
+      '10',
+    ],
+    [
+      'events and timers',
+      `var (signal, countdown) = (new AutoResetEvent(false), new CountdownEvent(3));
+      var once = new Timer(_ => signal.Set(), null, 1, Timeout.Infinite);
+      Console.Write($"{signal.WaitOne()} {signal.WaitOne(1)} ");
+      var periodic = new Timer(_ => countdown.Signal(), null, 0, 5);
+      countdown.Wait();
+      periodic.Change(Timeout.Infinite, Timeout.Infinite);
+      Thread.Sleep(20);
+      Console.Write(countdown.CurrentCount);`,
+      'True False 0',
+    ],
+    [
+      'Monitor.Wait and Pulse',
+      `var (gate, isReady) = (new object(), false);
+      Task.Run(() => { lock (gate) { isReady = true; Monitor.Pulse(gate); } });
+      lock (gate) while (!isReady) Monitor.Wait(gate);
+      Console.Write(isReady);`,
+      'True',
+    ],
+    [
+      'a producer and a consumer',
+      `var queue = new System.Collections.Concurrent.BlockingCollection<int>();
+      var sum = Task.Run(() => queue.GetConsumingEnumerable().Sum());
+      Task.Run(() => { queue.Add(1); queue.Add(2); queue.CompleteAdding(); });
+      Console.Write(sum.Result);`,
+      '3',
+    ],
+    [
+      'Parallel and PLINQ',
+      `var total = 0;
+      Parallel.For(0, 10, i => Interlocked.Add(ref total, i));
+      Parallel.Invoke(() => total++, () => total++);
+      Console.Write($"{total} {Enumerable.Range(0, 10).AsParallel().Sum()}");`,
+      '47 45',
+    ],
+    [
+      'delays, in the order of their due times',
+      `async Task Report(int delayMs, int count) { while (count-- > 0) { await Task.Delay(delayMs); Console.Write(delayMs); } }
+      await Task.WhenAll(Report(7, 1), Report(3, 1), Report(5, 1));`,
+      '357',
+    ],
+  ])('runs %s', async (_, source, output) => {
+    expect(await engine.run(createCSharpScript(source))).toMatchObject({ errors: [], output, exitCode: 0 });
+  });
+
+  it('crashes at a wait that nothing can end', async () => {
+    const { runState } = await engine.run(
+      createCSharpScript('var signal = new ManualResetEventSlim();\nsignal.Wait();'),
+    );
+    expect(runState).toMatchObject({
+      state: 'crashed',
+      error: expect.stringContaining('wait forever'),
+      line: 2,
+    });
+  });
+
+  it('pauses a thread that keeps the one that would stop it from continuing', async () => {
+    const { runState } = await engine.run(
+      createCSharpScript(`var isStopped = false;
+        Task.Run(() => { while (!isStopped) Thread.Sleep(10); });
+        Thread.Sleep(20);
+        isStopped = true;`),
+    );
+    expect(runState).toMatchObject({
+      state: 'paused',
+      error: expect.stringContaining('one at a time'),
+      line: 2,
+    });
+  });
+
+  it('counts sleeping as yielding', async () => {
+    const result = await engine.run(createCSharpScript('for (var i = 0; i < 12; i++) Thread.Sleep(500);'));
+    expect(result.exitCode).toBe(0);
+  });
+});
+
+describe('F#', () => {
+  it.each([
+    [
+      'async computations',
+      `let delay value = async {
+    do! Async.Sleep 1
+    return value }
+[ delay 1; delay 2 ] |> Async.Parallel |> Async.RunSynchronously |> printf "%A"
+async {
+    let! child = Async.StartChild(delay 3, 60000)
+    return! child } |> Async.RunSynchronously |> printf " %d"
+try Async.RunSynchronously(Async.Sleep 60000, 1) with :? System.TimeoutException -> printf " timeout"`,
+      '[|1; 2|] 3 timeout',
+    ],
+    [
+      'a lock that is held during a sleep',
+      `let gate, total = obj (), ref 0
+let increment () =
+    let read = total.Value
+    System.Threading.Thread.Sleep 1
+    total.Value <- read + 1
+List.replicate 5 (async { lock gate increment }) |> Async.Parallel |> Async.RunSynchronously |> ignore
+printf "%d" total.Value`,
+      '5',
+    ],
+    [
+      'a task that awaits in a loop',
+      `let work = task {
+    for i in 1 .. 3 do
+        do! System.Threading.Tasks.Task.Delay 1
+        printf "%d" i }
+work.Wait()`,
+      '123',
+    ],
+    [
+      'an agent with timeouts and cancellation',
+      `let source = new System.Threading.CancellationTokenSource()
+let body (inbox: MailboxProcessor<AsyncReplyChannel<int>>) = async {
+    let! reply = inbox.Receive 60000
+    reply.Reply 1
+    let! nothing = inbox.TryReceive 1
+    printf " %b" nothing.IsNone }
+let agent = MailboxProcessor.Start(body, source.Token)
+printf "%d" (agent.PostAndReply id)
+System.Threading.Thread.Sleep 500
+printf " %b" (agent.TryPostAndReply(id, 1)).IsNone`,
+      '1 true true',
+    ],
+  ])('runs %s', async (_, source, output) => {
+    expect(await engine.run(createFSharpScript(source))).toMatchObject({ errors: [], output, exitCode: 0 });
+  });
+});

@@ -1,0 +1,52 @@
+let sq x = x * x // => x = 4 → 16
+sq 4 // => 16
+let first, second = 1, "two" // => first = 1, second = "two"
+let mutable total = 0 // => 0
+for i in 0 .. 99 do // => i = 0, 1, 2 … 99 (100×)
+    total <- total + i // => total = 0, 1, 3 … 4950 (100×)
+for i in 1 .. 2 .. 5 do // => i = 1, 3, 5
+    ()
+for word in [ "a"; "b" ] do // => word = "a", "b"
+    printfn "%s" word // =>
+
+let rec factorial n product = // => n = 5, 4, 3, 2, 1; product = 1, 5, 20, 60, 120
+    if n <= 1 then product // => 120
+    else factorial (n - 1) (product * n)
+factorial 5 1 // => 120
+
+let describe count = // => 2
+    let size = // => "many"
+        if count > 1 then
+            "many"
+        else
+            "one"
+    match count with
+    | 0 -> "none"
+    | other -> size + string other // => other = 2 → "many2"
+describe 2 // => "many2"
+
+if total > 0 then // => "positive"
+    "positive"
+else
+    "negative" // =>
+
+let evens = // => [2; 4]
+    [ 1; 2; 3 ] // => [1; 2; 3]
+    |> List.map (fun x -> x + 1) // => [2; 3; 4]
+    |> List.filter (fun x -> x % 2 = 0) // => x = 2, 3, 4 → true, false, true
+
+let scores = [| 1; 2 |] // => [|1; 2|]
+scores[0] <- 5 // => 5
+
+type Counter(start: int) = // => 1
+    let mutable count = start // => 1
+    member _.Add step = // => 2
+        count <- count + step // => 3
+let counter = Counter 1 // => Counter { count = 1 }
+counter.Add 2
+
+let computation = async {
+    let! value = async { return 1 } // => 1
+    let next = value + 1 // => 2
+    return next }
+Async.RunSynchronously computation // => 2

@@ -1,0 +1,83 @@
+import { describe, expect, it } from 'vitest';
+
+import { createCSharpScript, createSharedEngine } from './support';
+
+const engine = createSharedEngine();
+const runCSharp = (source: string) => engine.run(createCSharpScript(source));
+
+describe('each run', () => {
+  it('starts with fresh statics, culture, environment, console and files', async () => {
+    const result = await runCSharp(`
+      Console.Write($"{++Counter.Value} {1.5} {Environment.GetEnvironmentVariable("NAME")} {Console.ForegroundColor} ");
+      Console.Write($"{File.Exists("a.txt")} {File.Exists("/tmp/b.txt")} {Directory.GetCurrentDirectory()}");
+      System.Globalization.CultureInfo.DefaultThreadCurrentCulture = new("de-DE");
+      System.Globalization.CultureInfo.CurrentCulture = new("fr-FR");
+      Environment.SetEnvironmentVariable("NAME", "set");
+      Console.ForegroundColor = ConsoleColor.Red;
+      Console.SetOut(TextWriter.Null);
+      File.WriteAllText("a.txt", "");
+      File.WriteAllText("/tmp/b.txt", "");
+      Directory.SetCurrentDirectory("/tmp");
+      class Counter { public static int Value; }`);
+    await engine.resume({ type: 'rerun' });
+    expect(result.output).toBe('1 1.5  Gray False False /project');
+  });
+
+  it("ends the previous run's timers and tasks", async () => {
+    await runCSharp(`
+      var timer = new Timer(_ => Console.Write("timer"), null, 1, 1);
+      Task.Run(async () => { while (true) { await Task.Yield(); Console.Write("task"); } });`);
+    expect((await runCSharp('await Task.Delay(50); Console.Write("alone");')).output).toBe('alone');
+  });
+
+  it('is announced as stopped, then running', async () => {
+    await runCSharp('var x = 1;');
+    const states = (await runCSharp('var x = 2;')).getMessages('runState').map(({ state }) => state);
+    expect(states).toEqual(['stopped', 'running']);
+  });
+
+  it('finds only its own program by reflection', async () => {
+    const result = await runCSharp(`
+      var own = typeof(Marker).Assembly;
+      Console.Write(AppDomain.CurrentDomain.GetAssemblies().Count(other => other.FullName == own.FullName));
+      Console.Write(System.Reflection.Assembly.GetEntryAssembly() == own);
+      class Marker { }`);
+    expect(result.output).toBe('1True');
+  });
+});
+
+it("a program reads its project's text and binary data files", async () => {
+  const result = await engine.run({
+    files: [
+      {
+        path: 'Main.csx',
+        content: 'Console.Write(File.ReadAllText("data/name.txt") + File.ReadAllBytes("image.png")[1]);',
+      },
+      { path: 'data/name.txt', content: 'Zoë' },
+      { path: 'image.png', content: Buffer.from([0, 255]).toString('base64'), encoding: 'base64' },
+    ],
+  });
+  expect(result.output).toBe('Zoë255');
+});
+
+it.each([
+  'await new HttpClient().GetStringAsync("https://example.invalid");',
+  'await new HttpClient(new HttpClientHandler()).GetAsync("https://example.invalid");',
+  'new System.Net.Sockets.TcpClient();',
+  'System.Net.Dns.GetHostAddresses("example.invalid");',
+])('the network call %s fails because Twosharp is offline', async (source) => {
+  expect((await runCSharp(source)).runState).toMatchObject({
+    state: 'crashed',
+    error: expect.stringContaining('Twosharp is offline'),
+    line: 1,
+  });
+});
+
+it.each([
+  'System.Reflection.Assembly.LoadFrom("Other.dll");',
+  'System.Reflection.Assembly.Load(new byte[1]);',
+  'System.Runtime.Loader.AssemblyLoadContext.Default.LoadFromStream(Stream.Null);',
+])('loading an outside assembly with %s is refused', async (source) => {
+  const { errors } = await runCSharp(`var x = 1;\n${source}`);
+  expect(errors).toMatchObject([{ line: 2, message: expect.stringContaining('outside assemblies') }]);
+});
