@@ -116,6 +116,10 @@ type CheckedProgram internal (environment: BuildEnvironment, nodes: UnitNode lis
                 }
         ]
 
+    /// Returns the results of the region that holds `line`.
+    member _.GetResults(path: string, line: int) =
+        (nodes |> List.findBack (fun node -> node.Source.Path = path && node.FirstLine <= line)).Unit.Results.Value
+
     /// Generates the program's assembly. The result also has the diagnostics of the check.
     member _.Emit() =
         let rec generate diagnostics (remainingNodes: UnitNode list) =

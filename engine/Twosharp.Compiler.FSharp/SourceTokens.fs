@@ -1,21 +1,36 @@
 /// Splits lines of source text into tokens, without parsing them.
 module Twosharp.Compiler.FSharp.SourceTokens
 
+open System
+open FSharp.Compiler.Text
 open FSharp.Compiler.Tokenization
+open Twosharp.Compiler.FSharp.Driver
+
+type LineStart =
+    | InCode
+    | InComment
+    /// Inside a string or excluded code.
+    | InText
 
 type TokenizedLine =
     {
         Text: string
         Tokens: FSharpTokenInfo list
-        /// False when the line starts inside a comment, a string or excluded code.
-        StartsInCode: bool
+        Start: LineStart
     }
 
-/// The first of `lines` must start in code.
-let tokenizeLines (defines: string list) (lines: string list) =
+let private getLineStart state =
+    match FSharpLineTokenizer.ColorStateOfLexState state with
+    | FSharpTokenizerColorState.InitialState
+    | FSharpTokenizerColorState.Token -> InCode
+    | FSharpTokenizerColorState.Comment -> InComment
+    | _ -> InText
+
+/// Returns the tokenized lines and the lexer's state after them.
+let tokenizeLines (defines: string list) (state: FSharpTokenizerLexState) (lines: string list) =
     let tokenizer = FSharpSourceTokenizer(defines, None, None, None)
 
-    let tokenizeLine (startState: FSharpTokenizerLexState) text =
+    let tokenizeLine startState text =
         let lineTokenizer = tokenizer.CreateLineTokenizer text
 
         let rec scan tokens state =
@@ -24,18 +39,19 @@ let tokenizeLines (defines: string list) (lines: string list) =
             | None, endState -> List.rev tokens, endState
 
         let tokens, endState = scan [] startState
+        { Text = text; Tokens = tokens; Start = getLineStart startState }, endState
 
-        let startsInCode =
-            match FSharpLineTokenizer.ColorStateOfLexState startState with
-            | FSharpTokenizerColorState.InitialState
-            | FSharpTokenizerColorState.Token -> true
-            | _ -> false
+    List.mapFold tokenizeLine state lines
 
-        {
-            Text = text
-            Tokens = tokens
-            StartsInCode = startsInCode
-        },
-        endState
+/// Returns the lexer's state at the start of `line`. It lexes only the enclosing top-level declaration.
+let getStateAtLine (file: ParsedFile) line =
+    let startsItsLine (range: range) =
+        file.GetLine(range.StartLine).AsSpan(0, range.StartColumn).IsWhiteSpace()
 
-    lines |> List.mapFold tokenizeLine FSharpTokenizerLexState.Initial |> fst
+    let firstLine =
+        SourceOutline.getDeclarations file
+        |> List.tryFindBack (fun declaration -> declaration.Range.StartLine <= line && startsItsLine declaration.Range)
+        |> Option.fold (fun _ declaration -> declaration.Range.StartLine) 1
+
+    tokenizeLines file.Defines FSharpTokenizerLexState.Initial [ for earlierLine in firstLine .. line - 1 -> file.GetLine earlierLine ]
+    |> snd

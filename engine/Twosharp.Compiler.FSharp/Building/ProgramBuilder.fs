@@ -25,6 +25,7 @@ module InstrumentationErrors =
 
 /// Builds programs, doing only the work that an edit makes necessary.
 type ProgramBuilder(loader: ProgramLoader, workspace: Workspace) =
+    let mutable baseline: Baseline option = None
     let mutable runningProgram: CheckedProgram option = None
 
     let sortDiagnostics (program: ParsedProgram) (diagnostics: SourceDiagnostic list) =
@@ -34,11 +35,22 @@ type ProgramBuilder(loader: ProgramLoader, workspace: Workspace) =
         diagnostics
         |> List.distinct
         |> List.sortBy (fun diagnostic -> getFileIndex diagnostic.Path, diagnostic.Line, diagnostic.Column)
-        |> Array.ofList
 
     let instrument (program: ParsedProgram) (assembly: ProgramAssembly) =
         let sources = readOnlyDict [ for file in program.Files -> file.Path, file.Text ]
-        Instrumenter.Instrument(assembly.Image, assembly.Symbols, ProgramLanguage.FSharp, sources)
+        let definition = Instrumenter.ReadModule(assembly.Image, assembly.Symbols)
+        let result = Instrumenter.Instrument(definition, ProgramLanguage.FSharp, sources)
+
+        if isNull result.Program then
+            Error [ for error in result.Errors -> InstrumentationErrors.toDiagnostic (List.last program.Files).Path error ]
+        else
+            Ok(EditableProgram(definition, result.Program))
+
+    let succeed (request: CompileRequest) checkedProgram (build: SuccessfulBuild) =
+        if request.Run then
+            runningProgram <- Some checkedProgram
+
+        CompileReply(Array.ofList build.Diagnostics, (if request.Run then build.Program.ToPayload() else null), build.Strategy)
 
     let compile (request: CompileRequest) (loaded: LoadedProgram) =
         let program = loaded.Program
@@ -46,48 +58,39 @@ type ProgramBuilder(loader: ProgramLoader, workspace: Workspace) =
         let withLoadDiagnostics diagnostics =
             sortDiagnostics program (loaded.Diagnostics @ diagnostics)
 
+        let emitEarlyErrors errors =
+            CompilerWorkerService.EmitEarlyDiagnostics(request, Array.ofList (withLoadDiagnostics errors))
+
         let checkedProgram =
-            if request.FullBuild then
-                workspace.CheckFromScratch program
-            else
-                workspace.CheckForBuild(
-                    program,
-                    fun errors ->
-                        CompilerWorkerService.EmitEarlyDiagnostics(request, withLoadDiagnostics errors)
-                )
+            if request.FullBuild then workspace.CheckFromScratch program else workspace.CheckForBuild(program, emitEarlyErrors)
 
-        let strategy =
-            if checkedProgram.IsReused then
-                BuildStrategies.Partial
-            else
-                BuildStrategies.Full
-
+        let strategy = if checkedProgram.IsReused then BuildStrategies.Partial else BuildStrategies.Full
         let emitted = checkedProgram.Emit()
 
-        match emitted.Output |> Option.map (instrument program) with
-        | None -> CompileReply(withLoadDiagnostics emitted.Diagnostics, null, strategy)
-        | Some result when isNull result.Program ->
-            let errors =
-                [
-                    for error in result.Errors ->
-                        InstrumentationErrors.toDiagnostic (List.last program.Files).Path error
-                ]
+        match emitted.Output |> Option.fold (fun _ -> instrument program) (Error []) with
+        | Error errors -> CompileReply(Array.ofList (withLoadDiagnostics (emitted.Diagnostics @ errors)), null, strategy)
+        | Ok output ->
+            let diagnostics = withLoadDiagnostics emitted.Diagnostics
 
-            CompileReply(withLoadDiagnostics (emitted.Diagnostics @ errors), null, strategy)
-        | Some _ when not request.Run -> CompileReply(withLoadDiagnostics emitted.Diagnostics, null, strategy)
-        | Some result ->
-            runningProgram <- Some checkedProgram
-            CompileReply(withLoadDiagnostics emitted.Diagnostics, result.Program.ToPayload(), strategy)
+            if not request.FullBuild then
+                baseline <- Some(Baseline(request, program, checkedProgram, diagnostics, output))
+
+            succeed request checkedProgram { Strategy = strategy; Diagnostics = diagnostics; Program = output.Program }
 
     /// The last successful build that was run.
     member _.RunningProgram = runningProgram
 
     member _.Build(request: CompileRequest) =
-        let loaded = loader.Load(request, reusesTrees = not request.FullBuild)
+        match (if request.FullBuild then None else baseline |> Option.bind _.TryBuild(request)) with
+        | Some build -> succeed request baseline.Value.CheckedProgram build
+        | None ->
+            let loaded = loader.Load(request, reusesTrees = not request.FullBuild)
 
-        if Diagnostics.hasErrors loaded.Diagnostics then
-            CompileReply(sortDiagnostics loaded.Program loaded.Diagnostics, null)
-        else
-            compile request loaded
+            if Diagnostics.hasErrors loaded.Diagnostics then
+                CompileReply(Array.ofList (sortDiagnostics loaded.Program loaded.Diagnostics), null)
+            else
+                compile request loaded
 
-    member _.Reset() = runningProgram <- None
+    member _.Reset() =
+        baseline <- None
+        runningProgram <- None

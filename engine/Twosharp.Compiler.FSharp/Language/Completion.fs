@@ -72,30 +72,16 @@ let private removeAttributeSuffix (item: CompletionItem) =
 
 /// Whether the cursor follows a character of a comment, a string, a number or excluded code.
 let private isInText (cursor: Cursor) =
-    // The lexer starts at the enclosing top-level declaration, since its state there is known.
-    let firstLine =
-        SourceOutline.getDeclarations cursor.File
-        |> List.map _.Range.StartLine
-        |> List.tryFindBack (fun line -> line <= cursor.Position.Line)
-        |> Option.defaultValue 1
+    let state = SourceTokens.getStateAtLine cursor.File cursor.Position.Line
+    let line = SourceTokens.tokenizeLines cursor.File.Defines state [ cursor.LineText ] |> fst |> List.head
 
-    let lines =
-        SourceTokens.tokenizeLines
-            cursor.File.Defines
-            [ for line in firstLine .. cursor.Position.Line -> cursor.File.GetLine line ]
-
-    let token =
-        lines
-        |> Seq.last
-        |> _.Tokens
-        |> List.tryFindBack (fun token -> token.LeftColumn < cursor.Position.Column)
-
-    match token |> Option.map _.ColorClass with
+    match line.Tokens |> List.tryFindBack (fun token -> token.LeftColumn < cursor.Position.Column) |> Option.map _.ColorClass with
     | Some FSharpTokenColorKind.Comment
     | Some FSharpTokenColorKind.String
-    | Some FSharpTokenColorKind.Number -> true
+    | Some FSharpTokenColorKind.Number
+    | Some FSharpTokenColorKind.InactiveCode -> true
     | Some _ -> false
-    | None -> not (Seq.last lines).StartsInCode
+    | None -> line.Start <> SourceTokens.InCode
 
 let private listItems (cursor: Cursor) =
     let name =

@@ -36,14 +36,12 @@ type EditorContext(loader: ProgramLoader, workspace: Workspace) =
         let file = List.last program.Files
         let line = Math.Clamp(request.Line, 1, max 1 (file.Source.GetLineCount()))
 
-        let findRegion () =
-            workspace.CheckForEditor(program, (if stopsAtCursor then Some line else None)).Regions
-            |> List.findBack (fun region -> region.Path = file.Path && region.FirstLine <= line)
+        let lastLine = if stopsAtCursor then Some line else None
 
         {
             File = file
             Position = Position.mkPos line (Math.Clamp(request.Column - 1, 0, (file.GetLine line).Length))
-            LazyResults = lazy (findRegion ()).Results.Value
+            LazyResults = lazy workspace.CheckForEditor(program, lastLine).GetResults(file.Path, line)
         }
 
     /// For requests during typing: the code after the cursor's declaration is not checked.
