@@ -1,0 +1,138 @@
+import { describe, expect, test } from 'vitest';
+
+import { createFSharpScript, createSharedEngine, type ProgramInput, type RunResult } from './support';
+
+const engine = createSharedEngine();
+
+/** Long enough to separate what precedes it from what follows it into different groups of declarations. */
+const FILLER = `let filler = "${'-'.repeat(420)}"\n`;
+
+const summarize = ({ diagnostics, output, inlineValues, runState }: RunResult) => ({
+  diagnostics,
+  output,
+  inlineValues,
+  crash: runState && [runState.error, runState.line],
+});
+
+/** Builds `before`, then `after`, and checks the second result against a full build. */
+async function runEdit(before: string | ProgramInput, after: string | ProgramInput) {
+  const toProgram = (source: string | ProgramInput) =>
+    typeof source === 'string' ? createFSharpScript(source) : source;
+  await engine.run(createFSharpScript('let unrelated = ()'));
+  expect((await engine.run(toProgram(before))).errors).toEqual([]);
+  const result = await engine.run(toProgram(after));
+  const summary = summarize(result);
+  expect(summary).toEqual(summarize(await engine.run({ ...toProgram(after), fullBuild: true })));
+  return { ...summary, strategy: result.built.strategy };
+}
+
+describe('an edit without new code', () => {
+  const source = 'let add a b = a + b + 0\nlet sum = add 1 2 // note\n1 + sum\nfailwith "end"';
+
+  test.each([
+    ['a comment', 'note', 'a longer note'],
+    ['new lines', 'let sum', '\n(* a\n   b *)\nlet sum'],
+    ['the width of a space', 'add 1', 'add    1'],
+    ['trailing space', '+ 0', '+ 0   '],
+  ])('to %s compiles nothing', async (_, oldText, newText) => {
+    expect((await runEdit(source, source.replace(oldText, newText))).strategy).toBe('unchanged');
+  });
+
+  test.each([
+    ['a space that turns a subtraction into an argument', 'let x = abs 3 - 1', 'let x = abs 3 -1'],
+    ['indentation', 'if false then\n    printf "a"\n    printf "b"', 'if false then\n    printf "a"\nprintf "b"'],
+    ['a blank line in a string', 'printf "a\nb"', 'printf "a\n\nb"'],
+    ['a comment that opens', 'printf "a"\n// \nprintf "b"\n// *)', 'printf "a"\n(* \nprintf "b"\n// *)'],
+    ['a line before __LINE__', 'printf "%s" __LINE__', '\nprintf "%s" __LINE__'],
+    ['the alignment of the next line', 'let x = [ abs 1\n          abs 2 ]', 'let x =   [ abs 1\n          abs 2 ]'],
+  ])('compiles for %s', async (_, before, after) => {
+    expect((await runEdit(before, after)).strategy).not.toBe('unchanged');
+  });
+});
+
+describe('an edit to a literal', () => {
+  test.each([
+    ['a top-level number', 'let x = 5\nprintfn "%d" (x * x)', '5', '120000'],
+    ['an operand', 'let scale x = x * 2.5\nscale 2.0', '2.5', '10.25'],
+    ['a negative argument', 'let twice (x: int) = x + x\ntwice -3', '-3', '-40'],
+    ['a record field', 'type P = { X: int }\n{ X = 7 }', '7', '0'],
+    ['the text of a format string', 'printfn "Total: %d" 3', 'Total', 'Grand total'],
+  ])('patches %s', async (_, source, oldText, newText) => {
+    expect((await runEdit(source, source.replace(oldText, newText))).strategy).toBe('literalPatch');
+  });
+
+  test.each([
+    ['a folded operand', 'let x = 4 / 2', '2', '1'],
+    ['a converted operand', 'let x = int (byte 200)', '200', '300'],
+    ['the bound of a range', 'for i in 1 .. 4 do printf "%d" i', '1', '2'],
+    ['an item of an array', '[| 1; 2; 3 |]', '3', '4'],
+    ['a constant', '[<Literal>]\nlet Limit = 3\nprintfn "%d" Limit', '3', '4'],
+    ['an inline function', 'let inline grow x = x + 3\ngrow 1', '3', '4'],
+    ['a pattern', 'match abs 3 with\n| 5 -> "five"\n| _ -> "other"', '5', '3'],
+    ['a format specifier', 'printfn "%d" 3', '%d', '%s'],
+    ['a number out of range', 'let x = 3', '3', '3000000000'],
+    ['the type of a number', 'let x = 3\nx / 2', '3', '3.0'],
+  ])('compiles for %s', async (_, source, oldText, newText) => {
+    expect((await runEdit(source, source.replace(oldText, newText))).strategy).not.toBe('literalPatch');
+  });
+
+  test('compiles for a constant of an earlier project file', async () => {
+    const createProject = (size: number) => ({
+      files: { 'A.fs': `module A\nlet size = ${size}\nlet ready = [ size ]`, 'B.fs': 'printf "%A" (A.size, A.ready)' },
+    });
+    expect((await runEdit(createProject(3), createProject(4))).output).toBe('(4, [4])');
+  });
+
+  test('restores a literal that an earlier edit patched', async () => {
+    const createScript = (first: number, second: number) =>
+      createFSharpScript(`let a = ${first}\nlet b = ${second}\nprintf "%d %d" a b`);
+    await engine.run(createScript(1, 2));
+    await engine.run(createScript(3, 2));
+    expect((await engine.run(createScript(1, 4))).output).toBe('1 4');
+  });
+});
+
+describe('an edit after other declarations', () => {
+  test.each([
+    ['types and private values', 'type P = { X: int }\nlet private p = { X = 1 }', 'printf "%A" { p with X = 2 }'],
+    ['an anonymous record', 'let inline make x = {| A = x |}', 'printf "%A %A" (make 1) {| B = 2 |}'],
+    ['a mutable value', 'let mutable count = 1', 'count <- count + 1\nprintf "%d" count'],
+    ['a static field', 'type C() =\n    static let seed = 3\n    static member Seed = seed', 'printf "%d" C.Seed'],
+    ['an entry point', 'printf "top"', '[<EntryPoint>]\nlet main _ =\n    printf "main"\n    0'],
+    ['a warning before an error', 'let first (Some x) = x', 'missing'],
+  ])('reuses %s', async (_, start, ending) => {
+    const before = `${start}\n${FILLER}ignore filler\n`;
+    expect((await runEdit(before, `${start}\n${FILLER}${ending}\n`)).strategy).toBe('partial');
+  });
+
+  test.each([
+    ['a use that decides an earlier type', 'let half x = x / x', 'let y: float = half 2\nprintf "%A" y'],
+    ['a use that decides a collection', 'let items = ResizeArray()', 'items.Add 1\nprintf "%O" (items.GetType())'],
+    ['a use that decides a member', 'type C() =\n    member _.Add(a, b) = a + b', 'printf "%s" (C().Add("a", "b"))'],
+    ['a duplicate', 'let x = 1', 'let x = 2'],
+    ['a module named like a type', 'type T = A', 'module T =\n    let a = A\nprintf "%A" T.a'],
+    ['an extension of a type', 'type T = A', 'type T with\n    member _.N = 1\nprintf "%b" (isNull (typeof<T>.GetProperty "N"))'],
+    ['a value restriction', 'let x = 1', 'let cell = ref []'],
+    ['code after the entry point', '[<EntryPoint>]\nlet main _ = 0 //', 'let late = 1'],
+  ])('means what the whole file means, with %s', async (_, start, ending) => {
+    const hasEntryPoint = start.includes('EntryPoint');
+    await runEdit(hasEntryPoint ? start : `${start}\n${FILLER}`, `${start}\n${FILLER}${ending}\n`);
+  });
+
+  test("keeps a declaration that shadows one of the module's namespace", async () => {
+    const createProject = (ending: string) => ({
+      files: {
+        'A.fs': 'namespace App\n[<AutoOpen>]\nmodule A =\n    let name = "namespace"',
+        'B.fs': `module App.B\nlet name = "module"\n${FILLER}${ending}`,
+      },
+    });
+    const result = await runEdit(createProject('ignore name'), createProject('printf "%s" name'));
+    expect([result.strategy, result.output]).toEqual(['partial', 'module']);
+  });
+
+  test('reports an error before the rest of the file is checked', async () => {
+    const result = await engine.build(createFSharpScript(`let x = missing\n${FILLER}let y = absent\n`));
+    expect(result.getMessages('diagnostics')).toMatchObject([{ diagnostics: [{ line: 1 }] }]);
+    expect(result.errors).toHaveLength(2);
+  });
+});
