@@ -36,7 +36,7 @@ describe('scripts', () => {
       'lib/Base.fs': 'module Base\nprintf "base "\nlet value = 1',
       'Other.fsx': 'this is not loaded',
     };
-    expect((await engine.run({ files })).output).toBe('base twice 3\n');
+    expect((await engine.run({ files, entryPath: 'Main.fsx' })).output).toBe('base twice 3\n');
   });
 
   test('use a bundled framework through #r', async () => {

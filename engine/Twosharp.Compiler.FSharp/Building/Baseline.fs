@@ -109,7 +109,7 @@ type Baseline(request: CompileRequest, program: ParsedProgram, checkedProgram: C
                     {
                         Strategy = if replacements.IsEmpty then BuildStrategies.Unchanged else BuildStrategies.LiteralPatch
                         Diagnostics = List.map (moveDiagnostic file.Path edit) diagnostics
-                        Program = output.Program.MovePositions(file.Path, edit.MovePosition)
+                        Program = output.Program.MovePositions(file.Path, fun position -> edit.MovePosition position)
                     }
             else
                 None
