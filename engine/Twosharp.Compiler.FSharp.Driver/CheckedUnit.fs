@@ -105,7 +105,7 @@ module internal CheckedUnit =
         (file: ParsedFile)
         (tree: ParsedInput)
         =
-        let collector = DiagnosticCollector(file.DiagnosticOptions, file.Path)
+        let collector = DiagnosticCollector(file.DiagnosticOptions, file.Path, tree)
         let sink = TcResultsSinkImpl(environment.Globals, file.Source)
         let endOfInference = lazy (collector.TakeDiagnostics(), getUnresolvedNames sink)
 

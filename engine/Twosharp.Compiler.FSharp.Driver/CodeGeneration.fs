@@ -142,7 +142,7 @@ module internal CodeGeneration =
         hasTailCallAttribute
         (unit: CheckedUnit)
         =
-        let collector = DiagnosticCollector(unit.DiagnosticOptions, unit.Path)
+        let collector = DiagnosticCollector(unit.DiagnosticOptions, unit.Path, tree)
 
         let withoutCode =
             {

@@ -4,13 +4,14 @@ open System
 open FSharp.Compiler.CompilerDiagnostics
 open FSharp.Compiler.Diagnostics
 open FSharp.Compiler.DiagnosticsLogger
+open FSharp.Compiler.Syntax
 open FSharp.Compiler.Text
 open Twosharp.Compiler
 open Twosharp.Compiler.Protocol
 
 /// Collects the compiler's diagnostics for the file at `path`. It formats each one at once, because a
 /// message can mention type variables that inference solves later.
-type internal DiagnosticCollector(options: FSharpDiagnosticOptions, path: string) =
+type internal DiagnosticCollector(options: FSharpDiagnosticOptions, path: string, ?tree: ParsedInput) =
     inherit DiagnosticsLogger("Twosharp")
 
     [<Literal>]
@@ -27,6 +28,19 @@ type internal DiagnosticCollector(options: FSharpDiagnosticOptions, path: string
         | WrappedError(inner, _) -> isStackExhausted inner
         | _ -> not (isNull error.InnerException) && isStackExhausted error.InnerException
 
+    /// The later phases report an exhausted stack without a position. The longest declaration is the likely cause.
+    let findLongestDeclarationStart () =
+        match tree with
+        | Some(ParsedInput.ImplFile input) ->
+            [
+                for SynModuleOrNamespace(decls = declarations) in input.Contents do
+                    yield! List.map (fun (declaration: SynModuleDecl) -> declaration.Range) declarations
+            ]
+            |> List.sortByDescending (fun range -> range.EndLine - range.StartLine, range.EndColumn)
+            |> List.tryHead
+            |> Option.map (fun range -> SourcePaths.toSourceRange range.StartRange)
+        | _ -> None
+
     let convert (diagnostic: PhasedDiagnostic) severity =
         let range =
             match diagnostic.Range with
@@ -35,7 +49,9 @@ type internal DiagnosticCollector(options: FSharpDiagnosticOptions, path: string
             | _ -> EngineDiagnostics.GetFileStart path
 
         if isStackExhausted diagnostic.Exception then
-            EngineDiagnostics.CreateNestingTooDeep range
+            findLongestDeclarationStart ()
+            |> Option.defaultValue range
+            |> EngineDiagnostics.CreateNestingTooDeep
         else
             let message =
                 diagnostic.FormatCore(flattenErrors = false, suggestNames = true).Trim()

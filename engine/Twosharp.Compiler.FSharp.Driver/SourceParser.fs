@@ -61,6 +61,7 @@ type SourceParser(settings: CompilerSettings) =
                 collector,
                 source
             )
+            |> LongLists.flattenLongLists
 
         let tree =
             collector.RunPhase(BuildPhase.Parse, Range.range0, parse)

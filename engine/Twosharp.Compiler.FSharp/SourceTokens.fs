@@ -39,7 +39,13 @@ let tokenizeLines (defines: string list) (state: FSharpTokenizerLexState) (lines
             | None, endState -> List.rev tokens, endState
 
         let tokens, endState = scan [] startState
-        { Text = text; Tokens = tokens; Start = getLineStart startState }, endState
+
+        {
+            Text = text
+            Tokens = tokens
+            Start = getLineStart startState
+        },
+        endState
 
     List.mapFold tokenizeLine state lines
 
@@ -50,8 +56,12 @@ let getStateAtLine (file: ParsedFile) line =
 
     let firstLine =
         SourceOutline.getDeclarations file
-        |> List.tryFindBack (fun declaration -> declaration.Range.StartLine <= line && startsItsLine declaration.Range)
+        |> List.tryFindBack (fun declaration ->
+            declaration.Range.StartLine <= line && startsItsLine declaration.Range)
         |> Option.fold (fun _ declaration -> declaration.Range.StartLine) 1
 
-    tokenizeLines file.Defines FSharpTokenizerLexState.Initial [ for earlierLine in firstLine .. line - 1 -> file.GetLine earlierLine ]
+    tokenizeLines
+        file.Defines
+        FSharpTokenizerLexState.Initial
+        [ for earlierLine in firstLine .. line - 1 -> file.GetLine earlierLine ]
     |> snd

@@ -133,7 +133,7 @@ describe('diagnostics', () => {
   });
 
   test('report code that is nested too deeply, and the next build works', async () => {
-    const { errors } = await runScript(`let x = ${'abs ('.repeat(2000)}1${')'.repeat(2000)}`);
+    const { errors } = await runScript(`let y = 1\nlet x = ${'abs ('.repeat(2000)}1${')'.repeat(2000)}`);
     expect(errors).toMatchObject([{ code: 'TWO002' }]);
     expect((await runScript('1 + 1')).getInlineText(1)).toBe('2');
   });

@@ -129,6 +129,37 @@ describe('an edit after other declarations', () => {
     expect([result.strategy, result.output]).toEqual(['partial', 'module']);
   });
 
+  test('links the last file of a large project to the assembly of the earlier ones', async () => {
+    const createProject = (size: number, ending: string) => ({
+      files: {
+        'A.fs': [
+          'module internal A',
+          `// ${'-'.repeat(3000)}`,
+          'type Color = Red = 1',
+          'type Shape() =',
+          '    abstract Area: int',
+          `    default _.Area = ${size}`,
+          'let mutable count = 0',
+          'let describe (shape: Shape) = {| Area = shape.Area |}',
+          'let fail () : int = failwith "failed"',
+        ].join('\n'),
+        'B.fs': [
+          'type private Square() =',
+          '    inherit A.Shape()',
+          'A.count <- A.count + 1',
+          'let color = A.Color.Red',
+          'printf "%b" (A.describe (Square()) = {| Area = 4 |})',
+          ending,
+        ].join('\n'),
+      },
+    });
+    const result = await runEdit(createProject(4, ''), createProject(4, 'let late = A.fail ()'));
+    expect(result).toMatchObject({ strategy: 'partial', output: 'true', crash: [expect.any(String), 9] });
+
+    await engine.run(createProject(5, 'let late = A.fail ()'));
+    expect((await engine.run(createProject(4, 'printf "!"'))).output).toBe('true!');
+  });
+
   test('reports an error before the rest of the file is checked', async () => {
     const result = await engine.build(createFSharpScript(`let x = missing\n${FILLER}let y = absent\n`));
     expect(result.getMessages('diagnostics')).toMatchObject([{ diagnostics: [{ line: 1 }] }]);

@@ -17,9 +17,17 @@ type SuccessfulBuild =
 
 /// The last successful compilation. It serves every later request that differs from it only in comments,
 /// spacing and patchable literals.
-type Baseline(request: CompileRequest, program: ParsedProgram, checkedProgram: CheckedProgram, diagnostics: SourceDiagnostic list, output: EditableProgram) =
+type Baseline
+    (
+        request: CompileRequest,
+        program: ParsedProgram,
+        checkedProgram: CheckedProgram,
+        diagnostics: SourceDiagnostic list,
+        output: ProgramOutput
+    ) =
     let getSourceFiles (request: ProgramRequest) =
-        request.Files |> Array.filter (fun file -> SourceFiles.isScript file.Path || SourceFiles.isProjectSource file.Path)
+        request.Files
+        |> Array.filter (fun file -> SourceFiles.isScript file.Path || SourceFiles.isProjectSource file.Path)
 
     let getConfiguration (request: ProgramRequest) =
         let options = request.Options
@@ -34,15 +42,28 @@ type Baseline(request: CompileRequest, program: ParsedProgram, checkedProgram: C
     let dependsOnPositions =
         lazy
             (let mentionsPosition (file: ParsedFile) =
-                [ "__LINE__"; "CallerLineNumber"; "#nowarn"; "#line"; "<@"; "ReflectedDefinition"; "query"; "Expression<" ]
+                [
+                    "__LINE__"
+                    "CallerLineNumber"
+                    "#nowarn"
+                    "#line"
+                    "<@"
+                    "ReflectedDefinition"
+                    "query"
+                    "Expression<"
+                ]
                 |> List.exists (fun text -> file.Text.Contains(text, StringComparison.Ordinal))
 
              // An incomplete match throws an exception that holds its position.
              List.exists mentionsPosition program.Files
-             || diagnostics |> List.exists (fun diagnostic -> diagnostic.Code = "FS0025" || diagnostic.Message.Contains SourcePaths.ProjectDirectory))
+             || diagnostics
+                |> List.exists (fun diagnostic ->
+                    diagnostic.Code = "FS0025"
+                    || diagnostic.Message.Contains SourcePaths.ProjectDirectory))
 
     /// Spares the search while a number is dragged.
-    let literalsByPosition = Dictionary<string * int * int, PatchableLiteral option>(HashIdentity.Structural)
+    let literalsByPosition =
+        Dictionary<string * int * int, PatchableLiteral option>(HashIdentity.Structural)
 
     /// The values that `output` holds now, for the literals that were patched.
     let patchedValues = Dictionary<PatchableLiteral, obj>(HashIdentity.Reference)
@@ -51,16 +72,19 @@ type Baseline(request: CompileRequest, program: ParsedProgram, checkedProgram: C
         let key = file.Path, oldToken.Start.Line, oldToken.Start.Column
 
         if not (literalsByPosition.ContainsKey key) then
-            literalsByPosition[key] <- PatchableLiterals.tryFind checkedProgram file (program.IsScript || file.Role.IsLast) oldToken
+            literalsByPosition[key] <-
+                PatchableLiterals.tryFind checkedProgram file (program.IsScript || file.Role.IsLast) oldToken
 
         literalsByPosition[key]
         |> Option.bind (fun literal ->
             // The parser joins a sign to the number that follows it.
-            let sign = file.GetLine(oldToken.Start.Line)[literal.Range.StartColumn .. oldToken.Start.Column - 1]
+            let sign =
+                file.GetLine(oldToken.Start.Line)[literal.Range.StartColumn .. oldToken.Start.Column - 1]
 
             // Without space before it, a new sign would be a subtraction.
             if oldToken.Text.StartsWith '-' = newToken.Text.StartsWith '-' then
-                PatchableLiterals.tryParseReplacement literal (sign + newToken.Text) |> Option.map (fun value -> literal, value)
+                PatchableLiterals.tryParseReplacement literal (sign + newToken.Text)
+                |> Option.map (fun value -> literal, value)
             else
                 None)
 
@@ -72,7 +96,15 @@ type Baseline(request: CompileRequest, program: ParsedProgram, checkedProgram: C
         let isInDeclaration (start: SourcePosition) =
             start.Line >= declaration.StartLine && start.Line <= declaration.EndLine
 
-        let isPatched = oldValue.Equals newValue || output.TryReplaceLiteral(range.Path, isInDeclaration, oldValue, newValue)
+        let assembly =
+            if range.Path = (List.last program.Files).Path then
+                output.Executable
+            else
+                defaultArg output.Library output.Executable
+
+        let isPatched =
+            oldValue.Equals newValue
+            || assembly.TryReplaceLiteral(range.Path, isInDeclaration, oldValue, newValue)
 
         if isPatched then
             patchedValues[literal] <- newValue
@@ -82,15 +114,24 @@ type Baseline(request: CompileRequest, program: ParsedProgram, checkedProgram: C
     /// Gives `output` the values of `replacements`, and every other literal its original value.
     let tryApply (replacements: (PatchableLiteral * obj) list) =
         let isReplaced literal =
-            replacements |> List.exists (fun (replaced, _) -> obj.ReferenceEquals(replaced, literal))
+            replacements
+            |> List.exists (fun (replaced, _) -> obj.ReferenceEquals(replaced, literal))
 
-        [ for literal in patchedValues.Keys do if not (isReplaced literal) then literal, literal.Value ] @ replacements
+        [
+            for literal in patchedValues.Keys do
+                if not (isReplaced literal) then
+                    literal, literal.Value
+        ]
+        @ replacements
         |> List.forall tryPatch
 
     let moveDiagnostic path (edit: SourceEdit) (diagnostic: SourceDiagnostic) =
         if diagnostic.Path = path then
             let start = edit.MovePosition(SourcePosition(diagnostic.Line, diagnostic.Column))
-            let finish = edit.MovePosition(SourcePosition(diagnostic.EndLine, diagnostic.EndColumn))
+
+            let finish =
+                edit.MovePosition(SourcePosition(diagnostic.EndLine, diagnostic.EndColumn))
+
             let range = SourceRange(path, start.Line, start.Column, finish.Line, finish.Column)
             SourceDiagnostic.Create(range, diagnostic.Severity, diagnostic.Code, diagnostic.Message)
         else
@@ -107,9 +148,15 @@ type Baseline(request: CompileRequest, program: ParsedProgram, checkedProgram: C
             if replacements.Length = changedTokens.Length && tryApply replacements then
                 Some
                     {
-                        Strategy = if replacements.IsEmpty then BuildStrategies.Unchanged else BuildStrategies.LiteralPatch
+                        Strategy =
+                            if replacements.IsEmpty then
+                                BuildStrategies.Unchanged
+                            else
+                                BuildStrategies.LiteralPatch
                         Diagnostics = List.map (moveDiagnostic file.Path edit) diagnostics
-                        Program = output.Program.MovePositions(file.Path, fun position -> edit.MovePosition position)
+                        Program =
+                            output.Combine
+                                _.MovePositions(file.Path, fun position -> edit.MovePosition position)
                     }
             else
                 None
@@ -118,13 +165,21 @@ type Baseline(request: CompileRequest, program: ParsedProgram, checkedProgram: C
 
     member _.TryBuild(newRequest: CompileRequest) =
         let getNewText (file: ParsedFile) =
-            newRequest.Files |> Array.tryFind (fun source -> source.Path = file.Path) |> Option.fold (fun _ -> SourceFiles.getText) file.Text
+            newRequest.Files
+            |> Array.tryFind (fun source -> source.Path = file.Path)
+            |> Option.fold (fun _ -> SourceFiles.getText) file.Text
 
         if getConfiguration newRequest <> getConfiguration request then
             None
         else
             match program.Files |> List.filter (fun file -> getNewText file <> file.Text) with
-            | [] when tryApply [] -> Some { Strategy = BuildStrategies.Unchanged; Diagnostics = diagnostics; Program = output.Program }
+            | [] when tryApply [] ->
+                Some
+                    {
+                        Strategy = BuildStrategies.Unchanged
+                        Diagnostics = diagnostics
+                        Program = output.Combine id
+                    }
             | [ file ] when not (SourceOutline.hasConditionalCode file) ->
                 SourceEdit.tryCreate file (getNewText file) |> Option.bind (tryFollowEdit file)
             | _ -> None

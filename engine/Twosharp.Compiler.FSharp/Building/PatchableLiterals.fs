@@ -31,7 +31,10 @@ module PatchableLiterals =
         match literal.Value with
         | :? int when integerPattern.IsMatch text -> Some(Int32.Parse(text, CultureInfo.InvariantCulture))
         | :? float when floatPattern.IsMatch text -> Some(Double.Parse(text, CultureInfo.InvariantCulture))
-        | :? string as oldValue when stringPattern.IsMatch text && getFormatSpecifiers text = getFormatSpecifiers ("\"" + oldValue + "\"") ->
+        | :? string as oldValue when
+            stringPattern.IsMatch text
+            && getFormatSpecifiers text = getFormatSpecifiers ("\"" + oldValue + "\"")
+            ->
             Some text[1 .. text.Length - 2]
         | _ -> None
 
@@ -77,7 +80,8 @@ module PatchableLiterals =
         | SyntaxNode.SynExpr(SynExpr.Paren _ | SynExpr.Typed _ | SynExpr.Tuple _ | SynExpr.Sequential _) :: outer ->
             isLoadedAsWritten findSymbol outer
         // A shift masks its constant count.
-        | SyntaxNode.SynExpr(SynExpr.App(funcExpr = SynExpr.App(funcExpr = SynExpr.LongIdent(longDotId = operator)))) :: _ when
+        | SyntaxNode.SynExpr(SynExpr.App(
+            funcExpr = SynExpr.App(funcExpr = SynExpr.LongIdent(longDotId = operator)))) :: _ when
             operator.LongIdent.Head.idText.EndsWith "Shift"
             ->
             false
@@ -101,12 +105,14 @@ module PatchableLiterals =
             isInline
             || attributeLists
                |> List.collect _.Attributes
-               |> List.exists (fun attribute -> (List.last attribute.TypeName.LongIdent).idText <> "EntryPoint")
+               |> List.exists (fun attribute ->
+                   (List.last attribute.TypeName.LongIdent).idText <> "EntryPoint")
         | _ -> false
 
     let private isFunction node =
         match node with
-        | SyntaxNode.SynBinding(SynBinding(headPat = SynPat.LongIdent(argPats = SynArgPats.Pats(_ :: _)))) -> true
+        | SyntaxNode.SynBinding(SynBinding(headPat = SynPat.LongIdent(argPats = SynArgPats.Pats(_ :: _)))) ->
+            true
         | _ -> false
 
     /// Returns the literal that ends with `token`, if it can be patched. `isEager` is false for a lazily
@@ -117,13 +123,20 @@ module PatchableLiterals =
         let findSymbol (name: Ident list) =
             let nameEnd = (List.last name).idRange.End
 
-            program.GetResults(file.Path, nameEnd.Line)
-                .GetSymbolUseAtLocation(nameEnd.Line, nameEnd.Column, file.GetLine nameEnd.Line, List.map (fun (part: Ident) -> part.idText) name)
+            program
+                .GetResults(file.Path, nameEnd.Line)
+                .GetSymbolUseAtLocation(
+                    nameEnd.Line,
+                    nameEnd.Column,
+                    file.GetLine nameEnd.Line,
+                    List.map (fun (part: Ident) -> part.idText) name
+                )
             |> Option.map _.Symbol
 
         let findConstant path node =
             match node with
-            | SyntaxNode.SynExpr(SynExpr.Const(constant, range)) when Position.posEq range.End tokenEnd -> Some(constant, range, path)
+            | SyntaxNode.SynExpr(SynExpr.Const(constant, range)) when Position.posEq range.End tokenEnd ->
+                Some(constant, range, path)
             | _ -> None
 
         match (token.Start, file.Tree) ||> ParsedInput.tryPickLast findConstant with

@@ -29,11 +29,13 @@ type SourceEdit =
     }
 
     member edit.ChangedTokens =
-        edit.TokenPairs |> List.filter (fun (oldToken, newToken) -> oldToken.Text <> newToken.Text)
+        edit.TokenPairs
+        |> List.filter (fun (oldToken, newToken) -> oldToken.Text <> newToken.Text)
 
     member edit.MovesCode =
         edit.LineShift <> 0
-        || edit.TokenPairs |> List.exists (fun (oldToken, newToken) -> not (Position.posEq oldToken.Start newToken.Start))
+        || edit.TokenPairs
+           |> List.exists (fun (oldToken, newToken) -> not (Position.posEq oldToken.Start newToken.Start))
 
     member edit.MovePosition(position: SourcePosition) =
         let isAtOrBefore (token: CodeToken, _) =
@@ -48,7 +50,10 @@ type SourceEdit =
             | Some(oldToken, newToken) when position.Column > oldToken.EndColumn ->
                 SourcePosition(newToken.Start.Line, position.Column + newToken.EndColumn - oldToken.EndColumn)
             | Some(oldToken, newToken) ->
-                SourcePosition(newToken.Start.Line, position.Column + newToken.Start.Column - oldToken.Start.Column)
+                SourcePosition(
+                    newToken.Start.Line,
+                    position.Column + newToken.Start.Column - oldToken.Start.Column
+                )
             | None -> position
 
 module SourceEdit =
@@ -60,10 +65,20 @@ module SourceEdit =
             | (FSharpTokenCharKind.Comment | FSharpTokenCharKind.LineComment), _ -> tokens
             | FSharpTokenCharKind.WhiteSpace, _ when text.Trim ' ' = "" -> tokens
             | FSharpTokenCharKind.String, previous :: earlier when
-                previous.Kind = FSharpTokenCharKind.String && previous.EndColumn = token.LeftColumn
+                previous.Kind = FSharpTokenCharKind.String
+                && previous.EndColumn = token.LeftColumn
                 ->
-                { previous with Text = previous.Text + text } :: earlier
-            | kind, _ -> { Start = Position.mkPos lineNumber token.LeftColumn; Text = text; Kind = kind } :: tokens
+                { previous with
+                    Text = previous.Text + text
+                }
+                :: earlier
+            | kind, _ ->
+                {
+                    Start = Position.mkPos lineNumber token.LeftColumn
+                    Text = text
+                    Kind = kind
+                }
+                :: tokens
 
         line.Tokens |> List.fold addToken [] |> List.rev
 
@@ -72,24 +87,39 @@ module SourceEdit =
         // The empty line tells whether the last one ends in code.
         let lines, _ = SourceTokens.tokenizeLines file.Defines state [ yield! texts; "" ]
 
-        if lines |> List.exists (fun line -> line.Start = SourceTokens.InText || line.Text.TrimStart().StartsWith '#') then
+        if
+            lines
+            |> List.exists (fun line ->
+                line.Start = SourceTokens.InText || line.Text.TrimStart().StartsWith '#')
+        then
             None
         else
-            let codeLines = lines |> List.mapi (fun index -> getCodeTokens (firstLine + index)) |> List.filter (List.isEmpty >> not)
+            let codeLines =
+                lines
+                |> List.mapi (fun index -> getCodeTokens (firstLine + index))
+                |> List.filter (List.isEmpty >> not)
+
             Some(codeLines, (List.last lines).Start)
 
     /// Whether the lines have the same indentation and tokens, apart from literals. Space between two tokens
     /// can change the meaning (`f -1`, `f - 1`), but its width cannot.
     let private haveSameShape (oldTokens: CodeToken list) (newTokens: CodeToken list) =
         let getAdjacency tokens =
-            [ for left: CodeToken, right in List.pairwise tokens -> left.EndColumn = right.Start.Column ]
+            [
+                for left: CodeToken, right in List.pairwise tokens -> left.EndColumn = right.Start.Column
+            ]
 
         let isLiteral (token: CodeToken) =
-            token.Kind = FSharpTokenCharKind.Literal || token.Kind = FSharpTokenCharKind.String
+            token.Kind = FSharpTokenCharKind.Literal
+            || token.Kind = FSharpTokenCharKind.String
 
         oldTokens.Head.Start.Column = newTokens.Head.Start.Column
         && getAdjacency oldTokens = getAdjacency newTokens
-        && List.forall2 (fun (oldToken: CodeToken) newToken -> oldToken.Text = newToken.Text || (isLiteral oldToken && isLiteral newToken)) oldTokens newTokens
+        && List.forall2
+            (fun (oldToken: CodeToken) newToken ->
+                oldToken.Text = newToken.Text || (isLiteral oldToken && isLiteral newToken))
+            oldTokens
+            newTokens
 
     /// A token that moves sideways may be what the next line is aligned with. It is not if that line starts
     /// further left, by more than the offside rule allows an infix operator.
@@ -97,20 +127,32 @@ module SourceEdit =
         let rec getNextCodeLine line =
             let text = file.GetLine line
 
-            if line <= file.Source.GetLineCount() && (String.IsNullOrWhiteSpace text || text.TrimStart().StartsWith "//") then
+            if
+                line <= file.Source.GetLineCount()
+                && (String.IsNullOrWhiteSpace text || text.TrimStart().StartsWith "//")
+            then
                 getNextCodeLine (line + 1)
             else
                 text
 
-        match List.zip oldTokens newTokens |> List.tryFind (fun (oldToken, newToken) -> oldToken.Start.Column <> newToken.Start.Column) with
+        match
+            List.zip oldTokens newTokens
+            |> List.tryFind (fun (oldToken, newToken) -> oldToken.Start.Column <> newToken.Start.Column)
+        with
         | None -> true
         | Some(oldToken, newToken) ->
             let nextLine = getNextCodeLine (oldToken.Start.Line + 1)
             let code = nextLine.TrimStart()
-            let operatorLength = if code = "" || Char.IsLetter code[0] then 0 else (code + " ").IndexOf ' ' + 1
+
+            let operatorLength =
+                if code = "" || Char.IsLetter code[0] then
+                    0
+                else
+                    (code + " ").IndexOf ' ' + 1
 
             not (code.StartsWith "(*" || code.StartsWith '#')
-            && nextLine.Length - code.Length + operatorLength < min oldToken.Start.Column newToken.Start.Column
+            && nextLine.Length - code.Length + operatorLength <
+                min oldToken.Start.Column newToken.Start.Column
 
     let private splitLines (text: string) = text.Replace("\r\n", "\n").Split '\n'
 
@@ -127,10 +169,12 @@ module SourceEdit =
 
             count
 
-        let prefixCount = countWhile commonCount (fun index -> oldLines[index] = newLines[index])
+        let prefixCount =
+            countWhile commonCount (fun index -> oldLines[index] = newLines[index])
 
         let suffixCount =
-            countWhile (commonCount - prefixCount) (fun index -> oldLines[oldLines.Length - 1 - index] = newLines[newLines.Length - 1 - index])
+            countWhile (commonCount - prefixCount) (fun index ->
+                oldLines[oldLines.Length - 1 - index] = newLines[newLines.Length - 1 - index])
 
         let state = SourceTokens.getStateAtLine file (prefixCount + 1)
 
@@ -141,7 +185,11 @@ module SourceEdit =
         | Some(oldCode, oldEnd), Some(newCode, newEnd) when
             oldEnd = newEnd
             && oldCode.Length = newCode.Length
-            && List.forall2 (fun oldTokens newTokens -> haveSameShape oldTokens newTokens && keepsAlignment file oldTokens newTokens) oldCode newCode
+            && List.forall2
+                (fun oldTokens newTokens ->
+                    haveSameShape oldTokens newTokens && keepsAlignment file oldTokens newTokens)
+                oldCode
+                newCode
             ->
             Some
                 {

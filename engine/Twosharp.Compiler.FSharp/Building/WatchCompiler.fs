@@ -134,12 +134,12 @@ type WatchCompiler() =
         else
             let emitted = dependent.Emit("TwosharpWatch" + string assemblyCount)
 
-            match emitted.Output |> Option.map Instrumenter.AddGuards with
+            match
+                emitted.Output
+                |> Option.map (fun assembly -> Instrumenter.AddGuards assembly.Image)
+            with
             | None -> createReply emitted.Diagnostics "" null
             | Some result when isNull result.Program ->
-                createReply
-                    [ for error in result.Errors -> InstrumentationErrors.toDiagnostic "" error ]
-                    ""
-                    null
+                createReply (InstrumentationErrors.toDiagnostics "" result) "" null
             | Some result ->
                 createReply emitted.Diagnostics (getTypeName source dependent) (result.Program.ToPayload())

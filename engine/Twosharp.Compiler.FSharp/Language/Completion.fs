@@ -73,9 +73,17 @@ let private removeAttributeSuffix (item: CompletionItem) =
 /// Whether the cursor follows a character of a comment, a string, a number or excluded code.
 let private isInText (cursor: Cursor) =
     let state = SourceTokens.getStateAtLine cursor.File cursor.Position.Line
-    let line = SourceTokens.tokenizeLines cursor.File.Defines state [ cursor.LineText ] |> fst |> List.head
 
-    match line.Tokens |> List.tryFindBack (fun token -> token.LeftColumn < cursor.Position.Column) |> Option.map _.ColorClass with
+    let line =
+        SourceTokens.tokenizeLines cursor.File.Defines state [ cursor.LineText ]
+        |> fst
+        |> List.head
+
+    match
+        line.Tokens
+        |> List.tryFindBack (fun token -> token.LeftColumn < cursor.Position.Column)
+        |> Option.map _.ColorClass
+    with
     | Some FSharpTokenColorKind.Comment
     | Some FSharpTokenColorKind.String
     | Some FSharpTokenColorKind.Number
