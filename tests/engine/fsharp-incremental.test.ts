@@ -147,7 +147,7 @@ describe('an edit after other declarations', () => {
           'type private Square() =',
           '    inherit A.Shape()',
           'A.count <- A.count + 1',
-          'let color = A.Color.Red',
+          'let private color = A.Color.Red',
           'printf "%b" (A.describe (Square()) = {| Area = 4 |})',
           ending,
         ].join('\n'),
