@@ -36,6 +36,8 @@ type internal BuildEnvironment =
         InitialBackEnd: BackEndState
         /// The generator emits an anonymous record type only for the first unit that uses it.
         AnonymousTypesByName: Dictionary<string, AbstractIL.IL.ILTypeDef>
+        /// Set when generation was aborted, after which the generator may take a missing type for emitted.
+        mutable IsDamaged: bool
     }
 
 /// Imports each set of references once. Importing takes far longer than compiling a script.
@@ -131,6 +133,7 @@ type internal EnvironmentFactory() =
                     Generator = CreateIlxAssemblyGenerator(config, imports, globals, typeOfValue, state.Ccu)
                 }
             AnonymousTypesByName = Dictionary()
+            IsDamaged = false
         }
 
     member _.Create(settings: CompilerSettings, frameworks: string list) =

@@ -170,6 +170,9 @@ module internal CodeGeneration =
             let generator = forkGenerator state.Generator
             let options = createOptions environment kind unitName
 
+            let wasDamaged = environment.IsDamaged
+            environment.IsDamaged <- true
+
             let code =
                 generator.GenerateCode(
                     options,
@@ -186,6 +189,8 @@ module internal CodeGeneration =
 
             for anonymousType in anonymousTypes do
                 environment.AnonymousTypesByName[anonymousType.Name] <- anonymousType
+
+            environment.IsDamaged <- wasDamaged
 
             let types, initializer =
                 if kind = LibraryFile then

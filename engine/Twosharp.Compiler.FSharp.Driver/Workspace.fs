@@ -24,6 +24,7 @@ type Workspace() =
         let isForProgram (cache: UnitCache) =
             cache.Environment.Settings = program.Settings
             && cache.Environment.Frameworks = program.Frameworks
+            && not cache.Environment.IsDamaged
 
         let cache =
             caches

@@ -4,7 +4,8 @@ import { createFSharpScript, createSharedEngine, type ProgramInput } from './sup
 
 const engine = createSharedEngine();
 
-const runScript = (source: string, rest?: Partial<ProgramInput>) => engine.run(createFSharpScript(source, rest));
+const runScript = (source: string, rest?: Partial<ProgramInput>) =>
+  engine.run(createFSharpScript(source, rest));
 
 describe('scripts', () => {
   test('show the values of bindings and bare expressions, without a warning', async () => {
@@ -18,9 +19,17 @@ describe('scripts', () => {
     ['has only a comment', '// nothing\n', ''],
     ['starts with a module', 'module Tools.Text\nprintfn "run"', 'run\n'],
     ['starts with a namespace', 'namespace Tools\nmodule Text =\n    printfn "run"', 'run\n'],
-    ['has an entry point', 'printf "top "\n[<EntryPoint>]\nlet main _ =\n    printfn "main"\n    0', 'top main\n'],
+    [
+      'has an entry point',
+      'printf "top "\n[<EntryPoint>]\nlet main _ =\n    printfn "main"\n    0',
+      'top main\n',
+    ],
     ['has a byte order mark and CRLF', '\uFEFFlet x = 1\r\nprintfn "%d" x\r\n', '1\n'],
-    ['has a shebang and double semicolons', '#!/usr/bin/env -S dotnet fsi\nlet x = 1;;\nprintfn "%d" x;;', '1\n'],
+    [
+      'has a shebang and double semicolons',
+      '#!/usr/bin/env -S dotnet fsi\nlet x = 1;;\nprintfn "%d" x;;',
+      '1\n',
+    ],
     ['tests INTERACTIVE', '#if INTERACTIVE\nprintfn "script"\n#endif', 'script\n'],
     ['reads the source directory', 'printfn "%s" __SOURCE_DIRECTORY__', '/project\n'],
   ])('run when the file %s', async (_, source, output) => {
@@ -40,7 +49,9 @@ describe('scripts', () => {
   });
 
   test('use a bundled framework through #r', async () => {
-    const result = await runScript('#r "Twosharp.Drawing"\nprintfn "%s" typeof<Twosharp.Drawing.Bitmap>.Name');
+    const result = await runScript(
+      '#r "Twosharp.Drawing"\nprintfn "%s" typeof<Twosharp.Drawing.Bitmap>.Name',
+    );
     expect(result.output).toBe('Bitmap\n');
   });
 
@@ -54,14 +65,17 @@ describe('scripts', () => {
 });
 
 describe('projects', () => {
-  const library = 'module Shapes\nprintfn "initialized"\nlet mutable scale = 2\nlet area side = side * side * 1';
+  const library =
+    'module Shapes\nprintfn "initialized"\nlet mutable scale = 2\nlet area side = side * side * 1';
 
   test('compile in the order given and return the exit code', async () => {
     const main = '[<EntryPoint>]\nlet main _ =\n    printfn "%d" (Shapes.area 3)\n    7';
     const result = await engine.run({ files: { 'Shapes.fs': library, 'Program.fs': main } });
     expect(result.exitCode).toBe(7);
     expect(result.output).toContain('9\n');
-    const reversed = await engine.build({ files: { 'Program.fs': `module P\n${main}`, 'Shapes.fs': library } });
+    const reversed = await engine.build({
+      files: { 'Program.fs': `module P\n${main}`, 'Shapes.fs': library },
+    });
     expect(reversed.errors).toContainEqual(expect.objectContaining({ path: 'Program.fs', code: 'FS0039' }));
   });
 
@@ -92,7 +106,8 @@ describe('projects', () => {
   });
 
   test('take their options', async () => {
-    const source = '#if EXTRA && COMPILED\nprintfn "%s" (System.Reflection.Assembly.GetExecutingAssembly().GetName().Name)\n#endif';
+    const source =
+      '#if EXTRA && COMPILED\nprintfn "%s" (System.Reflection.Assembly.GetExecutingAssembly().GetName().Name)\n#endif';
     const options = { defineConstants: ['EXTRA'], assemblyName: 'Shop' };
     expect((await engine.run({ files: { 'Program.fs': source }, options })).output).toBe('Shop\n');
   });
@@ -141,5 +156,7 @@ describe('diagnostics', () => {
 
 test('compiles a list of 2,000 items', async () => {
   const items = Array.from({ length: 2000 }, (_, index) => index);
-  expect((await runScript(`let items = [ ${items.join('; ')} ]\nList.sum items`)).getInlineText(2)).toBe('1999000');
+  expect((await runScript(`let items = [ ${items.join('; ')} ]\nList.sum items`)).getInlineText(2)).toBe(
+    '1999000',
+  );
 });

@@ -40,11 +40,19 @@ describe('an edit without new code', () => {
 
   test.each([
     ['a space that turns a subtraction into an argument', 'let x = abs 3 - 1', 'let x = abs 3 -1'],
-    ['indentation', 'if false then\n    printf "a"\n    printf "b"', 'if false then\n    printf "a"\nprintf "b"'],
+    [
+      'indentation',
+      'if false then\n    printf "a"\n    printf "b"',
+      'if false then\n    printf "a"\nprintf "b"',
+    ],
     ['a blank line in a string', 'printf "a\nb"', 'printf "a\n\nb"'],
     ['a comment that opens', 'printf "a"\n// \nprintf "b"\n// *)', 'printf "a"\n(* \nprintf "b"\n// *)'],
     ['a line before __LINE__', 'printf "%s" __LINE__', '\nprintf "%s" __LINE__'],
-    ['the alignment of the next line', 'let x = [ abs 1\n          abs 2 ]', 'let x =   [ abs 1\n          abs 2 ]'],
+    [
+      'the alignment of the next line',
+      'let x = [ abs 1\n          abs 2 ]',
+      'let x =   [ abs 1\n          abs 2 ]',
+    ],
   ])('compiles for %s', async (_, before, after) => {
     expect((await runEdit(before, after)).strategy).not.toBe('unchanged');
   });
@@ -78,7 +86,10 @@ describe('an edit to a literal', () => {
 
   test('compiles for a constant of an earlier project file', async () => {
     const createProject = (size: number) => ({
-      files: { 'A.fs': `module A\nlet size = ${size}\nlet ready = [ size ]`, 'B.fs': 'printf "%A" (A.size, A.ready)' },
+      files: {
+        'A.fs': `module A\nlet size = ${size}\nlet ready = [ size ]`,
+        'B.fs': 'printf "%A" (A.size, A.ready)',
+      },
     });
     expect((await runEdit(createProject(3), createProject(4))).output).toBe('(4, [4])');
   });
@@ -94,10 +105,18 @@ describe('an edit to a literal', () => {
 
 describe('an edit after other declarations', () => {
   test.each([
-    ['types and private values', 'type P = { X: int }\nlet private p = { X = 1 }', 'printf "%A" { p with X = 2 }'],
+    [
+      'types and private values',
+      'type P = { X: int }\nlet private p = { X = 1 }',
+      'printf "%A" { p with X = 2 }',
+    ],
     ['an anonymous record', 'let inline make x = {| A = x |}', 'printf "%A %A" (make 1) {| B = 2 |}'],
     ['a mutable value', 'let mutable count = 1', 'count <- count + 1\nprintf "%d" count'],
-    ['a static field', 'type C() =\n    static let seed = 3\n    static member Seed = seed', 'printf "%d" C.Seed'],
+    [
+      'a static field',
+      'type C() =\n    static let seed = 3\n    static member Seed = seed',
+      'printf "%d" C.Seed',
+    ],
     ['an entry point', 'printf "top"', '[<EntryPoint>]\nlet main _ =\n    printf "main"\n    0'],
     ['a warning before an error', 'let first (Some x) = x', 'missing'],
   ])('reuses %s', async (_, start, ending) => {
@@ -107,11 +126,23 @@ describe('an edit after other declarations', () => {
 
   test.each([
     ['a use that decides an earlier type', 'let half x = x / x', 'let y: float = half 2\nprintf "%A" y'],
-    ['a use that decides a collection', 'let items = ResizeArray()', 'items.Add 1\nprintf "%O" (items.GetType())'],
-    ['a use that decides a member', 'type C() =\n    member _.Add(a, b) = a + b', 'printf "%s" (C().Add("a", "b"))'],
+    [
+      'a use that decides a collection',
+      'let items = ResizeArray()',
+      'items.Add 1\nprintf "%O" (items.GetType())',
+    ],
+    [
+      'a use that decides a member',
+      'type C() =\n    member _.Add(a, b) = a + b',
+      'printf "%s" (C().Add("a", "b"))',
+    ],
     ['a duplicate', 'let x = 1', 'let x = 2'],
     ['a module named like a type', 'type T = A', 'module T =\n    let a = A\nprintf "%A" T.a'],
-    ['an extension of a type', 'type T = A', 'type T with\n    member _.N = 1\nprintf "%b" (isNull (typeof<T>.GetProperty "N"))'],
+    [
+      'an extension of a type',
+      'type T = A',
+      'type T with\n    member _.N = 1\nprintf "%b" (isNull (typeof<T>.GetProperty "N"))',
+    ],
     ['a value restriction', 'let x = 1', 'let cell = ref []'],
     ['code after the entry point', `[<EntryPoint>]\nlet main _ = 0 // ${'-'.repeat(420)}`, 'let late = 1'],
   ])('means what the whole file means, with %s', async (_, start, ending) => {
