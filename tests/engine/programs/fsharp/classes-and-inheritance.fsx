@@ -13,7 +13,9 @@ type Dog(name) =
     override _.Sound = "woof"
     override _.Describe() = base.Describe() + "!"
 
-for animal: Animal in [ Dog(); Dog "Fido" ] do
+let animals: Animal list = [ Dog(); Dog "Fido" ]
+
+for animal in animals do
     printfn "%s" (animal.Describe())
 
 printfn "%d" Animal.Count

@@ -10,5 +10,5 @@ for KeyValue(letter, count) in counts do
 
 let queue = Queue [ 1; 2 ]
 queue.Enqueue 3
-let capitals = dict [ "Peru", "Lima" ]
+let capitals = dict [ "Peru", "Lima"; "Mali", "Bamako" ]
 printfn "%d %s %b" (queue.Dequeue()) capitals["Peru"] (HashSet([ 1; 1 ]).Add 1)
