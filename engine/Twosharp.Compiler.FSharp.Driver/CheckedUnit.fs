@@ -134,7 +134,8 @@ module internal CheckedUnit =
         // The scope's cache of checked expressions is keyed by source range, which means nothing after an edit.
         scope.eCachedImplicitYieldExpressions.Clear()
         let inferenceDiagnostics, unresolvedNames = endOfInference.Value
-        let hasEntryPoint = implementation |> Option.exists _.HasExplicitEntryPoint
+        // An aborted check has no scope at its end, and nothing may follow the entry point.
+        let needsRestOfFile = implementation |> Option.forall _.HasExplicitEntryPoint
 
         {
             Path = file.Path
@@ -146,8 +147,7 @@ module internal CheckedUnit =
             Implementation = implementation
             InferenceDiagnostics = inferenceDiagnostics
             FinalDiagnostics = collector.TakeDiagnostics()
-            // A declaration after the entry point is an error, which only one unit that holds both reports.
-            UnresolvedNames = if hasEntryPoint then [ "" ] else unresolvedNames
+            UnresolvedNames = if needsRestOfFile then [ "" ] else unresolvedNames
             Results = lazy createResults environment tree sink signature scope
         }
 

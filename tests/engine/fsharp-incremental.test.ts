@@ -136,6 +136,11 @@ describe('an edit after other declarations', () => {
       'type C() =\n    member _.Add(a, b) = a + b',
       'printf "%s" (C().Add("a", "b"))',
     ],
+    [
+      'an error that aborts the check',
+      "let f () =\n    let gap = System.String(' ', rows.Length)\n    [ for row in rows do gap + row + gap ]",
+      'f ()',
+    ],
     ['a duplicate', 'let x = 1', 'let x = 2'],
     ['a module named like a type', 'type T = A', 'module T =\n    let a = A\nprintf "%A" T.a'],
     [
