@@ -9,7 +9,7 @@ export const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 const CACHE_DIRECTORY = join(ROOT_DIRECTORY, 'node_modules/.cache/twosharp');
 
 /** The number of versions of each part that the cache keeps. */
-const MAX_VERSION_COUNT = 12;
+const MAX_VERSION_COUNT = 8;
 
 /** A lock that its process has not renewed for this long was left by a process that was killed. */
 const STALE_LOCK_MS = 60_000;

@@ -30,17 +30,18 @@ const expectIdleCores = () =>
 describe.each([
   {
     language: 'csharp',
-    createScript: (value: number) => createCSharpScript(`var x = ${value} + 3;\nConsole.WriteLine(x);`),
+    createScript: (value: number) =>
+      createCSharpScript(`var y = 3;\nvar x = ${value} + y;\nConsole.WriteLine(x);`),
   },
   {
     language: 'fsharp',
-    createScript: (value: number) => createFSharpScript(`let x = ${value} + 3\nprintfn "%d" x`),
+    createScript: (value: number) => createFSharpScript(`let y = 3\nlet x = ${value} + y\nprintfn "%d" x`),
   },
 ])('the $language compiler', ({ language, createScript }) => {
   it('starts from its snapshot and runs a program', async () => {
     const result = await engine.run(createScript(2));
     expect(result.output).toBe('5\n');
-    expect(result.getInlineText(1)).toMatch(/\b5$/);
+    expect(result.getInlineText(2)).toMatch(/\b5$/);
     expect(engine.requestedPaths).toContain(`/snapshots/${language}-0.bin`);
     // Only a normal start loads the compiler's own assembly.
     expect(engine.requestedPaths.filter((path) => path.includes('Twosharp.Compiler'))).toEqual([]);

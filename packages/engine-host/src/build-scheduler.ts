@@ -44,7 +44,7 @@ export class BuildScheduler {
   constructor(private readonly options: BuildSchedulerOptions) {}
 
   async build(compileRequest: RequestOf<'compile'>): Promise<void> {
-    const { runController, reporter } = this.options;
+    const { compilers, runController, reporter } = this.options;
     const request = { ...compileRequest, buildId: compileRequest.buildId ?? `build-${++this.buildCount}` };
     const { buildId, projectId } = request;
     this.cancel();
@@ -56,6 +56,7 @@ export class BuildScheduler {
       return reporter.reportMessage({ type: 'built', ...built });
     }
 
+    compilers[language === 'csharp' ? 'fsharp' : 'csharp'].scheduleRelease();
     const json = serializeForCompiler(request, language);
     const pendingResult = this.compile(request, language, json);
     if (request.run !== false) runController.warmUp(language);

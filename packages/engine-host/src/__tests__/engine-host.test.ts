@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { MAX_HOLD_MS } from '../build-reporter';
+import { RELEASE_DELAY_MS } from '../compiler/compiler-client';
 import { BASELINE_CALL_COUNT, MAX_HEAP_SIZE } from '../compiler/compiler-process';
 import { createFakeHost, flushTasks } from './fake-host';
 
@@ -189,6 +190,15 @@ describe('replacement of a compiler', () => {
     await host.compile('last');
     expect(worker.isTerminated).toBe(true);
     expect(successor.buildIds).toEqual(['repeated', 'last']);
+  });
+
+  it('ends a compiler some time after the other language took over', async () => {
+    const worker = await startFirstBuild();
+    await worker.succeed();
+    await host.compile('second', { files: [{ path: 'Main.fsx', content: '' }] });
+    expect(worker.isTerminated).toBe(false);
+    await vi.advanceTimersByTimeAsync(RELEASE_DELAY_MS);
+    expect(host.workers.map(({ isTerminated }) => isTerminated)).toEqual([true, false]);
   });
 
   it('reports a compiler that cannot start', async () => {

@@ -5,6 +5,9 @@ import type { ServiceReply } from '../worker/boot-runtime';
 import { CompilerExitError, CompilerProcess } from './compiler-process';
 import { JobQueue, type CompilerJob, type QueuedJob } from './job-queue';
 
+/** How long a compiler stays after the user has turned to the other language. */
+export const RELEASE_DELAY_MS = 30_000;
+
 const WARM_UP_FILES: Record<Language, { path: string; content: string }> = {
   csharp: { path: 'WarmUp.csx', content: 'var sum = 1 + 2;\nConsole.WriteLine($"{sum}");' },
   fsharp: { path: 'WarmUp.fsx', content: 'let sum = 1 + 2\nprintfn "%d" sum' },
@@ -39,10 +42,12 @@ export class CompilerClient {
   private process: CompilerProcess | undefined;
   private replacement: { process: CompilerProcess; isReady: boolean } | undefined;
   private isServing = false;
+  private releaseTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly options: CompilerClientOptions) {}
 
   enqueue(job: CompilerJob): Promise<ServiceReply> {
+    clearTimeout(this.releaseTimer);
     const reply = this.queue.enqueue(job);
     void this.serveQueue();
     return reply;
@@ -53,6 +58,7 @@ export class CompilerClient {
   }
 
   warmUp(): void {
+    clearTimeout(this.releaseTimer);
     if (!this.process?.isAlive) void this.serveQueue();
   }
 
@@ -62,7 +68,14 @@ export class CompilerClient {
     if (!this.isServing) this.process?.terminate();
   }
 
+  /** Releases the memory soon, unless a job arrives first. */
+  scheduleRelease(): void {
+    clearTimeout(this.releaseTimer);
+    this.releaseTimer = setTimeout(() => this.releaseMemory(), RELEASE_DELAY_MS);
+  }
+
   dispose(): void {
+    clearTimeout(this.releaseTimer);
     this.queue.rejectAll(new Error('The engine was disposed.'));
     this.replacement?.process.terminate();
     this.process?.terminate();

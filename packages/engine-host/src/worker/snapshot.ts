@@ -97,7 +97,7 @@ export async function readSnapshot(
   return { index, contents };
 }
 
-/** Replaces the heap of a newly booted runtime whose layout equals the snapshot's. */
+/** Replaces the heap of a newly booted runtime whose layout equals the snapshot's, and consumes `contents`. */
 export function restoreSnapshot(heap: Heap, { index, contents }: Snapshot): void {
   const getHeapSize = () => heap.localHeapViewU8().byteLength;
   const bootHeapSize = getHeapSize();
@@ -114,5 +114,7 @@ export function restoreSnapshot(heap: Heap, { index, contents }: Snapshot): void
     for (const [start, end] of index.chunks[chunkIndex]!.ranges) {
       bytes.set(content.subarray(contentOffset, (contentOffset += end - start)), start);
     }
+    // Frees the chunk at once where `transfer` exists (Safari 17.4). An idle worker may never collect garbage.
+    (content.buffer as { transfer?: (byteLength: number) => unknown }).transfer?.(0);
   });
 }
