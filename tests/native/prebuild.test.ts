@@ -49,6 +49,8 @@ describe('iOS', () => {
     );
     expect(Object.fromEntries(descriptions)).toEqual({
       NSHealthShareUsageDescription: expect.stringContaining('Twosharp'),
+      // App Store Connect requires this one even of an app that only reads.
+      NSHealthUpdateUsageDescription: expect.stringContaining('never'),
       NSMotionUsageDescription: expect.stringContaining('Twosharp'),
       // The development client adds this one, and a build phase removes it from a release.
       NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
