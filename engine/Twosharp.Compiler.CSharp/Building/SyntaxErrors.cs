@@ -7,6 +7,12 @@ internal static class SyntaxErrors
 {
     public static List<SourceDiagnostic> Find(CSharpProgram program)
     {
+        if (
+            program.Documents.Select(FindDeepNesting).FirstOrDefault(range => range is not null) is
+            { } deepRange
+        )
+            return [EngineDiagnostics.CreateNestingTooDeep(deepRange)];
+
         var parserErrors = program
             .Documents.SelectMany(document => document.Trees)
             .SelectMany(tree => tree.GetDiagnostics())
@@ -19,6 +25,18 @@ internal static class SyntaxErrors
         ];
         return DiagnosticConverter.Sort(program, errors);
     }
+
+    private static SourceRange? FindDeepNesting(SourceDocument document) =>
+        (
+            document.DeepBracketOffset
+            ?? document
+                .Trees.Select(NestingLimits.FindDeepNode)
+                .FirstOrDefault(node => node is not null)
+                ?.SpanStart
+        )
+            is { } position
+            ? document.GetRange(new TextSpan(position, 1))
+            : null;
 
     /// <summary>Script mode accepts a last statement without its semicolon, but only a bare expression may lack it.</summary>
     private static SourceDiagnostic? FindMissingLastSemicolon(SourceDocument document) =>

@@ -22,11 +22,23 @@ internal sealed class DocumentParser(string path)
         )
             return cached.Document;
 
-        var document = ProgramFiles.HasExtension(path, ".csx")
-            ? ParseScript(content, settings, layout)
+        var document =
+            NestingLimits.FindDeepBracket(content) is { } offset ? CreateUnparsed(content, settings, offset)
+            : ProgramFiles.HasExtension(path, ".csx") ? ParseScript(content, settings, layout)
             : ParseRegular(content, settings);
         last = (document, settings, layout);
         return document;
+    }
+
+    private SourceDocument CreateUnparsed(string content, SourceSettings settings, int deepBracketOffset)
+    {
+        var characters = content.ToCharArray();
+        TextBlanking.Blank(characters, new TextSpan(0, content.Length));
+        return new SourceDocument(path, content, [])
+        {
+            Trees = [codeParser.Parse(new string(characters), settings.ParseOptions)],
+            DeepBracketOffset = deepBracketOffset,
+        };
     }
 
     private SourceDocument ParseRegular(string content, SourceSettings settings)

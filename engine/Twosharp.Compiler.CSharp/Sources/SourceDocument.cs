@@ -25,6 +25,9 @@ internal sealed class SourceDocument(string path, string content, IReadOnlyList<
 
     public ScriptOutline? Script { get; init; }
 
+    /// <summary>Set when the text has too many open brackets to be parsed.</summary>
+    public int? DeepBracketOffset { get; init; }
+
     /// <summary>Returns the tree whose code is at <paramref name="position"/> of the compiled text.</summary>
     public SyntaxTree GetTreeAt(int position) =>
         Trees.Count > 1 && Trees[1].GetCompilationUnitRoot().Members.Any(member => IsInside(member, position))
