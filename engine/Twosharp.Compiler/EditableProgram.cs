@@ -22,19 +22,8 @@ public sealed class EditableProgram(ModuleDefinition module, InstrumentedProgram
     private ProgramManifest Manifest => Program.Manifest;
 
     /// <summary>Moves the positions in <paramref name="path"/> after an edit that joined or split no line of code.</summary>
-    public void MovePositions(string path, Func<SourcePosition, SourcePosition> move)
-    {
-        var documentIndex = Array.IndexOf(Manifest.Paths, path);
-        SourceLocation[] locations = [.. Manifest.Locations];
-        foreach (ref var location in locations.AsSpan())
-        {
-            if (location.DocumentIndex != documentIndex)
-                continue;
-            var position = move(new SourcePosition(location.Line, location.Column));
-            location = new SourceLocation(documentIndex, position.Line, position.Column);
-        }
-        Program = new InstrumentedProgram(Program.Assembly, Manifest with { Locations = locations });
-    }
+    public void MovePositions(string path, Func<SourcePosition, SourcePosition> move) =>
+        Program = Program.MovePositions(path, move);
 
     /// <summary>
     /// Replaces a constant in the statements of <paramref name="path"/> whose start <paramref name="isSelected"/> accepts.

@@ -41,10 +41,6 @@ public static class EngineDiagnostics
     public static SourceDiagnostic CreateLoadedFileNotFound(string path, SourceRange range) =>
         CreateError(range, "TWO003", $"Can't load \"{path}\": this project has no such source file.");
 
-    /// <summary>For a fault of the compiler itself, so that the user still gets a reply.</summary>
-    public static SourceDiagnostic CreateCompilerFailure(string path, Exception exception) =>
-        CreateError(GetFileStart(path), "TWO004", $"The compiler failed on this code: {exception.Message}");
-
     /// <summary>Tells the user where to raise the version that <paramref name="message"/> calls too low.</summary>
     public static string AppendVersionAdvice(string message, string langVersion) =>
         $"{message} Change the project's language version to {langVersion}.";

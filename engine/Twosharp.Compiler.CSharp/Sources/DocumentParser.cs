@@ -124,6 +124,7 @@ internal sealed class DocumentParser(string path)
             && parts.Types.Count > 0
             && layout != ScriptLayout.Nested
             && !parts.Types.Any(ScriptLayouts.IsFileLocal)
+            && !parts.Root.Usings.Any(directive => directive.ContainsDiagnostics)
         )
         {
             return

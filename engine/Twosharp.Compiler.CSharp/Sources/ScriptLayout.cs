@@ -108,7 +108,7 @@ internal static class ScriptLayouts
         member switch
         {
             GlobalStatementSyntax { Statement: LocalDeclarationStatementSyntax local } =>
-                local.UsingKeyword.IsKind(SyntaxKind.UsingKeyword) || IsStackOnly(local.Declaration),
+                UsingDeclarations.IsUsingDeclaration(local) || IsStackOnly(local.Declaration),
             FieldDeclarationSyntax field => IsStackOnly(field.Declaration),
             ClassDeclarationSyntax { Identifier.Text: "Program" } type
                 when type.Modifiers.Any(SyntaxKind.PartialKeyword) => true,

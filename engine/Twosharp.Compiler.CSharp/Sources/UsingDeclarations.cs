@@ -8,6 +8,11 @@ namespace Twosharp.Compiler.CSharp.Sources;
 /// <param name="Disposal">The statements to run after the script.</param>
 internal sealed record UsingDeclarations(string Script, string Disposal)
 {
+    /// <summary>A using directive that lacks its semicolon also parses as one, with its name on the next line.</summary>
+    public static bool IsUsingDeclaration(LocalDeclarationStatementSyntax local) =>
+        local.UsingKeyword != default
+        && !local.Declaration.Type.GetTrailingTrivia().Any(SyntaxKind.EndOfLineTrivia);
+
     /// <summary>Returns null when the script has no such declaration, or may end early.</summary>
     public static UsingDeclarations? Lower(CompilationUnitSyntax regularRoot)
     {
@@ -17,7 +22,7 @@ internal sealed record UsingDeclarations(string Script, string Disposal)
             .ToList();
         var declarations = statements
             .OfType<LocalDeclarationStatementSyntax>()
-            .Where(local => local.UsingKeyword != default)
+            .Where(IsUsingDeclaration)
             .ToList();
         var mayEndEarly = statements
             .SelectMany(ScriptLayouts.GetNodesOutsideFunctions)

@@ -1,0 +1,95 @@
+import { expect, test } from 'vitest';
+
+import { createCSharpScript, createSharedEngine, type RunResult } from './support';
+
+const engine = createSharedEngine();
+
+const SCRIPT = `const int Bonus = 7;
+var shop = new Shop();
+var sizes = new int[3];
+sizes[1] = 20;
+Console.WriteLine(shop.Price(4) + " " + Shop.Pick(100) + " " + Shop.Sum(3, 4, 5));
+Console.WriteLine(string.Join("/", shop.Count()) + Halve(Bonus + 2));
+
+double Halve(int value) => value / 2.0 + sizes.Length;
+
+class Shop
+{
+    int rate = 12;
+
+    public int Price(int count)
+    {
+        int unused;
+        return count * rate + 5;
+    }
+
+    public IEnumerable<int> Count()
+    {
+        yield return rate;
+    }
+
+    public static string Pick(byte value) => "byte";
+
+    public static string Pick(long value) => "long";
+
+    public static int Sum(params int[] values) => values.Sum();
+}`;
+
+const getObservations = ({ diagnostics, output, inlineValues, runState }: RunResult) => ({
+  diagnostics,
+  output,
+  inlineValues,
+  errorLine: runState?.line,
+});
+
+test.each([
+  ['a new comment', 'unchanged', 'var shop', '// Open.\n\nvar shop'],
+  ['spacing', 'unchanged', 'count * rate', 'count*rate'],
+  ['an integer', 'literalPatch', 'rate + 5', 'rate + 500'],
+  ['a fraction', 'literalPatch', '2.0', '2.5'],
+  ['a string', 'literalPatch', '"/"', '" and "'],
+  ['a literal that is folded', 'partial', 'Bonus + 2', 'Bonus + 3'],
+  ['a literal that selects an overload', 'partial', 'Pick(100)', 'Pick(300)'],
+  ['a literal equal to the length of its params array', 'partial', 'Sum(3,', 'Sum(6,'],
+  ['a literal in the label of a value', 'partial', 'sizes[1]', 'sizes[2]'],
+  ['a method that gains a closure', 'partial', 'count * rate', 'new[] { rate }.Sum(\neach => each * count)'],
+  ['an iterator', 'partial', 'yield return rate;', 'yield return rate;\nthrow new Exception();'],
+  ['a field initializer', 'partial', 'rate = 12', 'rate = Sum(1)'],
+  ['a top-level function', 'partial', '+ sizes.Length', '- sizes[1]'],
+  ['a new top-level variable', 'partial', 'sizes[1] =', 'var extra = 1L;\nsizes[1] ='],
+  ['an error in a method', 'partial', 'count * rate', 'count * missing'],
+  ['the type of a variable that a function uses', 'full', 'new int[3]', 'new long[3]'],
+  ['a constant', 'full', 'Bonus = 7', 'Bonus = 8'],
+  ['a signature', 'full', 'Price(int', 'Price(long'],
+])('an edit to %s is built as %s, with the result of a full build', async (_, strategy, oldText, newText) => {
+  await engine.build(createCSharpScript(SCRIPT));
+  const edited = createCSharpScript(SCRIPT.replace(oldText, newText));
+
+  const result = await engine.run(edited);
+  const fullResult = await engine.run({ ...edited, fullBuild: true });
+
+  expect(result.built.strategy).toBe(strategy);
+  expect(getObservations(result)).toEqual(getObservations(fullResult));
+});
+
+test('a comment that moves a caller line number changes the output', async () => {
+  const script =
+    'int GetLine([System.Runtime.CompilerServices.CallerLineNumber] int line = 0) => line;\nConsole.Write(GetLine());';
+  await engine.build(createCSharpScript(script));
+  expect((await engine.run(createCSharpScript(`// Moved.\n${script}`))).output).toBe('3');
+});
+
+test('a body in one file can start to use a type from another', async () => {
+  const createProject = (expression: string) => ({
+    files: {
+      'Program.cs': 'Console.Write(App.Report.Create());',
+      'Report.cs': `namespace App;\nstatic class Report\n{\n    public static object Create() => ${expression};\n}`,
+      'Random.cs': 'namespace App;\nclass Random { }',
+    },
+  });
+  await engine.build(createProject('null'));
+
+  const result = await engine.run(createProject('new Random()'));
+
+  expect([result.built.strategy, result.output]).toEqual(['partial', 'App.Random']);
+});
