@@ -91,7 +91,7 @@ internal static partial class DiagnosticConverter
             : Convert(diagnostic, document.GetRange(span));
 
     private static SourceDiagnostic Convert(CSharpProgram program, Diagnostic diagnostic) =>
-        program.FindDocument(diagnostic.Location.SourceTree?.FilePath) is { } document
+        program.FindDocument(diagnostic.Location.SourceTree) is { } document
             ? Convert(document, diagnostic, diagnostic.Location.SourceSpan)
             : Convert(diagnostic, EngineDiagnostics.GetFileStart(program.MainDocument.Path));
 

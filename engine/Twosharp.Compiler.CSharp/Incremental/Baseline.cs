@@ -10,7 +10,7 @@ internal sealed class Baseline(CSharpProgram program, EditableProgram output, Li
     private const int MaxSpliceCount = 1000;
 
     private readonly LiteralPatcher literals = new();
-    private readonly Dictionary<(string, SourceCodeKind, int), IncrementalParser> stubParsers = [];
+    private readonly Dictionary<string, IncrementalParser> stubParsers = [];
     private INamedTypeSymbol? scriptClass = program.Compilation.ScriptClass;
     private int spliceCount;
     private bool isUsable = SupportsShortcuts(program.Documents);

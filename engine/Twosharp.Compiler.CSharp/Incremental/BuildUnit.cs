@@ -44,7 +44,10 @@ internal sealed record BuildUnit(BuildUnitKind Kind, IReadOnlyList<MemberDeclara
         member is PropertyDeclarationSyntax && member.ToString().Contains("field");
 
     public bool Contains(string path, int position) =>
-        Members.Any(member => member.Span.IntersectsWith(position) && member.SyntaxTree.FilePath == path);
+        Members.Any(member =>
+            member.Span.IntersectsWith(position)
+            && TreePaths.GetDocumentPath(member.SyntaxTree.FilePath) == path
+        );
 
     /// <summary>Returns a test for whether a line, counted from 1, holds code of this unit.</summary>
     public Func<string, int, bool> CreateLineFilter()
@@ -54,7 +57,7 @@ internal sealed record BuildUnit(BuildUnitKind Kind, IReadOnlyList<MemberDeclara
             spans.Exists(span =>
                 span.StartLinePosition.Line < line
                 && line <= span.EndLinePosition.Line + 1
-                && span.Path == path
+                && TreePaths.GetDocumentPath(span.Path) == path
             );
     }
 

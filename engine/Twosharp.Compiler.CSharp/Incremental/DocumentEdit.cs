@@ -86,7 +86,7 @@ internal sealed class DocumentEdit(SourceDocument oldDocument, SourceDocument ne
         || (
             oldTree.FilePath == newTree.FilePath
             && oldTree.Options.Equals(newTree.Options)
-            && program.FindDocument(newTree.FilePath) is not null
+            && program.FindDocument(newTree) is not null
         );
 
     private bool KeepsDirectives()

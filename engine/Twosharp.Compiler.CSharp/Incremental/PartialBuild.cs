@@ -22,7 +22,7 @@ internal sealed class PartialBuild(
         {
             var isError = diagnostic.Severity == DiagnosticSeverity.Error;
             if (
-                program.FindDocument(diagnostic.Location.SourceTree?.FilePath) is { } document
+                program.FindDocument(diagnostic.Location.SourceTree) is { } document
                 && GetSpan(document, diagnostic.Location) is var span
                 && unit.Contains(document.Path, span.Start)
             )
@@ -109,19 +109,12 @@ internal sealed class PartialBuild(
 
         var original = unit.Members[0];
         var start = original.SyntaxTree.GetLineSpan(original.Span).StartLinePosition;
-        var member = compilation
-            .SyntaxTrees.Where(tree => tree.FilePath == original.SyntaxTree.FilePath)
-            .Select(tree =>
-                tree.GetRoot()
-                    .FindToken(tree.GetText().Lines.GetPosition(start))
-                    .Parent!.FirstAncestorOrSelf<MemberDeclarationSyntax>()
-            )
-            .First(candidate =>
-                candidate?.RawKind == original.RawKind
-                && candidate.SyntaxTree.GetLineSpan(candidate.Span).StartLinePosition == start
-            )!;
+        var tree = compilation.SyntaxTrees.First(stub => stub.FilePath == original.SyntaxTree.FilePath);
+        var member = tree.GetRoot()
+            .FindToken(tree.GetText().Lines.GetPosition(start))
+            .Parent!.FirstAncestorOrSelf<MemberDeclarationSyntax>()!;
 
-        var model = compilation.GetSemanticModel(member.SyntaxTree);
+        var model = compilation.GetSemanticModel(tree);
         IMethodSymbol?[] methods = model.GetDeclaredSymbol(
             unit.Kind == BuildUnitKind.Constructors ? member.Parent! : member
         ) switch

@@ -30,31 +30,22 @@ internal sealed class StubCompilation
     public static CSharpCompilation Create(
         CSharpProgram program,
         BuildUnit unit,
-        Dictionary<(string, SourceCodeKind, int), IncrementalParser> parsers
+        Dictionary<string, IncrementalParser> parsers
     )
     {
         var texts = new StubCompilation(program, unit).FindNeededTexts();
         var original = program.Compilation;
 
-        SyntaxTree Parse(string path, int index, string text, CSharpParseOptions options)
-        {
-            var key = (path, options.Kind, index);
-            return (
-                parsers.TryGetValue(key, out var parser) ? parser : parsers[key] = new IncrementalParser(path)
+        SyntaxTree Parse(string path, string text, CSharpParseOptions options) =>
+            (
+                parsers.TryGetValue(path, out var parser)
+                    ? parser
+                    : parsers[path] = new IncrementalParser(path)
             ).Parse(text, options);
-        }
 
         var trees = original
-            .SyntaxTrees.Index()
-            .Where(entry => texts.ContainsKey(entry.Item))
-            .Select(entry =>
-                Parse(
-                    entry.Item.FilePath,
-                    entry.Index,
-                    texts[entry.Item],
-                    (CSharpParseOptions)entry.Item.Options
-                )
-            )
+            .SyntaxTrees.Where(texts.ContainsKey)
+            .Select(tree => Parse(tree.FilePath, texts[tree], (CSharpParseOptions)tree.Options))
             .ToList();
         var namespaces = original
             .SyntaxTrees.SelectMany(GetDeclarations)
@@ -65,7 +56,7 @@ internal sealed class StubCompilation
             string.Concat(namespaces.Select(name => $"namespace {name} {{ }}\n")) is
             { Length: > 0 } namespacesText
         )
-            trees.Add(Parse("<namespaces>", 0, namespacesText, program.Settings.ParseOptions));
+            trees.Add(Parse("<namespaces>", namespacesText, program.Settings.ParseOptions));
 
         var hasTopLevelCode = trees.Exists(tree =>
             tree.Options.Kind == SourceCodeKind.Script

@@ -14,6 +14,9 @@ internal static class MemberLookup
                 return [];
             case MemberAccessExpressionSyntax { Expression: BaseExpressionSyntax }:
                 return model.LookupBaseMembers(position).Where(IsInstanceMember);
+            case MemberAccessExpressionSyntax { Expression: IdentifierNameSyntax receiverName }
+                when receiverName != name:
+                return FindAfterName(model, receiverName);
             case MemberAccessExpressionSyntax access when access.Name == name:
                 var symbol = SymbolFinder.GetBestSymbol(model.GetSymbolInfo(access.Expression));
                 return FindMembers(model, position, symbol, () => model.GetTypeInfo(access.Expression).Type);
@@ -102,7 +105,14 @@ internal static class MemberLookup
                 : [];
         }
 
-        var left = SyntaxFactory.ParseExpression(qualified.Left.ToString());
+        return FindAfterName(model, qualified.Left);
+    }
+
+    /// <summary>Binds only the name, which is much quicker than binding the unfinished statement around it.</summary>
+    private static IEnumerable<ISymbol> FindAfterName(SemanticModel model, NameSyntax name)
+    {
+        var position = name.SpanStart;
+        var left = SyntaxFactory.ParseExpression(name.ToString());
         const SpeculativeBindingOption option = SpeculativeBindingOption.BindAsExpression;
         var symbol = SymbolFinder.GetBestSymbol(model.GetSpeculativeSymbolInfo(position, left, option));
         return FindMembers(model, position, symbol, () =>

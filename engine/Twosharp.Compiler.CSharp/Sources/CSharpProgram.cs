@@ -15,8 +15,11 @@ internal sealed record CSharpProgram(
     /// <summary>The class whose members are a script's top-level variables and functions.</summary>
     public const string ScriptClassName = "TwosharpScript";
 
-    /// <summary>Returns null for a path outside the program, such as that of generated code.</summary>
-    public SourceDocument? FindDocument(string? path) =>
+    /// <summary>Returns null for generated code.</summary>
+    public SourceDocument? FindDocument(SyntaxTree? tree) =>
+        tree is null ? null : FindDocument(TreePaths.GetDocumentPath(tree.FilePath));
+
+    public SourceDocument? FindDocument(string path) =>
         Documents.FirstOrDefault(document => document.Path == path);
 
     public SourceDocument GetDocument(string path) =>
@@ -28,7 +31,7 @@ internal sealed record CSharpProgram(
 
     /// <summary>Returns null for a location that the user did not write.</summary>
     public SourceRange? GetRange(Location location) =>
-        FindDocument(location.SourceTree?.FilePath) is { } document
+        FindDocument(location.SourceTree) is { } document
         && document.FindInsertion(location.SourceSpan.Start) is null
             ? document.GetRange(location.SourceSpan)
             : null;

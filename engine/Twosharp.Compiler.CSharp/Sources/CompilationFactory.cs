@@ -17,6 +17,7 @@ internal sealed class CompilationFactory
         scriptClassName: CSharpProgram.ScriptClassName,
         warningLevel: 10,
         specificDiagnosticOptions: SuppressedWarnings,
+        sourceReferenceResolver: TreePaths.Resolver,
         concurrentBuild: false
     );
 

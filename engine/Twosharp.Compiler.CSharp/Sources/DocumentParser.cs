@@ -8,7 +8,7 @@ internal sealed class DocumentParser(string path)
     private readonly IncrementalParser loweredParser = new(path);
     private readonly IncrementalParser disposalParser = new($"<disposal of {path}>");
     private readonly IncrementalParser codeParser = new(path);
-    private readonly IncrementalParser typesParser = new(path);
+    private readonly IncrementalParser typesParser = new(TreePaths.GetTypesPath(path));
     private (SourceDocument Document, SourceSettings Settings, ScriptLayout? Layout)? last;
 
     /// <param name="layout">Overrides the layout that a script's syntax suggests.</param>

@@ -40,12 +40,18 @@ internal sealed record SourceSettings(CSharpParseOptions ParseOptions, bool HasI
             _ => LanguageVersion.Latest,
         };
         var symbols = (request.Options.DefineConstants ?? []).Where(SyntaxFacts.IsValidIdentifier);
+        var options = new CSharpParseOptions(
+            version,
+            DocumentationMode.None,
+            preprocessorSymbols: [.. SdkSymbols, .. symbols]
+        );
+
+        // Roslyn analyzes the nullability of script code even when it can report nothing.
+        var mayWarnAboutNull =
+            request.Options.Nullable is "enable" or "warnings"
+            || request.Files.Any(file => file.Content.Contains("nullable", StringComparison.Ordinal));
         return new SourceSettings(
-            new CSharpParseOptions(
-                version,
-                DocumentationMode.None,
-                preprocessorSymbols: [.. SdkSymbols, .. symbols]
-            ),
+            mayWarnAboutNull ? options : options.WithFeatures([new("run-nullable-analysis", "never")]),
             request.Options.ImplicitUsings ?? (isScript || version == LanguageVersion.Latest)
         );
     }
