@@ -29,7 +29,8 @@ export function CodeArea({ editor }: { editor: EditorController }) {
 
   return (
     <View style={styles.area}>
-      <View aria-hidden={isCovered} style={styles.page}>
+      {/* Fabric would flatten this view whenever it is not hidden, and so detach the web view. */}
+      <View aria-hidden={isCovered} collapsable={false} style={styles.page}>
         <CodeView editor={editor} />
       </View>
       {isCovered && (

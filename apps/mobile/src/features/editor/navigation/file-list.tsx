@@ -36,8 +36,10 @@ function FileRow({ path, onPress }: { path: string; onPress: () => void }) {
   );
 }
 
+const collator = new Intl.Collator();
+
 function comparePaths(first: string, second: string): number {
-  return getDirectory(first).localeCompare(getDirectory(second)) || first.localeCompare(second);
+  return collator.compare(getDirectory(first), getDirectory(second)) || collator.compare(first, second);
 }
 
 /** The project's files, under a heading for each directory. */

@@ -35,7 +35,7 @@ export function GoToLineSheet({ editor }: { editor: EditorController }) {
         placeholder={`1 to ${lineCount}`}
         inputMode="numeric"
         autoFocus
-        value={text}
+
         error={error}
         onChangeText={(value) => {
           setText(value);

@@ -47,7 +47,7 @@ export function RenameSheet({ editor, name, position }: RenameSheetProps) {
         isCode
         autoFocus
         selectTextOnFocus
-        value={newName}
+        defaultValue={name}
         error={error}
         onChangeText={(value) => {
           setNewName(value);

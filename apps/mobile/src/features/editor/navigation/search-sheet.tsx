@@ -40,7 +40,7 @@ export function SearchSheet({ editor, initialQuery }: { editor: EditorController
           isCode
           autoFocus
           returnKeyType="search"
-          value={query}
+          defaultValue={initialQuery}
           onChangeText={setQuery}
           trailing={
             <Text aria-live="polite" variant="caption" color="tertiaryForeground" style={styles.count}>
