@@ -60,7 +60,13 @@ export function createHealthConnect(): Health {
       systemPrompt ??= requestPermission(
         Object.values(recordTypes).map((recordType) => ({ accessType: 'read', recordType })),
       );
-      await systemPrompt;
+      try {
+        await systemPrompt;
+      } catch (error) {
+        // The user gave no answer, so the next request may ask again.
+        systemPrompt = undefined;
+        throw error;
+      }
       return hasAccess(metric);
     },
     async readTotal(metric, range) {

@@ -5,6 +5,7 @@ import { useServices } from '@/services/services';
 import { createStyles } from '@/theme';
 
 import { getProgramViewStore, useProgramViewStore } from './program-view-store';
+import { StrictLayout } from './strict-layout';
 import { type ContentInsets, ContentInsetsContext, NO_INSETS, ViewSourceContext } from './view-context';
 import { ViewError, ViewErrorBoundary } from './view-error';
 import { renderViewNode } from './view-node';
@@ -27,7 +28,7 @@ export function ProgramView({ contentInsets = NO_INSETS }: { contentInsets?: Con
         <ViewErrorBoundary resetKey={treeVersion}>
           <ViewSourceContext value={store}>
             <ContentInsetsContext value={contentInsets}>
-              {renderViewNode(rootId, 'content')}
+              <StrictLayout>{renderViewNode(rootId, 'content')}</StrictLayout>
             </ContentInsetsContext>
           </ViewSourceContext>
         </ViewErrorBoundary>

@@ -1,3 +1,4 @@
+import type { ViewTree } from '@twosharp/protocol/view-tree';
 import type { ViewNode, ViewType } from '@twosharp/protocol/views';
 import type { ViewStyle } from 'react-native';
 
@@ -24,12 +25,22 @@ const wideTypes = new Set<ViewType>([
   'segmentedControl',
 ]);
 
+/** Yoga gives a growing child no width in a parent that is sized by its content, so such a parent must fill too. */
+export function isFillingWidth(node: ViewNode, tree: ViewTree | null): boolean {
+  if (node.style.width) return false;
+  if (node.type !== 'stack' && node.type !== 'content') return wideTypes.has(node.type);
+  const isRow = node.type === 'stack' && node.properties.isHorizontal;
+  return node.childIds.some((id) => {
+    const child = tree?.nodes.get(id);
+    return child && ((isRow && child.style.grow) || isFillingWidth(child, tree));
+  });
+}
+
 /** Returns the flexbox style that places `node` in its parent. */
-export function getLayoutStyle(node: ViewNode, placement: Placement): ViewStyle {
+export function getLayoutStyle(node: ViewNode, placement: Placement, needsWidth: boolean): ViewStyle {
   const { width, height, grow, margin, isHidden } = node.style;
   const isSidewaysScroll = node.type === 'scroll' && node.properties.isHorizontal;
   const needsHeight = !height && fillerTypes.has(node.type) && !isSidewaysScroll;
-  const needsWidth = !width && wideTypes.has(node.type);
   const style: ViewStyle = { justifyContent: 'center' };
 
   if (placement === 'row') {

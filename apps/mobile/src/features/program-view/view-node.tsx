@@ -18,7 +18,7 @@ import { CheckBoxRenderer, NativeSwitchRenderer, SwitchRenderer } from './render
 import { useTransformStyle } from './use-transform-style';
 import { useSurfaceStyle } from './view-colors';
 import { IsDisabledContext, type Placement, type RendererProps, useViewSource } from './view-context';
-import { getLayoutStyle } from './view-layout';
+import { getLayoutStyle, isFillingWidth } from './view-layout';
 
 const renderers: { [Type in ViewType]: ComponentType<RendererProps<Type>> } = {
   window: WindowRenderer,
@@ -97,8 +97,9 @@ function ViewBox({
   const { handlesTap, handlesLongPress, handlesDrag, accessibilityLabel } = node.style;
   const surfaceStyle = useSurfaceStyle(node.style);
   const transformStyle = useTransformStyle(node.style);
+  const needsWidth = useViewSource((source) => isFillingWidth(node, source.tree));
   const style = [
-    getLayoutStyle(node, placement),
+    getLayoutStyle(node, placement, needsWidth),
     !ownSurfaceTypes.has(node.type) && surfaceStyle,
     transformStyle,
   ];

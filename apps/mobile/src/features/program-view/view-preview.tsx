@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { createStyles, radius } from '@/theme';
 
+import { StrictLayout } from './strict-layout';
 import { createSnapshotSource, ViewSourceContext } from './view-context';
 import { ViewError, ViewErrorBoundary } from './view-error';
 import { renderViewNode } from './view-node';
@@ -29,7 +30,9 @@ export function ViewPreview({ payload }: { payload: string }) {
   return (
     <ViewErrorBoundary resetKey={payload}>
       <View accessible role="img" aria-label="Preview" style={[styles.frame, isScreen && styles.screenFrame]}>
-        <ViewSourceContext value={source}>{renderViewNode(tree.rootId, 'page')}</ViewSourceContext>
+        <ViewSourceContext value={source}>
+          <StrictLayout>{renderViewNode(tree.rootId, 'page')}</StrictLayout>
+        </ViewSourceContext>
       </View>
     </ViewErrorBoundary>
   );

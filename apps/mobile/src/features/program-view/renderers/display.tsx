@@ -33,7 +33,6 @@ export function LabelRenderer({ node }: RendererProps<'label'>) {
         fontWeight: isBold ? '700' : '400',
         fontStyle: isItalic ? 'italic' : 'normal',
         fontFamily: isMonospaced ? typography.code.fontFamily : undefined,
-        fontVariant: isMonospaced ? typography.code.fontVariant : undefined,
         textAlign: textAlignments[textAlignment],
         textDecorationLine: isStrikethrough ? 'line-through' : 'none',
       }}
