@@ -11,6 +11,7 @@ public sealed class Sensor<TReading>
     private readonly string name;
     private readonly string readingChannel;
     private readonly Func<double[], TReading> createReading;
+    private Action<TReading>? startHandlers;
 
     internal Sensor(string name, Func<double[], TReading> createReading)
     {
@@ -57,14 +58,15 @@ public sealed class Sensor<TReading>
     /// </summary>
     public async void Start(Action<TReading> onReading)
     {
-        ReadingChanged += (_, reading) => onReading(reading);
+        startHandlers += onReading;
         await StartAsync();
     }
 
-    /// <summary>Stops the sensor.</summary>
+    /// <summary>Stops the sensor, and removes the handlers that were passed to <see cref="Start"/>.</summary>
     public void Stop()
     {
         IsMonitoring = false;
+        startHandlers = null;
         DeviceChannel.Send(CreateRequest("stopSensor"));
     }
 
@@ -82,6 +84,7 @@ public sealed class Sensor<TReading>
         if (!IsMonitoring)
             return;
         Reading = createReading(EventValue.ParseNumbers(payload));
+        startHandlers?.Invoke(Reading);
         ReadingChanged?.Invoke(this, Reading);
     }
 }

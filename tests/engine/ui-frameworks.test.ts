@@ -244,6 +244,16 @@ describe('Twosharp.Devices', () => {
     expect(screen.getPayloads('sensor.motion')).toHaveLength(1);
   });
 
+  test('calls the handler of Start once per reading after the sensor was stopped and started again', async () => {
+    replyToDevices('ok ');
+    const screen = await openScript(`
+      var label = new Label(); App.Show(label);
+      void Append(System.Numerics.Vector3 reading) => label.Text += reading.X;
+      Sensors.Gyroscope.Start(Append); Sensors.Gyroscope.Stop(); Sensors.Gyroscope.Start(Append);`);
+    await screen.sendOnChannel('sensor.gyroscope', '7 0 0');
+    expect(screen.labels).toEqual(['7']);
+  });
+
   test('crashes with a readable exception when a sensor is denied', async () => {
     replyToDevices('denied Not allowed.');
     const screen = await openScript('Sensors.Accelerometer.Start(_ => { });');
