@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { EXAMPLE_CATEGORIES } from '../../apps/mobile/src/features/examples/example';
 import { readExamples } from './read-examples';
 
-const MAXIMUM_LINE_LENGTH = 48;
+const MAX_LINE_LENGTH = 48;
 
 const examples = await readExamples();
 
@@ -38,9 +38,9 @@ test.each(examples)('$name names a value to change, and fits a phone', ({ files,
   const lines = sources.flatMap((content) => content.split('\n'));
   expect(sources.join()).toContain('// Try:');
   expect(description.length).toBeLessThanOrEqual(60);
-  expect(
-    lines.filter((line) => [...line].length > MAXIMUM_LINE_LENGTH && line !== `// ${description}`),
-  ).toEqual([]);
+  expect(lines.filter((line) => [...line].length > MAX_LINE_LENGTH && line !== `// ${description}`)).toEqual(
+    [],
+  );
 });
 
 test('each example that draws something has a thumbnail', () => {

@@ -17,7 +17,7 @@ export async function readExamples(): Promise<Example[]> {
   const examples: Example[] = [];
   for (const { id: category } of EXAMPLE_CATEGORIES) {
     const directory = path.join(EXAMPLES_DIRECTORY, category);
-    const entryNames = existsSync(directory) ? await readdir(directory) : [];
+    const entryNames = await readdir(directory);
     for (const entryName of entryNames.filter((name) => !name.startsWith('.')).sort())
       examples.push({ category, ...(await readExample(path.join(directory, entryName))) });
   }

@@ -10,8 +10,8 @@ namespace Twosharp.Game2D;
 /// <summary>Simulates a 2D scene with Aether.Physics2D, a descendant of Box2D.</summary>
 internal sealed class AetherWorld : PhysicsWorld
 {
-    /// <summary>The engine is tuned for bodies of 0.1 to 10 metres, and rests collisions below 1 metre per second.</summary>
-    private const float PointsPerMetre = 40;
+    /// <summary>The engine is tuned for bodies of 0.1 to 10 metres, and applies no restitution below 1 metre per second.</summary>
+    private const float PointsPerMeter = 40;
 
     /// <summary>A body with a smaller area, in square metres, gets a circle of <see cref="MinimumRadius"/>.</summary>
     private const float MinimumArea = 0.0003f;
@@ -39,7 +39,7 @@ internal sealed class AetherWorld : PhysicsWorld
             // The engine finds contacts only for pairs with a dynamic body, so a sensor is one.
             _ => BodyType.Dynamic,
         };
-        var engineBody = world.CreateBody(ToMetres(node.x, node.y), ToRadians(node.rotation), bodyType);
+        var engineBody = world.CreateBody(ToMeters(node.x, node.y), ToRadians(node.rotation), bodyType);
         engineBody.Tag = node;
         engineBody.IgnoreGravity = !body.HasGravity;
         engineBody.FixedRotation = !body.CanRotate;
@@ -57,7 +57,7 @@ internal sealed class AetherWorld : PhysicsWorld
 
     protected override void DestroyEngineBody(object engineBody)
     {
-        WakeNeighbours((EngineBody)engineBody);
+        WakeNeighbors((EngineBody)engineBody);
         world.Remove((EngineBody)engineBody);
     }
 
@@ -65,8 +65,8 @@ internal sealed class AetherWorld : PhysicsWorld
     {
         var node = (Node)body.OwnerNode!;
         var engineBody = (EngineBody)body.EngineBody!;
-        engineBody.SetTransform(ToMetres(node.x, node.y), ToRadians(node.rotation));
-        WakeNeighbours(engineBody);
+        engineBody.SetTransform(ToMeters(node.x, node.y), ToRadians(node.rotation));
+        WakeNeighbors(engineBody);
         if (body.CanMove)
             engineBody.Awake = true;
     }
@@ -74,14 +74,14 @@ internal sealed class AetherWorld : PhysicsWorld
     protected override void WriteVelocity(PhysicsBody body)
     {
         var engineBody = (EngineBody)body.EngineBody!;
-        engineBody.LinearVelocity = ToMetres(body.velocity.X, body.velocity.Y);
+        engineBody.LinearVelocity = ToMeters(body.velocity.X, body.velocity.Y);
         engineBody.AngularVelocity = ToRadians(body.angularVelocity.Z);
         engineBody.IgnoreCCD = false;
     }
 
     protected override void StepEngine()
     {
-        var gravity = ToMetres(scene.GravityX, scene.GravityY);
+        var gravity = ToMeters(scene.GravityX, scene.GravityY);
         if (gravity != world.Gravity)
         {
             world.Gravity = gravity;
@@ -109,13 +109,13 @@ internal sealed class AetherWorld : PhysicsWorld
         var node = (Node)body.OwnerNode!;
         var (position, velocity) = (engineBody.Position, engineBody.LinearVelocity);
         engineBody.IgnoreCCD = velocity.LengthSquared() < ContinuousCollisionSpeed * ContinuousCollisionSpeed;
-        body.velocity.X = velocity.X * PointsPerMetre;
-        body.velocity.Y = velocity.Y * PointsPerMetre;
+        body.velocity.X = velocity.X * PointsPerMeter;
+        body.velocity.Y = velocity.Y * PointsPerMeter;
         body.angularVelocity.Z = float.RadiansToDegrees(engineBody.AngularVelocity);
         if (body.Kind == BodyKind.Sensor && body.velocity == default && body.angularVelocity == default)
             return;
-        node.x = position.X * PointsPerMetre;
-        node.y = position.Y * PointsPerMetre;
+        node.x = position.X * PointsPerMeter;
+        node.y = position.Y * PointsPerMeter;
         node.rotation = double.RadiansToDegrees(engineBody.Rotation);
         node.MarkChanged(NodeChanges.Position | NodeChanges.Rotation);
     }
@@ -126,12 +126,12 @@ internal sealed class AetherWorld : PhysicsWorld
         if (collider is CircleCollider circle)
         {
             var radius =
-                circle.Radius * Math.Max(Math.Abs(node.scaleX), Math.Abs(node.scaleY)) / PointsPerMetre;
+                circle.Radius * Math.Max(Math.Abs(node.scaleX), Math.Abs(node.scaleY)) / PointsPerMeter;
             return new CircleShape(Math.Max((float)radius, MinimumRadius), density: 1);
         }
         var vertices = new Vertices(
             ((PolygonCollider)collider).Points.Select(point =>
-                ToMetres(point.X * node.scaleX, point.Y * node.scaleY)
+                ToMeters(point.X * node.scaleX, point.Y * node.scaleY)
             )
         );
         return vertices.GetArea() < MinimumArea
@@ -140,14 +140,14 @@ internal sealed class AetherWorld : PhysicsWorld
     }
 
     /// <summary>The engine leaves a sleeping body in mid-air when what it rests on is moved.</summary>
-    private static void WakeNeighbours(EngineBody engineBody)
+    private static void WakeNeighbors(EngineBody engineBody)
     {
         for (var edge = engineBody.ContactList; edge is not null; edge = edge.Next)
             edge.Other.Awake = true;
     }
 
-    private static Vector2 ToMetres(double x, double y) =>
-        new((float)x / PointsPerMetre, (float)y / PointsPerMetre);
+    private static Vector2 ToMeters(double x, double y) =>
+        new((float)x / PointsPerMeter, (float)y / PointsPerMeter);
 
     private static float ToRadians(double degrees) => (float)double.DegreesToRadians(degrees);
 

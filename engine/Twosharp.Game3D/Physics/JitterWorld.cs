@@ -64,7 +64,7 @@ internal sealed class JitterWorld : PhysicsWorld
 
     protected override void DestroyEngineBody(object engineBody)
     {
-        WakeNeighbours((RigidBody)engineBody);
+        WakeNeighbors((RigidBody)engineBody);
         world.Remove((RigidBody)engineBody);
     }
 
@@ -72,7 +72,7 @@ internal sealed class JitterWorld : PhysicsWorld
     {
         var node = (Node)body.OwnerNode!;
         var rigidBody = (RigidBody)body.EngineBody!;
-        WakeNeighbours(rigidBody);
+        WakeNeighbors(rigidBody);
         rigidBody.Position = node.Position;
         rigidBody.Orientation = node.Orientation;
     }
@@ -113,7 +113,7 @@ internal sealed class JitterWorld : PhysicsWorld
         body.angularVelocity = data.AngularVelocity * (1 / RadiansPerDegree);
     }
 
-    private static void WakeNeighbours(RigidBody rigidBody)
+    private static void WakeNeighbors(RigidBody rigidBody)
     {
         foreach (var contact in rigidBody.Contacts)
             (contact.Body1 == rigidBody ? contact.Body2 : contact.Body1).SetActivationState(true);

@@ -9,6 +9,9 @@ internal sealed class FrameWriter(SceneBase scene)
     /// <summary>A header, a position, a quaternion, a scale, an opacity and a colour.</summary>
     private const int MaximumValuesPerNode = 14;
 
+    /// <summary>A header packs a node id above the flags of <see cref="NodeChanges.Numbers"/>.</summary>
+    private const int ValueFlagRange = (int)NodeChanges.Numbers + 1;
+
     private readonly ChangeLog changeLog = scene.ChangeLog;
     private readonly Dictionary<Texture, int> textureIds = [];
     private readonly List<Texture> newTextures = [];
@@ -134,7 +137,7 @@ internal sealed class FrameWriter(SceneBase scene)
     private int WriteNumbers(SceneNode node, int index)
     {
         var changes = node.Changes & NodeChanges.Numbers;
-        values[index++] = node.Id * 32 + (int)changes;
+        values[index++] = node.Id * ValueFlagRange + (int)changes;
         index = node.WriteTransform(values, index, changes);
         if ((changes & NodeChanges.Opacity) != 0)
             values[index++] = node.IsVisible ? (float)node.Opacity : 0;

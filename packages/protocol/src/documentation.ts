@@ -5,7 +5,7 @@ import { languageSchema } from './program';
 /** A link to another symbol in a page's Markdown is this prefix and the URI-encoded documentation id. */
 export const DOCUMENTATION_LINK_PREFIX = 'symbol:';
 
-export const documentationLinkSchema = z.object({
+const documentationLinkSchema = z.object({
   documentationId: z.string(),
   /** Qualified by the containing type, such as `Math.Max`. */
   name: z.string(),
@@ -15,7 +15,7 @@ export const documentationLinkSchema = z.object({
 });
 export type DocumentationLink = z.infer<typeof documentationLinkSchema>;
 
-export const documentationPageSchema = z.object({
+const documentationPageSchema = z.object({
   /** Null for one of the user's symbols. */
   symbol: documentationLinkSchema.nullable(),
   markdown: z.string(),

@@ -24,7 +24,7 @@ export type Position = z.infer<typeof positionSchema>;
 export const rangeSchema = positionSchema.extend({ endLine: z.int(), endColumn: z.int() });
 export type Range = z.infer<typeof rangeSchema>;
 
-export const programFileSchema = z.object({
+const programFileSchema = z.object({
   path: z.string(),
   content: z.string(),
   /** Set for binary data files, such as images. */
@@ -33,7 +33,7 @@ export const programFileSchema = z.object({
 export type ProgramFile = z.infer<typeof programFileSchema>;
 
 /** The project-file properties that affect compilation. An absent one takes the default of `langVersion`. */
-export const compilerOptionsSchema = z.object({
+const compilerOptionsSchema = z.object({
   assemblyName: z.string().optional(),
   outputKind: z.enum(['executable', 'library']).optional(),
   nullable: z.enum(['enable', 'disable', 'warnings', 'annotations']).optional(),

@@ -25,9 +25,9 @@ export const getSceneChannel = (sceneId: number) => `scene/${sceneId}`;
 /** A program sends this when it creates a scene's view. The renderer then asks for a full frame. */
 export const SCENE_STARTED_PAYLOAD = '{"type":"started"}';
 
-const MAXIMUM_MAGNITUDE = 1e10;
-const coordinate = z.number().min(-MAXIMUM_MAGNITUDE).max(MAXIMUM_MAGNITUDE);
-const length = z.number().min(0).max(MAXIMUM_MAGNITUDE);
+const MAX_MAGNITUDE = 1e10;
+const coordinate = z.number().min(-MAX_MAGNITUDE).max(MAX_MAGNITUDE);
+const length = z.number().min(0).max(MAX_MAGNITUDE);
 const fraction = z.number().min(0).max(1);
 const vector = z.tuple([coordinate, coordinate, coordinate]);
 const color = z.string().regex(/^#[0-9A-F]{6}([0-9A-F]{2})?$/);
@@ -149,7 +149,7 @@ export const sceneFrameSchema = z.object({
   removedIds: z.array(z.int()).max(SCENE_LIMITS.nodeCount).optional(),
   /** Appended to the scene's list, which `textureId` indexes: a built-in name or an image. */
   textures: z
-    .array(z.string().regex(/^([a-z]{1,16}$|data:image\/(png|jpeg|bmp);base64,)/))
+    .array(z.string().regex(/^([a-z]{1,16}$|data:image\/(png|jpeg);base64,)/))
     .max(SCENE_LIMITS.textureCount)
     .optional(),
   /** New and changed nodes. A parent precedes its children. */

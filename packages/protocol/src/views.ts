@@ -12,8 +12,8 @@ import {
 /** Carries patches from the program, and events from the app. */
 export const VIEWS_CHANNEL = 'views';
 
-export const MAX_LIST_ITEM_COUNT = 100_000;
-export const MAX_CHOICE_COUNT = 1000;
+const MAX_LIST_ITEM_COUNT = 100_000;
+const MAX_CHOICE_COUNT = 1000;
 
 const length = clampedNumber(0, 10_000);
 const offset = clampedNumber(-10_000, 10_000);

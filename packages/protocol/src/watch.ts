@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 export const watchKindSchema = z.enum(['expression', 'instance', 'methodCall']);
-export type WatchKind = z.infer<typeof watchKindSchema>;
 
 const previewSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('color'), color: z.string().regex(/^#[0-9A-F]{8}$/) }),
@@ -44,7 +43,7 @@ export const watchNodeSchema = z.object({
 });
 export type WatchNode = z.infer<typeof watchNodeSchema>;
 
-export const callableSchema = z.object({
+const callableSchema = z.object({
   name: z.string(),
   signature: z.string(),
   typeParameters: z.array(z.string()),
@@ -62,7 +61,7 @@ export const callableSchema = z.object({
 export type Callable = z.infer<typeof callableSchema>;
 
 /** A type to construct, or an object or type to call a method on. */
-export const callTargetSchema = z.object({
+const callTargetSchema = z.object({
   /** The expression that names the target. Empty for a script's top-level functions. */
   name: z.string(),
   description: z.string(),
