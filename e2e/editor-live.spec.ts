@@ -2,6 +2,7 @@
 import { expect, test } from './support/app';
 import { getEditor } from './support/editor';
 import { createProject, openSeededProject } from './support/projects';
+import { getWatch } from './support/watch';
 
 const PROGRAM = `class Program
 {
@@ -34,7 +35,7 @@ test('acceptance 2: a deleted semicolon gets a bubble and marks the program stal
   await editor.pressKeys('Backspace');
   await editor.expectBubble(5, /expected/);
   await editor.expectRunState('Error');
-  await page.getByRole('button', { name: 'Watch', exact: true }).click();
+  await getWatch(page).open();
   await expect(page.getByTestId('watch-panel').getByText('stale', { exact: true })).toBeVisible();
 
   await editor.type(';');

@@ -10,7 +10,12 @@ export function getWatch(page: Page) {
     field,
     press,
     entries: panel.getByTestId('watch-entry'),
-    open: () => page.getByRole('button', { name: 'Watch', exact: true }).click(),
+    /** A wide window shows the panel from the start. */
+    async open() {
+      const toggle = page.getByRole('button', { name: 'Watch', exact: true });
+      await toggle.waitFor();
+      if (!(await panel.isVisible())) await toggle.click();
+    },
     getRow: (label: string | RegExp) => panel.getByLabel(label, { exact: true }),
     fillArgument: (name: string, text: string) =>
       panel.getByRole('textbox', { name: `${name} (` }).fill(text),

@@ -1,4 +1,10 @@
-import { type EngineMessage, type EngineRequest, languageSchema, type RequestOf } from '@twosharp/protocol';
+import {
+  type EngineMessage,
+  type EngineRequest,
+  languageSchema,
+  type RequestOf,
+  type WatchNode,
+} from '@twosharp/protocol';
 import { z } from 'zod';
 
 import type { Engine } from '@/services/engine';
@@ -7,6 +13,8 @@ export const fakeEngineModeSchema = z.enum([
   'canned',
   'slow',
   'refusing',
+  'pausing',
+  'crashing',
   'silent',
   'starting',
   'unavailable',
@@ -14,6 +22,27 @@ export const fakeEngineModeSchema = z.enum([
 export type FakeEngineMode = z.infer<typeof fakeEngineModeSchema>;
 
 const SLOW_REPLY_DELAY_MS = 3000;
+
+const RUN_FAULTS = {
+  pausing: { state: 'paused', error: 'Program paused: possible infinite loop' },
+  crashing: { state: 'crashed', error: 'DivideByZeroException: Attempted to divide by zero.' },
+} as const;
+
+const createNumberNode = (name: string, text: string): WatchNode => ({
+  path: name,
+  name,
+  kind: 'value',
+  text,
+  typeName: 'int',
+  isExpandable: false,
+});
+
+const POINT_NODE: WatchNode = {
+  ...createNumberNode('', 'Point { x = 1, y = 2 }'),
+  typeName: 'Point',
+  isExpandable: true,
+  children: [createNumberNode('x', '1'), createNumberNode('y', '2')],
+};
 
 export interface FakeEngine extends Engine {
   mode: FakeEngineMode;
@@ -41,14 +70,25 @@ export function createFakeEngine(mode: FakeEngineMode): FakeEngine {
       engine.emit({ type: 'built', buildId, diagnostics: [diagnostic], inlineValues: [], assemblyRef: null });
       return;
     }
-    const inlineValues = [{ path, line: 1, text: '5' }];
+    const inlineValues = [{ path, line: 1, text: '5', watchExpression: 'x' }];
     engine.emit({ type: 'built', buildId, diagnostics: [], inlineValues, assemblyRef: buildId });
     if (run === false) return;
     if (isRunning) engine.emit({ type: 'runState', state: 'stopped', error: null });
     isRunning = true;
     engine.emit({ type: 'runState', state: 'running', error: null, buildId });
     engine.emit({ type: 'console', text: 'Hello from the fake engine\n' });
-    engine.emit({ type: 'entryPointReturned', buildId, exitCode: 0 });
+    if (engine.mode === 'pausing' || engine.mode === 'crashing')
+      engine.emit({ type: 'runState', ...RUN_FAULTS[engine.mode], buildId, path, line: 1 });
+    else engine.emit({ type: 'entryPointReturned', buildId, exitCode: 0 });
+  }
+
+  function replyToWatch({ entryId, kind, expression }: RequestOf<'watch'>): void {
+    const node = kind === 'instance' ? POINT_NODE : createNumberNode('', '5');
+    const outcome =
+      engine.mode === 'refusing'
+        ? { resultJson: null, error: `The name '${expression}' does not exist in the current context` }
+        : { resultJson: JSON.stringify(node), error: null };
+    engine.emit({ type: 'watch', entryId, previewUri: null, ...outcome });
   }
 
   function reply(request: EngineRequest): void {
@@ -61,6 +101,8 @@ export function createFakeEngine(mode: FakeEngineMode): FakeEngine {
       });
     } else if (request.type === 'compile') {
       replyToCompile(request);
+    } else if (request.type === 'watch') {
+      replyToWatch(request);
     } else if ('requestId' in request) {
       engine.emit({
         type: 'requestFailed',

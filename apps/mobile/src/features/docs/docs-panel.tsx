@@ -1,4 +1,5 @@
 import type { Language } from '@twosharp/protocol';
+import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
@@ -58,13 +59,25 @@ export function DocsPanel() {
 }
 
 function PageContent({ page, language }: { page: DocsPage; language: Language }) {
+  const pushPage = useDocsStore((state) => state.pushPage);
+  const close = useDocsStore((state) => state.close);
   switch (page.kind) {
     case 'search':
       return <SearchPage language={language} />;
     case 'symbol':
       return <SymbolPage symbol={page.symbol} />;
     case 'guide':
-      return <GuidePage language={language} chapterIndex={page.chapterIndex} />;
+      return (
+        <GuidePage
+          language={language}
+          chapterIndex={page.chapterIndex}
+          onChapterSelect={(chapterIndex) => pushPage({ kind: 'guide', chapterIndex })}
+          onScriptCreate={(projectId) => {
+            close();
+            router.replace(`/editor/${projectId}`);
+          }}
+        />
+      );
   }
 }
 

@@ -1,36 +1,45 @@
 import type { Language } from '@twosharp/protocol';
-import { router } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { PanelScrollView } from '@/components/panel-scroll-view';
 import { Text } from '@/components/text';
+import { getErrorMessage } from '@/features/projects/error-message';
 import { useProjectsStore } from '@/features/projects/projects-store';
+import { metrics } from '@/theme';
 
 import { DocsMarkdown } from './docs-markdown';
-import { useDocsStore } from './docs-store';
-import guides from './generated/guides.json';
+import { getChapters } from './guide-chapters';
 
 const SCRIPT_PATHS: Record<Language, string> = { csharp: 'Main.csx', fsharp: 'Main.fsx' };
 
-export function GuidePage({ language, chapterIndex }: { language: Language; chapterIndex: number }) {
+interface GuidePageProps {
+  language: Language;
+  chapterIndex: number;
+  onChapterSelect: (chapterIndex: number) => void;
+  /** Called with the new project that holds a sample. */
+  onScriptCreate: (projectId: string) => void;
+}
+
+export function GuidePage({ language, chapterIndex, onChapterSelect, onScriptCreate }: GuidePageProps) {
   const createProjectFromFiles = useProjectsStore((state) => state.createProjectFromFiles);
-  const pushPage = useDocsStore((state) => state.pushPage);
-  const close = useDocsStore((state) => state.close);
   const [failure, setFailure] = useState<{ code: string; message: string }>();
-  const chapter = guides[language][chapterIndex];
-  const nextChapter = guides[language][chapterIndex + 1];
+  const [isCreating, setIsCreating] = useState(false);
+  const [chapter, nextChapter] = getChapters(language).slice(chapterIndex);
   if (!chapter) return null;
 
-  const openAsScript = (code: string) =>
-    createProjectFromFiles(chapter.title, [{ path: SCRIPT_PATHS[language], content: code }]).then(
-      ({ id }) => {
-        close();
-        router.replace(`/editor/${id}`);
-      },
-      ({ message }: Error) => setFailure({ code, message }),
-    );
+  const openAsScript = (code: string) => {
+    setFailure(undefined);
+    setIsCreating(true);
+    void createProjectFromFiles(chapter.title, [{ path: SCRIPT_PATHS[language], content: code }])
+      .then(
+        ({ id }) => onScriptCreate(id),
+        (error: unknown) => setFailure({ code, message: getErrorMessage(error) }),
+      )
+      .finally(() => setIsCreating(false));
+  };
 
   return (
     <>
@@ -39,7 +48,8 @@ export function GuidePage({ language, chapterIndex }: { language: Language; chap
           tone="error"
           title="The script couldn’t be saved"
           message={failure.message}
-          action={{ label: 'Try again', onPress: () => void openAsScript(failure.code) }}
+          action={{ label: 'Try again', onPress: () => openAsScript(failure.code) }}
+          style={styles.banner}
         />
       )}
       <PanelScrollView>
@@ -49,17 +59,25 @@ export function GuidePage({ language, chapterIndex }: { language: Language; chap
         <DocsMarkdown
           markdown={chapter.markdown}
           renderSampleAction={(code) => (
-            <Button size="small" icon="play" label="Open as script" onPress={() => void openAsScript(code)} />
+            <Button
+              size="small"
+              icon="play"
+              label="Open as script"
+              disabled={isCreating}
+              onPress={() => openAsScript(code)}
+            />
           )}
         />
         {nextChapter && (
           <Button
             size="medium"
             label={`Next: ${nextChapter.title}`}
-            onPress={() => pushPage({ kind: 'guide', chapterIndex: chapterIndex + 1 })}
+            onPress={() => onChapterSelect(nextChapter.chapterIndex)}
           />
         )}
       </PanelScrollView>
     </>
   );
 }
+
+const styles = StyleSheet.create({ banner: { marginHorizontal: metrics.floatingInset, marginVertical: 4 } });

@@ -3,9 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/banner';
 import { EmptyState, LoadingState } from '@/components/empty-state';
-import { Group } from '@/components/group';
 import { PanelScrollView } from '@/components/panel-scroll-view';
-import { Row } from '@/components/row';
 import { TextField } from '@/components/text-field';
 import { LANGUAGE_NAMES } from '@/components/tile';
 import { requestEngine } from '@/features/run/request-engine';
@@ -14,15 +12,15 @@ import { useAsyncResult } from '@/state/use-async-result';
 import { metrics } from '@/theme';
 
 import { useDocsStore } from './docs-store';
-import guides from './generated/guides.json';
+import { ChapterList, getChapters } from './guide-chapters';
 import { SymbolList } from './symbol-list';
 
 export function SearchPage({ language }: { language: Language }) {
   const { query, setQuery, setFull, pushPage } = useDocsStore((state) => state);
   const words = query.trim().toLowerCase();
-  const chapters = guides[language]
-    .map((chapter, chapterIndex) => ({ ...chapter, chapterIndex }))
-    .filter(({ title, description }) => `${title} ${description}`.toLowerCase().includes(words));
+  const chapters = getChapters(language).filter(({ title, description }) =>
+    `${title} ${description}`.toLowerCase().includes(words),
+  );
   return (
     <>
       <TextField
@@ -39,17 +37,11 @@ export function SearchPage({ language }: { language: Language }) {
       />
       <PanelScrollView keyboardDismissMode="on-drag">
         {chapters.length > 0 && (
-          <Group heading={`${LANGUAGE_NAMES[language]} guide`} separatorInset={14}>
-            {chapters.map(({ title, description, chapterIndex }) => (
-              <Row
-                key={title}
-                title={title}
-                subtitle={description}
-                hasChevron
-                onPress={() => pushPage({ kind: 'guide', chapterIndex })}
-              />
-            ))}
-          </Group>
+          <ChapterList
+            heading={`${LANGUAGE_NAMES[language]} guide`}
+            chapters={chapters}
+            onSelect={(chapterIndex) => pushPage({ kind: 'guide', chapterIndex })}
+          />
         )}
         {words !== '' && (
           <LibraryResults query={words} language={language} hasOtherResults={chapters.length > 0} />

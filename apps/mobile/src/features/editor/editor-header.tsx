@@ -1,8 +1,10 @@
 import { IconButton } from '@/components/button';
+import { playImpactHaptic } from '@/components/haptics';
 import { Header, navigateBack } from '@/components/screen';
 import { useWorkspaceStore } from '@/features/projects/workspace-store';
 import { useRunStore } from '@/features/run/run-store';
 import { useSettingsStore } from '@/features/settings/settings-store';
+import { useIsWatchOpen } from '@/features/watch/use-is-watch-open';
 import { useWatchStore } from '@/features/watch/watch-store';
 import { useIsWideWindow } from '@/theme';
 
@@ -13,7 +15,7 @@ export function EditorHeader({ editor }: { editor: EditorController }) {
   const name = useWorkspaceStore((state) => state.project?.name ?? '');
   const isAutoRunOn = useSettingsStore((state) => state.autoRun);
   const isWide = useIsWideWindow();
-  const isWatchOpen = useWatchStore((state) => state.isOpen);
+  const isWatchOpen = useIsWatchOpen();
   const setWatchOpen = useWatchStore((state) => state.setOpen);
   const run = useRunStore((state) => state.run);
   const needsRun = useRunStore((state) => state.isStale || state.runState === 'idle');
@@ -24,6 +26,7 @@ export function EditorHeader({ editor }: { editor: EditorController }) {
   }
 
   function play() {
+    playImpactHaptic();
     if (!isAutoRunOn && needsRun) run();
     editor.openRoute(`/run/${editor.projectId}`);
   }

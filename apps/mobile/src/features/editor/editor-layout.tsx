@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { DocsPanel } from '@/features/docs/docs-panel';
 import { useDocsStore } from '@/features/docs/docs-store';
 import { useWorkspaceStore } from '@/features/projects/workspace-store';
+import { useIsWatchOpen } from '@/features/watch/use-is-watch-open';
 import { WatchPanel } from '@/features/watch/watch-panel';
 import { useWatchStore } from '@/features/watch/watch-store';
 import { useServices } from '@/services/services';
@@ -29,7 +30,7 @@ function useFileSidebar() {
   const hasSeveralFiles = useWorkspaceStore((state) => state.files.length > 1);
   const [isRequested, setIsRequested] = useState(hasSeveralFiles);
   const hasRoomForBoth = useWindowDimensions().width >= THREE_PANE_BREAKPOINT;
-  const isWatchOpen = useWatchStore((state) => state.isOpen);
+  const isWatchOpen = useIsWatchOpen();
   const setWatchOpen = useWatchStore((state) => state.setOpen);
   const isOpen = isRequested && (hasRoomForBoth || !isWatchOpen);
 
@@ -52,7 +53,7 @@ export function EditorLayout({ projectId }: { projectId: string }) {
   const sidebar = useFileSidebar();
   const { hasKeyboard, isMinimal } = useKeyboardSpace();
   const findRequest = useStore(editor.store, (state) => state.findRequest);
-  const isWatchOpen = useWatchStore((state) => state.isOpen);
+  const isWatchOpen = useIsWatchOpen();
   const isDocsOpen = useDocsStore((state) => state.isOpen);
 
   return (

@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import { getProjectsStore } from '@/features/projects/projects-store';
 import { getWorkspaceStore } from '@/features/projects/workspace-store';
 import { getSettingsStore } from '@/features/settings/settings-store';
@@ -11,7 +13,10 @@ import { setProjectGuarded } from './launch-guard';
 import { getRunStatus } from './run-state';
 import { getRunStore, STALE_DELAY_MS } from './run-store';
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  AppState.currentState = 'active';
+});
 afterEach(() => jest.useRealTimers());
 
 async function startProject(restored = {}) {
@@ -125,6 +130,26 @@ it('runs again after the engine dies, but not when the same code kills it twice'
   }
   expect(getCompiles()).toHaveLength(2);
   expect(getRun().runState).toBe('crashed');
+});
+
+it('runs again each time the system terminates the engine in the background', async () => {
+  const { engine, getRun, getCompiles } = await startProject();
+  AppState.currentState = 'background';
+  for (let count = 0; count < 2; count++) {
+    engine.emit({ type: 'engineRestarted', reason: 'crashed' });
+    await jest.advanceTimersByTimeAsync(100);
+  }
+  expect(getCompiles()).toHaveLength(3);
+  expect(getRun().runState).toBe('running');
+});
+
+it('runs when Run was pressed just before the session started', async () => {
+  const { id, services, getRun, getCompiles } = await startProject();
+  await getSettingsStore(services).getState().updateSettings({ autoRun: false });
+  getRun().endSession();
+  getRun().run();
+  getRun().startSession(id, {});
+  expect(getCompiles().map(({ run }) => run)).toEqual([true, true]);
 });
 
 it('restores the last values and console lines as stale', async () => {

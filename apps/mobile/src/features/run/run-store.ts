@@ -1,4 +1,5 @@
 import type { EngineMessage, Language, MessageOf, Program, RequestOf } from '@twosharp/protocol';
+import { AppState } from 'react-native';
 
 import { getWorkspaceStore } from '@/features/projects/workspace-store';
 import { getSettingsStore } from '@/features/settings/settings-store';
@@ -46,6 +47,7 @@ export const [useRunStore, getRunStore] = defineStore<RunStoreState>((services) 
   let observedProgram: Program | null = null;
   let programThatCrashedEngine: Program | undefined;
   let isBuildQueued = false;
+  let isRunQueued = false;
   let queuedRerun: RerunOptions | undefined;
   let isNextRunUnlimited = false;
   let debounceTimer: ReturnType<typeof setTimeout> | undefined;
@@ -120,11 +122,13 @@ export const [useRunStore, getRunStore] = defineStore<RunStoreState>((services) 
     runningBuild = undefined;
     const program = getSessionProgram() ?? undefined;
     if (reason === 'busyWorker' && !get().isBuilding && get().runState !== 'running') return;
-    if (reason !== 'busyWorker' && program === programThatCrashedEngine) {
+    // The system routinely terminates a web view in the background, whatever runs in it.
+    const isProgramSuspected = reason !== 'busyWorker' && AppState.currentState === 'active';
+    if (isProgramSuspected && program === programThatCrashedEngine) {
       cancelBuild();
       return set({ isBuilding: false, runState: 'crashed', runFault: { message: ENGINE_CRASH_MESSAGE } });
     }
-    if (reason !== 'busyWorker') programThatCrashedEngine = program;
+    if (isProgramSuspected) programThatCrashedEngine = program;
     if (get().runState === 'running') set({ runState: 'stopped' });
     startBuild();
   }
@@ -168,6 +172,8 @@ export const [useRunStore, getRunStore] = defineStore<RunStoreState>((services) 
 
   function run(): void {
     programThatCrashedEngine = undefined;
+    // The Editor is already on screen while the session's stored results load.
+    isRunQueued = get().projectId === null;
     set({ isAutoRunSuspended: false, engineFailure: null });
     startBuild(true);
   }
@@ -199,11 +205,13 @@ export const [useRunStore, getRunStore] = defineStore<RunStoreState>((services) 
     engineFailure: null,
     startSession(projectId, restored) {
       set({ ...EMPTY_SESSION, ...restored, projectId });
-      startBuild();
+      if (isRunQueued) run();
+      else startBuild();
     },
     endSession() {
       cancelBuild();
       runningBuild = undefined;
+      isRunQueued = false;
       engine.send({ type: 'stop' });
       set(EMPTY_SESSION);
     },

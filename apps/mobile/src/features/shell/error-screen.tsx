@@ -1,4 +1,6 @@
 import type { ErrorBoundaryProps } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect } from 'react';
 
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
@@ -7,6 +9,7 @@ import { ThemeProvider } from '@/theme';
 
 /** Replaces the app when a screen throws while rendering. The stores, and so the user's text, outlive it. */
 export function ErrorScreen({ error, retry }: ErrorBoundaryProps) {
+  useEffect(() => hideSplashScreen(), []);
   return (
     <ThemeProvider preference="system">
       <Screen testID="error-screen">

@@ -1,7 +1,7 @@
-import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
@@ -15,12 +15,13 @@ import { ImportSheet } from '@/features/import-export/import-sheet';
 import { useSettingsStore } from '@/features/settings/settings-store';
 import { useServices } from '@/services/services';
 import { MONOSPACE_FONT, ThemeProvider, useTheme } from '@/theme';
+import codeFont from '@/theme/generated/code-font.ttf';
 
 import { useEngineLifecycle } from './use-engine-lifecycle';
 
 export function RootLayout() {
   const [areFontsLoaded, fontError] = useFonts({
-    [MONOSPACE_FONT]: JetBrainsMono_400Regular,
+    [MONOSPACE_FONT]: codeFont,
     ...Ionicons.font,
   });
   const themePreference = useSettingsStore((state) => state.theme);
@@ -47,6 +48,7 @@ export function RootLayout() {
 function Navigator() {
   const { colors, statusBarStyle } = useTheme();
   useEffect(() => void setBackgroundColorAsync(colors.windowBackground), [colors]);
+  useEffect(() => hideSplashScreen(), []);
   return (
     <>
       <StatusBar style={statusBarStyle} />

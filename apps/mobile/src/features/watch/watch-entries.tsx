@@ -4,7 +4,6 @@ import { type ScrollView, StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/banner';
 import { PanelScrollView } from '@/components/panel-scroll-view';
-import { Text } from '@/components/text';
 
 import { EntryCard } from './entry-card';
 import { ProgramCard } from './program-card';
@@ -12,6 +11,7 @@ import { RecordedValuesCard } from './recorded-values-card';
 import { useWatchRefresh } from './use-watch-refresh';
 import { WatchFooter } from './watch-footer';
 import { useWatchStore } from './watch-store';
+import { WatchSuggestions } from './watch-suggestions';
 
 export function WatchEntries() {
   const entries = useWatchStore((state) => state.entries);
@@ -59,11 +59,7 @@ export function WatchEntries() {
             }
           />
         ))}
-        {entries.length === 0 && (
-          <Text variant="label" color="tertiaryForeground" style={styles.hint}>
-            Look inside the running program: add an expression, or tap a grey value beside your code.
-          </Text>
-        )}
+        {entries.length === 0 && <WatchSuggestions />}
       </PanelScrollView>
       <WatchFooter />
     </>
@@ -72,5 +68,4 @@ export function WatchEntries() {
 
 const styles = StyleSheet.create({
   content: { gap: 8, padding: 10, paddingTop: 4 },
-  hint: { padding: 12, textAlign: 'center' },
 });

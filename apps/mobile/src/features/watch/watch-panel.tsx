@@ -7,6 +7,7 @@ import { createStyles, metrics, radius, useIsWideWindow } from '@/theme';
 
 import { CallForm } from './form/call-form';
 import { FORM_TITLES, useCallFormStore } from './form/call-form-store';
+import { useIsWatchOpen } from './use-is-watch-open';
 import { WatchEntries } from './watch-entries';
 import { useWatchStore } from './watch-store';
 
@@ -19,7 +20,7 @@ export function WatchPanel() {
   const styles = useStyles();
   const windowWidth = useWindowDimensions().width;
   const isWide = useIsWideWindow();
-  const isOpen = useWatchStore((state) => state.isOpen);
+  const isOpen = useIsWatchOpen();
   const isFull = useWatchStore((state) => state.isFull);
   const setOpen = useWatchStore((state) => state.setOpen);
   const update = useWatchStore((state) => state.update);

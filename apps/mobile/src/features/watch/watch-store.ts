@@ -52,7 +52,8 @@ export interface WatchState {
   revealedEntryId: string | null;
   /** The text of the expression field, and the entry that it will replace. */
   draft: { expression: string; entryId?: string };
-  isOpen: boolean;
+  /** Null leaves the choice to the window's size: see `useIsWatchOpen`. */
+  isOpen: boolean | null;
   isFull: boolean;
   /** The height of the area that the sheet rises in. */
   containerHeight: number;
@@ -100,7 +101,7 @@ export const [useWatchStore, getWatchStore] = defineStore<WatchState>((services)
     set(EMPTY_PROJECT_STATE);
     hasShownView = false;
     if (projectId) loading = loadEntries(projectId);
-    else set({ isOpen: false, isFull: false });
+    else set({ isOpen: null, isFull: false });
   }
 
   async function saveEntries(): Promise<void> {
@@ -139,7 +140,7 @@ export const [useWatchStore, getWatchStore] = defineStore<WatchState>((services)
 
   return {
     ...EMPTY_PROJECT_STATE,
-    isOpen: false,
+    isOpen: null,
     isFull: false,
     containerHeight: 0,
     setOpen: (isOpen) => set({ isOpen, isFull: false }),
@@ -148,7 +149,7 @@ export const [useWatchStore, getWatchStore] = defineStore<WatchState>((services)
       const { entries } = get();
       const isNew = entries.every((other) => other.entryId !== entryId);
       if (isNew && entries.length >= MAX_ENTRY_COUNT) return;
-      if (isNew) set({ entries: [...entries, entry], revealedEntryId: entryId });
+      if (isNew) set({ entries: [...entries, entry], revealedEntryId: entryId, isOpen: true });
       else set({ entries: entries.map((other) => (other.entryId === entryId ? entry : other)) });
       sendEntry(entry);
       void saveEntries();

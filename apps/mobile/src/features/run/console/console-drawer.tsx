@@ -16,14 +16,22 @@ import { ConsoleView } from './console-view';
 
 const HEIGHT_RATIOS = { normal: 0.24, expanded: 0.6 };
 const MIN_OPEN_HEIGHT = 150;
+const MIN_OUTPUT_HEIGHT = 30;
+const TOOLBAR_HEIGHT = metrics.touchTarget + 1;
 
-/** The console under the code. `isCompact` collapses it while the keyboard leaves little room for the code. */
+/**
+ * The console under the code, no higher than its output.
+ * `isCompact` collapses it while the keyboard leaves little room for the code.
+ */
 export function ConsoleDrawer({ isCompact = false }: { isCompact?: boolean }) {
   const styles = useStyles();
   const windowHeight = useWindowDimensions().height;
   const isOpen = useConsoleStore((state) => state.drawerState === 'open');
   const setDrawerOpen = useConsoleStore((state) => state.setDrawerOpen);
   const [isExpanded, setIsExpanded] = useState(false);
+  const hasInput = useConsoleStore((state) => state.inputKind !== null || state.hasRecordedInput);
+  // Never decreases, so that the drawer stays still while each run replaces the output.
+  const [maxOutputHeight, setMaxOutputHeight] = useState(MIN_OUTPUT_HEIGHT);
 
   if (!isOpen || isCompact) {
     const open = () => {
@@ -32,11 +40,16 @@ export function ConsoleDrawer({ isCompact = false }: { isCompact?: boolean }) {
     };
     return <ConsoleCapsule onPress={open} />;
   }
-  const height = Math.max(MIN_OPEN_HEIGHT, windowHeight * HEIGHT_RATIOS[isExpanded ? 'expanded' : 'normal']);
+  const fullHeight = Math.max(
+    MIN_OPEN_HEIGHT,
+    windowHeight * HEIGHT_RATIOS[isExpanded ? 'expanded' : 'normal'],
+  );
+  const height = isExpanded || hasInput ? fullHeight : Math.min(fullHeight, TOOLBAR_HEIGHT + maxOutputHeight);
   return (
     <View style={[styles.drawer, { height }]}>
       <ConsoleView
         onClose={() => setDrawerOpen(false)}
+        onOutputHeightChange={(outputHeight) => setMaxOutputHeight(Math.max(maxOutputHeight, outputHeight))}
         resize={{ isExpanded, onToggle: () => setIsExpanded(!isExpanded) }}
       />
     </View>
@@ -51,6 +64,9 @@ function ConsoleCapsule({ onPress }: { onPress: () => void }) {
   return (
     <Touchable
       aria-label="Show console"
+      accessibilityHint={
+        isWaitingForInput ? 'The program is waiting for input' : lastLine && getLineText(lastLine)
+      }
       testID="console-capsule"
       onPress={onPress}
       style={styles.capsuleTarget}

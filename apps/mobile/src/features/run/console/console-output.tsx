@@ -46,7 +46,7 @@ const LineBlock = memo(
   (previous, next) => previous.lines[0] === next.lines[0] && previous.lines.at(-1) === next.lines.at(-1),
 );
 
-export function ConsoleOutput() {
+export function ConsoleOutput({ onHeightChange }: { onHeightChange?: (contentHeight: number) => void }) {
   const lines = useConsoleStore((state) => state.lines);
   const action = useConsoleStore((state) => state.action);
   const scrollRef = useRef<ScrollView>(null);
@@ -75,7 +75,10 @@ export function ConsoleOutput() {
       contentContainerStyle={styles.content}
       scrollEventThrottle={50}
       onScroll={(event) => handleScroll(event.nativeEvent)}
-      onContentSizeChange={followOutput}
+      onContentSizeChange={(_width, height) => {
+        onHeightChange?.(height);
+        followOutput();
+      }}
       onLayout={followOutput}
     >
       {lines.length === 0 && (

@@ -17,11 +17,12 @@ interface ConsoleViewProps {
   onClose?: () => void;
   /** Adds a button that switches between two heights. */
   resize?: { isExpanded: boolean; onToggle: () => void };
+  onOutputHeightChange?: (contentHeight: number) => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The console's toolbar, output and input field. It fills its parent. */
-export function ConsoleView({ onClose, resize, style }: ConsoleViewProps) {
+export function ConsoleView({ onClose, resize, onOutputHeightChange, style }: ConsoleViewProps) {
   const styles = useStyles();
   const { lines, inputKind, hasRecordedInput, clear } = useConsoleStore((state) => state);
   const isStale = useRunStore((state) => state.isStale);
@@ -61,7 +62,7 @@ export function ConsoleView({ onClose, resize, style }: ConsoleViewProps) {
         )}
         {onClose && <IconButton label="Hide console" icon="chevron-down" iconSize={18} onPress={onClose} />}
       </View>
-      <ConsoleOutput />
+      <ConsoleOutput onHeightChange={onOutputHeightChange} />
       {inputKind && <ConsoleInput kind={inputKind} />}
     </View>
   );
