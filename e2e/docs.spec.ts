@@ -23,3 +23,17 @@ test('a sample of the guide opens as a running script', async ({ page }) => {
   await docs.getByRole('button', { name: 'Open as script' }).first().click();
   await getEditor(page).expectValue(3, '5.4');
 });
+
+test('a learner goes from Examples through the guide to a script, and back to the chapter', async ({
+  page,
+}) => {
+  await page.goto('/examples?engine=canned');
+  await page.getByRole('button', { name: /^Learn C# or F#/ }).click();
+  await page.getByRole('radio', { name: 'F#' }).click();
+  const guide = page.getByTestId('guide-screen').last();
+  await guide.getByRole('button', { name: /^Values/ }).click();
+  await guide.getByRole('button', { name: 'Open as script' }).first().click();
+  await expect(page.getByRole('tab', { name: 'Main.fsx' })).toBeVisible();
+  await page.getByTestId('editor-screen').getByRole('button', { name: 'Back' }).click();
+  await expect(guide.getByText('Chapter 1 of 9')).toBeVisible();
+});

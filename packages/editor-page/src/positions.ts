@@ -1,7 +1,7 @@
-import type { Text } from '@codemirror/state';
+import { countColumn, type Text } from '@codemirror/state';
 import type { Cursor, FileRange } from '@twosharp/protocol/editor-page';
 
-function clamp(value: number, minimum: number, maximum: number): number {
+export function clamp(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
@@ -20,4 +20,9 @@ export function toOffsets(doc: Text, range: FileRange): { from: number; to: numb
 export function toCursor(doc: Text, offset: number): Cursor {
   const line = doc.lineAt(offset);
   return { line: line.number, column: offset - line.from + 1 };
+}
+
+/** Returns the number of columns that the leading whitespace of `text` spans. */
+export function getIndentWidth(text: string, tabSize: number): number {
+  return countColumn(text, tabSize, text.search(/\S|$/));
 }

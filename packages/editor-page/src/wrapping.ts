@@ -1,6 +1,8 @@
-import { Compartment, countColumn, RangeSetBuilder } from '@codemirror/state';
+import { Compartment, RangeSetBuilder } from '@codemirror/state';
 import type { Extension, StateEffect } from '@codemirror/state';
 import { Decoration, EditorView } from '@codemirror/view';
+
+import { getIndentWidth } from './positions';
 
 const CONTINUATION_INDENT = 2;
 const MAX_HANGING_INDENT = 16;
@@ -10,7 +12,7 @@ const hangingIndent = EditorView.decorations.of(({ state, viewport }) => {
   const builder = new RangeSetBuilder<Decoration>();
   for (let offset = viewport.from; offset <= viewport.to;) {
     const line = state.doc.lineAt(offset);
-    const indent = countColumn(line.text, state.tabSize, line.text.search(/\S|$/));
+    const indent = getIndentWidth(line.text, state.tabSize);
     const style = `--hanging-indent: ${Math.min(indent + CONTINUATION_INDENT, MAX_HANGING_INDENT)}ch`;
     builder.add(line.from, line.from, Decoration.line({ attributes: { style } }));
     offset = line.to + 1;

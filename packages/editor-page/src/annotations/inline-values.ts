@@ -3,6 +3,7 @@ import { Decoration, WidgetType } from '@codemirror/view';
 import type { EditorView } from '@codemirror/view';
 import type { InlineValue } from '@twosharp/protocol';
 
+import { getIndentWidth } from '../positions';
 import { getFileContext } from '../app-connection';
 import { createElement } from '../dom';
 import { defineLineAnnotations } from './line-annotations';
@@ -56,7 +57,7 @@ export const inlineValues = defineLineAnnotations<InlineValue>({
     const valueColumnCount = GAP_COLUMN_COUNT + value.text.length * VALUE_FONT_SCALE;
     const isBeside =
       countColumn(line.text, state.tabSize) + valueColumnCount <= state.field(visibleColumnCountField);
-    const lineIndent = countColumn(line.text, state.tabSize, line.text.search(/\S|$/));
+    const lineIndent = getIndentWidth(line.text, state.tabSize);
     const rowIndent = isBeside ? null : Math.min(lineIndent, MAX_ROW_INDENT);
     const widget = new ValueWidget(value, rowIndent);
     return [Decoration.widget({ widget, side: 1, block: !isBeside }).range(line.to)];

@@ -3,8 +3,10 @@ import type { ChangeDesc, EditorState, Line, Range, Text, Transaction } from '@c
 import { Decoration, EditorView } from '@codemirror/view';
 import type { DecorationSet } from '@codemirror/view';
 
+import { clamp } from '../positions';
+
 /** Ties an item to the text of its line: it moves with that text, and disappears when all of it is deleted. */
-export class LineAnchor<Item> extends RangeValue {
+class LineAnchor<Item> extends RangeValue {
   override startSide = 1;
   override endSide = -1;
 
@@ -22,7 +24,7 @@ export function createAnchors<Item extends { line: number }>(
   changes?: ChangeDesc,
 ): AnchorSet<Item> {
   const ranges = items.map((item) => {
-    const line = doc.line(Math.min(Math.max(item.line, 1), doc.lines));
+    const line = doc.line(clamp(item.line, 1, doc.lines));
     const indentLength = line.text.search(/\S/);
     // A blank line has no text to follow, so its anchor spans the line break, or is empty at the end of the file.
     if (indentLength < 0) return new LineAnchor(item).range(line.to, Math.min(line.to + 1, doc.length));

@@ -89,7 +89,7 @@ const scanViewport = ViewPlugin.define((view) => {
     const { state } = view;
     const occurrences = view.visibleRanges.flatMap(({ from, to }) => findLookalikes(state, from, to));
     if (occurrences.length === 0 && state.field(lookalikeBubbles.field).anchors.size === 0) return;
-    // One bubble for each kind of character: its fix mends the whole file.
+    // One bubble for each kind of character: its fix applies to the whole file.
     const firstOfEachKind = occurrences.filter(
       ({ fixTitle }, index) => occurrences.findIndex((other) => other.fixTitle === fixTitle) === index,
     );

@@ -89,7 +89,7 @@ function hideSignatureHelp(view: EditorView): boolean {
 
 const requestSignatureHelp = ViewPlugin.define((view) => {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  /** Counts the reasons to ask again. A reply to an earlier question is dropped. */
+  /** Counts the reasons to request again. A reply to an earlier request is dropped. */
   let requestNumber = 0;
   let isPending = false;
 

@@ -1,8 +1,8 @@
 import { indentService, matchBrackets } from '@codemirror/language';
 import type { IndentContext } from '@codemirror/language';
-import { countColumn } from '@codemirror/state';
 import type { Extension } from '@codemirror/state';
 
+import { getIndentWidth } from '../positions';
 import { getCodeText } from './syntax';
 
 export interface CodeLine {
@@ -32,7 +32,7 @@ export function createIndentation(getIndent: (input: IndentationInput) => number
     if (!previous) return 0;
     // A new line continues at the depth of the line that is split, which the user may have outdented.
     const splitLine = context.state.doc.lineAt(line.from);
-    const indent = getIndentWidth(context, splitLine.text);
+    const indent = getIndentWidth(splitLine.text, context.state.tabSize);
     if (
       context.simulatedBreak !== null &&
       splitLine.text.slice(0, line.from - splitLine.from).trim() === ''
@@ -47,7 +47,9 @@ export function createIndentation(getIndent: (input: IndentationInput) => number
 function getOpenerIndent(context: IndentContext, line: { from: number }): number | null {
   const closer = /^\s*\|?[)\]}]/.exec(context.textAfterPos(line.from));
   const match = closer && matchBrackets(context.state, line.from + closer[0].length, -1);
-  return match?.end ? getIndentWidth(context, context.state.doc.lineAt(match.end.from).text) : null;
+  return match?.end
+    ? getIndentWidth(context.state.doc.lineAt(match.end.from).text, context.state.tabSize)
+    : null;
 }
 
 function getPrecedingLines(context: IndentContext, end: number): CodeLine[] {
@@ -57,11 +59,7 @@ function getPrecedingLines(context: IndentContext, end: number): CodeLine[] {
   for (let number = lastNumber; number > Math.max(0, lastNumber - MAX_PRECEDING_LINE_COUNT); number--) {
     const line = state.doc.line(number);
     const code = getCodeText(state, line.from, Math.min(line.to, end));
-    if (code) lines.push({ code, indent: getIndentWidth(context, line.text) });
+    if (code) lines.push({ code, indent: getIndentWidth(line.text, context.state.tabSize) });
   }
   return lines;
-}
-
-function getIndentWidth(context: IndentContext, text: string): number {
-  return countColumn(text, context.state.tabSize, text.search(/\S|$/));
 }

@@ -1,13 +1,12 @@
 import type { Language } from '@twosharp/protocol';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { PanelScrollView } from '@/components/panel-scroll-view';
 import { Text } from '@/components/text';
-import { getErrorMessage } from '@/features/projects/error-message';
 import { useProjectsStore } from '@/features/projects/projects-store';
+import { useAction } from '@/features/projects/use-action';
 import { metrics } from '@/theme';
 
 import { DocsMarkdown } from './docs-markdown';
@@ -25,33 +24,19 @@ interface GuidePageProps {
 
 export function GuidePage({ language, chapterIndex, onChapterSelect, onScriptCreate }: GuidePageProps) {
   const createProjectFromFiles = useProjectsStore((state) => state.createProjectFromFiles);
-  const [failure, setFailure] = useState<{ code: string; message: string }>();
-  const [isCreating, setIsCreating] = useState(false);
+  const { isBusy, failure, runAction, dismissFailure } = useAction();
   const [chapter, nextChapter] = getChapters(language).slice(chapterIndex);
   if (!chapter) return null;
 
-  const openAsScript = (code: string) => {
-    setFailure(undefined);
-    setIsCreating(true);
-    void createProjectFromFiles(chapter.title, [{ path: SCRIPT_PATHS[language], content: code }])
-      .then(
-        ({ id }) => onScriptCreate(id),
-        (error: unknown) => setFailure({ code, message: getErrorMessage(error) }),
-      )
-      .finally(() => setIsCreating(false));
-  };
+  const openAsScript = (code: string) =>
+    runAction('The script couldn’t be saved', async () => {
+      const files = [{ path: SCRIPT_PATHS[language], content: code }];
+      onScriptCreate((await createProjectFromFiles(chapter.title, files)).id);
+    });
 
   return (
     <>
-      {failure && (
-        <Banner
-          tone="error"
-          title="The script couldn’t be saved"
-          message={failure.message}
-          action={{ label: 'Try again', onPress: () => openAsScript(failure.code) }}
-          style={styles.banner}
-        />
-      )}
+      {failure && <Banner tone="error" {...failure} onDismiss={dismissFailure} style={styles.banner} />}
       <PanelScrollView>
         <Text role="heading" variant="cardTitle">
           {chapter.title}
@@ -63,7 +48,7 @@ export function GuidePage({ language, chapterIndex, onChapterSelect, onScriptCre
               size="small"
               icon="play"
               label="Open as script"
-              disabled={isCreating}
+              disabled={isBusy}
               onPress={() => openAsScript(code)}
             />
           )}

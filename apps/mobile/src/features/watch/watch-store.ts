@@ -8,6 +8,7 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
+import { getErrorMessage } from '@/features/projects/error-message';
 import { defineProjectDocument } from '@/features/projects/storage/documents';
 import { getProgramViewStore } from '@/features/program-view/program-view-store';
 import { getRunStore } from '@/features/run/run-store';
@@ -108,16 +109,17 @@ export const [useWatchStore, getWatchStore] = defineStore<WatchState>((services)
     const { projectId } = runStore.getState();
     await loading;
     if (!projectId || projectId !== runStore.getState().projectId) return;
-    const saveError = await entriesDocument.write(services, projectId, get().entries).then(
-      () => null,
-      (error: Error) => error.message,
-    );
+    const saveError = await entriesDocument
+      .write(services, projectId, get().entries)
+      .then(() => null, getErrorMessage);
     set({ saveError });
   }
 
-  function receiveResult({ entryId, resultJson, error }: MessageOf<'watch'>): void {
+  function receiveResult({ entryId, resultJson, error: engineError }: MessageOf<'watch'>): void {
     if (!get().entries.some((entry) => entry.entryId === entryId)) return;
-    const node = resultJson === null ? null : watchNodeSchema.parse(JSON.parse(resultJson));
+    const parsed = resultJson === null ? null : watchNodeSchema.safeParse(JSON.parse(resultJson));
+    const node = parsed?.data ?? null;
+    const error = parsed?.error ? 'This value can’t be shown.' : engineError;
     const changedPaths = findChangedPaths(get().results[entryId]?.node ?? null, node);
     set({ results: { ...get().results, [entryId]: { node, error, changedPaths } } });
   }
@@ -155,7 +157,10 @@ export const [useWatchStore, getWatchStore] = defineStore<WatchState>((services)
       void saveEntries();
     },
     removeEntry(entryId) {
-      set({ entries: get().entries.filter((entry) => entry.entryId !== entryId) });
+      set({
+        entries: get().entries.filter((entry) => entry.entryId !== entryId),
+        results: Object.fromEntries(Object.entries(get().results).filter(([id]) => id !== entryId)),
+      });
       engine.send({ type: 'removeWatch', entryId });
       void saveEntries();
     },

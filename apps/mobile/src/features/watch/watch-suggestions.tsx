@@ -32,6 +32,7 @@ export function WatchSuggestions() {
           <Chip
             key={expression}
             label={expression}
+            isCode
             aria-label={`Watch ${expression}`}
             style={styles.chip}
             onPress={() => putEntry({ kind: 'expression', expression })}

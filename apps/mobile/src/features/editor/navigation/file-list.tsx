@@ -1,77 +1,71 @@
+import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { getBaseName, getDirectory, getFileType } from '@/features/projects/model/paths';
+import { getFileIcon } from '@/features/projects/project/file-row';
+import { getTreeRows, type TreeRow } from '@/features/projects/project/file-tree';
 import { useWorkspaceStore } from '@/features/projects/workspace-store';
 import { createStyles, metrics, radius } from '@/theme';
 
 import { useActivePath } from '../active-file';
 import { useHasErrors } from '../problems/use-problems';
 
-function FileRow({ path, onPress }: { path: string; onPress: () => void }) {
+const INDENT_WIDTH = 18;
+
+function FileRow({ row, onPress }: { row: TreeRow; onPress: () => void }) {
+  const { path, name, depth, isDirectory, isExpanded } = row;
   const styles = useStyles();
   const isActive = useActivePath() === path;
   const hasErrors = useHasErrors(path);
   return (
     <Touchable
-      aria-label={hasErrors ? `Open ${path}, has errors` : `Open ${path}`}
+      aria-label={isDirectory ? `Folder ${path}` : `Open ${path}${hasErrors ? ', has errors' : ''}`}
       aria-selected={isActive}
+      aria-expanded={isDirectory ? isExpanded : undefined}
       feedback="fill"
       onPress={onPress}
-      style={[styles.row, getDirectory(path) !== '' && styles.nestedRow, isActive && styles.activeRow]}
+      style={[styles.row, isActive && styles.activeRow]}
     >
-      <Icon
-        name={getFileType(path) === 'image' ? 'image-outline' : 'document-text-outline'}
-        size={17}
-        color="tertiaryForeground"
-      />
+      <View style={{ marginLeft: depth * INDENT_WIDTH }}>
+        <Icon
+          name={isDirectory ? 'folder-outline' : getFileIcon(path)}
+          size={17}
+          color="tertiaryForeground"
+        />
+      </View>
       <Text variant="code" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
-        {getBaseName(path)}
+        {name}
       </Text>
       {hasErrors && <Icon name="alert-circle" size={16} color="errorForeground" />}
+      {isDirectory && (
+        <Icon name={isExpanded ? 'chevron-down' : 'chevron-forward'} size={13} color="tertiaryForeground" />
+      )}
     </Touchable>
   );
 }
 
-const collator = new Intl.Collator();
-
-function comparePaths(first: string, second: string): number {
-  return collator.compare(getDirectory(first), getDirectory(second)) || collator.compare(first, second);
-}
-
-/** The project's files, under a heading for each directory. */
+/** The project's file tree, in the order of the Project screen. */
 export function FileList({ onOpen }: { onOpen: (path: string) => void }) {
   const styles = useStyles();
-  const unsortedPaths = useWorkspaceStore(useShallow(({ files }) => files.map(({ path }) => path)));
-  const paths = [...unsortedPaths].sort(comparePaths);
+  const paths = useWorkspaceStore(useShallow(({ files }) => files.map(({ path }) => path)));
+  const [collapsedPaths, setCollapsedPaths] = useState<string[]>([]);
+
+  function pressRow({ path, isDirectory, isExpanded }: TreeRow): void {
+    if (!isDirectory) onOpen(path);
+    else if (isExpanded) setCollapsedPaths([...collapsedPaths, path]);
+    else setCollapsedPaths(collapsedPaths.filter((other) => other !== path));
+  }
+
   return (
     <FlatList
-      data={paths}
-      keyExtractor={(path) => path}
+      data={getTreeRows(paths, (directory) => !collapsedPaths.includes(directory))}
+      keyExtractor={({ path }) => path}
       keyboardShouldPersistTaps="always"
       contentContainerStyle={styles.list}
-      renderItem={({ item: path, index }) => (
-        <View>
-          {getDirectory(path) !== getDirectory(paths[index - 1] ?? '') && (
-            <View style={[styles.row, styles.directoryRow]}>
-              <Icon name="folder-outline" size={17} color="tertiaryForeground" />
-              <Text
-                role="heading"
-                variant="codeSmall"
-                color="tertiaryForeground"
-                numberOfLines={1}
-                style={styles.name}
-              >
-                {getDirectory(path)}
-              </Text>
-            </View>
-          )}
-          <FileRow path={path} onPress={() => onOpen(path)} />
-        </View>
-      )}
+      renderItem={({ item }) => <FileRow row={item} onPress={() => pressRow(item)} />}
     />
   );
 }
@@ -86,8 +80,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: 12,
     borderRadius: radius.field,
   },
-  directoryRow: { minHeight: 34 },
-  nestedRow: { paddingLeft: 30 },
   activeRow: { backgroundColor: colors.selectionBackground },
   name: { flex: 1 },
 }));

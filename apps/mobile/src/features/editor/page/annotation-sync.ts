@@ -23,7 +23,7 @@ interface ShownBubbles {
   fixes: Fix[][];
 }
 
-/** The diagnostics about an unknown name, which a `using` or an `open` may mend. */
+/** The diagnostics about an unknown name, which a `using` or an `open` may fix. */
 const UNKNOWN_NAME_CODES = new Set(['CS0103', 'CS0246', 'CS0305', 'CS0308', 'CS1061', 'CS1935', 'FS0039']);
 const MAX_FIX_REQUEST_COUNT = 5;
 const MAX_FIX_COUNT = 3;
@@ -115,7 +115,7 @@ export class AnnotationSync {
     this.send({ type: 'setBubbles', fileId, revision, bubbles: bubblesWithFixes });
   }
 
-  /** Asks one question at a time, and stops at the next edit, so that a build waits for one answer at most. */
+  /** Sends one request at a time, and stops at the next edit, so that a build waits for one reply at most. */
   private async requestFixes(shown: ShownBubbles): Promise<void> {
     const copy = this.files.getLoadedFile(shown.fileId);
     const isCurrent = () => this.shown === shown && copy?.revision === shown.revision;

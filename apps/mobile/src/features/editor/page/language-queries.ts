@@ -9,7 +9,7 @@ import { selectActiveFile } from '../active-file';
 import type { FileSync } from './file-sync';
 import { SemanticTokenCache } from './semantic-token-cache';
 
-/** Passes the page's questions about a file on to the engine. */
+/** Passes the page's requests about a file on to the engine. */
 export class LanguageQueries {
   private readonly tokenCache: SemanticTokenCache;
   private lastCompletions: { queryId: number; items: CompletionItem[] } | null = null;
