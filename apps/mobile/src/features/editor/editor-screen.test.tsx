@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
+import { Dimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { deleteFiles } from '@/features/projects/model/edit-contents';
@@ -14,17 +15,21 @@ import { EditorScreen } from './editor-screen';
 
 jest.mock('expo-router', () => ({
   router: { push: jest.fn() },
+  useIsFocused: () => true,
   useFocusEffect: (effect) => jest.requireActual('react').useEffect(effect, [effect]),
 }));
 
 const setKeyboardHeight = (height) =>
   jest.mocked(useKeyboardState).mockImplementation((select) => select({ isVisible: height > 0, height }));
+const setWindowSize = (width, height) =>
+  act(() => Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } }));
 const advanceTime = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 const expectRunState = (label) => expect(screen.getByTestId('run-state')).toHaveTextContent(label);
 
 beforeEach(() => {
   jest.useFakeTimers();
   setKeyboardHeight(0);
+  setWindowSize(390, 844);
 });
 
 /** Renders the Editor over a page that records its commands and sends the events that a test gives it. */
@@ -167,4 +172,30 @@ test('above a keyboard, the key row shows only while the code has the focus', as
   expect(editor.getLastCommand('typeText').text).toBe(';');
   fireEvent.press(screen.getByRole('button', { name: 'Hide keyboard' }));
   expect(editor.getLastCommand('runAction').action).toBe('blur');
+});
+
+test.each([
+  [1024, 768, true],
+  [390, 844, false],
+  [844, 390, false],
+])('in a window of %i by %i, whether Watch starts open is %s', async (width, height, isOpen) => {
+  setWindowSize(width, height);
+  await openEditor('canned');
+  expect(screen.queryByTestId('watch-panel') !== null).toBe(isOpen);
+});
+
+test('Watch stays closed after the user closes it, whatever the window size', async () => {
+  setWindowSize(1024, 768);
+  await openEditor('canned');
+  fireEvent.press(screen.getByLabelText('Close Watch'));
+  setWindowSize(1180, 820);
+  expect(screen.queryByTestId('watch-panel')).toBeNull();
+});
+
+test('an empty Watch offers a top-level variable, which becomes an entry', async () => {
+  setWindowSize(1024, 768);
+  await openEditor('canned');
+  fireEvent.press(screen.getByLabelText('Watch x'));
+  await advanceTime(10);
+  expect(screen.getByTestId('watch-entry')).toHaveTextContent(/^xint.*5/);
 });
