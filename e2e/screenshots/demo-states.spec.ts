@@ -7,7 +7,7 @@ import { getEditor } from '../support/editor';
 const LARGE_TEXT_QUERY = '&textScale=1.35';
 
 async function launchState(page: Page, name: string, query = '') {
-  await page.goto(`/?state=${name}${query}`);
+  await page.goto(`/?state=${name}${query}`, { waitUntil: 'commit' });
   await expect(page.getByRole('heading').or(page.getByRole('button')).first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: /^Opening/ })).toHaveCount(0);
 }

@@ -30,12 +30,13 @@ async function launchDemoState(name: string): Promise<void> {
     document.body.innerHTML = `<ul style="columns: 12em; font: 16px/2 sans-serif">${links.join('')}</ul>`;
     return;
   }
+  // The router reads the address when its module loads, so another route needs a new page load.
+  if (location.pathname !== state.route) return location.replace(state.route + location.search);
   const services = {
     ...createServices(state.engine ?? 'canned'),
     fileStore: await createDemoFileStore(state),
   };
   await state.prepare?.(services);
-  history.replaceState(null, '', state.route + location.search);
   registerApp(services);
 }
 
