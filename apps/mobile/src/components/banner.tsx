@@ -5,6 +5,7 @@ import { radius, type Tone, toneColors, useTheme } from '@/theme';
 import { Button, IconButton } from './button';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 const toneIcons: Record<Tone, IconName> = {
   neutral: 'information-circle',
@@ -36,6 +37,7 @@ export function Banner({
   testID,
 }: BannerProps) {
   const { foreground, background } = toneColors[tone];
+  useAnnouncement(title);
   return (
     <View
       role="alert"

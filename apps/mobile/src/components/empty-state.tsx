@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './icon';
 import { Logo } from './logo';
@@ -17,7 +17,11 @@ interface EmptyStateProps {
 
 export function EmptyState({ title, message, icon, children }: EmptyStateProps) {
   return (
-    <View style={styles.container}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
       {icon ? (
         <Icon name={icon} size={40} color="checkboxBorderColor" />
       ) : (
@@ -30,7 +34,7 @@ export function EmptyState({ title, message, icon, children }: EmptyStateProps) 
         {message}
       </Text>
       {children && <View style={styles.actions}>{children}</View>}
-    </View>
+    </ScrollView>
   );
 }
 

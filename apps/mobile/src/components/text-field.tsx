@@ -5,6 +5,7 @@ import { createStyles, radius, typography, useTheme } from '@/theme';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 /** iOS ties curly quotes to spell checking, and Android keyboards keep predicting unless the field is a visible password. */
 export const CODE_INPUT_PROPS: TextInputProps = {
@@ -44,6 +45,7 @@ export function TextField({
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={[styles.container, style]}>
       {!isLabelHidden && (

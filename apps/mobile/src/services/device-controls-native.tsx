@@ -24,7 +24,7 @@ import type {
 
 function NativeSwitch({ value, isDisabled, onChange }: ControlProps<boolean>) {
   return (
-    <Host matchContents colorScheme={useTheme().scheme}>
+    <Host matchContents ignoreSafeArea="all" colorScheme={useTheme().scheme}>
       <Switch value={value} disabled={isDisabled} onValueChange={onChange} />
     </Host>
   );
