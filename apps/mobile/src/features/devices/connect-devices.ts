@@ -10,7 +10,7 @@ import type { Services } from '@/services/services';
 import { DeviceError } from './device-error';
 import { DeviceSession } from './device-session';
 
-export const MAX_PENDING_CALL_COUNT = 400;
+const MAX_PENDING_CALL_COUNT = 400;
 
 function parseRequest(payload: string): DeviceRequest {
   if (payload.length > VIEW_TREE_LIMITS.characterCount) throw new Error('The request is too large.');

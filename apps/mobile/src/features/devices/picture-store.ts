@@ -26,6 +26,9 @@ function createFile(format: string, base64: string): SharedFile {
 }
 
 export const [usePictureStore, getPictureStore] = defineStore<PictureState>(() => (set, get) => {
+  // `CanvasRasterizer` draws one job at a time.
+  let lastRasterization: Promise<string | undefined> = Promise.resolve(undefined);
+
   function rasterizeCanvas(tree: ViewTree, canvas: RasterJob['canvas']): Promise<string | undefined> {
     return new Promise((resolve) => {
       const timer = setTimeout(() => job.finish(), RASTERIZE_TIMEOUT_MS);
@@ -51,7 +54,8 @@ export const [usePictureStore, getPictureStore] = defineStore<PictureState>(() =
           return createFile(format, base64);
         }
         if (node.type === 'canvas') {
-          const base64 = await rasterizeCanvas(tree, node);
+          lastRasterization = lastRasterization.then(() => rasterizeCanvas(tree, node));
+          const base64 = await lastRasterization;
           if (base64) return createFile('png', base64);
           break;
         }

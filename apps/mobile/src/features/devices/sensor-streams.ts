@@ -6,7 +6,7 @@ import type { Services } from '@/services/services';
 const INTERVAL_RANGE_MS = { min: 16, max: 60_000 };
 
 /** A reading that is not acknowledged within this time counts as lost, so that the stream cannot stall. */
-export const ACKNOWLEDGEMENT_TIMEOUT_MS = 5000;
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 5000;
 
 interface Stream {
   sensor: SensorName;
