@@ -5,7 +5,7 @@ import { getEditor } from './support/editor';
 import {
   answerPermission,
   createExampleSeed,
-  createToolkitSeed,
+  createFrameworkSeed,
   dragAcross,
   playProject,
 } from './support/play';
@@ -58,7 +58,7 @@ test('a slow program loses neither typed characters nor the cursor, and a long l
 }) => {
   const view = await playProject(
     page,
-    createToolkitSeed(`
+    createFrameworkSeed(`
       var entry = new Entry("Name"); var echo = new Label();
       entry.TextChanged += (_, text) => { Thread.Sleep(40); echo.Text = $"<{text}>"; };
       var list = new ListView<int>(Enumerable.Range(1, 10_000), number => new Label($"Row {number}"));
@@ -112,7 +112,7 @@ test('an exception in a handler and an oversized view each show their cause, and
 }) => {
   const view = await playProject(
     page,
-    createToolkitSeed(`
+    createFrameworkSeed(`
       var stack = new VerticalStackLayout(new Button("Throw", () => throw new Exception("No luck")));
       stack.Add(new Button("Flood", () => { for (var index = 0; index < 5000; index++) stack.Add(new Card()); }));
       App.Show(stack);`),

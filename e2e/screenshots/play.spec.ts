@@ -2,7 +2,7 @@ import { captureScreenshots, expect, test } from '../support/app';
 import {
   answerPermission,
   createExampleSeed,
-  createToolkitSeed,
+  createFrameworkSeed,
   dragAcross,
   playProject,
 } from '../support/play';
@@ -60,7 +60,7 @@ for (const [path, interact] of Object.entries(examples)) {
 test('play controls, the console drawer, a dialog and a crash', async ({ page }) => {
   const view = await playProject(
     page,
-    createToolkitSeed(`
+    createFrameworkSeed(`
       Console.WriteLine("Ready.");
       var picture = new Image(new Bitmap(64, 32, (x, y) => Color.FromHsl(x * 5, 0.7, 0.3 + y / 80.0))) { Height = 80, CornerRadius = 14, Aspect = Aspect.AspectFill };
       var chips = new HorizontalStackLayout([.. Enumerable.Range(1, 9).Select(number => new Button($"Chip {number}") { Style = ButtonStyle.Secondary })]);
@@ -117,7 +117,7 @@ const programsWithoutView = {
 
 for (const [name, [code, expectedText]] of Object.entries(programsWithoutView)) {
   test(`play ${name}`, async ({ page }) => {
-    await playProject(page, createToolkitSeed(code));
+    await playProject(page, createFrameworkSeed(code));
     await expect(page.getByText(expectedText)).toBeVisible();
     await captureScreenshots(page, `play-${name}`);
   });

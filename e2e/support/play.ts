@@ -12,8 +12,8 @@ export function createExampleSeed(path: string): ProjectSeed {
   return { name, files: { [basename(path).replace(/^\d+-/, '')]: content } };
 }
 
-/** Returns a C# script that references the toolkit's frameworks on its first lines. */
-export function createToolkitSeed(code: string): ProjectSeed {
+/** Returns a C# script that references the UI and device frameworks on its first lines. */
+export function createFrameworkSeed(code: string): ProjectSeed {
   const frameworks = ['Twosharp.UI', 'Twosharp.NativeUI', 'Twosharp.Drawing', 'Twosharp.Devices'];
   const header = [...frameworks.map((name) => `#r "${name}"`), ...frameworks.map((name) => `using ${name};`)];
   return { files: { 'Main.csx': [...header, code].join('\n') } };

@@ -9,7 +9,6 @@ const monospace: TextStyle = {
 };
 
 export const typography = {
-  hero: { fontSize: 26, lineHeight: 32, fontWeight: '700' },
   screenTitle: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
   cardTitle: { fontSize: 20, lineHeight: 25, fontWeight: '600' },
   headline: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
@@ -50,9 +49,7 @@ export const metrics = {
 } as const;
 
 export const motion = {
-  swapMs: 200,
   enterMs: 250,
-  exitMs: 150,
   ringMs: 1100,
   spring: { damping: 22, stiffness: 260, mass: 0.9, overshootClamping: true },
 } as const;

@@ -54,7 +54,8 @@ test('a failed copy shows an error and can be tried again', async () => {
   const { services, getProjects } = renderExamples();
   const write = jest.spyOn(services.fileStore, 'write').mockRejectedValue(new Error('The disk is full.'));
   pressExample('unions');
-  await screen.findByText("Couldn't copy “Unions”");
+  await screen.findByText('Couldn’t copy “Unions”');
+  expect(screen.getByText('The disk is full.')).toBeOnTheScreen();
   expect(getProjects()).toEqual([]);
 
   write.mockRestore();

@@ -1,4 +1,4 @@
-import type { Language } from '@twosharp/protocol/program';
+import { type Language, languageSchema } from '@twosharp/protocol/program';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -16,14 +16,13 @@ import bundledExamples from './generated/examples.json';
 import { useOpenExample } from './use-open-example';
 
 const EXAMPLES = bundledExamples as Example[];
-const LANGUAGES: Language[] = ['csharp', 'fsharp'];
 
 export function ExamplesScreen() {
   const styles = useStyles();
   const bottomInset = useHomeBottomInset();
   const [category, setCategory] = useState<ExampleCategory | null>(null);
   const [language, setLanguage] = useState<Language | null>(null);
-  const { openExample, openingExample, failedExample, dismissFailure } = useOpenExample();
+  const { openExample, lastExample, isBusy, failure, dismissFailure } = useOpenExample();
 
   const sections = EXAMPLE_CATEGORIES.filter(({ id }) => id === (category ?? id)).map(({ id, title }) => ({
     id,
@@ -38,7 +37,7 @@ export function ExamplesScreen() {
       <View style={styles.column}>
         <Header title="Examples">
           <View role="group" aria-label="Language" style={styles.languages}>
-            {LANGUAGES.map((option) => (
+            {languageSchema.options.map((option) => (
               <Chip
                 key={option}
                 label={LANGUAGE_NAMES[option]}
@@ -59,12 +58,11 @@ export function ExamplesScreen() {
             <Chip key={title} label={title} isSelected={category === id} onPress={() => setCategory(id)} />
           ))}
         </ScrollView>
-        {failedExample && (
+        {failure && lastExample && (
           <Banner
             tone="error"
-            title={`Couldn't copy “${failedExample.title}”`}
-            message="Free some storage on this device, then try again."
-            action={{ label: 'Try again', onPress: () => openExample(failedExample) }}
+            {...failure}
+            action={{ label: 'Try again', onPress: () => openExample(lastExample) }}
             onDismiss={dismissFailure}
             style={styles.banner}
           />
@@ -90,7 +88,7 @@ export function ExamplesScreen() {
                 <ExampleRow
                   key={example.name}
                   example={example}
-                  isOpening={example === openingExample}
+                  isOpening={isBusy && example === lastExample}
                   hasSeparator={index < examples.length - 1}
                   onPress={() => openExample(example)}
                 />

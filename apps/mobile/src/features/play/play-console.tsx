@@ -7,6 +7,7 @@ import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useBackButton } from '@/components/use-back-button';
+import { formatCount } from '@/features/projects/format';
 import { useConsoleStore } from '@/features/run/console/console-store';
 import { ConsoleView } from '@/features/run/console/console-view';
 import { createStyles, metrics, radius } from '@/theme';
@@ -26,7 +27,7 @@ export function PlayConsole({ children }: { children: ReactNode }) {
       {size === 'closed' ? (
         <View style={styles.capsuleRow}>
           <Touchable
-            aria-label={`Show console, ${lineCount} ${lineCount === 1 ? 'line' : 'lines'}`}
+            aria-label={`Show console, ${formatCount(lineCount, 'line')}`}
             testID="run-console-capsule"
             style={styles.capsuleTarget}
             onPress={() => setSize('40%')}

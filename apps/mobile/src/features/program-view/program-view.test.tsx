@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { experimental_LayoutConformance as LayoutConformance } from 'react-native';
 
 import { getRunStore } from '@/features/run/run-store';
 
@@ -52,6 +53,11 @@ test('removes the old view when the new run returns without one', () => {
   engine.emit({ type: 'entryPointReturned', buildId: 'build', exitCode: 0 });
   act(() => jest.advanceTimersByTime(RETURNED_RUN_TIMEOUT_MS));
   expect(screen.queryByText('Old')).toBeNull();
+});
+
+test("lays a view out by Yoga's strict rules, under which a button in a row keeps its height", () => {
+  renderProgram(createButtonPatch('Go'));
+  expect(screen.UNSAFE_getByType(LayoutConformance).props.mode).toBe('strict');
 });
 
 test('removes the view when another project opens', () => {

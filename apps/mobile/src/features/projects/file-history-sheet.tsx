@@ -13,7 +13,7 @@ import { formatCount, formatDateTime } from './format';
 import { replaceFileContent } from './model/edit-contents';
 import { getBaseName } from './model/paths';
 import type { SourceFile } from './model/project';
-import type { FileVersion } from './storage/file-history';
+import { type FileVersion, MAX_VERSION_COUNT, RECENT_VERSION_COUNT } from './storage/file-history';
 import { useStorageStore } from './storage/storage-store';
 import { useWorkspaceStore } from './workspace-store';
 
@@ -58,7 +58,9 @@ export function FileHistorySheet({ fileId, onClose }: { fileId: string; onClose:
       );
     }
     return (
-      <Group footer="The 20 latest versions are kept, then one a day, up to 50 in all.">
+      <Group
+        footer={`The ${RECENT_VERSION_COUNT} latest versions are kept, then one a day, up to ${MAX_VERSION_COUNT} in all.`}
+      >
         {versions.map((version) => (
           <Row
             key={version.time}

@@ -3,21 +3,12 @@ import { Image, ScrollView, View } from 'react-native';
 import { Text } from '@/components/text';
 import { createStyles, radius } from '@/theme';
 
+import { getChangedRange } from './model/changed-range';
 import { getMimeType } from './model/paths';
 import type { FileDraft } from './model/project';
 
 const MAX_LINE_COUNT = 400;
 const MAX_LINE_LENGTH = 300;
-
-/** Returns the indexes of the first line that differs from `otherLines`, and of the line after the last. */
-function getChangedRange(lines: string[], otherLines: string[]): [start: number, end: number] {
-  let start = 0;
-  while (start < lines.length && lines[start] === otherLines[start]) start++;
-  let end = lines.length;
-  const offset = otherLines.length - lines.length;
-  while (end > start && end + offset > start && lines[end - 1] === otherLines[end - 1 + offset]) end--;
-  return [start, end];
-}
 
 interface FilePreviewProps {
   file: FileDraft;

@@ -1,6 +1,6 @@
 const MINUTE_MS = 60 * 1000;
 const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 /** Hermes has no `Intl.RelativeTimeFormat`. */
 export function formatAge(time: number, now: number): string {

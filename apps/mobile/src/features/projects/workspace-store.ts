@@ -26,7 +26,6 @@ export interface WorkspaceState extends WorkspaceView {
   saveError: string | null;
   /** Does nothing if the project is open already. Never rejects: see `status`. */
   openProject: (projectId: string) => Promise<void>;
-  closeProject: () => Promise<void>;
   /** Saves at once, or retries. Never rejects: see `saveError`. */
   save: () => Promise<void>;
   /** For typing. `content` has `\n` line endings; the file keeps its own when exported. */
@@ -179,7 +178,6 @@ export const [useWorkspaceStore, getWorkspaceStore] = defineStore<WorkspaceState
         if (!isCurrent) opening = loadProject(projectId);
         return opening;
       },
-      closeProject: () => resetWorkspace('closed', null),
       save,
       setFileContent: (fileId, content) =>
         applyDebouncedEdit((contents) => edits.setFileText(contents, fileId, content)),

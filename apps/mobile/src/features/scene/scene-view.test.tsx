@@ -68,9 +68,9 @@ test('an oversized frame shows an error, which the next good scene clears', () =
   postPageEvent('tick:1 0 0');
   sendPayload('x'.repeat(SCENE_LIMITS.frameLength + 1));
   expect(pages[0].commands).toEqual(['play']);
-  expect(screen.getByText("Can't draw this scene")).toBeTruthy();
+  expect(screen.getByText('Can’t draw this scene')).toBeTruthy();
   postPageEvent('drawn');
-  expect(screen.queryByText("Can't draw this scene")).toBeNull();
+  expect(screen.queryByText('Can’t draw this scene')).toBeNull();
 });
 
 test('a view that has no picture yet says so when the program has crashed', () => {

@@ -20,11 +20,11 @@ type Failure = SceneFailure | 'outOfMemory';
 
 const FAILURE_TEXTS: Record<Failure, { title: string; message: string }> = {
   invalidFrame: {
-    title: "Can't draw this scene",
+    title: 'Can’t draw this scene',
     message: 'It is too large or damaged. Use fewer or smaller meshes and images.',
   },
   noGraphics: {
-    title: "Can't start the graphics",
+    title: 'Can’t start the graphics',
     message: '3D scenes need WebGL 2. Close other apps, or update the system.',
   },
   outOfMemory: {

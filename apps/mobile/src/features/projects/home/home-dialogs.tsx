@@ -11,7 +11,7 @@ import { useHomeState } from './home-state';
 import { NewProjectSheet } from './new-project-sheet';
 
 export function HomeDialogs() {
-  const { dialog, showDialog, runAction } = useHomeState();
+  const { dialog, showDialog, isBusy, runAction } = useHomeState();
   const services = useServices();
   const { projects, renameProject, duplicateProject, deleteProject } = useProjectsStore((state) => state);
   const close = () => showDialog(null);
@@ -61,18 +61,21 @@ export function HomeDialogs() {
         { label: 'Rename', icon: 'pencil-outline', onPress: () => showDialog({ type: 'rename', project }) },
         {
           label: 'Duplicate',
+          disabled: isBusy,
           icon: 'copy-outline',
           onPress: () =>
             runAction(`“${project.name}” couldn’t be duplicated`, () => duplicateProject(project.id)),
         },
         {
           label: 'Export',
+          disabled: isBusy,
           icon: 'share-outline',
           onPress: () =>
             runAction(`“${project.name}” couldn’t be exported`, () => shareProject(services, project.id)),
         },
         {
           label: 'Delete',
+          disabled: isBusy,
           icon: 'trash-outline',
           isDestructive: true,
           onPress: () => showDialog({ type: 'delete', project }),

@@ -1,4 +1,4 @@
-import type { Language } from '@twosharp/protocol';
+import { type Language, languageSchema } from '@twosharp/protocol';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -13,7 +13,7 @@ import { NameSheet } from '../name-sheet';
 import { showProject } from '../navigation';
 import { useProjectsStore } from '../projects-store';
 
-const LANGUAGE_OPTIONS = (['csharp', 'fsharp'] as const).map((value) => ({
+const LANGUAGE_OPTIONS = languageSchema.options.map((value) => ({
   value,
   label: LANGUAGE_NAMES[value],
 }));

@@ -6,6 +6,7 @@ import { Button, IconButton } from '@/components/button';
 import { EmptyState, LoadingState } from '@/components/empty-state';
 import { Separator } from '@/components/group';
 import { Logo } from '@/components/logo';
+import { ProgressRing } from '@/components/progress-ring';
 import { Header } from '@/components/screen';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
@@ -45,7 +46,7 @@ export function ProjectList({ isSidebar, selectedProjectId }: ProjectListProps) 
   const projects = useProjectsStore((state) => state.projects);
   const loadProjects = useProjectsStore((state) => state.loadProjects);
   const startImport = useImportStore((state) => state.startImport);
-  const { query, setQuery, showDialog, failure, runAction, dismissFailure } = useHomeState();
+  const { query, setQuery, showDialog, isBusy, failure, runAction, dismissFailure } = useHomeState();
   const now = useCurrentTime();
   const paddingBottom = useTabBarOffset() + TAB_BAR_HEIGHT + metrics.pageMargin;
   const queryKey = getComparisonKey(query.trim());
@@ -90,6 +91,11 @@ export function ProjectList({ isSidebar, selectedProjectId }: ProjectListProps) 
   return (
     <>
       <Header title="Twosharp" leading={<Logo size={25} />}>
+        {isBusy && (
+          <View role="progressbar" aria-label="Working" style={styles.progress}>
+            <ProgressRing size={18} />
+          </View>
+        )}
         <IconButton
           label="Import"
           icon="download-outline"
@@ -149,5 +155,6 @@ export function ProjectList({ isSidebar, selectedProjectId }: ProjectListProps) 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   listHeader: { gap: 8, paddingHorizontal: metrics.pageMargin, paddingVertical: 8 },
+  progress: { marginRight: 8 },
   placeholder: { paddingHorizontal: metrics.pageMargin },
 });

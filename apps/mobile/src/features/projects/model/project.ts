@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { fileContentSchema } from './file-content';
 import type { FileContent } from './file-content';
 
-export const projectKindSchema = z.enum(['script', 'project']);
+const projectKindSchema = z.enum(['script', 'project']);
 export type ProjectKind = z.infer<typeof projectKindSchema>;
 
 /** What Home shows of a project. Times are milliseconds since the Unix epoch. */

@@ -18,7 +18,7 @@ export interface ProjectFileInput {
 
 /** Something in the project file that the app cannot honour. */
 export interface ProjectProblem {
-  code: 'TS1001' | 'TS1002';
+  code: 'TWO101' | 'TWO102';
   line: number;
   message: string;
 }
@@ -52,7 +52,7 @@ const STANDARD_ASSEMBLY =
 const isTrue = (value: string | undefined) => /^(true|enable)$/i.test(value ?? '');
 
 /** Returns the names in an item's `Include`, without an assembly's version and culture. */
-export function getItemNames(item: EvaluatedItem): string[] {
+function getItemNames(item: EvaluatedItem): string[] {
   return splitItemSpecs(item.getValue('Include')).map((spec) => spec.replace(/,.*/, ''));
 }
 
@@ -120,7 +120,7 @@ function readGlobalUsings({ items }: EvaluatedProject): string[] {
 
 function findUnsupportedFeatures(project: EvaluatedProject): ProjectProblem[] {
   const describeFeature = (line: number, subject: string): ProjectProblem => ({
-    code: 'TS1001',
+    code: 'TWO101',
     line,
     message: `${subject} isn’t available in Twosharp. It stays in the project file.`,
   });
@@ -154,7 +154,7 @@ function findMissingFiles({ items }: EvaluatedProject, paths: string[]): Project
           path === null
             ? `${spec} is outside the project’s folder, so it is left out.`
             : `${path} is listed in the project file, but is missing.`;
-        return [{ code: 'TS1002', line: item.element.line, message }];
+        return [{ code: 'TWO102', line: item.element.line, message }];
       }),
     );
 }

@@ -13,7 +13,7 @@ export interface DocumentFormat<Value> {
 }
 
 /** The stored bytes are not a valid document. */
-export class DamagedDocumentError extends Error {}
+class DamagedDocumentError extends Error {}
 
 /** A later release of the app wrote the document. */
 export class NewerDocumentError extends Error {}
@@ -42,7 +42,7 @@ export function ignoreFailure(operation: Promise<unknown>): Promise<unknown> {
   return operation.catch(() => undefined);
 }
 
-export const SET_ASIDE_DIRECTORY = 'set-aside';
+const SET_ASIDE_DIRECTORY = 'set-aside';
 
 /**
  * Versioned JSON documents that survive the death of the process at any step.

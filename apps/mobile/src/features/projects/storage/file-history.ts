@@ -1,3 +1,5 @@
+import { DAY_MS } from '../format';
+import { getChangedRange } from '../model/changed-range';
 import type { SourceFile } from '../model/project';
 import type { DocumentStore } from './document-store';
 import { FILE_FORMAT, getHistoryDirectory } from './layout';
@@ -8,12 +10,11 @@ export interface FileVersion {
   file: SourceFile;
 }
 
-const RECENT_VERSION_COUNT = 20;
-const MAX_VERSION_COUNT = 50;
+export const RECENT_VERSION_COUNT = 20;
+export const MAX_VERSION_COUNT = 50;
 const MAX_HISTORY_LENGTH = 8 * 1024 * 1024;
 const MIN_VERSION_INTERVAL_MS = 2 * 60 * 1000;
 const LARGE_REMOVAL_LENGTH = 100;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** A version's name holds its time and length, so that pruning reads no content. */
 interface VersionName {
@@ -29,7 +30,7 @@ async function listVersionNames(documents: DocumentStore, directory: string): Pr
 }
 
 /** Keeps the most recent versions and then one for each earlier day. `versions` is newest first. */
-export function selectExpiredVersions<Version extends { time: number; length: number }>(
+function selectExpiredVersions<Version extends { time: number; length: number }>(
   versions: Version[],
 ): Version[] {
   let keptCount = 0;
@@ -47,27 +48,12 @@ export function selectExpiredVersions<Version extends { time: number; length: nu
   });
 }
 
-/** Returns the length of the range of `previous` that an edit removed or overwrote. */
-function getRemovedLength(previous: string, next: string): number {
-  const maxSharedLength = Math.min(previous.length, next.length);
-  let prefixLength = 0;
-  while (prefixLength < maxSharedLength && previous[prefixLength] === next[prefixLength]) prefixLength++;
-  let suffixLength = 0;
-  while (
-    prefixLength + suffixLength < maxSharedLength &&
-    previous[previous.length - 1 - suffixLength] === next[next.length - 1 - suffixLength]
-  ) {
-    suffixLength++;
-  }
-  return previous.length - prefixLength - suffixLength;
-}
-
 /** Tells whether a save of `next` should first keep `previous` as a version. */
 export function isVersionDue(previous: SourceFile, next: SourceFile, lastVersionTime: number): boolean {
   if (previous.content === next.content || previous.content.trim() === '') return false;
   if (Date.now() - lastVersionTime >= MIN_VERSION_INTERVAL_MS) return true;
-  const removedLength = getRemovedLength(previous.content, next.content);
-  return removedLength >= Math.min(LARGE_REMOVAL_LENGTH, Math.max(10, previous.content.length / 2));
+  const [start, end] = getChangedRange(previous.content, next.content);
+  return end - start >= Math.min(LARGE_REMOVAL_LENGTH, Math.max(10, previous.content.length / 2));
 }
 
 export async function addVersion(
