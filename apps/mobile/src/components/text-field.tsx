@@ -110,7 +110,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   codeInput: {
     fontFamily: typography.code.fontFamily,
-    fontVariant: typography.code.fontVariant,
     fontSize: 14,
   },
   trailing: { flexDirection: 'row', marginRight: -13 },

@@ -2,12 +2,6 @@ import type { TextStyle } from 'react-native';
 
 export const MONOSPACE_FONT = 'JetBrainsMono_400Regular';
 
-// JetBrains Mono would draw `=>` as one arrow, which hides what a learner must type.
-const monospace: TextStyle = {
-  fontFamily: MONOSPACE_FONT,
-  fontVariant: ['no-contextual', 'no-common-ligatures'],
-};
-
 export const typography = {
   screenTitle: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
   cardTitle: { fontSize: 20, lineHeight: 25, fontWeight: '600' },
@@ -20,8 +14,8 @@ export const typography = {
   labelStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
   caption: { fontSize: 12, lineHeight: 16 },
   micro: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
-  code: { ...monospace, fontSize: 13, lineHeight: 20 },
-  codeSmall: { ...monospace, fontSize: 12, lineHeight: 18 },
+  code: { fontFamily: MONOSPACE_FONT, fontSize: 13, lineHeight: 20 },
+  codeSmall: { fontFamily: MONOSPACE_FONT, fontSize: 12, lineHeight: 18 },
 } satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof typography;
 
