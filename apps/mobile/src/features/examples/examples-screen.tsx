@@ -7,6 +7,7 @@ import { Chip } from '@/components/chip';
 import { Header, Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { LANGUAGE_NAMES } from '@/components/tile';
+import { GuideLink } from '@/features/docs/guide-link';
 import { useHomeBottomInset } from '@/features/projects/home/home-layout-metrics';
 import { createStyles, metrics } from '@/theme';
 
@@ -69,6 +70,7 @@ export function ExamplesScreen() {
         )}
         {/* The key scrolls back to the top when a filter changes. */}
         <ScrollView key={`${category} ${language}`} contentContainerStyle={{ paddingBottom: bottomInset }}>
+          {(category === null || category === 'basics') && <GuideLink language={language} />}
           {sections.map(({ id, title, examples }) => (
             <View key={id}>
               <View

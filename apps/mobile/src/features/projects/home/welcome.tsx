@@ -32,6 +32,7 @@ export function Welcome() {
         onPress={() => showDialog({ type: 'new' })}
       />
       <Button label="Examples" icon="shapes-outline" onPress={() => router.push('/examples')} />
+      <Button label="Learn C# or F#" icon="book-outline" onPress={() => router.push('/guide')} />
     </EmptyState>
   );
 }
