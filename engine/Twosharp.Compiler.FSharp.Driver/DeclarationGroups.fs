@@ -60,35 +60,6 @@ type internal ModuleOutline(file: ParsedFile, input: ParsedImplFileInput, root: 
 
         index
 
-    let getPatternNames (pattern: SynPat) =
-        match pattern with
-        | SynPat.LongIdent(longDotId = name) -> [ (List.last name.LongIdent).idText ]
-        | _ ->
-            ([], [ SyntaxNode.SynPat pattern ])
-            ||> SyntaxNodes.fold (fun names _ node ->
-                match node with
-                | SyntaxNode.SynPat(SynPat.Named(ident = SynIdent(name, _))) -> name.idText :: names
-                | SyntaxNode.SynPat(SynPat.LongIdent(longDotId = name)) ->
-                    (List.last name.LongIdent).idText :: names
-                | _ -> names)
-
-    let getComponentNames (SynComponentInfo(longId = name)) =
-        name |> List.tryLast |> Option.map _.idText |> Option.toList
-
-    let getDeclaredNames declaration =
-        match declaration with
-        | SynModuleDecl.Let(bindings = bindings) ->
-            bindings
-            |> List.collect (fun (SynBinding(headPat = pattern)) -> getPatternNames pattern)
-        | SynModuleDecl.Types(typeDefns = types) ->
-            types
-            |> List.collect (fun (SynTypeDefn(typeInfo = info)) -> getComponentNames info)
-        | SynModuleDecl.NestedModule(moduleInfo = info) -> getComponentNames info
-        | SynModuleDecl.Exception(SynExceptionDefn(exnRepr = SynExceptionDefnRepr(caseName = case)), _) ->
-            let (SynUnionCase(ident = SynIdent(name, _))) = case
-            [ name.idText; name.idText + "Exception" ]
-        | _ -> []
-
     /// The element at an index tells whether a group can end before the declaration at that index.
     let isBoundary =
         let boundaries = Array.create (declarations.Length + 1) true
@@ -100,13 +71,15 @@ type internal ModuleOutline(file: ParsedFile, input: ParsedImplFileInput, root: 
         let firstIndexByName = Dictionary<string, int>()
 
         for index, declaration in Array.indexed declarations do
-            if
-                index > 0
-                && declaration.Range.StartLine <= declarations[index - 1].Range.EndLine
-            then
-                join (index - 1) index
+            // A group consists of whole lines. `Submissions` can put a directive before code that precedes it.
+            let mutable previous = index - 1
 
-            for name in getDeclaredNames declaration do
+            while previous >= 0
+                  && declaration.Range.StartLine <= declarations[previous].Range.EndLine do
+                join previous index
+                previous <- previous - 1
+
+            for name in Declarations.getNames declaration do
                 if not (firstIndexByName.TryAdd(name, index)) then
                     join firstIndexByName[name] index
 

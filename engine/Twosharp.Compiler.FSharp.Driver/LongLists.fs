@@ -96,49 +96,5 @@ let rec private rewriteDeclaration declaration =
         )
     | _ -> declaration
 
-let private rewriteRoot
-    (SynModuleOrNamespace(name,
-                          isRecursive,
-                          kind,
-                          declarations,
-                          documentation,
-                          attributes,
-                          access,
-                          range,
-                          trivia))
-    =
-    SynModuleOrNamespace(
-        name,
-        isRecursive,
-        kind,
-        List.map rewriteDeclaration declarations,
-        documentation,
-        attributes,
-        access,
-        range,
-        trivia
-    )
-
 let flattenLongLists (tree: ParsedInput) =
-    match tree with
-    | ParsedInput.ImplFile(ParsedImplFileInput(fileName,
-                                               isScript,
-                                               name,
-                                               directives,
-                                               roots,
-                                               position,
-                                               trivia,
-                                               identifiers)) ->
-        ParsedInput.ImplFile(
-            ParsedImplFileInput(
-                fileName,
-                isScript,
-                name,
-                directives,
-                List.map rewriteRoot roots,
-                position,
-                trivia,
-                identifiers
-            )
-        )
-    | ParsedInput.SigFile _ -> tree
+    Declarations.mapTopLevel (fun _ -> List.map rewriteDeclaration) tree

@@ -62,6 +62,7 @@ type SourceParser(settings: CompilerSettings) =
                 source
             )
             |> LongLists.flattenLongLists
+            |> Submissions.allowRedefinitions text source
 
         let tree =
             collector.RunPhase(BuildPhase.Parse, Range.range0, parse)

@@ -38,6 +38,14 @@ describe('scripts', () => {
     expect([result.output, result.exitCode]).toEqual([output, 0]);
   });
 
+  test('define a name again after double semicolons, as F# Interactive does', async () => {
+    const source =
+      'let power x = x * x;;\nlet nine = power 3;;\nlet power x = x * x * x;;\n#r "System.Xml"\npower nine;;';
+    const result = await runScript(source);
+    expect([result.diagnostics, result.getInlineText(5)]).toEqual([[], '729']);
+    expect((await runScript('let x = 1\nlet x = 2;;')).errors).toMatchObject([{ code: 'FS0037' }]);
+  });
+
   test('run each loaded file once, in order', async () => {
     const files = {
       'Main.fsx': '#load "lib/Twice.fsx" "lib/Base.fs"\nprintfn "%d" (Twice.value + Base.value)',

@@ -46,6 +46,7 @@ describe('completion', () => {
   test('groups the overloads of a method', async () => {
     const item = await getCompletion('System.Math.$$', 'Max');
     expect(item?.overloadCount).toBeGreaterThan(5);
+    expect(item?.signature).toBe('Max(val1: float, val2: float): float');
     expect(item?.summary).toContain('larger');
   });
 
@@ -140,6 +141,7 @@ describe('signature help', () => {
     ['System.Math.Pow(abs 2.0, $$)', 'y: float'],
     ['type Point(x: int, y: int) = class end\nPoint(1, $$)', 'y: int'],
     ['type Shape = Box of width: int * height: int\nBox(1, $$)', 'height: int'],
+    ['Async.RunSynchronously(async { () }, $$)', '?timeout: int'],
     ['List.map $$', "mapping: ('T -> 'U)"],
     ['List.map (abs) $$', "list: 'T list"],
     ['let add (a: int) (b: int) = a + b\nlet sum = add 1 2$$', 'b: int'],

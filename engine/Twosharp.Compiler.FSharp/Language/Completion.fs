@@ -24,11 +24,46 @@ let private keywordItems =
                     CompletionItem(keyword, "keyword", Signature = keyword, DocumentationXml = summary)
         ]
 
+let private familiarTypeNames =
+    [ "String"; "Double"; "Int32"; "Char"; "Boolean"; "Object" ]
+
+/// Returns the overload that a reader most likely means: `Max` of floats, not of native integers.
+let private getTypicalOverload (symbol: FSharpSymbol) =
+    let getTypeRank (parameter: FSharpParameter) =
+        let parameterType = parameter.Type.StripAbbreviations()
+
+        let name =
+            if parameterType.HasTypeDefinition then
+                parameterType.TypeDefinition.CompiledName
+            else
+                ""
+
+        familiarTypeNames
+        |> List.tryFindIndex ((=) name)
+        |> Option.defaultValue familiarTypeNames.Length
+
+    let getRank (overload: FSharpMemberOrFunctionOrValue) =
+        let ranks =
+            overload.CurriedParameterGroups
+            |> Seq.concat
+            |> Seq.map getTypeRank
+            |> List.ofSeq
+
+        List.contains familiarTypeNames.Length ranks, ranks.Length, List.sum ranks
+
+    match symbol with
+    | :? FSharpMemberOrFunctionOrValue as method when SymbolInternals.getOverloadCount method > 1 ->
+        method.GetOverloads false
+        |> Option.fold (fun _ overloads -> Seq.minBy getRank overloads :> FSharpSymbol) symbol
+    | _ -> symbol
+
 let private createItem (listedSymbol: FSharpSymbol) =
-    let symbol = SymbolDescriptions.replaceConstructorWithType listedSymbol
+    let symbol =
+        SymbolDescriptions.replaceConstructorWithType listedSymbol |> getTypicalOverload
+
     let description = SymbolDescriptions.describe symbol
     let label = symbol.DisplayNameCore
-    let overloadCount = SymbolInternals.getOverloadCount symbol
+    let overloadCount = SymbolInternals.getOverloadCount listedSymbol
 
     CompletionItem(
         label,

@@ -126,8 +126,15 @@ let private formatNamedType (name: string option) (valueType: FSharpType) =
     | None -> typeText
 
 let private formatParameter (parameter: FSharpParameter) =
-    let prefix = if parameter.IsOptionalArg then "?" else ""
-    prefix + formatNamedType parameter.Name parameter.Type
+    if not parameter.IsOptionalArg then
+        formatNamedType parameter.Name parameter.Type
+    elif
+        parameter.Type.HasTypeDefinition
+        && parameter.Type.TypeDefinition.DisplayName = "option"
+    then
+        "?" + formatNamedType parameter.Name parameter.Type.GenericArguments[0]
+    else
+        "?" + formatNamedType parameter.Name parameter.Type
 
 let private getParameterName (parameter: FSharpParameter) = defaultArg parameter.Name ""
 
