@@ -27,19 +27,18 @@ import {
   renderMember,
 } from '../../packages/engine-host/src/documentation/render-documentation';
 import { createLibraryPart } from './dotnet-parts';
+import { addFSharpSymbols, type ExportedSymbols } from './documentation-symbols';
 import { computeKey, ensurePart, ROOT_DIRECTORY } from './part-cache';
 
 const EXPORT_TOOL_NAME = 'Twosharp.SymbolExport';
 const GENERATOR_SOURCES = [
-  'scripts/engine/build-documentation.ts',
+  'scripts/engine/{build-documentation,documentation-symbols}.ts',
   'packages/engine-host/src/documentation/{documentation-files,render-documentation}.ts',
   `engine/${EXPORT_TOOL_NAME}/*.cs`,
 ];
 
 /** These instruction sets do not exist in WebAssembly, and are a sixth of the documentation. */
 const EXCLUDED_NAMESPACE_PATTERN = /^System\.Runtime\.Intrinsics\.(X86|Arm)/;
-
-type ExportedSymbols = Record<string, Omit<DocumentationEntry, 'summary' | 'markdown'>>;
 
 const getXmlPath = (assemblyPath: string) => assemblyPath.replace(/\.dll$/, '.xml');
 
@@ -72,9 +71,16 @@ async function readEntries(
     const members = root
       ? findElements(root, ['members']).flatMap((list) => findElements(list, ['member']))
       : [];
+    const assemblySymbols =
+      getAssemblyLibraryName(assemblyPath) === 'fsharp'
+        ? addFSharpSymbols(
+            symbols,
+            members.map(({ attributes }) => attributes.name ?? ''),
+          )
+        : symbols;
     for (const member of members) {
       const documentationId = member.attributes.name ?? '';
-      const symbol = symbols[documentationId];
+      const symbol = assemblySymbols[documentationId];
       if (symbol && !EXCLUDED_NAMESPACE_PATTERN.test(symbol.namespace)) {
         entries.set(documentationId, { ...symbol, ...renderMember(member) });
       }

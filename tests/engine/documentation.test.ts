@@ -42,6 +42,11 @@ test.each([
   ['math max', 'csharp', 'Math.Max'],
   ['writeline', 'csharp', 'Console.WriteLine'],
   ['List.iter', 'fsharp', 'List.iter'],
+  ['List.sum', 'fsharp', 'List.sum'],
+  ['sqrt', 'fsharp', 'sqrt'],
+  ['Array2D.map', 'fsharp', 'Array2D.map'],
+  ['Option.Some', 'fsharp', 'Option.Some'],
+  ['ResizeArray', 'fsharp', 'ResizeArray'],
   ['Button.Clicked', 'csharp', 'Button.Clicked'],
 ])('the first result for "%s" in %s is %s', async (query, language, expectedName) => {
   expect((await search(query, language))[0].name).toBe(expectedName);

@@ -210,6 +210,23 @@ describe('failing entries', () => {
   });
 });
 
+describe('a program that has ended', () => {
+  test('can be inspected after Environment.Exit', async () => {
+    await watch.add('total');
+    await engine.run(createCSharpScript('var total = 8;\nEnvironment.Exit(2);'));
+    await waitUntil(() => expect(watch.getResult('total').text).toBe('8'));
+    expect((await watch.add('total + 1')).text).toBe('9');
+  });
+
+  test('keeps its results after a stop, and leaves a new entry for the next run', async () => {
+    await watch.add('counter.Count');
+    await engine.send({ type: 'stop' });
+    await watch.refresh();
+    expect(watch.getResult('counter.Count').text).toBe('0');
+    expect(await watch.add('1 + 1')).toMatchObject({ node: undefined, error: undefined });
+  });
+});
+
 describe('a new run', () => {
   test('evaluates the entries again, in order', async () => {
     await watch.add('new Counter()', 'made');

@@ -44,6 +44,15 @@ test.each([
   expect(watch.getResult(expression).rows).toEqual(expected);
 });
 
+test.each([
+  ['add 1', 'int -> int'],
+  ['naturals', 'int seq'],
+])('shows no generated type name for %s', async (expression, expectedText) => {
+  const { node } = await watch.add(expression);
+  expect(node.text).toBe(expectedText);
+  expect(node.typeName).toBeUndefined();
+});
+
 test('previews a list of records as a table', async () => {
   expect((await watch.add('pets')).node.preview).toMatchObject({ kind: 'table', columns: ['Name', 'Legs'] });
 });

@@ -82,7 +82,8 @@ internal sealed class TreeWriter(
     {
         if (node.Value is not { } value)
             return WriteSummary("value", node.DeclaredType?.Name == "FSharpOption`1" ? "None" : "null", null);
-        writer.WriteString("typeName", TypeNames.Format(value.GetType(), Language));
+        if (!IsImplementationType(value.GetType()))
+            writer.WriteString("typeName", TypeNames.Format(value.GetType(), Language));
         Previews.Write(writer, value, isRoot);
         var text = ValueFormatter.Format(value, Language, isRoot ? RootTextLength : TextLength);
         return WriteSummary(
@@ -91,6 +92,12 @@ internal sealed class TreeWriter(
             Members.HasChildren(value) ? () => Members.ListChildren(value) : null
         );
     }
+
+    /// <summary>True for the class behind a closure or a lazy sequence, whose name no source code has.</summary>
+    private static bool IsImplementationType(Type type) =>
+        type.Name.Contains('@')
+        || type.Name.Contains(">d__", StringComparison.Ordinal)
+        || (TypeShape.Get(type).Kind == ShapeKind.LazySequence && !Run.IsProgramAssembly(type.Assembly));
 
     private Func<IEnumerable<Node>>? WriteProperty(PropertyNode property, string path, bool isExpanded)
     {

@@ -83,7 +83,12 @@ export class DocumentationLibrary {
 
   private loadFile<Content>(libraryName: LibraryName, fileName: string): Promise<Content> {
     const path = `${DOCUMENTATION_DIRECTORY}/${libraryName}/${fileName}`;
-    const content = this.loadedFiles.get(path) ?? readJsonFile(this.files, path);
+    const content =
+      this.loadedFiles.get(path) ??
+      readJsonFile(this.files, path).catch((error: unknown) => {
+        this.loadedFiles.delete(path);
+        throw error;
+      });
     this.loadedFiles.set(path, content);
     return content as Promise<Content>;
   }

@@ -11,7 +11,8 @@ export function createDocumentationModule({ files, emit }: HostContext): HostMod
   async function addSummary(description: SymbolDescription): Promise<void> {
     const { documentationXml, documentationId } = description;
     if (documentationXml) description.summary = renderUserComment(documentationXml).summary;
-    else if (documentationId) description.summary = await library.getSummary(documentationId);
+    // A completion list without summaries is still useful, so an unreadable file does not fail the reply.
+    else if (documentationId) description.summary = await library.getSummary(documentationId).catch(() => '');
   }
 
   async function sendPage({

@@ -20,6 +20,11 @@ test('names a referenced member in the plain summary', () => {
   expect(renderUserComment(xml).summary).toBe('Like Math.Max.');
 });
 
+test('names a type of FSharp.Core as F# source does', () => {
+  const xml = '<summary>A <see cref="T:Microsoft.FSharp.Collections.FSharpMap`2"/>.</summary>';
+  expect(renderUserComment(xml).summary).toBe('A Map.');
+});
+
 test('keeps Markdown syntax in a comment as text', () => {
   expect(renderUserComment('<summary>[a](b) *c*</summary>').markdown).toBe('\\[a\\](b) \\*c\\*');
 });

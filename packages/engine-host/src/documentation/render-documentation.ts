@@ -21,6 +21,9 @@ const SECTIONS: [heading: string, tagNames: string[]][] = [
   ['See also', ['seealso']],
 ];
 
+/** F# source writes `Map` for the compiled name `FSharpMap`. */
+const FSHARP_TYPE_PREFIX_PATTERN = /\bFSharp(?=[A-Z])(?!Type\b|Value\b)/g;
+
 export const findElements = (parent: XmlElement, tagNames: string[]) =>
   parent.children.filter(
     (child): child is XmlElement => child instanceof XmlElement && tagNames.includes(child.name),
@@ -38,6 +41,7 @@ function renderInlineCode(text: string): string {
 function getReferenceName(documentationId: string): string {
   const segments = getOverloadKey(documentationId)
     .replace(/^\w+:|`\d+|\.#ctor/g, '')
+    .replace(FSHARP_TYPE_PREFIX_PATTERN, '')
     .split('.');
   return segments.slice(isTypeId(documentationId) || documentationId.includes('#ctor') ? -1 : -2).join('.');
 }

@@ -32,7 +32,8 @@ export function createWatchModule(context: HostContext): HostModule {
       leaveRun();
       readyTimer = setTimeout(markRunReady, UNSETTLED_RUN_DELAY_MS);
     } else if (message.type === 'runState' && message.state === 'stopped') {
-      leaveRun();
+      markRunReady();
+      session.markRunStopped();
     } else if (isRunSettled(message)) {
       markRunReady();
     }

@@ -29,12 +29,24 @@ export class WatchSession {
   /** The run that the runner has been told the token of. Watch costs a run nothing until it is used. */
   private announcedRunToken: number | undefined;
 
+  private isStopped = false;
+
   constructor(private readonly context: HostContext) {}
 
   beginRun(): void {
     this.runToken = ++this.runCount;
-    // The call fails only when the runner has died, which the run's state reports.
-    if (this.entries.size > 0) this.evaluateNewEntries().catch(() => undefined);
+    this.isStopped = false;
+    this.startEvaluation();
+  }
+
+  /**
+   * The runner keeps the objects of a program that called `Environment.Exit`, and not those of one that the user
+   * stopped. Both report `stopped`, so the run is announced again, and a refusal means that it has ended.
+   */
+  markRunStopped(): void {
+    this.isStopped = true;
+    this.announcedRunToken = undefined;
+    this.startEvaluation();
   }
 
   endRun(): void {
@@ -93,6 +105,20 @@ export class WatchSession {
       .flatMap(({ entryId, name, evaluation }) =>
         name && evaluation?.hasValue ? [{ entryId, name, typeName: evaluation.typeName }] : [],
       );
+  }
+
+  private startEvaluation(): void {
+    // The call fails only when the runner has died, which the run's state reports.
+    if (this.entries.size > 0) this.evaluateNewEntries().catch(() => undefined);
+  }
+
+  private async announceRun(runToken: number): Promise<void> {
+    try {
+      await this.callRunner('watchBegin', runToken, {});
+    } catch (error) {
+      throw this.isStopped ? new RunEndedError() : error;
+    }
+    this.announcedRunToken = runToken;
   }
 
   private evaluateNewEntries(): Promise<void> {
@@ -188,10 +214,7 @@ export class WatchSession {
     const result = this.queue.then(async () => {
       const { runToken } = this;
       if (runToken === undefined) throw new RunEndedError();
-      if (this.announcedRunToken !== runToken) {
-        this.announcedRunToken = runToken;
-        await this.callRunner('watchBegin', runToken, {});
-      }
+      if (this.announcedRunToken !== runToken) await this.announceRun(runToken);
       return task(runToken);
     });
     this.queue = result.catch(() => undefined);
