@@ -75,6 +75,11 @@ describe('a script', () => {
     expect(result.output).toBe('disposed');
   });
 
+  test('awaits an expression in parentheses in an initializer', async () => {
+    const result = await engine.run(createCSharpScript('var sum = await (Task.FromResult(2)) + 1;'));
+    expect(result.getInlineText(1)).toBe('3');
+  });
+
   test('lets a class use a top-level constant', async () => {
     const result = await engine.run(
       createCSharpScript(

@@ -111,7 +111,11 @@ internal sealed class StubCompilation
     /// <summary>Code can use extension members, and the compiler the types of <c>System</c>, without naming them.</summary>
     private static bool IsUsedWithoutName(MemberDeclarationSyntax member) =>
         GetNamespaceName(member).StartsWith("System", StringComparison.Ordinal)
-        || (member is ClassDeclarationSyntax type && type.Members.Any(IsExtension));
+        || (
+            member is ClassDeclarationSyntax type
+            && type.Modifiers.Any(SyntaxKind.StaticKeyword)
+            && type.Members.Any(IsExtension)
+        );
 
     private static bool IsExtension(MemberDeclarationSyntax member) =>
         member is ExtensionBlockDeclarationSyntax

@@ -109,11 +109,24 @@ internal static class ScriptLayouts
         {
             GlobalStatementSyntax { Statement: LocalDeclarationStatementSyntax local } =>
                 UsingDeclarations.IsUsingDeclaration(local) || IsStackOnly(local.Declaration),
-            FieldDeclarationSyntax field => IsStackOnly(field.Declaration),
+            FieldDeclarationSyntax field => IsStackOnly(field.Declaration) || HasMisparsedAwait(field),
             ClassDeclarationSyntax { Identifier.Text: "Program" } type
                 when type.Modifiers.Any(SyntaxKind.PartialKeyword) => true,
             _ => IsFileLocal(member),
         };
+
+    /// <summary>In the initializer of a script's variable, the parser reads <c>await (task)</c> as a call.</summary>
+    private static bool HasMisparsedAwait(FieldDeclarationSyntax field) =>
+        field.ToString().Contains("await", StringComparison.Ordinal)
+        && field
+            .DescendantNodes()
+            .Any(node =>
+                node
+                    is InvocationExpressionSyntax
+                    {
+                        Expression: IdentifierNameSyntax { Identifier.Text: "await" }
+                    }
+            );
 
     private static bool IsStackOnly(VariableDeclarationSyntax declaration) =>
         declaration.Type
