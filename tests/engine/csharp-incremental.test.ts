@@ -93,3 +93,17 @@ test('a body in one file can start to use a type from another', async () => {
 
   expect([result.built.strategy, result.output]).toEqual(['partial', 'App.Random']);
 });
+
+test('top-level statements see the other parts of the Program class', async () => {
+  const createProject = (statements: string) => ({
+    files: {
+      'Main.cs': `Greet();\n${statements}`,
+      'Greeting.cs': 'partial class Program { static void Greet() => Console.Write("hi"); }',
+    },
+  });
+  await engine.build(createProject(''));
+
+  const result = await engine.run(createProject('Greet();'));
+
+  expect([result.built.strategy, result.output]).toEqual(['partial', 'hihi']);
+});

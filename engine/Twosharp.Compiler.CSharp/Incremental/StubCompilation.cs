@@ -145,6 +145,8 @@ internal sealed class StubCompilation
 
         needed.UnionWith(unit.Members.SelectMany(member => member.AncestorsAndSelf()));
         needed.UnionWith(candidates.Where(IsUsedWithoutName));
+        if (!isInScript && unit.Kind == BuildUnitKind.TopLevelCode)
+            needed.UnionWith(candidates.Where(member => GetNames(member).Contains(TopLevelClassName)));
         if (isInScript && unit.Kind != BuildUnitKind.TopLevelCode)
             needed.UnionWith(
                 candidates.Where(member =>

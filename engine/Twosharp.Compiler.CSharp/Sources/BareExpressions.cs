@@ -22,37 +22,28 @@ internal sealed record BareExpression(TextSpan Span, int StatementEnd)
 /// <summary>Finds the expressions of a script that are there to show their value.</summary>
 internal static class BareExpressions
 {
-    /// <summary>Returns the first top-level expression that the parser misread, as it reads only statements.</summary>
-    public static BareExpression? FindMisparsed(CompilationUnitSyntax root)
+    /// <summary>
+    /// Returns the first run of top-level expressions behind <paramref name="start"/> that the parser misread, as it
+    /// reads only statements. What it made of the code behind them is unreliable until they are removed.
+    /// </summary>
+    public static List<BareExpression> FindMisparsed(CompilationUnitSyntax root, int start)
     {
-        var text = root.SyntaxTree.GetText();
-        foreach (var member in root.Members.Where(MayBeMisparsed))
+        var text = root.SyntaxTree.GetText().ToString();
+        var expressions = new List<BareExpression>();
+        foreach (
+            var member in root.Members.Where(member => member.SpanStart >= start && MayBeMisparsed(member))
+        )
         {
-            var expression = SyntaxFactory.ParseExpression(
-                text.ToString(),
-                member.SpanStart,
-                root.SyntaxTree.Options,
-                consumeFullText: false
-            );
-            if (expression.ContainsDiagnostics || IsAssignment(expression))
-                continue;
-
-            var span = new TextSpan(member.SpanStart, expression.Span.Length);
-            var nextToken = SyntaxFactory.ParseToken(text.ToString(), span.End);
-            if (nextToken.IsKind(SyntaxKind.SemicolonToken))
-            {
-                if (!IsValidStatement(expression))
-                    return new BareExpression(span, span.End + nextToken.Span.End);
-            }
-            else if (
-                nextToken.IsKind(SyntaxKind.EndOfFileToken)
-                || nextToken.LeadingTrivia.Any(SyntaxKind.EndOfLineTrivia)
+            for (
+                var offset = member.SpanStart;
+                Parse(text, offset, root.SyntaxTree.Options) is { } found;
+                offset = found.StatementEnd
             )
-            {
-                return new BareExpression(span, span.End);
-            }
+                expressions.Add(found);
+            if (expressions.Count > 0)
+                break;
         }
-        return null;
+        return expressions;
     }
 
     /// <summary>Returns the expression statements, at any depth, that C# itself would refuse.</summary>
@@ -64,6 +55,29 @@ internal static class BareExpressions
                 statement.Expression.Span,
                 statement.GetLastToken().Span.End
             ));
+
+    private static BareExpression? Parse(string text, int offset, ParseOptions options)
+    {
+        var expression = SyntaxFactory.ParseExpression(text, offset, options, consumeFullText: false);
+        if (
+            expression.ContainsDiagnostics
+            || expression.GetLeadingTrivia().Any(trivia => trivia.IsDirective)
+            || IsAssignment(expression)
+        )
+            return null;
+
+        var span = new TextSpan(offset + expression.SpanStart, expression.Span.Length);
+        var nextToken = SyntaxFactory.ParseToken(text, span.End);
+        if (nextToken.IsKind(SyntaxKind.SemicolonToken))
+            return IsValidStatement(expression)
+                ? null
+                : new BareExpression(span, span.End + nextToken.Span.End);
+
+        var endsLine =
+            nextToken.IsKind(SyntaxKind.EndOfFileToken)
+            || nextToken.LeadingTrivia.Any(SyntaxKind.EndOfLineTrivia);
+        return endsLine ? new BareExpression(span, span.End) : null;
+    }
 
     private static bool CanContainStatements(SyntaxNode node) =>
         node switch

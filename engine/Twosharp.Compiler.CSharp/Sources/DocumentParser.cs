@@ -149,11 +149,15 @@ internal sealed class DocumentParser(string path)
     )
     {
         var expressions = new List<BareExpression>();
-        while (BareExpressions.FindMisparsed(root) is { } expression)
+        while (
+            BareExpressions.FindMisparsed(root, expressions.LastOrDefault()?.StatementEnd ?? 0)
+                is { Count: > 0 } found
+        )
         {
-            expressions.Add(expression);
+            expressions.AddRange(found);
             var characters = root.SyntaxTree.GetText().ToString().ToCharArray();
-            TextBlanking.Blank(characters, expression.StatementSpan);
+            foreach (var expression in found)
+                TextBlanking.Blank(characters, expression.StatementSpan);
             root = root
                 .SyntaxTree.WithChangedText(new EditedText(new string(characters)))
                 .GetCompilationUnitRoot();
