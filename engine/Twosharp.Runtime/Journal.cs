@@ -7,7 +7,8 @@ internal sealed record ExternalEvent(string? Channel, string Payload, string? Ca
 /// Records what a run takes from outside. A worker cannot block for console input, so the runner abandons the
 /// run at an unanswered read, and when the line arrives it replays the journal to reach that read again.
 /// </summary>
-internal sealed class Journal
+/// <param name="isEnabled">False for a program that cannot read input, so that a game's frames take no memory.</param>
+internal sealed class Journal(bool isEnabled)
 {
     private const int MaximumEventCount = 20_000;
     private const int MaximumClockReadingCount = 200_000;
@@ -24,7 +25,7 @@ internal sealed class Journal
 
     public void RecordEvent(ExternalEvent externalEvent, long firedTimerCount)
     {
-        CanReplay &= events.Count < MaximumEventCount;
+        CanReplay &= externalEvent.Channel is null || (isEnabled && events.Count < MaximumEventCount);
         if (!CanReplay)
             return;
         if (!IsReplaying)
@@ -48,7 +49,7 @@ internal sealed class Journal
         if (IsReplaying && replayedClockReadingCount < clockReadings.Count)
             return clockReadings[replayedClockReadingCount++];
         var ticks = MonotonicClock.GetTicks();
-        if (clockReadings.Count < MaximumClockReadingCount)
+        if (isEnabled && clockReadings.Count < MaximumClockReadingCount)
             clockReadings.Add(ticks);
         replayedClockReadingCount = clockReadings.Count;
         return ticks;

@@ -75,7 +75,8 @@ public sealed partial class Run
         Console.SetOut(TextWriter.Null);
     }
 
-    internal static void Start(RunRequest request) => Start(request, new Journal());
+    internal static void Start(RunRequest request) =>
+        Start(request, new Journal(ConsoleInput.MayBeReadBy(request.Payload)));
 
     /// <summary>Ends the current run, if there is one.</summary>
     internal static void Stop()

@@ -11,6 +11,15 @@ internal sealed class ConsoleInput(Run run, IEnumerable<string> recordedLines) :
 
     public bool HasInput => position < current.Length || lines.Count > 0;
 
+    /// <summary>Whether the metadata in <paramref name="payload"/> has the name of a member that leads to this reader.</summary>
+    public static bool MayBeReadBy(ReadOnlySpan<byte> payload) =>
+        payload.IndexOf("ReadLine\0"u8) >= 0
+        || payload.IndexOf("ReadKey\0"u8) >= 0
+        || payload.IndexOf("Read\0"u8) >= 0
+        || payload.IndexOf("get_In\0"u8) >= 0
+        || payload.IndexOf("ConsoleIn\0"u8) >= 0
+        || payload.IndexOf("OpenStandardInput\0"u8) >= 0;
+
     public void AddLine(string line) => lines.Enqueue(line);
 
     public override string ReadLine()

@@ -33,6 +33,30 @@ internal sealed record TypeShape(ShapeKind Kind, FieldInfo[] Fields)
 
     private static readonly Dictionary<Type, TypeShape> Shapes = [];
 
+    private static readonly Dictionary<string, ShapeKind> LibraryKinds = IndexByName(
+        (
+            ShapeKind.Collection,
+            """
+            List`1 HashSet`1 Queue`1 Stack`1 LinkedList`1 SortedSet`1 ArrayList Queue Stack BitArray Grouping`2
+            Dictionary`2.KeyCollection Dictionary`2.ValueCollection SortedList`2.KeyList SortedList`2.ValueList
+            SortedDictionary`2.KeyCollection SortedDictionary`2.ValueCollection
+            ConcurrentQueue`1 ConcurrentStack`1 ImmutableList`1 ImmutableHashSet`1 ImmutableSortedSet`1
+            ImmutableQueue`1 ImmutableStack`1 FSharpList`1 FSharpSet`1
+            """
+        ),
+        (
+            ShapeKind.Dictionary,
+            """
+            Dictionary`2 SortedDictionary`2 SortedList`2 OrderedDictionary`2 Hashtable ConcurrentDictionary`2
+            ImmutableDictionary`2 ImmutableSortedDictionary`2 FSharpMap`2 ExtraTopLevelOperators.DictImpl`3
+            """
+        ),
+        (ShapeKind.Wrapper, "ReadOnlyCollection`1 ReadOnlyDictionary`2 Collection`1 ImmutableArray`1"),
+        (ShapeKind.KeyValuePair, "KeyValuePair`2 DictionaryEntry"),
+        (ShapeKind.Fields, "FSharpRef`1"),
+        (ShapeKind.Text, "Uri Version Regex Match Group CultureInfo IPAddress FileInfo DirectoryInfo")
+    );
+
     public static TypeShape Get(Type type)
     {
         if (!Shapes.TryGetValue(type, out var shape))
@@ -44,73 +68,24 @@ internal sealed record TypeShape(ShapeKind Kind, FieldInfo[] Fields)
     public static string GetSourceName(FieldInfo field) =>
         field.Name.IndexOf('>') is > 1 and var end ? field.Name[1..end] : field.Name.Split('@')[0];
 
+    private static Dictionary<string, ShapeKind> IndexByName(params (ShapeKind Kind, string Names)[] groups)
+    {
+        var kinds = new Dictionary<string, ShapeKind>();
+        foreach (var (kind, names) in groups)
+        foreach (var name in names.Split(' ', '\n'))
+            kinds[name] = kind;
+        return kinds;
+    }
+
     private static bool IsLibraryType(Type type) => !Run.IsProgramAssembly(type.Assembly);
 
     private static TypeShape CreateForLibrary(Type type)
     {
         var name = type.DeclaringType is null ? type.Name : $"{type.DeclaringType.Name}.{type.Name}";
-        switch (name.Split('`')[0])
-        {
-            case "Dictionary" or "SortedDictionary" or "SortedList" or "OrderedDictionary" when type.IsNested:
-                return new(
-                    type.Name.EndsWith("Enumerator", StringComparison.Ordinal)
-                        ? ShapeKind.Opaque
-                        : ShapeKind.Collection,
-                    []
-                );
-            case "Dictionary"
-            or "SortedDictionary"
-            or "SortedList"
-            or "OrderedDictionary"
-            or "Hashtable" when !type.IsNested:
-            case "ConcurrentDictionary"
-            or "ImmutableDictionary"
-            or "ImmutableSortedDictionary"
-            or "FSharpMap" when !type.IsNested:
-                return new(ShapeKind.Dictionary, []);
-            case "List"
-            or "HashSet"
-            or "Queue"
-            or "Stack"
-            or "LinkedList"
-            or "SortedSet"
-            or "ArrayList"
-            or "BitArray" when !type.IsNested:
-            case "ConcurrentQueue"
-            or "ConcurrentStack"
-            or "ImmutableList"
-            or "ImmutableHashSet"
-            or "ImmutableSortedSet" when !type.IsNested:
-            case "ImmutableQueue"
-            or "ImmutableStack"
-            or "FSharpList"
-            or "FSharpSet"
-            or "Grouping" when !type.IsNested:
-                return new(ShapeKind.Collection, []);
-            case "ReadOnlyCollection"
-            or "ReadOnlyDictionary"
-            or "Collection"
-            or "ImmutableArray" when !type.IsNested:
-                return new(ShapeKind.Wrapper, type.GetFields(DeclaredInstance));
-            case "ExtraTopLevelOperators.DictImpl":
-                return new(ShapeKind.Dictionary, []);
-            case "ObservableCollection":
-                return Get(type.BaseType!);
-            case "KeyValuePair" or "DictionaryEntry":
-                return new(ShapeKind.KeyValuePair, type.GetFields(DeclaredInstance));
-            case "FSharpRef":
-                return new(ShapeKind.Fields, type.GetFields(DeclaredInstance));
-            case "Uri"
-            or "Version"
-            or "Regex"
-            or "Match"
-            or "Group"
-            or "CultureInfo"
-            or "IPAddress"
-            or "FileInfo"
-            or "DirectoryInfo":
-                return new(type.IsNested ? ShapeKind.Opaque : ShapeKind.Text, []);
-        }
+        if (name == "ObservableCollection`1")
+            return Get(type.BaseType!);
+        if (LibraryKinds.TryGetValue(name, out var kind))
+            return new(kind, type.GetFields(DeclaredInstance));
         if (typeof(ITuple).IsAssignableFrom(type))
             return new(ShapeKind.Tuple, []);
         if (UnionCases.IsUnion(type))
