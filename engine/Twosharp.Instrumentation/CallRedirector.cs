@@ -7,10 +7,10 @@ namespace Twosharp.Instrumentation;
 /// <summary>Redirects library calls to their shims, and reports the calls that Twosharp refuses.</summary>
 internal sealed class CallRedirector(RuntimeReferences runtime)
 {
-    private const string OutsideAssemblyCode = "TS1001";
+    private const string OutsideAssemblyCode = "TWO004";
     private const string OutsideAssemblyMessage =
         "Twosharp cannot load outside assemblies. Programs can use the standard library and the bundled frameworks.";
-    private const string JavaScriptCode = "TS1002";
+    private const string JavaScriptCode = "TWO005";
     private const string JavaScriptMessage = "Programs in Twosharp cannot call JavaScript.";
 
     public List<InstrumentationError> Errors { get; } = [];

@@ -1,3 +1,5 @@
+using System.Diagnostics;
+
 namespace Twosharp.Runtime;
 
 /// <summary>A line of console input when <c>Channel</c> is null, and otherwise a <c>programEvent</c>.</summary>
@@ -61,8 +63,16 @@ internal sealed class Journal(bool isEnabled)
 /// <summary>The time of day, with the resolution of a stopwatch.</summary>
 internal sealed class MonotonicClock
 {
-    private readonly long startTicks = DateTime.UtcNow.Ticks;
-    private readonly long startTimestamp = System.Diagnostics.Stopwatch.GetTimestamp();
+    private long startTicks = DateTime.UtcNow.Ticks;
+    private readonly long startTimestamp = Stopwatch.GetTimestamp();
 
-    public long GetTicks() => startTicks + System.Diagnostics.Stopwatch.GetElapsedTime(startTimestamp).Ticks;
+    public long GetTicks()
+    {
+        var elapsedTicks = Stopwatch.GetElapsedTime(startTimestamp).Ticks;
+        // A stopwatch stands still while the device sleeps.
+        var lagTicks = DateTime.UtcNow.Ticks - startTicks - elapsedTicks;
+        if (lagTicks > TimeSpan.TicksPerSecond)
+            startTicks += lagTicks;
+        return startTicks + elapsedTicks;
+    }
 }

@@ -54,13 +54,13 @@ internal sealed class FSharpObservationFinder(MethodCode methodCode) : Observati
     protected override void ObserveInstruction(Instruction instruction, Code code, Statement statement)
     {
         base.ObserveInstruction(instruction, code, statement);
-        // Code between a tail call and its return would make it an ordinary call.
-        var followsTailCall = instruction.Previous?.Previous?.OpCode.Code == Code.Tail;
+        // The results of active patterns and of a sequence's state machine are not what the user wrote.
+        var hasUserResult = MethodCode.Method.Name is not ("GenerateNext" or ['|', ..]);
         if (
             code == Code.Ret
-            && !followsTailCall
+            && !IsTailCall(instruction.Previous)
             && !MethodCode.IsHidden(instruction)
-            && MethodCode.Method.Name != "GenerateNext"
+            && hasUserResult
         )
             AddResult(SiteKind.Return, instruction, MethodCode.Method.ReturnType, statement);
     }
@@ -81,6 +81,18 @@ internal sealed class FSharpObservationFinder(MethodCode methodCode) : Observati
         if (SourceText.FindBinding(statement, next, name) is not { } location)
             return;
         var lineText = (statement ?? next)!.Document.GetLine(location.Line);
+        if (
+            lineText.Contains("mutable", StringComparison.Ordinal)
+            && store.Previous
+                is {
+                    OpCode.Code: Code.Newobj,
+                    Operand: MethodReference
+                    {
+                        DeclaringType: GenericInstanceType { Name: "FSharpRef`1" } cell
+                    }
+                }
+        )
+            (store, type) = (store.Previous, cell.GenericArguments[0]);
         var isTopLevel = lineText.StartsWith("let ", StringComparison.Ordinal);
         Observations.Add(
             new Observation(SiteKind.Variable, name, type, location, store)

@@ -40,6 +40,7 @@ internal static class LoopVariables
                     continue;
                 initialStore.Load = load;
                 initialStore.Instruction = head;
+                initialStore.Placement = Placement.Before;
                 observations.RemoveAll(steps.Contains);
             }
         }

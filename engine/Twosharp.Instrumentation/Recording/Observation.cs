@@ -31,4 +31,7 @@ internal enum Placement
     Before,
     After,
     Prologue,
+
+    /// <summary>The value is copied from the stack before the instruction, and recorded after it.</summary>
+    Around,
 }

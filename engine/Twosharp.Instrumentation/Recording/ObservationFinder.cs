@@ -100,7 +100,14 @@ internal abstract class ObservationFinder
             return;
         var isDeclaration = memberName is not null && target.Contains(' ');
         var label = isDeclaration || target.Length > MaximumLabelLength ? memberName ?? "item" : target;
-        Observations.Add(new Observation(SiteKind.Variable, label, type, statement.Location, store));
+        // The store can change the stored object itself, as in "node.Next = node".
+        var isObject = !type.IsValueType && type.MetadataType != MetadataType.String && !IsTailCall(store);
+        Observations.Add(
+            new Observation(SiteKind.Variable, label, type, statement.Location, store)
+            {
+                Placement = isObject ? Placement.Around : Placement.Before,
+            }
+        );
     }
 
     private void ObserveCall(Instruction call, MethodReference callee, Statement statement)
@@ -121,6 +128,8 @@ internal abstract class ObservationFinder
             );
             return;
         }
+        if (callee.DeclaringType.Namespace == "System.Collections.Generic" && !callee.Name.Contains('_'))
+            ObserveCollectionChange(call, callee, statement);
         var isArrayStore = callee.DeclaringType.IsArray && callee.Name == "Set";
         if (
             !isArrayStore
@@ -130,8 +139,57 @@ internal abstract class ObservationFinder
         var type = GenericTypes.Substitute(callee.Parameters[^1].ParameterType, callee);
         var isIndexed = callee.Parameters.Count > 1;
         if (!isIndexed || GetAssignmentTarget(statement)?.EndsWith(']') == true)
-            ObserveAssignment(call, statement, isIndexed ? null : callee.Name["set_".Length..], type);
+            ObserveAssignment(
+                call,
+                statement,
+                isIndexed || IsCapturedVariable(callee) ? null : callee.Name["set_".Length..],
+                type
+            );
     }
+
+    /// <summary>F# keeps a mutable variable of a computation expression in a reference cell.</summary>
+    private static bool IsCapturedVariable(MethodReference setter) => setter.Name == "set_contents";
+
+    /// <summary>Shows the collection after a statement such as <c>list.Add(1)</c>, which has no result of its own.</summary>
+    private void ObserveCollectionChange(Instruction call, MethodReference callee, Statement statement)
+    {
+        if (
+            !callee.HasThis
+            || callee.DeclaringType.IsValueType
+            || callee.ReturnType.MetadataType != MetadataType.Void
+        )
+            return;
+        var nameLength = statement.Text.IndexOf('.' + callee.Name, StringComparison.Ordinal);
+        if (
+            nameLength is <= 0 or > MaximumLabelLength
+            || MethodCode.IsHidden(call)
+            || IsTailCall(call)
+            || !Stack.ConsumesStack(call)
+        )
+            return;
+        var receiver = Stack.GetProducer(call, callee.Parameters.Count);
+        if (
+            Stack.GetOutputType(receiver) is { IsGenericParameter: false } type
+            && Operands.CopyLoad(receiver) is { } load
+        )
+            Observations.Add(
+                new Observation(
+                    SiteKind.Variable,
+                    statement.Text[..nameLength],
+                    type,
+                    statement.Location,
+                    call
+                )
+                {
+                    Load = load,
+                    Placement = Placement.After,
+                }
+            );
+    }
+
+    /// <summary>Code between a tail call and its return would make it an ordinary call.</summary>
+    protected static bool IsTailCall(Instruction? instruction) =>
+        instruction?.Previous?.OpCode.Code == Code.Tail;
 
     /// <summary>Returns the statement with the condition of an <c>if</c> or <c>match</c> whose branches join at <paramref name="consumer"/>.</summary>
     private Statement? FindFirstBranch(Instruction consumer)

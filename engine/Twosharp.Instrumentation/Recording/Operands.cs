@@ -32,7 +32,7 @@ internal static class Operands
     }
 
     /// <summary>
-    /// Copies the code that ends at <paramref name="producer"/>, if it only loads a local, an argument or a
+    /// Copies the code that ends at <paramref name="producer"/>, if it only loads a variable or a
     /// chain of their fields. Returns null for any other expression, which might have side effects.
     /// </summary>
     public static List<Instruction>? CopyLoad(Instruction? producer)
@@ -42,7 +42,8 @@ internal static class Operands
         var code = producer.OpCode.Code;
         List<Instruction>? load =
             code is Code.Ldfld or Code.Ldflda ? CopyLoad(producer.Previous)
-            : IsLocalLoad(code) || IsArgumentLoad(code) || code is Code.Ldloca or Code.Ldloca_S ? []
+            : IsLocalLoad(code) || IsArgumentLoad(code) || code is Code.Ldloca or Code.Ldloca_S or Code.Ldsfld
+                ? []
             : null;
         var copy = Instruction.Create(OpCodes.Nop);
         (copy.OpCode, copy.Operand) = (producer.OpCode, producer.Operand);

@@ -96,6 +96,16 @@ internal sealed class RecorderInserter
             ];
             observation.Placement = Placement.After;
         }
+        if (observation.Placement == Placement.Around)
+        {
+            var copy = code.AddLocal(type);
+            code.InsertBefore(
+                observation.Instruction,
+                Instruction.Create(OpCodes.Dup),
+                Instruction.Create(OpCodes.Stloc, copy)
+            );
+            observation.Load = [Instruction.Create(OpCodes.Ldloc, copy)];
+        }
         var recorder = observation.Load ?? [Instruction.Create(OpCodes.Dup)];
         var isFloat = typeCode is TypeCode.Single or TypeCode.Double;
         if (typeCode != TypeCode.Object)

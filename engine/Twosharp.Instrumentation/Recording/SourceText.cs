@@ -67,7 +67,7 @@ internal static class SourceText
     public static SourceLocation? FindParameter(SourceDocument document, int line, int column, string name)
     {
         for (var current = line; current >= Math.Max(1, line - MaximumHeaderLineCount); current--)
-            if (ContainsWord(GetCode(document, current, current == line ? column : int.MaxValue), name))
+            if (DeclaresParameter(GetCode(document, current, current == line ? column : int.MaxValue), name))
                 return document.GetLineStart(current);
         return null;
     }
@@ -101,6 +101,15 @@ internal static class SourceText
                 return new SourceLocation(document.Index, current, index + 1);
         }
         return null;
+    }
+
+    /// <summary>Whether <paramref name="name"/> occurs in <paramref name="code"/> other than before a member access.</summary>
+    private static bool DeclaresParameter(string code, string name)
+    {
+        for (var index = IndexOfWord(code, name); index >= 0; index = IndexOfWord(code, name, index + 1))
+            if (!code.AsSpan(index + name.Length).StartsWith('.'))
+                return true;
+        return false;
     }
 
     private static bool Follows(Statement statement, Statement other) =>

@@ -187,6 +187,12 @@ internal abstract class ValueWriter(ProgramLanguage language, int maxLength)
         var (open, close) = GetBrackets(type, kind);
         var itemType = type.GenericTypeArguments is [.., var last] ? last : null;
         var count = 0;
+        if (type.Name == "Grouping`2")
+        {
+            Text.Append('[');
+            WriteField(items, type.GetField("_key", TypeShape.DeclaredInstance)!);
+            Text.Append("] = ");
+        }
         Text.Append(open);
         foreach (var item in items)
         {

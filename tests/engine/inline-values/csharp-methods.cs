@@ -39,8 +39,9 @@ class Program
         UseStackValues(out var result); // => 7
         Func<int, int> twice = value => value * 2; // => value = 4 → 8
         twice(4); // => 8
-        var account = new Account("Ada"); // => Account { depositCount = 0, Balance = 1, Owner = "Ada" }
+        var account = new Account("Ada"); // => Account { depositCount = 0, Balance = 1, Owner = "Ada", Tags = null }
         account.Deposit(10);
+        for (account.Tags = []; account.Tags.Length < 1; account.Tags = ["a"]) { } // => []
     }
 }
 
@@ -49,6 +50,8 @@ class Account
     private int depositCount = 0; // => 0
     public decimal Balance { get; private set; } = 1; // => 1
     public string Owner { get; } // =>
+
+    public string[] Tags;
 
     public Account(string owner) // => "Ada"
     {

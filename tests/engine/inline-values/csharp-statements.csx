@@ -8,7 +8,7 @@ if (boxed is int unboxed) { } // => 5
 var numbers = new List<int> { 1, 2, 3, 4 }; // => [1, 2, 3, 4]
 numbers[0] = 9; // => 9
 numbers.Remove(9); // => true
-numbers.Add(5); // =>
+numbers.Add(5); // => [2, 3, 4, 5]
 var evens = numbers.Where(number => number % 2 == 0).ToList(); // => [2, 4]
 var flags = new bool[2]; // => [false, false]
 flags[1] = true; // => true

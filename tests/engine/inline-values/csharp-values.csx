@@ -15,6 +15,7 @@ var ages = new Dictionary<string, int> { ["Ada"] = 36 }; // => { ["Ada"] = 36 }
 var names = ages.Keys; // => ["Ada"]
 IReadOnlyList<int> pair = [1, 2]; // => [1, 2]
 var doubled = numbers.Select(number => number * 2); // => IEnumerable<int>
+var groups = numbers.GroupBy(number => number % 2).ToList(); // => [[1] = [1, 3], [0] = [2]]
 var many = Enumerable.Range(100, 1000).ToArray(); // => [100, 101, 102, 103, 104, 105, 106, 107, 108, 109, 110, 111, 112, 113, 114, 115…
 var tuple = (1, "one"); // => (1, "one")
 var anonymous = new { Id = 1, Tags = new[] { "a" } }; // => { Id = 1, Tags = ["a"] }
@@ -22,7 +23,7 @@ var point = new Point(1, 2); // => Point { X = 1, Y = 2 }
 var size = new Size { Width = 3 }; // => Size { Width = 3, Height = 0 }
 var error = new InvalidOperationException("No."); // => InvalidOperationException("No.")
 var node = new Node(); // => Node { Next = null }
-node.Next = node; // => Node { Next = null }
+node.Next = node; // => Node { Next = … }
 node // => Node { Next = … }
 
 record Point(int X, int Y); // => X = 1, Y = 2

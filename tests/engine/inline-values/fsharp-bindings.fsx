@@ -50,3 +50,19 @@ let computation = async {
     let next = value + 1 // => 2
     return next }
 Async.RunSynchronously computation // => 2
+
+let summing = task {
+    let mutable sum = 0 // => 0
+    for i in 1 .. 3 do
+        do! System.Threading.Tasks.Task.Delay 1
+        sum <- sum + i // => sum = 1, 3, 6
+    return sum }
+summing.Result // => 6
+
+let agent = MailboxProcessor<AsyncReplyChannel<int>>.Start(fun inbox ->
+    let rec loop () = async {
+        let! reply = inbox.Receive() // => AsyncReplyChannel<int>
+        reply.Reply 1
+        return! loop () }
+    loop ())
+agent.PostAndReply id // => 1

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { describe, expect, it } from 'vitest';
 
 import { createCSharpScript, createSharedEngine } from './support';
@@ -80,4 +82,14 @@ it.each([
 ])('loading an outside assembly with %s is refused', async (source) => {
   const { errors } = await runCSharp(`var x = 1;\n${source}`);
   expect(errors).toMatchObject([{ line: 2, message: expect.stringContaining('outside assemblies') }]);
+});
+
+it('computes MD5, which the WebAssembly runtime lacks', async () => {
+  const lengths = [0, 55, 56, 64, 200];
+  const result = await runCSharp(`using System.Security.Cryptography;
+    var algorithm = MD5.Create();
+    foreach (var bytes in new[] { ${lengths} }.Select(length => Enumerable.Repeat((byte)7, length).ToArray()))
+      Console.Write(Convert.ToHexStringLower(MD5.HashData(bytes)) + Convert.ToHexStringLower(algorithm.ComputeHash(bytes)));`);
+  const hashes = lengths.map((length) => createHash('md5').update(Buffer.alloc(length, 7)).digest('hex'));
+  expect(result.output).toBe(hashes.map((hash) => hash + hash).join(''));
 });
