@@ -64,6 +64,10 @@ describe('iOS', () => {
     ]);
   });
 
+  it('uses the scene life cycle, without which the iOS 27 SDK asserts at launch', async () => {
+    expect((await readPlist('Info.plist')).UIApplicationSceneManifest).toBeDefined();
+  });
+
   it('allows Split View and every orientation', async () => {
     const info = await readPlist('Info.plist');
     expect(info.UIRequiresFullScreen).toBe(false);
@@ -115,6 +119,10 @@ describe('Android', () => {
     expect(manifest).toMatch(/android:configChanges="[^"]*orientation\|screenSize\|screenLayout/);
     expect(manifest).toContain('android:screenOrientation="unspecified"');
     expect(manifest).not.toContain('android:resizeableActivity="false"');
+  });
+
+  it('receives shared files', async () => {
+    expect(await readManifest()).toContain('android.intent.action.SEND"');
   });
 
   it('opens files from other apps', async () => {
