@@ -11,7 +11,7 @@ import { computeKey, ROOT_DIRECTORY, type Part } from './part-cache';
 const SCRIPT_PATH = join(ROOT_DIRECTORY, 'scripts/engine/take-snapshot.ts');
 
 const BOOT_CODE_PATTERN =
-  'packages/engine-host/src/worker/{boot-runtime,dotnet-runtime,role-settings,snapshot}.ts';
+  'packages/engine-host/src/worker/{boot-runtime,dotnet-runtime,role-settings,snapshot,word-packing}.ts';
 
 export interface SnapshotInputs {
   runtimeDirectory: string;

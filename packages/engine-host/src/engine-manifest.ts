@@ -8,17 +8,12 @@ export const getAssemblyPath = (name: string) => `assemblies/${name}.dll`;
 export const getSnapshotChunkPath = (role: WorkerRole, chunkIndex: number) =>
   `snapshots/${role}-${chunkIndex}.bin`;
 
-export interface SnapshotChunk {
-  checksum: number;
-  /** The heap addresses that the chunk's bytes fill, in order. Each end is exclusive. */
-  ranges: [start: number, end: number][];
-}
-
 /** Describes the saved heap of a warmed-up service. */
 export interface SnapshotIndex {
   heapLayout: string;
   heapSize: number;
-  chunks: SnapshotChunk[];
+  /** One for each chunk. */
+  checksums: number[];
 }
 
 /** Describes the built engine directory. */

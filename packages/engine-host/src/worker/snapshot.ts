@@ -1,12 +1,10 @@
-import { getSnapshotChunkPath, type SnapshotChunk, type SnapshotIndex } from '../engine-manifest';
+import { getSnapshotChunkPath, type SnapshotIndex } from '../engine-manifest';
 import type { EngineFiles, WorkerRole } from '../platform';
 import type { DotnetRuntime } from './dotnet-runtime';
-
-/** Pages of this size that hold only zeros are not stored. */
-const PAGE_SIZE = 4096;
+import { packWords, unpackWords } from './word-packing';
 
 /** Keeps each response small enough for a web view to pass between its processes without a memory peak. */
-const PAGES_PER_CHUNK = 2048;
+const WORDS_PER_CHUNK = 2 ** 21;
 
 /** A block of this size fits no gap in a newly booted heap, so it shows where the used part ends. */
 const TOP_PROBE_SIZE = 1024 * 1024;
@@ -56,28 +54,15 @@ function clearFreeMemory(heap: Heap): void {
 /** Copies the heap of an idle runtime. `heapLayout` is what `probeHeapLayout` returned after its boot. */
 export function captureSnapshot(heap: Heap, heapLayout: string): Snapshot {
   clearFreeMemory(heap);
-  const bytes = heap.localHeapViewU8();
-  const getPage = (offset: number) => bytes.subarray(offset, offset + PAGE_SIZE);
-  const pageOffsets = Array.from(
-    { length: bytes.byteLength / PAGE_SIZE },
-    (_, page) => page * PAGE_SIZE,
-  ).filter((offset) => toWords(getPage(offset)).some((word) => word !== 0));
-
-  const snapshot: Snapshot = { index: { heapLayout, heapSize: bytes.byteLength, chunks: [] }, contents: [] };
-  while (pageOffsets.length > 0) {
-    const offsets = pageOffsets.splice(0, PAGES_PER_CHUNK);
-    const content = new Uint8Array(offsets.length * PAGE_SIZE);
-    const ranges: SnapshotChunk['ranges'] = [];
-    offsets.forEach((offset, index) => {
-      content.set(getPage(offset), index * PAGE_SIZE);
-      const lastRange = ranges.at(-1);
-      if (lastRange?.[1] === offset) lastRange[1] += PAGE_SIZE;
-      else ranges.push([offset, offset + PAGE_SIZE]);
-    });
-    snapshot.index.chunks.push({ checksum: computeChecksum(content), ranges });
-    snapshot.contents.push(content);
-  }
-  return snapshot;
+  const words = toWords(heap.localHeapViewU8());
+  const contents = Array.from({ length: Math.ceil(words.length / WORDS_PER_CHUNK) }, (_, chunkIndex) => {
+    const start = chunkIndex * WORDS_PER_CHUNK;
+    return new Uint8Array(packWords(words.subarray(start, start + WORDS_PER_CHUNK)).buffer);
+  });
+  return {
+    index: { heapLayout, heapSize: words.byteLength, checksums: contents.map(computeChecksum) },
+    contents,
+  };
 }
 
 /** Rejects when a chunk is missing, damaged or from another build than `index`. */
@@ -87,7 +72,7 @@ export async function readSnapshot(
   index: SnapshotIndex,
 ): Promise<Snapshot> {
   const contents = await Promise.all(
-    index.chunks.map(async ({ checksum }, chunkIndex) => {
+    index.checksums.map(async (checksum, chunkIndex) => {
       const path = getSnapshotChunkPath(role, chunkIndex);
       const content = await files.read(path);
       if (computeChecksum(content) !== checksum) throw new Error(`The checksum of ${path} does not match.`);
@@ -107,13 +92,9 @@ export function restoreSnapshot(heap: Heap, { index, contents }: Snapshot): void
     if (!heap.Module._malloc(index.heapSize - endAddress)) throw new Error('The heap could not grow.');
   }
 
-  const bytes = heap.localHeapViewU8();
-  bytes.fill(0, 0, bootHeapSize);
+  const words = toWords(heap.localHeapViewU8().fill(0, 0, bootHeapSize));
   contents.forEach((content, chunkIndex) => {
-    let contentOffset = 0;
-    for (const [start, end] of index.chunks[chunkIndex]!.ranges) {
-      bytes.set(content.subarray(contentOffset, (contentOffset += end - start)), start);
-    }
+    unpackWords(toWords(content), words.subarray(chunkIndex * WORDS_PER_CHUNK));
     // Frees the chunk at once where `transfer` exists (Safari 17.4). An idle worker may never collect garbage.
     (content.buffer as { transfer?: (byteLength: number) => unknown }).transfer?.(0);
   });
