@@ -80,6 +80,16 @@ describe('a script', () => {
     expect(result.getInlineText(1)).toBe('3');
   });
 
+  test.each(['i * i', 'i * i;', 'i * Math.Abs(i)', 'square\nsquare = 0;'])(
+    'shows `%s` in a block, where it could start a declaration',
+    async (code) => {
+      const result = await engine.run(
+        createCSharpScript(`var i = 3; var square = 9;\nif (i > 0) {\n${code}\n}`),
+      );
+      expect(result.getInlineText(3)).toBe('9');
+    },
+  );
+
   test('lets a class use a top-level constant', async () => {
     const result = await engine.run(
       createCSharpScript(
@@ -148,6 +158,10 @@ describe('diagnostics', () => {
     expect(errors.map(({ message }) => message)).toEqual([expect.stringContaining(advice)]);
   });
 
+  test('curly quotes give no follow-on errors', async () => {
+    expect(await getErrors(createCSharpScript('var text = “hi”;'))).toEqual(['1: CS1056', '1: CS1056']);
+  });
+
   test('columns are those of the text as written', async () => {
     const { errors } = await engine.build(createCSharpScript('1 + missing', { langVersion: '6' }));
     expect(errors).toMatchObject([{ code: 'CS0103', column: 5, endColumn: 12 }]);
@@ -172,8 +186,13 @@ describe('references', () => {
     expect(await getErrors(script)).toEqual([]);
   });
 
-  test('a framework is unknown without a reference', async () => {
-    expect(await getErrors(createCSharpScript('using Twosharp.UI;'))).toEqual(['1: CS0234']);
+  test.each([
+    ['using Twosharp.UI;', '#r "Twosharp.UI"'],
+    ['var button = new Twosharp.UI.Button();', '#r "Twosharp.UI"'],
+    ['using Other.Json;', "can't add packages"],
+  ])('the error for `%s` says what can be referenced', async (content, advice) => {
+    const { errors } = await engine.build(createCSharpScript(content));
+    expect(errors).toMatchObject([{ message: expect.stringContaining(advice) }]);
   });
 
   test.each(['#r "libs/Other.dll"', '#r "nuget: Other, 1.0.0"', '#:package Other@1.0.0'])(

@@ -26,6 +26,13 @@ describe('completion', () => {
     ]);
   });
 
+  test('shows the simplest overload of an extension method', async () => {
+    const items = await getItems('new List<int>().$$');
+    expect(items.find(({ label }) => label === 'Select')?.signature).toBe(
+      'IEnumerable<TResult> Select<TResult>(Func<int, TResult> selector)',
+    );
+  });
+
   test("takes the summary from the user's own comment", async () => {
     const items = await getItems(
       '/// <summary>Doubles it.</summary>\nint Double(int value) => value * 2;\nDo$$',

@@ -65,6 +65,7 @@ internal static partial class DiagnosticConverter
         var message = diagnostic
             .GetMessage(CultureInfo.InvariantCulture)
             .Replace(CSharpProgram.ScriptClassName + ".", "");
+        message = MissingNamespaces.ReplaceSuggestion(diagnostic, message);
         if (RequiredVersionPattern().Match(message) is { Success: true } match)
             message = EngineDiagnostics.AppendVersionAdvice(
                 message,

@@ -5,6 +5,8 @@ namespace Twosharp.Compiler.CSharp.Building;
 /// <summary>Finds the errors that need no binding. As in <c>csc</c>, a build that has one goes no further.</summary>
 internal static class SyntaxErrors
 {
+    private const string UnexpectedCharacterCode = "CS1056";
+
     public static List<SourceDiagnostic> Find(CSharpProgram program)
     {
         if (
@@ -23,6 +25,15 @@ internal static class SyntaxErrors
             .. DiagnosticConverter.Convert(program, parserErrors),
             .. program.Documents.Select(FindMissingLastSemicolon).OfType<SourceDiagnostic>(),
         ];
+
+        // The other errors on the line of a stray character, such as a curly quote, only follow from it.
+        var strayLines = errors
+            .Where(error => error.Code == UnexpectedCharacterCode)
+            .Select(error => (error.Path, error.Line))
+            .ToHashSet();
+        errors.RemoveAll(error =>
+            error.Code != UnexpectedCharacterCode && strayLines.Contains((error.Path, error.Line))
+        );
         return DiagnosticConverter.Sort(program, errors);
     }
 

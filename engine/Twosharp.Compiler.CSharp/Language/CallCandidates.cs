@@ -24,6 +24,22 @@ internal static class CallCandidates
     public static ImmutableArray<IParameterSymbol> GetParameters(ISymbol candidate) =>
         candidate is IPropertySymbol indexer ? indexer.Parameters : ((IMethodSymbol)candidate).Parameters;
 
+    /// <summary>Orders overloads by their number of parameters, and then by how familiar the first one's type is.</summary>
+    public static (int, int) GetComplexity(ISymbol candidate)
+    {
+        if (
+            candidate is not (IMethodSymbol or IPropertySymbol)
+            || GetParameters(candidate) is not [var first, ..] parameters
+        )
+            return (0, 0);
+        var isFamiliar =
+            first.Type.SpecialType
+            is SpecialType.System_Int32
+                or SpecialType.System_Double
+                or SpecialType.System_String;
+        return (parameters.Length, isFamiliar ? 0 : 1 + ((first.Type as INamedTypeSymbol)?.Arity ?? 0));
+    }
+
     public static IParameterSymbol? FindParameter(ISymbol candidate, int argumentIndex, NameColonSyntax? name)
     {
         var parameters = GetParameters(candidate);

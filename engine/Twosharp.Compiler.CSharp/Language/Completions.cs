@@ -90,25 +90,12 @@ internal static class Completions
             .Where(overloads => IsUserVisible(overloads.First()))
             .Select(overloads =>
                 overloads.First() is IMethodSymbol && overloads.Count() is > 1 and var count
-                    ? SymbolDescriptions.Describe(overloads.MinBy(GetOverloadRank)!) with
+                    ? SymbolDescriptions.Describe(overloads.MinBy(CallCandidates.GetComplexity)!) with
                     {
                         OverloadCount = count,
                     }
                     : SymbolDescriptions.Describe(overloads.First())
             );
-
-    /// <summary>The overload that represents the others is the simplest, with the most familiar parameter type.</summary>
-    private static int GetOverloadRank(ISymbol symbol)
-    {
-        if (symbol is not IMethodSymbol { Parameters: [var first, ..] parameters })
-            return 0;
-        var isFamiliar =
-            first.Type.SpecialType
-            is SpecialType.System_Int32
-                or SpecialType.System_Double
-                or SpecialType.System_String;
-        return (parameters.Length * 2) + (isFamiliar ? 0 : 1);
-    }
 
     private static bool IsEngineNamespace(ISymbol symbol) =>
         symbol is INamespaceSymbol { Name: "Hosting" or "Runtime", ContainingNamespace.Name: "Twosharp" };

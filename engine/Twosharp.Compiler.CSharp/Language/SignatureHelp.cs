@@ -9,10 +9,7 @@ internal static class SignatureHelp
     {
         foreach (var list in FindArgumentLists(model.SyntaxTree.GetRoot(), position))
         {
-            var candidates = CallCandidates
-                .Find(model, list)
-                .OrderBy(candidate => CallCandidates.GetParameters(candidate).Length)
-                .ToList();
+            var candidates = CallCandidates.Find(model, list).OrderBy(CallCandidates.GetComplexity).ToList();
             if (candidates.Count == 0)
                 continue;
 

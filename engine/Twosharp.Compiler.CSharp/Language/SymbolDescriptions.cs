@@ -81,10 +81,28 @@ internal static class SymbolDescriptions
         var format = described is INamespaceSymbol or INamedTypeSymbol ? DeclarationFormat : MemberFormat;
         return new CompletionItem(EscapeName(symbol.Name), GetKind(symbol))
         {
-            Signature = described.ToDisplayString(format),
+            Signature = OmitInferredTypeArguments(described, described.ToDisplayString(format)),
             DocumentationId = isInSource ? null : definition.GetDocumentationCommentId(),
             DocumentationXml = isInSource ? GetDocumentationXml(definition) : null,
         };
+    }
+
+    /// <summary>The receiver of an extension method fixes some type arguments: <c>Select&lt;int, TResult&gt;</c>.</summary>
+    private static string OmitInferredTypeArguments(ISymbol symbol, string signature)
+    {
+        if (symbol is not IMethodSymbol { ReducedFrom: not null, IsGenericMethod: true } method)
+            return signature;
+
+        var start =
+            signature.LastIndexOf($" {method.Name}<", StringComparison.Ordinal) + 1 + method.Name.Length;
+        var end = signature.IndexOf(">(", start, StringComparison.Ordinal) + 1;
+        var openNames = method
+            .TypeArguments.OfType<ITypeParameterSymbol>()
+            .Select(parameter => parameter.Name)
+            .ToList();
+        return signature[..start]
+            + (openNames.Count == 0 ? "" : $"<{string.Join(", ", openNames)}>")
+            + signature[end..];
     }
 
     /// <summary>Reads the <c>///</c> lines itself, so that builds need not parse documentation comments.</summary>

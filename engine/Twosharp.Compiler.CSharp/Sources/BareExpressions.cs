@@ -23,19 +23,21 @@ internal sealed record BareExpression(TextSpan Span, int StatementEnd)
 internal static class BareExpressions
 {
     /// <summary>
-    /// Returns the first run of top-level expressions behind <paramref name="start"/> that the parser misread, as it
+    /// Returns the first run of expressions behind <paramref name="start"/> that the parser misread, as it
     /// reads only statements. What it made of the code behind them is unreliable until they are removed.
     /// </summary>
-    public static List<BareExpression> FindMisparsed(CompilationUnitSyntax root, int start)
+    public static List<BareExpression> FindMisparsed(
+        CompilationUnitSyntax root,
+        List<SyntaxNode> statements,
+        int start
+    )
     {
         var text = root.SyntaxTree.GetText().ToString();
         var expressions = new List<BareExpression>();
-        foreach (
-            var member in root.Members.Where(member => member.SpanStart >= start && MayBeMisparsed(member))
-        )
+        foreach (var statement in statements.Where(node => MayBeMisparsed(node) && node.SpanStart >= start))
         {
             for (
-                var offset = member.SpanStart;
+                var offset = statement.SpanStart;
                 Parse(text, offset, root.SyntaxTree.Options) is { } found;
                 offset = found.StatementEnd
             )
@@ -46,9 +48,13 @@ internal static class BareExpressions
         return expressions;
     }
 
-    /// <summary>Returns the expression statements, at any depth, that C# itself would refuse.</summary>
-    public static IEnumerable<BareExpression> FindInStatements(CompilationUnitSyntax root) =>
-        root.DescendantNodes(CanContainStatements)
+    /// <summary>Lists the members and statements at any depth, except those in lambdas.</summary>
+    public static List<SyntaxNode> GetStatements(CompilationUnitSyntax root) =>
+        [.. root.DescendantNodes(CanContainStatements)];
+
+    /// <summary>Returns the expression statements that C# itself would refuse.</summary>
+    public static IEnumerable<BareExpression> FindInStatements(List<SyntaxNode> statements) =>
+        statements
             .OfType<ExpressionStatementSyntax>()
             .Where(statement => !IsValidStatement(statement.Expression) && IsComplete(statement))
             .Select(statement => new BareExpression(
@@ -103,24 +109,33 @@ internal static class BareExpressions
             || statement.Expression.GetTrailingTrivia().Any(SyntaxKind.EndOfLineTrivia)
         );
 
-    private static bool MayBeMisparsed(MemberDeclarationSyntax member) =>
-        member switch
+    private static bool MayBeMisparsed(SyntaxNode node) =>
+        node switch
         {
-            BaseTypeDeclarationSyntax or BaseNamespaceDeclarationSyntax => false,
+            LocalDeclarationStatementSyntax local => MayBeExpression(local.Declaration.Type),
+            LocalFunctionStatementSyntax { Body: null, ExpressionBody: null } function => MayBeExpression(
+                function.ReturnType
+            ),
+            not MemberDeclarationSyntax { Parent: CompilationUnitSyntax }
+            or BaseTypeDeclarationSyntax
+            or BaseNamespaceDeclarationSyntax => false,
             { ContainsDiagnostics: true } or IncompleteMemberSyntax => true,
             GlobalStatementSyntax { Statement: ExpressionStatementSyntax statement } => statement
                 .SemicolonToken
                 .IsMissing,
-            // `x` above `y = 1;` or `Run();` reads as a declaration of type `x`.
-            FieldDeclarationSyntax field => IsNameAtLineEnd(field.Declaration.Type),
-            MethodDeclarationSyntax { Body: null, ExpressionBody: null } method => IsNameAtLineEnd(
+            FieldDeclarationSyntax field => MayBeExpression(field.Declaration.Type),
+            MethodDeclarationSyntax { Body: null, ExpressionBody: null } method => MayBeExpression(
                 method.ReturnType
-            ),
-            GlobalStatementSyntax { Statement: LocalDeclarationStatementSyntax local } => IsNameAtLineEnd(
-                local.Declaration.Type
             ),
             _ => false,
         };
+
+    /// <summary><c>x</c> above <c>y = 1;</c> reads as a declaration of type <c>x</c>, and <c>x * y</c> as that of a pointer.</summary>
+    private static bool MayBeExpression(TypeSyntax type) =>
+        type is PointerTypeSyntax
+            ? !type.Ancestors()
+                .Any(node => node.ChildTokens().Any(token => token.IsKind(SyntaxKind.UnsafeKeyword)))
+            : IsNameAtLineEnd(type);
 
     private static bool IsNameAtLineEnd(TypeSyntax type) =>
         type is IdentifierNameSyntax { IsVar: false } or QualifiedNameSyntax { Right: IdentifierNameSyntax }

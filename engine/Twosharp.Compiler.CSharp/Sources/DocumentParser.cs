@@ -149,8 +149,9 @@ internal sealed class DocumentParser(string path)
     )
     {
         var expressions = new List<BareExpression>();
+        var statements = BareExpressions.GetStatements(root);
         while (
-            BareExpressions.FindMisparsed(root, expressions.LastOrDefault()?.StatementEnd ?? 0)
+            BareExpressions.FindMisparsed(root, statements, expressions.LastOrDefault()?.StatementEnd ?? 0)
                 is { Count: > 0 } found
         )
         {
@@ -161,8 +162,9 @@ internal sealed class DocumentParser(string path)
             root = root
                 .SyntaxTree.WithChangedText(new EditedText(new string(characters)))
                 .GetCompilationUnitRoot();
+            statements = BareExpressions.GetStatements(root);
         }
-        expressions.AddRange(BareExpressions.FindInStatements(root));
+        expressions.AddRange(BareExpressions.FindInStatements(statements));
         return (root, [.. expressions.OrderBy(expression => expression.Span.Start)]);
     }
 
