@@ -27,7 +27,8 @@ test('a sample of the guide opens as a running script', async ({ page }) => {
 test('a learner goes from Examples through the guide to a script, and back to the chapter', async ({
   page,
 }) => {
-  await page.goto('/guide?engine=canned');
+  await page.goto('/examples?engine=canned');
+  await page.getByRole('button', { name: /^Learn C# or F#/ }).click();
   await page.getByRole('radio', { name: 'F#' }).click();
   const guide = page.getByTestId('guide-screen').last();
   await guide.getByRole('button', { name: /^Values/ }).click();

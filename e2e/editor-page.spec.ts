@@ -168,6 +168,16 @@ test('the value of a long line stays on screen', async ({ page }) => {
   await expect(editor.inlineValues).toBeInViewport({ ratio: 1 });
 });
 
+test('a wrapped line starts on its first row, however long its first word', async ({ page }) => {
+  const app = await openEditorPage(page, { isWrapping: true });
+  await app.openFile('a', `    customer.${'Parent.'.repeat(8)}Save();`);
+  const editor = getCodeEditor(page, page);
+  const getTop = async (locator) => (await locator.boundingBox()).y;
+  await expect
+    .poll(async () => (await getTop(editor.getToken('customer'))) - (await getTop(editor.lines.first())))
+    .toBeLessThan(10);
+});
+
 test('markup in a value or a message stays text', async ({ page }) => {
   const { app, editor } = await openFile(page, 'x');
   const message = '<b>List<int></b>';

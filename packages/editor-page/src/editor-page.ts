@@ -116,7 +116,10 @@ export class EditorPage {
     if (this.sessions.has(command.fileId))
       this.updateFile(command.fileId, (session) => session.reload(command));
     else
-      this.sessions.set(command.fileId, new FileSession(command, getExtensions(command.language), this.app));
+      this.sessions.set(
+        command.fileId,
+        new FileSession(command, getExtensions(command.language, command.isScript), this.app),
+      );
   }
 
   /**

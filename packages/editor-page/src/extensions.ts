@@ -26,7 +26,7 @@ import { closingBrace } from './input/closing-brace';
 import { numberDragging } from './input/number-dragging';
 import { shortcuts } from './input/shortcuts';
 import { straightQuotes } from './input/typing';
-import { LANGUAGE_SUPPORT } from './languages/language-support';
+import { LANGUAGE_SUPPORT, SCRIPT_PLACEHOLDERS } from './languages/language-support';
 import { searching } from './search';
 import { wrapping } from './wrapping';
 
@@ -86,6 +86,12 @@ const codeEditing = [
 ];
 
 /** Returns the extensions for a source file, or for a data file when `language` is null. */
-export function getExtensions(language: Language | null): Extension {
-  return language ? [LANGUAGE_SUPPORT[language], codeEditing, textEditing] : textEditing;
+export function getExtensions(language: Language | null, isScript = false): Extension {
+  if (!language) return textEditing;
+  return [
+    LANGUAGE_SUPPORT[language],
+    isScript ? SCRIPT_PLACEHOLDERS[language] : [],
+    codeEditing,
+    textEditing,
+  ];
 }

@@ -97,6 +97,8 @@ export type EditorCommand =
       fileId: string;
       loadId: number;
       language: Language | null;
+      /** An empty script suggests a first statement. */
+      isScript?: boolean;
       text: string;
       cursor: Cursor;
     }

@@ -17,7 +17,7 @@ export interface LanguageDefinition {
   /** A line whose text up to the cursor matches is indented again. */
   reindentPattern: RegExp;
   getIndent: (input: IndentationInput) => number;
-  /** Shown in an empty file. */
+  /** Shown in an empty script. */
   placeholder: string;
   /** Templates in CodeMirror's snippet syntax, by label. */
   snippets: Record<string, string>;
@@ -43,10 +43,15 @@ function createSupport(definition: LanguageDefinition): Extension {
       snippets,
     },
   });
-  return [language, createIndentation(definition.getIndent), placeholder(definition.placeholder)];
+  return [language, createIndentation(definition.getIndent)];
 }
 
 export const LANGUAGE_SUPPORT: Record<Language, Extension> = {
   csharp: createSupport(csharp),
   fsharp: createSupport(fsharp),
+};
+
+export const SCRIPT_PLACEHOLDERS: Record<Language, Extension> = {
+  csharp: placeholder(csharp.placeholder),
+  fsharp: placeholder(fsharp.placeholder),
 };

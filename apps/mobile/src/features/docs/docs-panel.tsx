@@ -15,6 +15,8 @@ import { GuidePage } from './guide-page';
 import { SearchPage } from './search-page';
 import { SymbolPage } from './symbol-page';
 
+export const WIDE_DOCS_WIDTH = 360;
+
 /** Offline documentation, over the lower or right part of its parent. */
 export function DocsPanel() {
   const { isOpen, isFull, pages, setFull, pushPage, popPage, close } = useDocsStore((state) => state);
@@ -81,4 +83,4 @@ function PageContent({ page, language }: { page: DocsPage; language: Language })
   }
 }
 
-const styles = StyleSheet.create({ wide: { left: 'auto', width: 360 } });
+const styles = StyleSheet.create({ wide: { left: 'auto', width: WIDE_DOCS_WIDTH } });

@@ -7,20 +7,24 @@ import { useWorkspaceStore } from '@/features/projects/workspace-store';
 import { ConsoleDrawer } from '@/features/run/console/console-drawer';
 import { RunBanner } from '@/features/run/run-banner';
 import { useWatchSheetInset } from '@/features/watch/use-watch-sheet-inset';
+import { useHasWatchStripContent, WatchStrip } from '@/features/watch/watch-strip';
 import { createStyles, metrics, radius, useIsWideWindow } from '@/theme';
 
 import { selectActiveFile } from './active-file';
 import { CodeArea } from './code-area';
 import type { EditorController } from './editor-controller';
 import { KeyRow } from './key-row/key-row';
+import { useIsWatchMinimized } from './use-is-watch-minimized';
 import { useKeyboardSpace } from './use-keyboard-space';
 
 /** The code, with the banners, the console and the key row beneath it, where they never move a line. */
 export function CodePane({ editor }: { editor: EditorController }) {
   const styles = useStyles();
   const isWide = useIsWideWindow();
+  const isWatchMinimized = useIsWatchMinimized(editor);
   const watchSheetInset = useWatchSheetInset();
-  const { hasKeyboard, isCompact, isMinimal } = useKeyboardSpace();
+  const hasWatchStripContent = useHasWatchStripContent();
+  const { availableHeight, hasKeyboard, isCompact, isMinimal } = useKeyboardSpace();
   const hasFocus = useStore(editor.store, (state) => state.hasFocus);
   const isEditing = useStore(editor.store, (state) => state.hasFocus || state.findRequest !== null);
   const notice = useStore(editor.store, (state) => state.notice);
@@ -29,13 +33,16 @@ export function CodePane({ editor }: { editor: EditorController }) {
     (state) => (selectActiveFile(state)?.encoding ?? 'base64') !== 'base64',
   );
 
-  const hasWatchSheet = watchSheetInset > 0;
-  const hasConsole = !hasWatchSheet && !(isMinimal && isEditing);
+  const hasWatchSheet = watchSheetInset > 0 && !isWatchMinimized;
+  const hasWatchStrip = isWatchMinimized && hasWatchStripContent && !isMinimal;
+  const hasConsole = !hasWatchSheet && !hasWatchStrip && !(isMinimal && isEditing);
   // Without a keyboard the row stays for undo and redo. Above one that another field opened, it would mislead.
   const hasKeyRow = hasTextFile && (hasFocus || !(hasKeyboard || hasWatchSheet));
 
   return (
-    <View style={[styles.pane, isWide ? styles.widePane : { paddingBottom: watchSheetInset }]}>
+    <View
+      style={[styles.pane, isWide && styles.widePane, hasWatchSheet && { paddingBottom: watchSheetInset }]}
+    >
       <CodeArea editor={editor} />
       {/* The banners scroll when they would push the key row under the keyboard. */}
       <ScrollView keyboardShouldPersistTaps="always" alwaysBounceVertical={false} style={styles.banners}>
@@ -50,6 +57,9 @@ export function CodePane({ editor }: { editor: EditorController }) {
         <StorageBanners style={styles.banner} />
         <RunBanner style={styles.banner} />
       </ScrollView>
+      {hasWatchStrip && (
+        <WatchStrip availableHeight={availableHeight} onPress={() => editor.runAction('blur')} />
+      )}
       {hasConsole && <ConsoleDrawer isCompact={isEditing && isCompact} />}
       {hasKeyRow && language && (
         <View style={styles.keyRow}>

@@ -198,6 +198,9 @@ export class EditorController {
     this.files.synchronize();
     this.annotations.synchronize();
     void this.queries.restoreSemanticTokens();
+    // There is nothing to read in an empty file, so the keyboard opens at once.
+    const isCovered = this.store.getState().sheet !== null || getDocsStore(this.services).getState().isOpen;
+    if (!isCovered && selectActiveFile(this.workspace.getState())?.content === '') this.focusCode();
   }
 
   private handleChange(event: EditorEventOf<'changed'>): void {

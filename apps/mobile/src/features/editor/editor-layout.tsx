@@ -4,14 +4,14 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { DocsPanel } from '@/features/docs/docs-panel';
+import { DocsPanel, WIDE_DOCS_WIDTH } from '@/features/docs/docs-panel';
 import { useDocsStore } from '@/features/docs/docs-store';
 import { useWorkspaceStore } from '@/features/projects/workspace-store';
 import { useIsWatchOpen } from '@/features/watch/use-is-watch-open';
 import { WatchPanel } from '@/features/watch/watch-panel';
 import { useWatchStore } from '@/features/watch/watch-store';
 import { useServices } from '@/services/services';
-import { createStyles, useIsWideWindow } from '@/theme';
+import { createStyles, metrics, useIsWideWindow } from '@/theme';
 
 import { CodePane } from './code-pane';
 import { EditorController } from './editor-controller';
@@ -20,10 +20,12 @@ import { EditorSheets } from './editor-sheets';
 import { EditorToolbar } from './editor-toolbar';
 import { FileSidebar } from './navigation/file-browser';
 import { FindBar } from './navigation/find-bar';
+import { useIsWatchMinimized } from './use-is-watch-minimized';
 import { useKeyboardSpace } from './use-keyboard-space';
 
 const THREE_PANE_BREAKPOINT = 1100;
 const PANE_GAP = 10;
+const MIN_CODE_WIDTH = 440;
 
 /** The file sidebar and Watch take turns until the window has room for both. */
 function useFileSidebar() {
@@ -54,14 +56,22 @@ export function EditorLayout({ projectId }: { projectId: string }) {
   const { hasKeyboard, isMinimal } = useKeyboardSpace();
   const findRequest = useStore(editor.store, (state) => state.findRequest);
   const isWatchOpen = useIsWatchOpen();
+  const isWatchMinimized = useIsWatchMinimized(editor);
   const isDocsOpen = useDocsStore((state) => state.isOpen);
+  const mainWidthBesideDocs =
+    useWindowDimensions().width - WIDE_DOCS_WIDTH - (sidebar?.isOpen ? metrics.sidebarWidth : 0);
+  const isDocsBesideCode = isDocsOpen && mainWidthBesideDocs >= MIN_CODE_WIDTH;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       {!(isMinimal && hasKeyboard) && <EditorHeader editor={editor} />}
       <View style={styles.row}>
         <View
-          style={[styles.row, isWide && styles.wideMain, isWide && isWatchOpen && styles.mainBeforeWatch]}
+          style={[
+            styles.row,
+            isWide && styles.wideMain,
+            isWide && isWatchOpen && !isDocsBesideCode && styles.mainBeforeWatch,
+          ]}
         >
           {sidebar?.isOpen && <FileSidebar editor={editor} />}
           <View style={styles.fill}>
@@ -73,7 +83,11 @@ export function EditorLayout({ projectId }: { projectId: string }) {
             <CodePane editor={editor} />
           </View>
         </View>
-        <WatchPanel />
+        {/* Docs covers this column, and Watch with it. */}
+        <View style={[styles.sideColumn, isDocsBesideCode && styles.docsColumn]}>
+          {isWide && <WatchPanel />}
+        </View>
+        {!isWide && !isWatchMinimized && <WatchPanel />}
         <DocsPanel />
       </View>
       {/* Continues the surface above it under the home indicator. */}
@@ -94,6 +108,8 @@ const useStyles = createStyles(({ colors }) => ({
   wideMain: { gap: PANE_GAP, paddingHorizontal: PANE_GAP, paddingBottom: PANE_GAP },
   // Watch brings its own margin.
   mainBeforeWatch: { paddingRight: 0 },
+  sideColumn: { flexDirection: 'row', justifyContent: 'flex-end' },
+  docsColumn: { width: WIDE_DOCS_WIDTH },
   codeSurface: { backgroundColor: colors.editorBackground },
   sheetSurface: { backgroundColor: colors.panelBackground },
 }));

@@ -199,3 +199,26 @@ test('an empty Watch offers a top-level variable, which becomes an entry', async
   await advanceTime(10);
   expect(screen.getByTestId('watch-entry')).toHaveTextContent(/^xint.*5/);
 });
+
+test('typing above a keyboard shrinks the Watch sheet to a strip of values, until the code loses the focus', async () => {
+  setKeyboardHeight(340);
+  const { emit } = await openEditor('canned');
+  await emit({ type: 'valuePressed', value: { line: 1, path: 'Main.csx', text: '5', watchExpression: 'x' } });
+  await advanceTime(10);
+  await emit({ type: 'focusChanged', hasFocus: true });
+  expect(screen.queryByTestId('watch-panel')).toBeNull();
+  expect(screen.getByTestId('watch-strip')).toHaveTextContent(/^x = 5/);
+  await emit({ type: 'focusChanged', hasFocus: false });
+  expect(screen.getByTestId('watch-panel')).toBeOnTheScreen();
+});
+
+test('a new file opens with the cursor in it', async () => {
+  const { getLastCommand, getWorkspace } = await openEditor('canned');
+  fireEvent.press(screen.getByLabelText('Files'));
+  fireEvent.press(screen.getByLabelText('New file'));
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Helpers');
+  fireEvent.press(screen.getByLabelText('Add'));
+  await advanceTime(10);
+  expect(getLastCommand('showFile').fileId).toBe(getWorkspace().files.at(-1).id);
+  expect(getLastCommand('runAction').action).toBe('focus');
+});

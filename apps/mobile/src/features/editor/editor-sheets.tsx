@@ -13,6 +13,9 @@ import { RenameSheet } from './navigation/rename-sheet';
 import { SearchSheet } from './navigation/search-sheet';
 import { ProblemsSheet } from './problems/problems-sheet';
 
+/** The page clamps a line number to the file's length. */
+const LAST_LINE = Number.MAX_SAFE_INTEGER;
+
 export function EditorSheets({ editor }: { editor: EditorController }) {
   const sheet = useStore(editor.store, (state) => state.sheet);
   switch (sheet?.type) {
@@ -23,7 +26,12 @@ export function EditorSheets({ editor }: { editor: EditorController }) {
     case 'files':
       return <FilesSheet editor={editor} />;
     case 'newFile':
-      return <NewFileSheet onClose={editor.closeSheet} />;
+      return (
+        <NewFileSheet
+          onAdd={(path) => editor.revealRange({ path, line: LAST_LINE, column: 1 })}
+          onClose={editor.closeSheet}
+        />
+      );
     case 'history':
       return <FileHistorySheet fileId={sheet.fileId} onClose={editor.closeSheet} />;
     case 'problems':

@@ -10,6 +10,7 @@ export function useKeyboardSpace() {
   const availableHeight = useWindowDimensions().height - keyboardHeight;
   const hasKeyboard = keyboardHeight > 0;
   return {
+    availableHeight,
     hasKeyboard,
     /** There is no room for both the code and the open console. */
     isCompact: availableHeight < COMPACT_HEIGHT,

@@ -17,11 +17,12 @@ function getInitialText(path: string): string {
 
 interface NewFileSheetProps {
   directory?: string;
+  onAdd?: (path: string) => void;
   onClose: () => void;
 }
 
 /** Adds a file to the open project, and makes it the active tab. */
-export function NewFileSheet({ directory, onClose }: NewFileSheetProps) {
+export function NewFileSheet({ directory, onAdd, onClose }: NewFileSheetProps) {
   const { project, files, applyEdit } = useWorkspaceStore((state) => state);
   if (!project) return null;
   const extension = getSourceExtension(project);
@@ -33,6 +34,7 @@ export function NewFileSheet({ directory, onClose }: NewFileSheetProps) {
       const added = addFiles(openProject, contents, [{ path, ...createTextContent(getInitialText(path)) }]);
       return openTab(added, added.files.at(-1)?.id ?? '');
     });
+    onAdd?.(path);
   }
 
   return (

@@ -2,6 +2,7 @@ import { getPathLanguage, type Language, type TextEdit } from '@twosharp/protoco
 import type { EditorCommand, EditorEventOf } from '@twosharp/protocol/editor-page';
 import type { StoreApi } from 'zustand';
 
+import { getFileType } from '@/features/projects/model/paths';
 import type { SourceFile } from '@/features/projects/model/project';
 import type { WorkspaceState } from '@/features/projects/workspace-store';
 
@@ -70,7 +71,15 @@ export class FileSync {
     const tab = this.workspace.getState().tabs.find((candidate) => candidate.fileId === fileId);
     const cursor = { line: tab?.cursorLine ?? 1, column: tab?.cursorColumn ?? 1 };
     this.entries.set(fileId, { copy, language });
-    this.send({ type: 'loadFile', fileId, loadId: copy.loadId, language, text: content, cursor });
+    this.send({
+      type: 'loadFile',
+      fileId,
+      loadId: copy.loadId,
+      language,
+      isScript: getFileType(path) === 'script',
+      text: content,
+      cursor,
+    });
     return copy;
   }
 
