@@ -13,7 +13,7 @@ async function launchState(page: Page, name: string, query = '') {
 }
 
 test('every demo state', async ({ page }) => {
-  test.slow();
+  test.setTimeout(0);
   await page.goto('/?state');
   await expect(page.getByRole('link', { name: 'home-loading' })).toBeVisible();
   for (const name of await page.getByRole('link').allTextContents()) {

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { captureScreenshots, expect, test } from '../support/app';
 import { getEditor } from '../support/editor';
 import { openSeededProject, setDiskFull, writeStoredFiles } from '../support/projects';
+import { getWatch } from '../support/watch';
 
 /** The share of the window that is left above a phone's keyboard. */
 const WITH_KEYBOARD = { heightRatio: 0.56 };
@@ -68,8 +69,12 @@ test('a running script and its assistance', async ({ page }) => {
   await captureScreenshots(page, 'editor/signature-help', WITH_KEYBOARD);
 
   await editor.type('2);');
-  await press(page, 'Watch');
+  await getWatch(page).open();
   await captureScreenshots(page, 'editor/watch');
+
+  await press(page, 'Watch balance');
+  await editor.focus();
+  await captureScreenshots(page, 'editor/watch-above-keyboard', WITH_KEYBOARD);
 });
 
 test('an F# script', async ({ page }) => {

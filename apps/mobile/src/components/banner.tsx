@@ -1,7 +1,9 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { radius, type Tone, toneColors, useTheme } from '@/theme';
 
+import { fadeIn } from './animations';
 import { Button, IconButton } from './button';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -39,10 +41,10 @@ export function Banner({
   const { foreground, background } = toneColors[tone];
   useAnnouncement(title);
   return (
-    <View
+    <Animated.View
       role="alert"
       testID={testID}
-      style={[styles.banner, { backgroundColor: useTheme().colors[background] }, style]}
+      style={[styles.banner, fadeIn, { backgroundColor: useTheme().colors[background] }, style]}
     >
       <Icon name={icon} color={foreground} />
       <View style={styles.body}>
@@ -59,7 +61,7 @@ export function Banner({
         {action && <Button size="small" variant="primary" label={action.label} onPress={action.onPress} />}
       </View>
       {onDismiss && <IconButton label="Dismiss" icon="close" onPress={onDismiss} style={styles.dismiss} />}
-    </View>
+    </Animated.View>
   );
 }
 

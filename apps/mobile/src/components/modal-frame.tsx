@@ -4,19 +4,10 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, motion } from '@/theme';
+import { createStyles } from '@/theme';
 
+import { fadeIn, slideIn } from './animations';
 import { useBackButton } from './use-back-button';
-
-const timing = { animationDuration: motion.enterMs, animationTimingFunction: 'ease-out' } as const;
-const fadeIn = { ...timing, animationName: { from: { opacity: 0 }, to: { opacity: 1 } } } as const;
-const slideIn = {
-  ...timing,
-  animationName: {
-    from: { opacity: 0, transform: [{ translateY: 40 }] },
-    to: { opacity: 1, transform: [{ translateY: 0 }] },
-  },
-} as const;
 
 interface ModalFrameProps {
   label: string;

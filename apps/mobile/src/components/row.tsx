@@ -6,7 +6,7 @@ import { metrics, useTheme } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { IconTile } from './tile';
-import { Touchable, type TouchableProps } from './touchable';
+import { Touchable, TouchableOverlay, type TouchableProps } from './touchable';
 
 interface RowProps extends Omit<TouchableProps, 'children'> {
   title: string;
@@ -87,6 +87,14 @@ export function SwitchRow({
   const { colors } = useTheme();
   return (
     <Row {...props}>
+      {/* A switch alone is smaller than a touch target. */}
+      <TouchableOverlay
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!isOn)}
+      />
       <Switch
         aria-label={props.title}
         value={isOn}

@@ -1,4 +1,4 @@
-import type { Language } from '@twosharp/protocol';
+import { type Language, languageSchema } from '@twosharp/protocol';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -8,6 +8,10 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
 export const LANGUAGE_NAMES: Record<Language, string> = { csharp: 'C#', fsharp: 'F#' };
+export const LANGUAGE_OPTIONS = languageSchema.options.map((value) => ({
+  value,
+  label: LANGUAGE_NAMES[value],
+}));
 
 function Tile({ size, children }: { size: number; children: ReactNode }) {
   const backgroundColor = useTheme().colors.controlBackground;

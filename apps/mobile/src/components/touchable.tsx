@@ -1,4 +1,4 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { createStyles } from '@/theme';
 
@@ -19,8 +19,14 @@ export function Touchable({ feedback = 'fade', style, ...props }: TouchableProps
   );
 }
 
+/** Makes its whole parent a target, without containing the parent's other controls. */
+export function TouchableOverlay(props: Omit<TouchableProps, 'children' | 'feedback' | 'style'>) {
+  return <Touchable feedback="fill" style={useStyles().overlay} {...props} />;
+}
+
 const useStyles = createStyles(({ colors }) => ({
   fade: { opacity: 0.7, transform: [{ scale: 0.98 }] },
   fill: { backgroundColor: colors.selectionBackground },
+  overlay: { ...StyleSheet.absoluteFill, opacity: 0.5 },
   disabled: { opacity: 0.4 },
 }));

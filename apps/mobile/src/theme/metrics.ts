@@ -43,6 +43,7 @@ export const metrics = {
 } as const;
 
 export const motion = {
+  swapMs: 200,
   enterMs: 250,
   ringMs: 1100,
   spring: { damping: 22, stiffness: 260, mass: 0.9, overshootClamping: true },

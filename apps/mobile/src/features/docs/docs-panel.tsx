@@ -3,7 +3,9 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
 
+import { swapIn } from '@/components/animations';
 import { IconButton } from '@/components/button';
 import { PanelSheet } from '@/components/panel-sheet';
 import { SheetHeader } from '@/components/sheet';
@@ -55,7 +57,9 @@ export function DocsPanel() {
       header={header}
       style={isWide && styles.wide}
     >
-      <PageContent key={JSON.stringify(page)} page={page} language={language} />
+      <Animated.View key={JSON.stringify(page)} style={[styles.page, swapIn]}>
+        <PageContent page={page} language={language} />
+      </Animated.View>
     </PanelSheet>
   );
 }
@@ -83,4 +87,4 @@ function PageContent({ page, language }: { page: DocsPage; language: Language })
   }
 }
 
-const styles = StyleSheet.create({ wide: { left: 'auto', width: WIDE_DOCS_WIDTH } });
+const styles = StyleSheet.create({ page: { flex: 1 }, wide: { left: 'auto', width: WIDE_DOCS_WIDTH } });

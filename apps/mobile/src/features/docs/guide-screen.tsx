@@ -1,18 +1,16 @@
-import { type Language, languageSchema } from '@twosharp/protocol';
+import type { Language } from '@twosharp/protocol';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { PanelScrollView } from '@/components/panel-scroll-view';
 import { Header, navigateBack, Screen } from '@/components/screen';
 import { SegmentedControl } from '@/components/segmented-control';
-import { LANGUAGE_NAMES } from '@/components/tile';
+import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from '@/components/tile';
 import { showEditor } from '@/features/projects/navigation';
 import { metrics, useIsWideWindow } from '@/theme';
 
 import { ChapterList, getChapters } from './guide-chapters';
 import { GuidePage } from './guide-page';
-
-const LANGUAGE_OPTIONS = languageSchema.options.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 interface GuideScreenProps {
   language: Language;

@@ -10,6 +10,7 @@ import {
 } from '@twosharp/protocol/editor-page';
 import { router } from 'expo-router';
 
+import { playSelectionHaptic } from '@/components/haptics';
 import { getDocsStore } from '@/features/docs/docs-store';
 import { getWorkspaceStore } from '@/features/projects/workspace-store';
 import { getRunStore } from '@/features/run/run-store';
@@ -205,7 +206,10 @@ export class EditorController {
 
   private handleChange(event: EditorEventOf<'changed'>): void {
     this.files.receiveChanges(event);
-    if (event.isLive) getRunStore(this.services).getState().buildNow();
+    if (event.isLive) {
+      playSelectionHaptic();
+      getRunStore(this.services).getState().buildNow();
+    }
     const { notice } = this.store.getState();
     if (!notice) return;
     const { pendingChangeCount = 0 } = notice;

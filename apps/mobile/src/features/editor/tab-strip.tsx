@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
+import { playSelectionHaptic } from '@/components/haptics';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
@@ -37,7 +38,10 @@ function Tab({ fileId, canClose, onActiveLayout }: TabProps) {
         role="tab"
         aria-label={hasErrors ? `${path}, has errors` : path}
         aria-selected={isActive}
-        onPress={() => openFile(fileId)}
+        onPress={() => {
+          playSelectionHaptic();
+          openFile(fileId);
+        }}
         style={[styles.label, hasCloseButton && styles.labelBeforeClose]}
       >
         {hasErrors && <Icon name="alert-circle" size={14} color={isActive ? color : 'errorForeground'} />}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Pill } from '@/components/chip';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
+import { TouchableOverlay } from '@/components/touchable';
 import { ProgramView } from '@/features/program-view/program-view';
 import { useHasProgramView } from '@/features/program-view/program-view-store';
 import { useRunStore } from '@/features/run/run-store';
@@ -14,7 +14,7 @@ import { useWatchStore, type WatchEntry } from './watch-store';
 
 const VIEW_SCALE = 0.45;
 const VIEW_HEIGHT_RATIO = 0.27;
-const ENTRY_COUNTS = { besideView: 4, alone: 2 };
+const MAX_ENTRY_COUNT = 2;
 
 interface WatchStripProps {
   /** The height that the keyboard leaves. */
@@ -35,10 +35,8 @@ export function WatchStrip({ availableHeight, onPress }: WatchStripProps) {
   const isStale = useRunStore((state) => state.isStale);
   useWatchRefresh(entries.length > 0);
   return (
-    <Touchable
-      aria-label="Show Watch"
+    <View
       testID="watch-strip"
-      onPress={onPress}
       style={[styles.strip, hasView && { height: Math.round(availableHeight * VIEW_HEIGHT_RATIO) }]}
     >
       {hasView && (
@@ -50,8 +48,8 @@ export function WatchStrip({ availableHeight, onPress }: WatchStripProps) {
       )}
       {entries.length > 0 && (
         <View style={styles.entries}>
-          {entries.slice(0, hasView ? ENTRY_COUNTS.besideView : ENTRY_COUNTS.alone).map((entry) => (
-            <EntrySummary key={entry.entryId} entry={entry} />
+          {entries.slice(0, MAX_ENTRY_COUNT).map((entry) => (
+            <EntrySummary key={entry.entryId} entry={entry} lineCount={hasView ? 2 : 1} />
           ))}
         </View>
       )}
@@ -59,14 +57,26 @@ export function WatchStrip({ availableHeight, onPress }: WatchStripProps) {
         {isStale && <Pill label="stale" tone="warning" />}
         <Icon name="chevron-up" size={15} color="tertiaryForeground" />
       </View>
-    </Touchable>
+      <TouchableOverlay aria-label="Show Watch" onPress={onPress} />
+    </View>
   );
 }
 
-function EntrySummary({ entry: { entryId, name, expression } }: { entry: WatchEntry }) {
+function EntrySummary({
+  entry: { entryId, name, expression },
+  lineCount,
+}: {
+  entry: WatchEntry;
+  lineCount: number;
+}) {
   const result = useWatchStore((state) => state.results[entryId]);
   return (
-    <Text variant="codeSmall" color="tertiaryForeground" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+    <Text
+      variant="codeSmall"
+      color="tertiaryForeground"
+      numberOfLines={lineCount}
+      maxFontSizeMultiplier={1.2}
+    >
       {`${name ?? expression} = `}
       <Text variant="codeSmall" color={result?.error ? 'errorForeground' : 'defaultForeground'}>
         {result?.error ?? result?.node?.text ?? '…'}

@@ -1,11 +1,11 @@
-import { type Language, languageSchema } from '@twosharp/protocol';
+import type { Language } from '@twosharp/protocol';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Group } from '@/components/group';
 import { Row } from '@/components/row';
 import { SegmentedControl } from '@/components/segmented-control';
-import { LANGUAGE_NAMES } from '@/components/tile';
+import { LANGUAGE_OPTIONS } from '@/components/tile';
 
 import { createNameAllocator, getProjectNameError } from '../model/names';
 import type { ProjectKind } from '../model/project';
@@ -13,10 +13,6 @@ import { NameSheet } from '../name-sheet';
 import { showProject } from '../navigation';
 import { useProjectsStore } from '../projects-store';
 
-const LANGUAGE_OPTIONS = languageSchema.options.map((value) => ({
-  value,
-  label: LANGUAGE_NAMES[value],
-}));
 const KIND_OPTIONS = [
   { value: 'script', label: 'Script' },
   { value: 'project', label: 'Project' },
