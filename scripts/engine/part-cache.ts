@@ -32,7 +32,7 @@ export async function computeKey(filePaths: string[], values: string[] = []): Pr
   return hash.digest('hex').slice(0, 20);
 }
 
-export const getPartDirectory = (part: Part) => join(CACHE_DIRECTORY, part.name, part.key);
+const getPartDirectory = (part: Part) => join(CACHE_DIRECTORY, part.name, part.key);
 
 export const isPartCached = (part: Part) => existsSync(getPartDirectory(part));
 

@@ -4,6 +4,7 @@ import type { BuildReporter } from './build-reporter';
 import type { CompilerClient } from './compiler/compiler-client';
 import { CompilerExitError } from './compiler/compiler-process';
 import { getDataFiles, getProgramLanguage, serializeForCompiler } from './compiler/program-files';
+import { getErrorMessage } from './error-message';
 import type { RunController } from './run-controller';
 
 type BuildRequest = RequestOf<'compile'> & { buildId: string };
@@ -18,13 +19,13 @@ const SUPERSEDE_KEY = 'compile';
 
 /** Describes a failure of the compiler itself, so that every build ends in a `built`. */
 function createFailureDiagnostic(request: BuildRequest, error: unknown): Diagnostic {
-  const cause = (error instanceof Error ? error.message : String(error)).split('\n')[0];
+  const cause = getErrorMessage(error).split('\n')[0];
   const advice =
     error instanceof CompilerExitError
       ? 'The compiler stopped on this code, which may be too large or nested too deeply. Try splitting it up.'
       : 'The compiler could not finish this build. Edit the code to try again.';
   const path = request.entryPath ?? request.files.find((file) => getPathLanguage(file.path))?.path ?? '';
-  return { path, line: 1, column: 1, severity: 'error', code: 'TS0900', message: `${advice} (${cause})` };
+  return { path, line: 1, column: 1, severity: 'error', code: 'TWO900', message: `${advice} (${cause})` };
 }
 
 export interface BuildSchedulerOptions {

@@ -10,6 +10,7 @@ import { BuildReporter } from './build-reporter';
 import { BuildScheduler } from './build-scheduler';
 import { CompilerClient } from './compiler/compiler-client';
 import { isLanguageRequest, serveLanguageRequest } from './compiler/language-requests';
+import { getErrorMessage } from './error-message';
 import type { HostContext, HostModule } from './host-module';
 import { HOST_MODULE_FACTORIES } from './host-modules';
 import type { HostPlatform } from './platform';
@@ -81,7 +82,7 @@ export class EngineHost {
       this.emit({
         type: 'requestFailed',
         requestId,
-        error: error instanceof Error ? error.message : String(error),
+        error: getErrorMessage(error),
       });
     }
   }

@@ -151,7 +151,7 @@ describe('replacement of a compiler', () => {
   it('reports a diagnostic for a build that kills a new worker, and serves the next build', async () => {
     await (await startFirstBuild()).crash();
     expect(host.getMessages('built')).toMatchObject([
-      { diagnostics: [{ code: 'TS0900', path: 'Main.csx' }] },
+      { diagnostics: [{ code: 'TWO900', path: 'Main.csx' }] },
     ]);
     await host.compile('second');
     await host.workers[1].becomeReady();

@@ -10,7 +10,7 @@ import type { CompilerCall, CompilerOutput } from '../worker/compiler-worker';
 export const flushTasks = () => vi.advanceTimersByTimeAsync(0);
 
 /** A compiler worker that does nothing until the test tells it to. */
-export class FakeCompilerWorker {
+class FakeCompilerWorker {
   readonly calls: { method: string; request: Record<string, unknown> }[] = [];
   isTerminated = false;
 

@@ -1,5 +1,6 @@
 import type { EngineMessage, Language } from '@twosharp/protocol';
 
+import { getErrorMessage } from '../error-message';
 import type { HostPlatform } from '../platform';
 import type { ServiceReply } from '../worker/boot-runtime';
 import { CompilerExitError, CompilerProcess } from './compiler-process';
@@ -20,8 +21,6 @@ export interface CompilerClientOptions {
   /** Reports that a worker was terminated inside a loop. */
   requestRestart: () => void;
 }
-
-export class CompilerStartError extends Error {}
 
 async function runJob(process: CompilerProcess, job: CompilerJob): Promise<ServiceReply> {
   if (job.requiredBuildJson && job.requiredBuildJson !== process.watchedBuildJson) {
@@ -125,9 +124,9 @@ export class CompilerClient {
       if (!isRestored && this.queue.isEmpty) await this.runWarmUpBuild(process);
     } catch (error) {
       process.terminate();
-      const detail = error instanceof Error ? error.message : String(error);
+      const detail = getErrorMessage(error);
       emit({ type: 'engineUnavailable', reason: 'startFailed', detail });
-      throw new CompilerStartError(`The ${language} compiler failed to start: ${detail}`);
+      throw new Error(`The ${language} compiler failed to start: ${detail}`);
     }
     emit({ type: 'compilerState', language, state: 'ready' });
     return process;

@@ -20,12 +20,6 @@ export interface QueuedJob extends CompilerJob {
   reject: (error: unknown) => void;
 }
 
-export class SupersededError extends Error {
-  constructor() {
-    super('A newer request superseded this one.');
-  }
-}
-
 /** The jobs that wait for a compiler: by priority, and then in order of arrival. */
 export class JobQueue {
   private jobs: QueuedJob[] = [];
@@ -48,7 +42,7 @@ export class JobQueue {
 
   supersede(supersedeKey: string): void {
     const index = this.jobs.findIndex((job) => job.supersedeKey === supersedeKey);
-    if (index >= 0) this.jobs.splice(index, 1)[0]?.reject(new SupersededError());
+    if (index >= 0) this.jobs.splice(index, 1)[0]?.reject(new Error('A newer request superseded this one.'));
   }
 
   rejectAll(error: unknown): void {

@@ -23,7 +23,8 @@ const WITHOUT_JITERPRETER = ['traces', 'interp-entry', 'jit-call'].map(
 export const ROLE_SETTINGS: Record<WorkerRole, RoleSettings> = {
   csharp: {
     serviceTypeName: 'Twosharp.Compiler.CSharp.CSharpWorkerService, Twosharp.Compiler.CSharp',
-    environmentVariables: COMPILER_ENVIRONMENT,
+    // Optimizes each method at its first call, which the snapshot has already made for most of them.
+    environmentVariables: { ...COMPILER_ENVIRONMENT, MONO_INTERPRETER_OPTIONS: '-tiering' },
     runtimeOptions: WITHOUT_JITERPRETER,
     hasCultures: false,
   },

@@ -1,0 +1,1 @@
+export const getErrorMessage = (error: unknown) => (error instanceof Error ? error.message : String(error));
