@@ -64,6 +64,7 @@ public static class Instrumenter
         {
             GuardInserter.InsertGuards(body, runtime);
             recorders.InsertRecorders(body);
+            ConversionRedirector.RedirectConversions(body, runtime);
             calls.RedirectCalls(body);
             body.ApplyInsertions();
         }

@@ -1,5 +1,6 @@
 using Mono.Cecil;
 using Mono.Cecil.Cil;
+using Twosharp.Instrumentation.Recording;
 
 namespace Twosharp.Instrumentation;
 
@@ -28,6 +29,7 @@ internal sealed class MethodCode
     private readonly List<Instruction>?[] insertedAfter;
     private readonly Statement?[] statementAt;
     private readonly bool[] isHiddenAt;
+    private Dictionary<TypeReference, VariableDefinition>? temporaries;
 
     public MethodCode(MethodDefinition method, Dictionary<string, SourceDocument> documents)
     {
@@ -75,6 +77,7 @@ internal sealed class MethodCode
     public Instruction[] Instructions { get; }
     public List<Statement> Statements { get; } = [];
     public List<Instruction> BackwardBranches { get; } = [];
+    public StackAnalysis Stack => field ??= new StackAnalysis(this);
 
     /// <summary>Runs once on entry: a branch to the first instruction skips it.</summary>
     public List<Instruction> Prologue { get; } = [];
@@ -95,6 +98,15 @@ internal sealed class MethodCode
         var local = new VariableDefinition(type);
         Method.Body.Variables.Add(local);
         Method.Body.InitLocals = true;
+        return local;
+    }
+
+    /// <summary>Returns a local for a value that is held across one instruction. Sharing them keeps the frame small.</summary>
+    public VariableDefinition GetTemporary(TypeReference type)
+    {
+        temporaries ??= [];
+        if (!temporaries.TryGetValue(type, out var local))
+            temporaries[type] = local = AddLocal(type);
         return local;
     }
 

@@ -10,12 +10,13 @@ const runCSharp = (source: string) => engine.run(createCSharpScript(source));
 describe('each run', () => {
   it('starts with fresh statics, culture, environment, console and files', async () => {
     const result = await runCSharp(`
-      Console.Write($"{++Counter.Value} {1.5} {Environment.GetEnvironmentVariable("NAME")} {Console.ForegroundColor} ");
+      Console.Write($"{++Counter.Value} {1.5} {Environment.GetEnvironmentVariable("NAME")}{AppContext.GetData("key")} {Console.ForegroundColor} ");
       Console.Write($"{File.Exists("a.txt")} {File.Exists("/tmp/b.txt")} {Directory.GetCurrentDirectory()}");
       System.Globalization.CultureInfo.DefaultThreadCurrentCulture = new("de-DE");
       System.Globalization.CultureInfo.CurrentCulture = new("fr-FR");
       Environment.SetEnvironmentVariable("NAME", "set");
       Console.ForegroundColor = ConsoleColor.Red;
+      AppContext.SetData("key", 1);
       Console.SetOut(TextWriter.Null);
       File.WriteAllText("a.txt", "");
       File.WriteAllText("/tmp/b.txt", "");
@@ -92,4 +93,19 @@ it('computes MD5, which the WebAssembly runtime lacks', async () => {
       Console.Write(Convert.ToHexStringLower(MD5.HashData(bytes)) + Convert.ToHexStringLower(algorithm.ComputeHash(bytes)));`);
   const hashes = lengths.map((length) => createHash('md5').update(Buffer.alloc(length, 7)).digest('hex'));
   expect(result.output).toBe(hashes.map((hash) => hash + hash).join(''));
+});
+
+it.each([
+  [
+    'Main.csx',
+    'double large = 1e20, nan = double.NaN; float low = -1e20f;\nConsole.Write($"{(int)large} {(long)low} {(int)nan} {(uint)(large / 2)} {(ulong)-large} {(int)(-large / 4e19)}");',
+  ],
+  [
+    'Main.fsx',
+    'let large = 1e20\nprintf "%d %d %d %d %d %d" (int large) (int64 -1e20f) (int nan) (uint32 (large / 2.0)) (uint64 -large) (int (-large / 4e19))',
+  ],
+])('saturates conversions to integers in %s', async (path, source) => {
+  expect((await engine.run({ files: { [path]: source } })).output).toBe(
+    '2147483647 -9223372036854775808 0 4294967295 0 -2',
+  );
 });

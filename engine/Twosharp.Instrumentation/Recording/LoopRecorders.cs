@@ -8,9 +8,6 @@ namespace Twosharp.Instrumentation.Recording;
 /// <summary>Writes out <see cref="Recorder.RecordInteger"/> and <see cref="Recorder.RecordFloat"/> in place, for the loops of one method.</summary>
 internal sealed class LoopRecorders(MethodCode code, RuntimeReferences runtime)
 {
-    private VariableDefinition? integerValue;
-    private VariableDefinition? floatValue;
-
     /// <param name="load">Pushes the value as a <c>long</c> or <c>double</c>.</param>
     public Instruction[] CreateCode(List<Instruction> load, int siteIndex, bool isFloat)
     {
@@ -65,9 +62,7 @@ internal sealed class LoopRecorders(MethodCode code, RuntimeReferences runtime)
     {
         if (load[0].OpCode.Code != Code.Dup)
             return [Instruction.Create(OpCodes.Ldloc, history), .. load];
-        var value = isFloat
-            ? floatValue ??= code.AddLocal(runtime.Types.Double)
-            : integerValue ??= code.AddLocal(runtime.Types.Int64);
+        var value = code.GetTemporary(isFloat ? runtime.Types.Double : runtime.Types.Int64);
         return
         [
             .. load,

@@ -10,14 +10,14 @@ namespace Twosharp.Instrumentation.Recording;
 /// </summary>
 internal static class LoopVariables
 {
-    public static void MoveToLoopHeads(MethodCode code, StackAnalysis stack, List<Observation> observations)
+    public static void MoveToLoopHeads(MethodCode code, List<Observation> observations)
     {
         foreach (var branch in code.BackwardBranches)
         {
             if (branch.Operand is not Instruction head || code.GetStatement(branch) is not { } header)
                 continue;
-            var keywordIndex = SourceText.IndexOfWord(header.Document.GetLine(header.Line), "for");
-            if (keywordIndex < 0)
+            var lineText = header.Document.GetLine(header.Line);
+            if (!SourceText.ContainsWord(lineText, "for"))
                 continue;
 
             var stores = observations.FindAll(observation =>
@@ -28,7 +28,7 @@ internal static class LoopVariables
             {
                 if (
                     initialStore.Instruction.Offset >= head.Offset
-                    || initialStore.Location.Column <= keywordIndex
+                    || !IsInLoopHeader(lineText, initialStore.Location.Column)
                 )
                     continue;
                 var steps = stores.FindAll(store =>
@@ -36,7 +36,7 @@ internal static class LoopVariables
                     && store.Instruction.Offset >= head.Offset
                     && store.Instruction.Offset < branch.Offset
                 );
-                if (steps.Count == 0 || CreateLoad(code, stack, initialStore.Instruction) is not { } load)
+                if (steps.Count == 0 || CreateLoad(code, initialStore.Instruction) is not { } load)
                     continue;
                 initialStore.Load = load;
                 initialStore.Instruction = head;
@@ -46,12 +46,23 @@ internal static class LoopVariables
         }
     }
 
+    /// <summary>Whether the code at <paramref name="column"/> follows <c>for</c>, <c>for (</c> or another initializer.</summary>
+    private static bool IsInLoopHeader(string lineText, int column)
+    {
+        var prefix = lineText.AsSpan(0, Math.Min(column - 1, lineText.Length)).TrimEnd();
+        return prefix.TrimEnd("( ").EndsWith("for")
+            || (prefix.EndsWith(',') && prefix.LastIndexOf("for") > prefix.LastIndexOf(';'));
+    }
+
     /// <summary>Creates the code that reads back what <paramref name="store"/> writes.</summary>
-    private static List<Instruction>? CreateLoad(MethodCode code, StackAnalysis stack, Instruction store)
+    private static List<Instruction>? CreateLoad(MethodCode code, Instruction store)
     {
         if (Operands.IsLocalStore(store.OpCode.Code))
             return [Instruction.Create(OpCodes.Ldloc, Operands.GetLocal(code.Method.Body, store))];
-        if (store.OpCode.Code == Code.Stfld && Operands.CopyLoad(stack.GetProducer(store, 1)) is { } owner)
+        if (
+            store.OpCode.Code == Code.Stfld
+            && Operands.CopyLoad(code.Stack.GetProducer(store, 1)) is { } owner
+        )
             return [.. owner, Instruction.Create(OpCodes.Ldfld, (FieldReference)store.Operand)];
         return null;
     }

@@ -15,7 +15,7 @@ internal abstract class ObservationFinder
     {
         MethodCode = code;
         Body = code.Method.Body;
-        Stack = new StackAnalysis(code);
+
         localNames = new string?[Body.Variables.Count];
         if (code.Method.DebugInformation.Scope is { } scope)
             ReadLocalNames(scope);
@@ -23,7 +23,7 @@ internal abstract class ObservationFinder
 
     protected MethodCode MethodCode { get; }
     protected MethodBody Body { get; }
-    protected StackAnalysis Stack { get; }
+    protected StackAnalysis Stack => MethodCode.Stack;
     protected List<Observation> Observations { get; } = [];
 
     public List<Observation> FindObservations()
@@ -36,7 +36,7 @@ internal abstract class ObservationFinder
             else if (MethodCode.GetStatement(instruction) is { } statement)
                 ObserveInstruction(instruction, code, statement);
         }
-        LoopVariables.MoveToLoopHeads(MethodCode, Stack, Observations);
+        LoopVariables.MoveToLoopHeads(MethodCode, Observations);
         return Observations;
     }
 
@@ -100,12 +100,11 @@ internal abstract class ObservationFinder
             return;
         var isDeclaration = memberName is not null && target.Contains(' ');
         var label = isDeclaration || target.Length > MaximumLabelLength ? memberName ?? "item" : target;
-        // The store can change the stored object itself, as in "node.Next = node".
-        var isObject = !type.IsValueType && type.MetadataType != MetadataType.String && !IsTailCall(store);
+        // The store can throw, or change the stored object itself as in "node.Next = node".
         Observations.Add(
             new Observation(SiteKind.Variable, label, type, statement.Location, store)
             {
-                Placement = isObject ? Placement.Around : Placement.Before,
+                Placement = IsTailCall(store) ? Placement.Before : Placement.Around,
             }
         );
     }

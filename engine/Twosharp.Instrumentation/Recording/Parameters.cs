@@ -32,6 +32,14 @@ internal static class Parameters
                 is not { } declaration
             )
                 continue;
+            // The lambdas of a query expression have parameters that no line declares.
+            var lineText = header.Document.GetLine(declaration.Line);
+            if (
+                method.Name.Contains(">b__", StringComparison.Ordinal)
+                && !lineText.Contains("=>")
+                && !lineText.Contains("delegate")
+            )
+                continue;
             location ??= declaration;
             yield return new Observation(
                 SiteKind.Parameter,

@@ -98,7 +98,9 @@ internal sealed class RecorderInserter
         }
         if (observation.Placement == Placement.Around)
         {
-            var copy = code.AddLocal(type);
+            var copy = code.GetTemporary(
+                type.IsValueType || type.IsGenericParameter ? type : runtime.Types.Object
+            );
             code.InsertBefore(
                 observation.Instruction,
                 Instruction.Create(OpCodes.Dup),

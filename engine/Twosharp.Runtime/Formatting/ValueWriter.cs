@@ -94,6 +94,11 @@ internal abstract class ValueWriter(ProgramLanguage language, int maxLength)
             case StringBuilder builder:
                 WriteValue(builder.ToString(0, Math.Min(builder.Length, maxLength)), null);
                 return;
+            case Exception
+                when type.GetFields(TypeShape.DeclaredInstance) is [{ Name: [.., '@'] }, ..] fields:
+                // An F# exception is written like a union case.
+                WriteUnion(value, new UnionCase(type.Name, fields));
+                return;
             case Exception:
                 Text.Append(type.Name).Append('(');
                 if (ExceptionMessage.GetValue(value) is string message)

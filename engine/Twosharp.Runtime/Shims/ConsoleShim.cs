@@ -68,6 +68,18 @@ public static class ConsoleShim
 
     public static int GetBufferHeight() => Height;
 
+    public static int GetLargestWindowWidth() => Width;
+
+    public static int GetLargestWindowHeight() => Height;
+
+    public static void SetBufferWidth(int width) { }
+
+    public static void SetBufferHeight(int height) { }
+
+    public static void SetWindowPosition(int left, int top) { }
+
+    public static void SetCursorSize(int percentage) { }
+
     public static void SetWindowWidth(int width) { }
 
     public static void SetWindowHeight(int height) { }

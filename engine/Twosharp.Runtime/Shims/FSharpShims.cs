@@ -181,9 +181,11 @@ internal static class Asyncs
         Builder.Delay(
             FuncConvert.FromFunc(() =>
             {
-                var isMet = condition();
-                if (isMet || timeoutMs == 0)
-                    return Return(isMet);
+                if (condition())
+                    return Return(true);
+                // A caller that polls in a loop must let the work that it waits for run.
+                if (timeoutMs == 0)
+                    return Bind(FSharpAsync.SwitchToThreadPool(), _ => Return(false));
                 var remainingMs = timeoutMs < 0 ? timeoutMs : Math.Max(0, timeoutMs - PollIntervalMs);
                 return Bind(FSharpAsync.Sleep(PollIntervalMs), _ => PollUntil(condition, remainingMs));
             })

@@ -47,8 +47,29 @@ public static class EnvironmentShim
     }
 }
 
+public static class AppContextShim
+{
+    public static void SetData(string name, object? value)
+    {
+        Run.Current.GetState<SavedData>().TryAdd(name, AppContext.GetData(name));
+        AppContext.SetData(name, value);
+    }
+
+    private sealed class SavedData : Dictionary<string, object?>, IDisposable
+    {
+        public void Dispose()
+        {
+            foreach (var (name, value) in this)
+                AppContext.SetData(name, value);
+        }
+    }
+}
+
 public static class AppDomainShim
 {
+    public static void SetData(AppDomain domain, string name, object? value) =>
+        AppContextShim.SetData(name, value);
+
     public static Assembly[] GetAssemblies(AppDomain domain) =>
         Array.FindAll(domain.GetAssemblies(), assembly =>
             assembly.IsDynamic || !Run.IsProgramAssembly(assembly) || Run.Current.Program.Contains(assembly)

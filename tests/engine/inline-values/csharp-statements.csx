@@ -39,3 +39,9 @@ while (x++ < 8)
 {
     var label = "text"; // => label = "text", "text"
 } // =>
+for (var n = 0; n < 2; n++) { var isNew = true; for (var k = 0; k < 2; k++) isNew = false; } // => n = 0, 1; isNew = true, false, false … false (6×); k = 0, 1, 0, 1
+try { flags[2] = true; } catch { } // =>
+var query = (
+    from number in evens
+    where number > 2 // => → false, true
+    select number).ToList();

@@ -18,3 +18,5 @@ dict [ 1, 2 ], ResizeArray [ 1 ] // => (dict [(1, 2)], seq [1])
 struct (1, 2) // => struct (1, 2)
 let counter = ref 0 // => { contents = 0 }
 Seq.initInfinite id // => int seq
+exception Rejected of code: int
+Rejected 1 // => Rejected 1

@@ -6,6 +6,12 @@ import type { RunnerInput, RunnerOutput } from './runner-messages';
 
 export const MAX_HEAP_SIZE = 512 * 2 ** 20;
 
+/** A runner never frees assemblies or shrinks its heap, so one that has grown past this is replaced. */
+export const RECYCLE_HEAP_SIZE = 128 * 2 ** 20;
+
+/** A lower limit applies after many runs. Applied at once, it would replace the runner for each run of a large program. */
+export const LATE_RECYCLE = { heapSize: 80 * 2 ** 20, runCount: 30 };
+
 /** The time beyond its limit in which a program can still pause by itself, and so report its line. */
 export const GRACE_MS = 800;
 
@@ -32,7 +38,6 @@ interface PendingCall {
 
 /** One runner worker, with the watchdog that ends it when a program is stuck where no guard can reach. */
 export class RunnerProcess {
-  heapSize = 0;
   /** The latest run that the worker has started. */
   runId = 0;
   isBusy = false;
@@ -42,6 +47,8 @@ export class RunnerProcess {
   private readonly worker: WorkerHandle<RunnerInput>;
   private readonly warmLanguages = new Set<Language>();
   private readonly pendingCalls = new Map<number, PendingCall>();
+  private heapSize = 0;
+  private runCount = 0;
   private lastCallId = 0;
   private watchdog: ReturnType<typeof setTimeout> | undefined;
   private isRetired = false;
@@ -56,7 +63,14 @@ export class RunnerProcess {
     });
   }
 
+  get hasGrown(): boolean {
+    return (
+      this.heapSize > (this.runCount >= LATE_RECYCLE.runCount ? LATE_RECYCLE.heapSize : RECYCLE_HEAP_SIZE)
+    );
+  }
+
   send(input: RunnerInput): void {
+    if (input.type === 'start') this.runCount++;
     this.worker.postMessage(input);
   }
 

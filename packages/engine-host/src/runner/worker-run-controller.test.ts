@@ -3,8 +3,14 @@ import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
 import type { HostPlatform, WorkerListener } from '../platform';
 import { TIME_LIMIT_MS, type RunnerInput, type RunnerOutput, type RunStart } from './runner-messages';
-import { GRACE_MS, MAX_HEAP_SIZE, RETIREMENT_TIMEOUT_MS } from './runner-process';
-import { RECYCLE_HEAP_SIZE, TAKEOVER_DELAY_MS, WorkerRunController } from './worker-run-controller';
+import {
+  GRACE_MS,
+  LATE_RECYCLE,
+  MAX_HEAP_SIZE,
+  RECYCLE_HEAP_SIZE,
+  RETIREMENT_TIMEOUT_MS,
+} from './runner-process';
+import { TAKEOVER_DELAY_MS, WorkerRunController } from './worker-run-controller';
 
 class FakeWorker {
   readonly starts: RunStart[] = [];
@@ -108,6 +114,13 @@ it('replaces a worker that has grown at the next run', () => {
   start('second');
   expect(worker.isTerminated).toBe(true);
   expect(workers[1]!.starts).toMatchObject([{ buildId: 'second' }]);
+});
+
+it('replaces a moderately grown worker only after many runs', () => {
+  const { worker, start } = setUp();
+  worker.report('idle', { heapSize: LATE_RECYCLE.heapSize + 1 });
+  while (!worker.isTerminated) start('next');
+  expect(worker.starts).toHaveLength(LATE_RECYCLE.runCount);
 });
 
 it('crashes a program whose worker exceeds the memory cap', () => {

@@ -6,9 +6,6 @@ import { RecordedInput } from './recorded-input';
 import type { RunStart } from './runner-messages';
 import { RunnerProcess, type RunnerFailure } from './runner-process';
 
-/** A runner never frees assemblies or shrinks its heap, so one that has grown past this is replaced. */
-export const RECYCLE_HEAP_SIZE = 128 * 2 ** 20;
-
 /** How long a new run waits for the previous program to yield before it takes another worker. */
 export const TAKEOVER_DELAY_MS = 100;
 
@@ -58,7 +55,7 @@ export class WorkerRunController implements RunController {
     this.run = { start, state: 'running' };
     this.options.emit({ type: 'runState', state: 'running', error: null, buildId });
 
-    if (this.current && this.current.heapSize > RECYCLE_HEAP_SIZE) this.retireCurrent();
+    if (this.current?.hasGrown) this.retireCurrent();
     this.sendStart(start);
   }
 
@@ -166,7 +163,7 @@ export class WorkerRunController implements RunController {
       this.current?.rejectPendingCalls();
     }
     this.options.emit(message);
-    if (this.current && this.current.heapSize > RECYCLE_HEAP_SIZE) this.ensureSpare();
+    if (this.current?.hasGrown) this.ensureSpare();
   }
 
   private handleFailure(process: RunnerProcess, failure: RunnerFailure): void {
