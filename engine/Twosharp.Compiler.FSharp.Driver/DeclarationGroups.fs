@@ -108,14 +108,32 @@ type internal ModuleOutline(file: ParsedFile, input: ParsedImplFileInput, root: 
     member _.GetText(group: DeclarationGroup) =
         file.Text[getOffset group.Start .. getOffset group.End - 1]
 
-    /// Returns a group of ordinary length that starts at declaration `start` and, if it can, ends at `lastLine`.
-    member _.GetGroup(start: int, lastLine: int) =
-        let lineOffset = lineOffsets[min lastLine lineOffsets.Count - 1]
-        let endOffset = min lineOffset (getOffset start + MinimumGroupLength)
+    /// Returns a group of ordinary length that starts at declaration `start`. What is likely to stay the same
+    /// gets a group of its own: a run of `open` declarations, which are slow to check, and the declarations
+    /// before the one that holds `cursorLine`.
+    member _.GetGroup(start: int, cursorLine: int) =
+        let isHeader index =
+            index < declarations.Length
+            && (declarations[index].IsOpen || declarations[index].IsHashDirective)
+
+        let rec skipHeader index =
+            if isHeader index then skipHeader (index + 1) else index
+
+        let ordinaryEnd =
+            if isHeader start then
+                skipHeader start
+            else
+                getEndAfterOffset start (getOffset start + MinimumGroupLength)
+
+        let cursorEnd =
+            if cursorLine > lineOffsets.Count then
+                ordinaryEnd
+            else
+                max (start + 1) (getEndAfterOffset start lineOffsets[cursorLine - 1] - 1)
 
         {
             Start = start
-            End = getNextBoundary (getEndAfterOffset start endOffset)
+            End = getNextBoundary (min ordinaryEnd cursorEnd)
         }
 
     /// Returns `group` extended through the next declaration that mentions one of `names`, if there is one.

@@ -61,7 +61,7 @@ type SourceParser(settings: CompilerSettings) =
                 collector,
                 source
             )
-            |> LongLists.flattenLongLists
+            |> LongSequences.flatten
             |> Submissions.allowRedefinitions text source
 
         let tree =

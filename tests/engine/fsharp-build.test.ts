@@ -162,6 +162,11 @@ describe('diagnostics', () => {
   });
 });
 
+test('compiles a function of 400 statements', async () => {
+  const source = `let mutable count = 0\nlet run () =\n${'    count <- count + 1\n'.repeat(400)}    count\nrun ()`;
+  expect((await runScript(source)).getInlineText(404)).toBe('400');
+});
+
 test('compiles a list of 2,000 items', async () => {
   const items = Array.from({ length: 2000 }, (_, index) => index);
   expect((await runScript(`let items = [ ${items.join('; ')} ]\nList.sum items`)).getInlineText(2)).toBe(

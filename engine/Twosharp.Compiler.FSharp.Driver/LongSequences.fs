@@ -1,9 +1,11 @@
-/// The compiler nests the items of a list literal, and its stack holds only some hundred levels. Those of an
-/// array literal stay flat, so a long list of data is compiled as `List.ofArray [| ... |]`.
-module internal Twosharp.Compiler.FSharp.Driver.LongLists
+/// The compiler nests the items of a list literal and the statements of a block, and its stack holds fewer than
+/// two hundred levels. So a long list becomes `List.ofArray [| ... |]`, and a long block a block of blocks.
+module internal Twosharp.Compiler.FSharp.Driver.LongSequences
 
 open FSharp.Compiler.Syntax
 open FSharp.Compiler.SyntaxTreeOps
+open FSharp.Compiler.SyntaxTrivia
+open FSharp.Compiler.Text
 
 [<Literal>]
 let private MinimumItemCount = 100
@@ -26,6 +28,27 @@ let private convertToList (array: SynExpr) =
 
     SynExpr.App(ExprAtomicFlag.NonAtomic, false, ofArray, array, array.Range)
 
+let rec private getStatements earlier block =
+    match block with
+    | SynExpr.Sequential(isTrueSeq = true; expr1 = first; expr2 = rest) ->
+        getStatements (first :: earlier) rest
+    | last -> List.rev (last :: earlier)
+
+let private createBlock (statements: SynExpr list) =
+    let prepend (first: SynExpr) (rest: SynExpr) =
+        let range = Range.unionRanges first.Range rest.Range
+
+        SynExpr.Sequential(
+            DebugPointAtSequential.SuppressNeither,
+            true,
+            first,
+            rest,
+            range,
+            SynExprSequentialTrivia.Zero
+        )
+
+    List.reduceBack prepend statements
+
 let rec private rewrite depth (expression: SynExpr) =
     let rewriteInner = rewrite (depth + 1)
 
@@ -38,6 +61,13 @@ let rec private rewrite depth (expression: SynExpr) =
     | SynExpr.Paren(inner, opening, closing, range) ->
         SynExpr.Paren(rewriteInner inner, opening, closing, range)
     | SynExpr.Typed(inner, annotation, range) -> SynExpr.Typed(rewriteInner inner, annotation, range)
+    | SynExpr.Sequential(isTrueSeq = true) when hasManyItems 1 expression ->
+        let statements = getStatements [] expression |> List.map rewriteInner
+
+        statements
+        |> List.chunkBySize (int (sqrt (float statements.Length)))
+        |> List.map createBlock
+        |> createBlock
     | SynExpr.Sequential(debugPoint, isSequence, first, rest, range, trivia) ->
         SynExpr.Sequential(debugPoint, isSequence, rewriteInner first, rewriteInner rest, range, trivia)
     | SynExpr.LetOrUse scope ->
@@ -96,5 +126,5 @@ let rec private rewriteDeclaration declaration =
         )
     | _ -> declaration
 
-let flattenLongLists (tree: ParsedInput) =
+let flattenLongSequences (tree: ParsedInput) =
     Declarations.mapTopLevel (fun _ -> List.map rewriteDeclaration) tree
