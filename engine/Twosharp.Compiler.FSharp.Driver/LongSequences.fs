@@ -126,5 +126,5 @@ let rec private rewriteDeclaration declaration =
         )
     | _ -> declaration
 
-let flattenLongSequences (tree: ParsedInput) =
+let flatten (tree: ParsedInput) =
     Declarations.mapTopLevel (fun _ -> List.map rewriteDeclaration) tree
