@@ -81,8 +81,10 @@ internal static class Repeatability
         if (!Run.IsProgramAssembly(type.Assembly))
         {
             var createsTuple = opCode == OpCodes.Newobj && type.Name.Contains("Tuple`");
+            var convertsNullable = type.Name == "Nullable`1" && callee.Name is ".ctor" or "GetValueOrDefault";
             return isAccessorOrOperator
                 || createsTuple
+                || convertsNullable
                 || PureTypeNames.Contains(type.Name)
                 || (type.IsArray && callee.Name == "Get");
         }

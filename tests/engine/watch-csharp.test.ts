@@ -122,6 +122,13 @@ describe('a refresh', () => {
     expect(watch.getResult('counter.Count * 10').text).toBe('20');
   });
 
+  test('follows an expression with nullable operators', async () => {
+    await watch.add('counter?.Count + 1');
+    await watch.add('counter.Add(2)');
+    await watch.refresh();
+    expect(watch.getResult('counter?.Count + 1').text).toBe('3');
+  });
+
   test.each(['counter.Add()', 'counter.Next', 'counter.Reads++', 'new Box<int>(counter.Next)'])(
     'does not repeat %s',
     async (expression) => {

@@ -36,6 +36,7 @@ beforeEach(async () => {
 test.each([
   ['Point(1, 2)', { x: '1', y: '2' }],
   ['pets.Head', { Name: '"cat"', Legs: '4' }],
+  ['ref 1', { contents: '1', Value: '' }],
   ['Circle 2.0', { radius: '2.0' }],
   ['Map [ "a", Some 1; "b", None ]', { '["a"]': 'Some 1', '["b"]': 'None' }],
 ])('lists the parts of %s', async (expression, expected) => {

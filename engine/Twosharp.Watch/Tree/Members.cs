@@ -55,7 +55,7 @@ internal static class Members
                 CanRead(field.FieldType) && !Run.IsProgramAssembly(field.DeclaringType!.Assembly)
             );
         var fields = ListProgramFields(value)
-            .Concat(publicFields.Select(field => CreateFieldNode(value, field, field.Name)))
+            .Concat(publicFields.Select(field => CreateFieldNode(value, field, field.Name.TrimEnd('@'))))
             .ToList();
         // A primary constructor's parameter has no field unless a member uses it, so such a type may have none.
         return fields.Count > 0
