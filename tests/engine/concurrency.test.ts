@@ -116,6 +116,7 @@ describe('F#', () => {
     [
       'async computations',
       `let delay value = async {
+    do! Async.SwitchToNewThread()
     do! Async.Sleep 1
     return value }
 [ delay 1; delay 2 ] |> Async.Parallel |> Async.RunSynchronously |> printf "%A"

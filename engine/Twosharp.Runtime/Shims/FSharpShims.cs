@@ -69,6 +69,8 @@ public static class FSharpAsyncShim
                 )
             );
 
+    public static FSharpAsync<Unit> SwitchToNewThread() => FSharpAsync.SwitchToThreadPool();
+
     public static FSharpAsync<bool> AwaitWaitHandle(WaitHandle handle, FSharpOption<int>? timeoutMs) =>
         Asyncs.PollUntil(() => handle.WaitOne(0), timeoutMs?.Value ?? Timeout.Infinite);
 }
