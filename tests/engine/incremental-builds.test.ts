@@ -46,3 +46,11 @@ it.for([...CSHARP_PROGRAMS, ...FSHARP_PROGRAMS])(
     expect(strategies.size, 'the number of shortcuts taken').toBeGreaterThan(0);
   },
 );
+
+it('reports a deleted semicolon on its own line', async () => {
+  const [, { files }] = CSHARP_PROGRAMS;
+  await engine.build({ files });
+  const content = files['Shelf.cs'].replace('* item.Count;', '* item.Count');
+  const { errors } = await engine.build({ files: { ...files, 'Shelf.cs': content } });
+  expect(errors).toMatchObject([{ code: 'CS1002', line: 13 }]);
+});

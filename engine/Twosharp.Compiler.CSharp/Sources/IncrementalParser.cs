@@ -7,10 +7,15 @@ internal sealed class IncrementalParser(string path)
 
     public SyntaxTree Parse(string content, CSharpParseOptions options)
     {
-        if (tree is null || !tree.Options.Equals(options))
-            tree = CSharpSyntaxTree.ParseText(new EditedText(content), options, path);
-        else if (tree.GetText().ToString() != content)
+        if (tree is not null && tree.Options.Equals(options))
+        {
+            if (tree.GetText().ToString() == content)
+                return tree;
             tree = tree.WithChangedText(new EditedText(content));
-        return tree;
+            // After a reused node, Roslyn reports a missing token at the next token, which may be on a later line.
+            if (!tree.GetRoot().ContainsDiagnostics)
+                return tree;
+        }
+        return tree = CSharpSyntaxTree.ParseText(new EditedText(content), options, path);
     }
 }
