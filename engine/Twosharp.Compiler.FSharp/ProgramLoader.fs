@@ -20,7 +20,14 @@ module SourceFiles =
         ProgramFiles.HasExtension(path, ".fs")
         || ProgramFiles.HasExtension(path, ".fsi")
 
-    let getText (file: ProgramFile) = file.Content.TrimStart '\uFEFF'
+    /// The lexer knows neither a byte order mark nor lines that end in a carriage return alone.
+    let getText (file: ProgramFile) =
+        let text = file.Content.TrimStart '\uFEFF'
+
+        if text.Contains '\n' then
+            text
+        else
+            text.Replace('\r', '\n')
 
 /// Finds a request's source files in compilation order and parses those that changed.
 type ProgramLoader() =

@@ -30,6 +30,7 @@ describe('scripts', () => {
       '#!/usr/bin/env -S dotnet fsi\nlet x = 1;;\nprintfn "%d" x;;',
       '1\n',
     ],
+    ['ends its lines with CR', 'let x = 1\rprintfn "%d" x\r', '1\n'],
     ['tests INTERACTIVE', '#if INTERACTIVE\nprintfn "script"\n#endif', 'script\n'],
     ['reads the source directory', 'printfn "%s" __SOURCE_DIRECTORY__', '/project\n'],
   ])('run when the file %s', async (_, source, output) => {
