@@ -2,11 +2,14 @@ import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/banner';
+import { useHasProgramView } from '@/features/program-view/program-view-store';
 import { StorageBanners } from '@/features/projects/storage-banners';
 import { useWorkspaceStore } from '@/features/projects/workspace-store';
-import { ConsoleDrawer } from '@/features/run/console/console-drawer';
+import { ConsoleCapsule, ConsoleDrawer } from '@/features/run/console/console-drawer';
+import { useConsoleStore } from '@/features/run/console/console-store';
 import { RunBanner } from '@/features/run/run-banner';
 import { useWatchSheetInset } from '@/features/watch/use-watch-sheet-inset';
+import { useWatchStore } from '@/features/watch/watch-store';
 import { useHasWatchStripContent, WatchStrip } from '@/features/watch/watch-strip';
 import { createStyles, metrics, radius, useIsWideWindow } from '@/theme';
 
@@ -60,6 +63,7 @@ export function CodePane({ editor }: { editor: EditorController }) {
       {hasWatchStrip && (
         <WatchStrip availableHeight={availableHeight} onPress={() => editor.runAction('blur')} />
       )}
+      {hasWatchSheet && <HiddenConsoleCapsule />}
       {hasConsole && <ConsoleDrawer isCompact={isEditing && isCompact} />}
       {hasKeyRow && language && (
         <View style={styles.keyRow}>
@@ -68,6 +72,23 @@ export function CodePane({ editor }: { editor: EditorController }) {
       )}
     </View>
   );
+}
+
+/** Leads from the Watch sheet to the console, when that has output or a prompt that the sheet does not show. */
+function HiddenConsoleCapsule() {
+  const hasView = useHasProgramView();
+  const isNeeded = useConsoleStore(
+    (state) => state.inputKind !== null || (hasView && state.lines.length > 0),
+  );
+  const setDrawerOpen = useConsoleStore((state) => state.setDrawerOpen);
+  const setWatchOpen = useWatchStore((state) => state.setOpen);
+
+  function showConsole(): void {
+    setWatchOpen(false);
+    setDrawerOpen(true);
+  }
+
+  return isNeeded && <ConsoleCapsule onPress={showConsole} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

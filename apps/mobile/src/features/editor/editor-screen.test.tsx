@@ -222,3 +222,14 @@ test('a new file opens with the cursor in it', async () => {
   expect(getLastCommand('showFile').fileId).toBe(getWorkspace().files.at(-1).id);
   expect(getLastCommand('runAction').action).toBe('focus');
 });
+
+test('a program that waits for input behind the Watch sheet gets a way to the console', async () => {
+  const { engine } = await openEditor('canned');
+  fireEvent.press(screen.getByLabelText('Watch'));
+  fireEvent(screen.getByTestId('watch-panel'), 'layout', { nativeEvent: { layout: { height: 800 } } });
+  expect(screen.queryByTestId('console-capsule')).toBeNull();
+  act(() => engine.emit({ type: 'inputRequested' }));
+  fireEvent.press(screen.getByTestId('console-capsule'));
+  expect(screen.queryByTestId('watch-panel')).toBeNull();
+  expect(screen.getByPlaceholderText('Type a line for the program')).toBeOnTheScreen();
+});

@@ -11,6 +11,7 @@ import { z } from 'zod';
 import { getErrorMessage } from '@/features/projects/error-message';
 import { defineProjectDocument } from '@/features/projects/storage/documents';
 import { getProgramViewStore } from '@/features/program-view/program-view-store';
+import { getConsoleStore } from '@/features/run/console/console-store';
 import { getRunStore } from '@/features/run/run-store';
 import { defineStore } from '@/state/define-store';
 
@@ -87,6 +88,7 @@ export const [useWatchStore, getWatchStore] = defineStore<WatchState>((services)
   const runStore = getRunStore(services);
   let loading = Promise.resolve();
   let hasShownView = false;
+  let hasShownConsoleAction = false;
 
   const sendEntry = (entry: WatchEntry) => engine.send({ type: 'watch', ...entry });
 
@@ -101,6 +103,7 @@ export const [useWatchStore, getWatchStore] = defineStore<WatchState>((services)
     if (get().entries.length > 0) engine.send({ type: 'removeWatch' });
     set(EMPTY_PROJECT_STATE);
     hasShownView = false;
+    hasShownConsoleAction = false;
     if (projectId) loading = loadEntries(projectId);
     else set({ isOpen: null, isFull: false });
   }
@@ -135,7 +138,13 @@ export const [useWatchStore, getWatchStore] = defineStore<WatchState>((services)
   getProgramViewStore(services).subscribe(({ tree }) => {
     if (!tree || hasShownView) return;
     hasShownView = true;
-    set({ isOpen: true });
+    if (!hasShownConsoleAction) set({ isOpen: true });
+  });
+  // As a sheet, Watch hides the console, so it closes for a session's first notice that has an action.
+  getConsoleStore(services).subscribe(({ action }) => {
+    if (!action || hasShownConsoleAction) return;
+    hasShownConsoleAction = true;
+    if (get().isOpen) set({ isOpen: null, isFull: false });
   });
   const { projectId } = runStore.getState();
   if (projectId) loading = loadEntries(projectId);

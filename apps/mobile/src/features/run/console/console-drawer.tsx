@@ -56,7 +56,7 @@ export function ConsoleDrawer({ isCompact = false }: { isCompact?: boolean }) {
   );
 }
 
-function ConsoleCapsule({ onPress }: { onPress: () => void }) {
+export function ConsoleCapsule({ onPress }: { onPress: () => void }) {
   const styles = useStyles();
   const lastLine = useConsoleStore((state) => state.lines.at(-1));
   const isWaitingForInput = useConsoleStore((state) => state.inputKind !== null);
