@@ -122,6 +122,25 @@ describe('input', () => {
     expect(result.getMessages('inputRequested').map(({ kind }) => kind)).toEqual(['key', 'key', 'line']);
   });
 
+  it.each([
+    ['sleeps', 'Thread.Sleep(1);'],
+    ['awaits', 'await Task.Delay(1);'],
+    ['spins', ''],
+  ])('is requested by a loop that polls KeyAvailable and %s', async (_, wait) => {
+    const result = await runCSharp(
+      `for (var round = 0; round < 2; round++)
+      {
+          var pollCount = 0;
+          while (!Console.KeyAvailable) { pollCount++; Console.Write("."); ${wait} }
+          while (Console.KeyAvailable) Console.Write(Console.ReadKey(true).KeyChar);
+          Console.Write(pollCount);
+      }`,
+      ['ab', 'c'],
+    );
+    expect(result.output).toBe(`${'.'.repeat(50)}ab50${'.'.repeat(49)}c49`);
+    expect(result.getMessages('inputRequested').map(({ kind }) => kind)).toEqual(['key', 'key']);
+  });
+
   it('reaches a reader inside a task', async () => {
     const source =
       'try { Console.Write(await Task.Run(Console.ReadLine)); } catch { Console.Write("caught"); }';

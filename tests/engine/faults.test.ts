@@ -65,9 +65,16 @@ describe('an uncaught exception', () => {
     expect(runState).toMatchObject({ state: 'crashed', error: 'Exception: No.', line: 2 });
   });
 
-  it('from a failed assertion crashes at its line', async () => {
-    const { runState } = await runCSharp('var x = 1;\nSystem.Diagnostics.Debug.Assert(x == 2, "No.");');
-    expect(runState).toMatchObject({ state: 'crashed', error: 'Assertion failed. No.', line: 2 });
+  it.each([
+    ['"No."', 'No.'],
+    ['$"x is {x}."', 'x is 1.'],
+    ['"No.", "Never."', 'No. Never.'],
+    ['$"x is {x}.", $"Not {x + 1}."', 'x is 1. Not 2.'],
+  ])('from an assertion with the message %s crashes at its line', async (messageArguments, expected) => {
+    const { runState } = await runCSharp(
+      `var x = 1;\nSystem.Diagnostics.Debug.Assert(x == 2, ${messageArguments});`,
+    );
+    expect(runState).toMatchObject({ state: 'crashed', error: `Assertion failed. ${expected}`, line: 2 });
   });
 });
 

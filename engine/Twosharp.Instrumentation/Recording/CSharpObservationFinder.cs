@@ -106,6 +106,9 @@ internal sealed class CSharpObservationFinder : ObservationFinder
     /// <summary>Observes <c>out</c> and <c>ref</c> arguments, and a struct that a constructor builds in place.</summary>
     private void ObserveAddressArguments(Instruction call, MethodReference callee, Statement statement)
     {
+        // The compiler passes an inline array by reference to a method of its own, even to read an element.
+        if (callee.DeclaringType.Name.StartsWith("<PrivateImplementationDetails>", StringComparison.Ordinal))
+            return;
         var count = callee.HasParameters ? callee.Parameters.Count : 0;
         for (var index = 0; index < count; index++)
             if (callee.Parameters[index].ParameterType.IsByReference)

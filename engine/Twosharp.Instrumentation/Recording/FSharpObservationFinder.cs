@@ -75,9 +75,15 @@ internal sealed class FSharpObservationFinder(MethodCode methodCode) : Observati
         && !target.Contains(' ')
         && SourceText.ContainsWord(target, name);
 
+    private static bool IsGuard(Statement statement) =>
+        statement.Prefix.TrimEnd(' ', '(').EndsWith(" when", StringComparison.Ordinal);
+
     private void ObserveBinding(Instruction store, Statement? statement, string name, TypeReference type)
     {
         var next = statement is null ? MethodCode.Statements[0] : statement.Next;
+        // A pattern's variables are stored for its guard, and again when the rule is chosen.
+        if (next is not null && IsGuard(next))
+            return;
         if (SourceText.FindBinding(statement, next, name) is not { } location)
             return;
         var lineText = (statement ?? next)!.Document.GetLine(location.Line);

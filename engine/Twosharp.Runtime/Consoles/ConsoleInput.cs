@@ -3,11 +3,14 @@ namespace Twosharp.Runtime.Consoles;
 /// <summary>The program's <c>Console.In</c>. It reads the lines that the user has entered.</summary>
 internal sealed class ConsoleInput(Run run, IEnumerable<string> recordedLines) : TextReader
 {
+    private const int MaximumEmptyPollCount = 50;
+
     private readonly Queue<string> lines = new(recordedLines);
 
     /// <summary>The line being read by character, with its line end.</summary>
     private string current = "";
     private int position;
+    private int emptyPollCount;
 
     public bool HasInput => position < current.Length || lines.Count > 0;
 
@@ -15,6 +18,7 @@ internal sealed class ConsoleInput(Run run, IEnumerable<string> recordedLines) :
     public static bool MayBeReadBy(ReadOnlySpan<byte> payload) =>
         payload.IndexOf("ReadLine\0"u8) >= 0
         || payload.IndexOf("ReadKey\0"u8) >= 0
+        || payload.IndexOf("KeyAvailable\0"u8) >= 0
         || payload.IndexOf("Read\0"u8) >= 0
         || payload.IndexOf("get_In\0"u8) >= 0
         || payload.IndexOf("ConsoleIn\0"u8) >= 0
@@ -70,6 +74,21 @@ internal sealed class ConsoleInput(Run run, IEnumerable<string> recordedLines) :
         return character == '\n' ? '\r' : character;
     }
 
+    /// <summary>
+    /// Returns whether a key is available, and waits for one after <see cref="MaximumEmptyPollCount"/> polls
+    /// without. Queued lines do not end the polls early, so that a replay makes the same number of them.
+    /// </summary>
+    public bool PollKey()
+    {
+        if (position == current.Length && emptyPollCount < MaximumEmptyPollCount)
+        {
+            emptyPollCount++;
+            return false;
+        }
+        EnsureLine("key");
+        return true;
+    }
+
     private void EnsureLine(string kind)
     {
         if (position < current.Length)
@@ -77,7 +96,7 @@ internal sealed class ConsoleInput(Run run, IEnumerable<string> recordedLines) :
         if (lines.Count == 0)
             run.WaitForInput(kind);
         var line = lines.Dequeue();
-        (current, position) = (line + "\n", 0);
+        (current, position, emptyPollCount) = (line + "\n", 0, 0);
         run.ReportInputConsumed(line);
     }
 }

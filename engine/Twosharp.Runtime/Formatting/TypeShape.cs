@@ -111,6 +111,9 @@ internal sealed record TypeShape(ShapeKind Kind, FieldInfo[] Fields)
                 type.Name.Contains("Single") ? ShapeKind.Collection : ShapeKind.Wrapper,
                 type.GetFields(DeclaredInstance)
             );
+        // The one field of an inline array holds only its first element.
+        if (type.IsValueType && type.IsDefined(typeof(InlineArrayAttribute), inherit: false))
+            return new(ShapeKind.Opaque, []);
         var isGenerated = type.Name.Contains(">d__", StringComparison.Ordinal) || type.Name.Contains('@');
         if (isGenerated)
             return new(

@@ -40,7 +40,7 @@ public static class ConsoleShim
         return new ConsoleKeyInfo(character, key, shift: char.IsUpper(character), alt: false, control: false);
     }
 
-    public static bool GetKeyAvailable() => Run.Current.Input.HasInput;
+    public static bool GetKeyAvailable() => Run.Current.Input.PollKey();
 
     public static Stream OpenStandardInput() => new ConsoleStream(Run.Current.Input, null);
 

@@ -1,6 +1,7 @@
 using System.Collections;
 using System.Diagnostics;
 using System.Reflection;
+using System.Runtime.CompilerServices;
 
 namespace Twosharp.Runtime.Shims;
 
@@ -97,11 +98,33 @@ public static class DebugShim
     public static void Assert(bool condition, ref Debug.AssertInterpolatedStringHandler message)
     {
         if (!condition)
-            Fail(null);
+            Fail(ToStringAndClear(ref message));
     }
+
+    public static void Assert(bool condition, string? message, string? detail)
+    {
+        if (!condition)
+            Fail(message, detail);
+    }
+
+    public static void Assert(
+        bool condition,
+        ref Debug.AssertInterpolatedStringHandler message,
+        ref Debug.AssertInterpolatedStringHandler detail
+    )
+    {
+        if (!condition)
+            Fail(ToStringAndClear(ref message), ToStringAndClear(ref detail));
+    }
+
+    public static void Fail(string? message, string? detail) => Fail($"{message} {detail}");
 
     public static void Fail(string? message) =>
         Guard.Interrupt(InterruptionKind.Crashed, $"Assertion failed. {message}".TrimEnd());
+
+    /// <summary>The handler has no public member that returns its text.</summary>
+    [UnsafeAccessor(UnsafeAccessorKind.Method)]
+    private static extern string ToStringAndClear(ref Debug.AssertInterpolatedStringHandler handler);
 }
 
 public static class TraceShim

@@ -26,6 +26,9 @@ class Program
         var tail = "hello".AsSpan(1); // => "ello"
         var enumerator = tail.GetEnumerator(); // =>
         var span = new TimeSpan(1, 2, 3); // => 01:02:03
+        var pair = new Pair(); // => Pair
+        pair[1] = 3; // => 3
+        var second = pair[1]; // => 3
         result = 7; // => 7
     }
 
@@ -43,6 +46,12 @@ class Program
         account.Deposit(10);
         for (account.Tags = []; account.Tags.Length < 1; account.Tags = ["a"]) { } // => []
     }
+}
+
+[System.Runtime.CompilerServices.InlineArray(2)]
+struct Pair
+{
+    private int element;
 }
 
 class Account

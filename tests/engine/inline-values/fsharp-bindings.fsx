@@ -25,6 +25,20 @@ let describe count = // => 2
     | other -> size + string other // => other = 2 → "many2"
 describe 2 // => "many2"
 
+let classify pair =
+    match pair with
+    | 0, _ -> "zero" // =>
+    | a, b when a > b && b > 0 -> "descending" // => a = 2, b = 1 → "descending"
+    | c, _ when (c < 0) -> // => -1
+        "negative"
+    | _ -> "other"
+List.map classify [ 2, 1; -1, 0; 1, 2 ] // => ["descending"; "negative"; "other"]
+let getSign = function
+    | 0 -> "zero"
+    | n when n < 0 -> "negative" // => n = -1 → "negative"
+    | _ -> "positive"
+getSign -1 // => "negative"
+
 if total > 0 then // => "positive"
     "positive"
 else
