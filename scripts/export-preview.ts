@@ -1,0 +1,17 @@
+import { execFileSync } from 'node:child_process';
+import type { RequestListener } from 'node:http';
+import path from 'node:path';
+
+import sirv from 'sirv';
+
+const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '../apps/mobile/dev');
+
+/** Exports the dev entry as an optimised web build, and returns a listener that serves it. */
+export function exportPreview(): RequestListener {
+  execFileSync('npx', ['expo', 'export', '--platform', 'web'], {
+    cwd: PROJECT_DIRECTORY,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  return sirv(path.join(PROJECT_DIRECTORY, 'dist'), { single: true, etag: true });
+}
