@@ -60,6 +60,9 @@ internal sealed class Statement(SourceDocument document, SequencePoint point, In
         }
     }
 
+    /// <summary>Whether the statement starts the <c>when</c> condition of a pattern.</summary>
+    public bool IsGuard => Prefix.TrimEnd(' ', '(').EndsWith(" when", StringComparison.Ordinal);
+
     private string ReadText()
     {
         var lineText = document.GetLine(Line);

@@ -75,14 +75,11 @@ internal sealed class FSharpObservationFinder(MethodCode methodCode) : Observati
         && !target.Contains(' ')
         && SourceText.ContainsWord(target, name);
 
-    private static bool IsGuard(Statement statement) =>
-        statement.Prefix.TrimEnd(' ', '(').EndsWith(" when", StringComparison.Ordinal);
-
     private void ObserveBinding(Instruction store, Statement? statement, string name, TypeReference type)
     {
         var next = statement is null ? MethodCode.Statements[0] : statement.Next;
         // A pattern's variables are stored for its guard, and again when the rule is chosen.
-        if (next is not null && IsGuard(next))
+        if (next is { IsGuard: true })
             return;
         if (SourceText.FindBinding(statement, next, name) is not { } location)
             return;

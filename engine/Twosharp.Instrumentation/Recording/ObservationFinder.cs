@@ -204,7 +204,11 @@ internal abstract class ObservationFinder
             if (target?.Offset > start.Offset && target.Offset <= consumer.Offset)
                 start = branch;
         }
-        return MethodCode.GetStatement(start);
+        // When the first rule matches any value, the first branch is that of its guard.
+        var statement = MethodCode.GetStatement(start);
+        return statement is { IsGuard: true }
+            ? MethodCode.Statements.Find(previous => previous.Next == statement)
+            : statement;
     }
 
     private void ReadLocalNames(ScopeDebugInformation scope)

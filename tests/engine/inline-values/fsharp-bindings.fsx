@@ -38,6 +38,9 @@ let getSign = function
     | n when n < 0 -> "negative" // => n = -1 → "negative"
     | _ -> "positive"
 getSign -1 // => "negative"
+match total with // => "large"
+| small when small < 10 -> "small" // =>
+| _ -> "large" // =>
 
 if total > 0 then // => "positive"
     "positive"
