@@ -72,7 +72,6 @@ export const DEMO_STATES: Record<string, DemoState> = {
   'settings-large-font': { route: '/settings', prepare: setLargestFont },
   project: { route: '/project/shop' },
   'project-long-names': { route: '/project/long-names' },
-  'project-missing': { route: '/project/deleted' },
   editor: { route: SCRIPT_ROUTE },
   'editor-starting': { route: SCRIPT_ROUTE, engine: 'starting' },
   'editor-building': { route: SCRIPT_ROUTE, engine: 'silent' },

@@ -58,9 +58,10 @@ export function EditorLayout({ projectId }: { projectId: string }) {
   const isWatchOpen = useIsWatchOpen();
   const isWatchMinimized = useIsWatchMinimized(editor);
   const isDocsOpen = useDocsStore((state) => state.isOpen);
+  const isDocsFull = useDocsStore((state) => state.isFull);
   const mainWidthBesideDocs =
     useWindowDimensions().width - WIDE_DOCS_WIDTH - (sidebar?.isOpen ? metrics.sidebarWidth : 0);
-  const isDocsBesideCode = isDocsOpen && mainWidthBesideDocs >= MIN_CODE_WIDTH;
+  const isDocsBesideCode = isDocsOpen && (isDocsFull || isWatchOpen) && mainWidthBesideDocs >= MIN_CODE_WIDTH;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
