@@ -70,12 +70,21 @@ describe('an uncaught exception', () => {
     ['$"x is {x}."', 'x is 1.'],
     ['"No.", "Never."', 'No. Never.'],
     ['$"x is {x}.", $"Not {x + 1}."', 'x is 1. Not 2.'],
+    ['"No.", "x is {0}.", x', 'No. x is 1.'],
   ])('from an assertion with the message %s crashes at its line', async (messageArguments, expected) => {
     const { runState } = await runCSharp(
       `var x = 1;\nSystem.Diagnostics.Debug.Assert(x == 2, ${messageArguments});`,
     );
     expect(runState).toMatchObject({ state: 'crashed', error: `Assertion failed. ${expected}`, line: 2 });
   });
+
+  it.each(['Assert(false, "No.", "Never.")', 'Fail("No.", "Never.")'])(
+    'from Trace.%s crashes with both messages',
+    async (call) => {
+      const { runState } = await runCSharp(`System.Diagnostics.Trace.${call};`);
+      expect(runState).toMatchObject({ state: 'crashed', error: 'Assertion failed. No. Never.', line: 1 });
+    },
+  );
 });
 
 describe('infinite recursion', () => {

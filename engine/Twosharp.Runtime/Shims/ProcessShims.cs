@@ -117,6 +117,9 @@ public static class DebugShim
             Fail(ToStringAndClear(ref message), ToStringAndClear(ref detail));
     }
 
+    public static void Assert(bool condition, string? message, string detailFormat, object?[] arguments) =>
+        Assert(condition, message, string.Format(detailFormat, arguments));
+
     public static void Fail(string? message, string? detail) => Fail($"{message} {detail}");
 
     public static void Fail(string? message) =>
@@ -133,7 +136,12 @@ public static class TraceShim
 
     public static void Assert(bool condition, string? message) => DebugShim.Assert(condition, message);
 
+    public static void Assert(bool condition, string? message, string? detail) =>
+        DebugShim.Assert(condition, message, detail);
+
     public static void Fail(string? message) => DebugShim.Fail(message);
+
+    public static void Fail(string? message, string? detail) => DebugShim.Fail(message, detail);
 
     public static TraceListenerCollection GetListeners() => Run.Current.GetState<RunListeners>().Listeners;
 
