@@ -17,6 +17,8 @@ public sealed class RunnerWorkerService : IWorkerService
     private Dictionary<string, byte[]> nextDataFiles = [];
     private Func<string, string, byte[], Task<WorkerReply>>? handleWatchCall;
 
+    public RunnerWorkerService() => NestedLambdaBinder.Install();
+
     public Task<WorkerReply> HandleAsync(string method, string json, byte[] payload)
     {
         Run.BeginSlice();
