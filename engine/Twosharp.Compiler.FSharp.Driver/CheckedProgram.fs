@@ -80,6 +80,8 @@ type DependentFile
 
     member _.Results = unit.Results.Value
 
+    member _.Completions = unit.Completions
+
     member dependent.Emit(assemblyName: string) =
         if Diagnostics.hasErrors dependent.Diagnostics then
             {
@@ -135,11 +137,14 @@ type CheckedProgram internal (environment: BuildEnvironment, nodes: UnitNode lis
                 }
         ]
 
-    /// Returns the results of the region that holds `line`.
-    member _.GetResults(path: string, line: int) =
+    /// Returns the completion source of the region that holds `line`.
+    member _.GetCompletionSource(path: string, line: int) =
         (nodes
          |> List.findBack (fun node -> node.Source.Path = path && node.FirstLine <= line))
-            .Unit.Results.Value
+            .Unit.Completions
+
+    member program.GetResults(path: string, line: int) =
+        program.GetCompletionSource(path, line).Results
 
     /// Generates the program. The result also has the diagnostics of the check.
     member _.Emit(separatesLibrary: bool) =

@@ -34,8 +34,10 @@ type internal CheckedUnit =
         /// Later code in the file that mentions one of these names takes part in this unit's inference, as
         /// `square 1.5` does for `let square x = x * x`. The empty name stands for any later code.
         UnresolvedNames: string list
-        Results: Lazy<FSharpCheckFileResults>
+        Completions: CompletionSource
     }
+
+    member unit.Results = lazy unit.Completions.Results
 
     member unit.HasErrors =
         Diagnostics.hasErrors unit.InferenceDiagnostics
@@ -68,9 +70,9 @@ module internal CheckedUnit =
     let private createResults
         (environment: BuildEnvironment)
         (tree: ParsedInput)
-        (sink: TcResultsSinkImpl)
         signature
         (scope: TcEnv)
+        (sink: TcResultsSinkImpl)
         =
         FSharpCheckFileResults.Make(
             tree.FileName,
@@ -148,7 +150,7 @@ module internal CheckedUnit =
             InferenceDiagnostics = inferenceDiagnostics
             FinalDiagnostics = collector.TakeDiagnostics()
             UnresolvedNames = if needsRestOfFile then [ "" ] else unresolvedNames
-            Results = lazy createResults environment tree sink signature scope
+            Completions = CompletionSource(environment, sink, createResults environment tree signature scope)
         }
 
     /// Returns the state in which the declarations that follow `unit` in its module are checked. The compiler

@@ -28,6 +28,12 @@ let tryGetDefinition (symbol: FSharpSymbol) : obj option =
     | Item.ExnCase entity -> Some entity.Deref
     | Item.CtorGroup(_, constructor :: _) -> Some constructor.ApparentEnclosingTyconRef.Deref
     | Item.UnionCase(case, _) -> Some case.UnionCase
+    // An extension method heads the groups of many types, each of which adds its own overloads.
+    | Item.MethodGroup(methods = first :: others) when
+        first.IsExtensionMember
+        && not (List.forall (fun (other: MethInfo) -> other.IsExtensionMember) others)
+        ->
+        None
     | Item.MethodGroup(methods = ILMeth(_, method, _) :: _) when method.DeclaringTypeInst.IsEmpty ->
         Some method.RawMetadata
     | Item.Property(info = ILProp property :: _) when property.ILTypeInfo.TypeInstOfRawMetadata.IsEmpty ->

@@ -37,7 +37,7 @@ type FSharpCompiler() =
                 {
                     File = file
                     Position = WatchSource.getCursor source request
-                    LazyResults = lazy dependent.Results
+                    Completions = lazy dependent.Completions
                 }
 
             Completion.getCompletions cursor

@@ -61,6 +61,33 @@ describe('completion', () => {
     expect(labels).not.toContain('match');
   });
 
+  test('lists no keywords after the dot of a parenthesized expression', async () => {
+    const labels = await getLabels('(id "a").$$');
+    expect(labels).toContain('ToUpper');
+    expect(labels).not.toContain('match');
+  });
+
+  test("lists a namespace's types only while it is open", async () => {
+    expect(await getLabels('open System.Text\nlet value = S$$')).toContain('StringBuilder');
+    expect(await getLabels('let value = S$$')).not.toContain('StringBuilder');
+  });
+
+  test("describes the user's value where it shadows a library's", async () => {
+    expect((await getCompletion('let max = "a"\nlet value = m$$', 'max'))?.signature).toBe('max: string');
+  });
+
+  test('lists the extension methods of tuples and arrays only for those types', async () => {
+    expect(await getLabels('open System\nlet pair = 1, 2\npair.$$')).toContain('ToValueTuple');
+    expect(await getLabels('open System\nlet items = [| 1 |]\nitems.$$')).toContain('AsSpan');
+    expect(await getLabels('open System\nlet items = [ 1 ]\nitems.$$')).not.toContain('AsSpan');
+  });
+
+  test("prefers a type's own overload to an extension method of the same name", async () => {
+    await getCompletions('open System.Linq\nlet items = [ 1 ]\nitems.$$');
+    const item = await getCompletion('open System.Linq\nlet text = "a"\ntext.$$', 'Contains');
+    expect(item?.signature).toBe('Contains(value: string): bool');
+  });
+
   test('lists the members of an expression with its type arguments', async () => {
     expect((await getCompletion('(ResizeArray<int>()).$$', 'Add'))?.signature).toBe('Add(item: int): unit');
     expect((await getCompletion('(ResizeArray<bool>()).$$', 'Add'))?.signature).toBe('Add(item: bool): unit');

@@ -7,6 +7,7 @@ open FSharp.Compiler.CodeAnalysis
 open FSharp.Compiler.EditorServices
 open FSharp.Compiler.Symbols
 open FSharp.Compiler.Syntax
+open FSharp.Compiler.Text
 open FSharp.Compiler.Tokenization
 open Twosharp.Compiler.FSharp
 open Twosharp.Compiler.FSharp.Driver
@@ -126,6 +127,17 @@ let private isInText (cursor: Cursor) =
     | Some _ -> false
     | None -> line.Start <> SourceTokens.InCode
 
+/// Returns the position at which the compiler looks up the scope for a completion at the cursor.
+let private getScopePosition (cursor: Cursor) =
+    let column = cursor.Position.Column
+
+    if column >= cursor.LineText.Length then
+        cursor.Position
+    elif cursor.LineText[column] = '.' then
+        Position.mkPos cursor.Position.Line (column + 1)
+    else
+        Position.mkPos cursor.Position.Line (max 0 (column - 1))
+
 let private listItems (cursor: Cursor) =
     let name =
         QuickParse.GetPartialLongNameEx(cursor.LineText, cursor.Position.Column - 1)
@@ -133,19 +145,37 @@ let private listItems (cursor: Cursor) =
     let context =
         ParsedInput.TryGetCompletionContext(cursor.Position, cursor.File.Tree, cursor.LineText)
 
+    let isQualified =
+        name.LastDotPos.IsSome
+        || not name.QualifyingIdents.IsEmpty
+        || ParsedInput.TryFindExpressionASTLeftOfDotLeftOfCursor(cursor.Position, cursor.File.Tree).IsSome
+
+    // The compiler has rules of its own for the position after a dot and for type parameters.
+    let listsWholeScope =
+        context.IsNone
+        && not isQualified
+        && not (cursor.LineText.Substring(0, cursor.Position.Column).TrimEnd().EndsWith '.')
+        && not (name.PartialIdent.StartsWith '\'')
+
+    let symbols =
+        if listsWholeScope then
+            cursor.Completions.Value.ListNamesInScope(getScopePosition cursor)
+        else
+            cursor.Completions.Value.PrepareMemberLists cursor.Position.Line
+
+            cursor.Results.GetDeclarationListSymbols(
+                Some(cursor.File.GetParseResults()),
+                cursor.Position.Line,
+                cursor.LineText,
+                name
+            )
+            |> List.map (fun (uses: FSharpSymbolUse list) -> uses.Head.Symbol)
+
     let items =
-        cursor.Results.GetDeclarationListSymbols(
-            Some(cursor.File.GetParseResults()),
-            cursor.Position.Line,
-            cursor.LineText,
-            name
-        )
-        |> List.map (fun (uses: FSharpSymbolUse list) -> uses.Head.Symbol)
+        symbols
         |> List.filter (fun symbol -> not (PrettyNaming.IsActivePatternName symbol.DisplayNameCore))
         |> List.map getItem
         |> List.distinctBy _.Label
-
-    let isQualified = name.LastDotPos.IsSome || not name.QualifyingIdents.IsEmpty
 
     match context with
     | Some CompletionContext.AttributeApplication -> List.map removeAttributeSuffix items

@@ -13,12 +13,12 @@ type Cursor =
     {
         File: ParsedFile
         Position: pos
-        LazyResults: Lazy<FSharpCheckFileResults>
+        Completions: Lazy<CompletionSource>
     }
 
     member cursor.LineText = cursor.File.GetLine cursor.Position.Line
 
-    member cursor.Results = cursor.LazyResults.Value
+    member cursor.Results = cursor.Completions.Value.Results
 
 /// Parses and checks as much of a request's program as a language service needs.
 type EditorContext(loader: ProgramLoader, workspace: Workspace) =
@@ -41,7 +41,8 @@ type EditorContext(loader: ProgramLoader, workspace: Workspace) =
         {
             File = file
             Position = Position.mkPos line (Math.Clamp(request.Column - 1, 0, (file.GetLine line).Length))
-            LazyResults = lazy workspace.CheckForEditor(program, lastLine).GetResults(file.Path, line)
+            Completions =
+                lazy workspace.CheckForEditor(program, lastLine).GetCompletionSource(file.Path, line)
         }
 
     /// For requests during typing: the code after the cursor's declaration is not checked.
