@@ -12,7 +12,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
   retries: process.env.CI ? 1 : 0,
-  workers: '50%',
+  workers: 2,
   reporter: 'list',
   use: {
     baseURL: externalBaseUrl ?? `http://localhost:${PORT}`,

@@ -5,7 +5,7 @@ const slowSuite = { testTimeout: 120_000, hookTimeout: 300_000 };
 
 export default defineConfig({
   test: {
-    maxWorkers: '50%',
+    maxWorkers: 2,
     projects: [
       { test: { name: 'unit', include: ['{packages,scripts}/**/*.test.ts'], testTimeout: 30_000 } },
       { test: { name: 'engine', include: ['tests/engine/**/*.test.ts'], ...slowSuite } },
