@@ -1,7 +1,6 @@
 // Lists the third-party components that the app contains, with their licence texts, for Settings.
 import { existsSync } from 'node:fs';
 import { readdir, readFile } from 'node:fs/promises';
-import { homedir } from 'node:os';
 import path from 'node:path';
 import { glob } from 'tinyglobby';
 
@@ -21,7 +20,7 @@ interface PackageManifest {
   dependencies?: Record<string, string>;
 }
 
-const NUGET_DIRECTORY = process.env.NUGET_PACKAGES ?? path.join(homedir(), '.nuget/packages');
+const NUGET_DIRECTORY = path.join(REPOSITORY_ROOT, 'node_modules/.cache/nuget');
 const BUILD_TIME_PROJECTS = ['engine/Twosharp.SymbolExport'];
 const RUNTIME_PACKAGE_ID = 'microsoft.netcore.app.runtime.mono.browser-wasm';
 
