@@ -25,7 +25,7 @@ internal sealed class ManifestBuilder(
     public int AddSite(SourceLocation location, RecordingSite site)
     {
         var key =
-            $"{location.DocumentIndex}:{location.Line}:{(int)site.Kind}:{(int)site.TypeCode}:{site.Label}";
+            $"{location.DocumentIndex}:{location.Line}:{(int)site.Kind}:{(int)site.TypeCode}:{site.IsInLambda}:{site.Label}";
         if (siteIndexes.TryGetValue(key, out var index))
             return index;
         sites.Add(site with { LocationIndex = locations.Count });

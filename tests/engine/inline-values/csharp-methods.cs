@@ -2,6 +2,8 @@ class Program
 {
     static int Fibonacci(int n) => n < 2 ? n : Fibonacci(n - 1) + Fibonacci(n - 2); // => n = 10, 9, 8 … 0 (177×) → 1, 0, 1 … 55 (177×)
 
+    static bool HasOnlyDigits(string text) => text.All(letter => char.IsDigit(letter)); // => text = "12a" → false
+
     static T Identity<T>(T value) // => value = 1, "two"
     {
         return value; // => → 1, "two"
@@ -35,6 +37,7 @@ class Program
     static async Task Main()
     {
         var tenth = Fibonacci(10); // => 55
+        HasOnlyDigits("12a"); // => false
         Identity(1); // => 1
         Identity("two"); // => "two"
         var squares = GetSquares(3).ToArray(); // => [0, 1, 4]
