@@ -22,10 +22,11 @@ internal sealed class ManifestBuilder(
     public TypeDefinition? ScriptClass => EntryPoint is { IsStatic: false } ? EntryPoint.DeclaringType : null;
 
     /// <summary>Returns the index of a site. Sites of one line that are otherwise equal are one site.</summary>
-    public int AddSite(SourceLocation location, RecordingSite site)
+    /// <param name="lambdaName">Tells apart the lambdas of one line. Empty outside a lambda.</param>
+    public int AddSite(SourceLocation location, RecordingSite site, string lambdaName)
     {
         var key =
-            $"{location.DocumentIndex}:{location.Line}:{(int)site.Kind}:{(int)site.TypeCode}:{site.IsInLambda}:{site.Label}";
+            $"{location.DocumentIndex}:{location.Line}:{(int)site.Kind}:{(int)site.TypeCode}:{lambdaName}:{site.Label}";
         if (siteIndexes.TryGetValue(key, out var index))
             return index;
         sites.Add(site with { LocationIndex = locations.Count });

@@ -112,7 +112,7 @@ internal sealed class RecorderInserter
         var isFloat = typeCode is TypeCode.Single or TypeCode.Double;
         if (typeCode != TypeCode.Object)
             recorder.Add(Instruction.Create(isFloat ? OpCodes.Conv_R8 : OpCodes.Conv_I8));
-        var siteIndex = manifest.AddSite(observation.Location, site);
+        var siteIndex = manifest.AddSite(observation.Location, site, isLambda ? code.Method.Name : "");
         if (
             typeCode != TypeCode.Object
             && observation.Placement != Placement.Prologue
