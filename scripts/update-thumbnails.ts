@@ -6,7 +6,7 @@ import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
-import { REPOSITORY_ROOT } from './assets/generated-file';
+import { ROOT_DIRECTORY } from './support/root-directory';
 import { getThumbnailPath, readExamples } from './assets/read-examples';
 import { findChromium } from './find-chromium';
 
@@ -43,7 +43,7 @@ const CROPS: Record<string, Crop> = {
 const browser = await chromium.launch({ executablePath: findChromium() });
 const page = await browser.newPage({ viewport: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE } });
 for (const { name } of await readExamples()) {
-  const screenshotPath = path.join(REPOSITORY_ROOT, `screenshots/play-${name}/390-dark.png`);
+  const screenshotPath = path.join(ROOT_DIRECTORY, `screenshots/play-${name}/390-dark.png`);
   if (!existsSync(screenshotPath)) continue;
   const [centerX, centerY, side] = CROPS[name] ?? DEFAULT_CROP;
   const transform = `scale(${THUMBNAIL_SIZE / side}) translate(${side / 2 - centerX}px, ${side / 2 - centerY}px)`;

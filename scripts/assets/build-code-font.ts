@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import subsetFont from 'subset-font';
 
-import { writeGeneratedFile } from './generated-file';
+import { writeGeneratedFile } from '../support/generated-file';
 
 const SOURCE_URL = import.meta
   .resolve('@expo-google-fonts/jetbrains-mono/400Regular/JetBrainsMono_400Regular.ttf');

@@ -6,7 +6,7 @@ import { FRAMEWORK_NAMES } from '@twosharp/protocol';
 
 import { getAssemblyPath } from '../../packages/engine-host/src/engine-manifest';
 import { ENGINE_DIRECTORY } from '../../packages/engine-host/src/node/engine-paths';
-import { writeGeneratedJson } from './generated-file';
+import { writeGeneratedJson } from '../support/generated-file';
 
 /** The frameworks' public types derive from types in these. */
 const BASE_ASSEMBLY_NAMES = ['Twosharp.Hosting', 'Twosharp.Scenes'];

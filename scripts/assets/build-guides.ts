@@ -1,11 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { REPOSITORY_ROOT, writeGeneratedJson } from './generated-file';
+import { writeGeneratedJson } from '../support/generated-file';
+import { ROOT_DIRECTORY } from '../support/root-directory';
 
 /** Each `##` heading starts a chapter, whose first paragraph describes it in the list. */
 async function readChapters(language: string) {
-  const guide = await readFile(path.join(REPOSITORY_ROOT, `apps/mobile/guides/${language}.md`), 'utf8');
+  const guide = await readFile(path.join(ROOT_DIRECTORY, `apps/mobile/guides/${language}.md`), 'utf8');
   const [, ...chapters] = guide.split(/^## /m);
   return chapters.map((chapter) => {
     const [title = '', description = '', ...paragraphs] = chapter.trim().split(/\r?\n\r?\n/);

@@ -4,7 +4,8 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { glob } from 'tinyglobby';
 
-import { REPOSITORY_ROOT, writeGeneratedJson } from './generated-file';
+import { writeGeneratedJson } from '../support/generated-file';
+import { ROOT_DIRECTORY } from '../support/root-directory';
 
 interface Component {
   name: string;
@@ -20,7 +21,7 @@ interface PackageManifest {
   dependencies?: Record<string, string>;
 }
 
-const NUGET_DIRECTORY = path.join(REPOSITORY_ROOT, 'node_modules/.cache/nuget');
+const NUGET_DIRECTORY = path.join(ROOT_DIRECTORY, 'node_modules/.cache/nuget');
 const BUILD_TIME_PROJECTS = ['engine/Twosharp.SymbolExport'];
 const RUNTIME_PACKAGE_ID = 'microsoft.netcore.app.runtime.mono.browser-wasm';
 
@@ -76,7 +77,7 @@ function resolvePackageDirectory(name: string, fromDirectory: string): string | 
 
 async function collectNpmComponents(): Promise<Component[]> {
   const workspaceDirectories = await glob(['apps/mobile', 'packages/*'], {
-    cwd: REPOSITORY_ROOT,
+    cwd: ROOT_DIRECTORY,
     absolute: true,
     onlyDirectories: true,
     expandDirectories: false,
@@ -118,7 +119,7 @@ async function collectNuGetComponents(): Promise<Component[]> {
     packagePaths.sort().map((packagePath) => packagePath.split('/') as [string, string]),
   );
   for (const lockPath of await glob('engine/*/packages.lock.json', {
-    cwd: REPOSITORY_ROOT,
+    cwd: ROOT_DIRECTORY,
     absolute: true,
     ignore: BUILD_TIME_PROJECTS,
   })) {

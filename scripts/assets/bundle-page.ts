@@ -1,6 +1,7 @@
 import { build } from 'esbuild';
 
-import { REPOSITORY_ROOT, writeGeneratedJson } from './generated-file';
+import { writeGeneratedJson } from '../support/generated-file';
+import { ROOT_DIRECTORY } from '../support/root-directory';
 
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; script-src 'unsafe-inline'; style-src 'unsafe-inline'; img-src data: blob:; font-src data:";
@@ -11,7 +12,7 @@ const CONTENT_SECURITY_POLICY =
  */
 export async function bundlePage(entryPoint: string, outputPath: string): Promise<void> {
   const { outputFiles } = await build({
-    absWorkingDir: REPOSITORY_ROOT,
+    absWorkingDir: ROOT_DIRECTORY,
     entryPoints: [entryPoint],
     outdir: 'page',
     write: false,

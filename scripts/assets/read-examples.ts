@@ -6,9 +6,9 @@ import { getPathLanguage, type ProgramFile } from '@twosharp/protocol/program';
 import { glob } from 'tinyglobby';
 
 import { type Example, EXAMPLE_CATEGORIES } from '../../apps/mobile/src/features/examples/example';
-import { REPOSITORY_ROOT } from './generated-file';
+import { ROOT_DIRECTORY } from '../support/root-directory';
 
-const EXAMPLES_DIRECTORY = path.join(REPOSITORY_ROOT, 'examples');
+const EXAMPLES_DIRECTORY = path.join(ROOT_DIRECTORY, 'examples');
 
 export const getThumbnailPath = (name: string) => path.join(EXAMPLES_DIRECTORY, 'thumbnails', `${name}.jpg`);
 

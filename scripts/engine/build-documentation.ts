@@ -1,9 +1,7 @@
-import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { cp, readFile, rm, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import { promisify } from 'node:util';
 
 import { parseXml } from '@rgrove/parse-xml';
 import { glob } from 'tinyglobby';
@@ -26,9 +24,11 @@ import {
   findElements,
   renderMember,
 } from '../../packages/engine-host/src/documentation/render-documentation';
+import { ROOT_DIRECTORY } from '../support/root-directory';
+import { runDotnet } from '../support/run-dotnet';
 import { createLibraryPart } from './dotnet-parts';
 import { addFSharpSymbols, type ExportedSymbols } from './documentation-symbols';
-import { computeKey, ensurePart, ROOT_DIRECTORY } from './part-cache';
+import { computeKey, ensurePart } from './part-cache';
 
 const EXPORT_TOOL_NAME = 'Twosharp.SymbolExport';
 const GENERATOR_SOURCES = [
@@ -50,7 +50,7 @@ async function exportSymbols(
   const projectPath = join(ROOT_DIRECTORY, 'engine', EXPORT_TOOL_NAME, `${EXPORT_TOOL_NAME}.csproj`);
   const toolDirectory = await ensurePart(await createLibraryPart('symbol-export', projectPath));
   const outputPath = join(outputDirectory, 'symbols.json');
-  await promisify(execFile)('dotnet', [
+  await runDotnet([
     join(toolDirectory, `${EXPORT_TOOL_NAME}.dll`),
     outputPath,
     standardLibraryDirectory,

@@ -4,6 +4,7 @@ import { dirname, join, relative } from 'node:path';
 import { languageSchema, type Language } from '@twosharp/protocol';
 
 import { ENGINE_DIRECTORY } from '../../packages/engine-host/src/node/engine-paths';
+import { ROOT_DIRECTORY } from '../support/root-directory';
 import { assembleEngine, listFiles, type EngineInputs } from './assemble-engine';
 import { buildDocumentation } from './build-documentation';
 import { bundleHost } from './bundle-host';
@@ -13,14 +14,7 @@ import {
   createTargetingPackPart,
   getProjectPath,
 } from './dotnet-parts';
-import {
-  computeKey,
-  ensurePart,
-  isPartCached,
-  ROOT_DIRECTORY,
-  runExclusively,
-  type Part,
-} from './part-cache';
+import { computeKey, ensurePart, isPartCached, runExclusively, type Part } from './part-cache';
 import { createSnapshotPart, type SnapshotInputs } from './snapshot-part';
 
 /** The libraries that programs compile against, by part name. */

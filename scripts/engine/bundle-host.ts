@@ -1,11 +1,10 @@
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 import { build, type BuildOptions } from 'esbuild';
 
 import { NODE_BUNDLE_DIRECTORY } from '../../packages/engine-host/src/node/engine-paths';
-import { ROOT_DIRECTORY } from './part-cache';
+import { writeGeneratedFile } from '../support/generated-file';
+import { ROOT_DIRECTORY } from '../support/root-directory';
 
-/** Writes only changed files, because another process may be starting a worker from them. */
 async function writeBundles(options: BuildOptions): Promise<void> {
   const { outputFiles } = await build({
     absWorkingDir: join(ROOT_DIRECTORY, 'packages/engine-host/src'),
@@ -14,12 +13,7 @@ async function writeBundles(options: BuildOptions): Promise<void> {
     ...options,
     write: false,
   });
-  for (const { path, contents } of outputFiles) {
-    const previousContents = await readFile(path).catch(() => null);
-    if (previousContents?.equals(contents)) continue;
-    await mkdir(dirname(path), { recursive: true });
-    await writeFile(path, contents);
-  }
+  for (const { path, contents } of outputFiles) await writeGeneratedFile(path, contents);
 }
 
 /** Bundles the engine host's TypeScript. This takes less time than deciding whether it is stale. */

@@ -1,30 +1,13 @@
-import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { cp, readFile, rm } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
-import { promisify } from 'node:util';
 import { glob } from 'tinyglobby';
 
-import { computeKey, ROOT_DIRECTORY, type Part } from './part-cache';
+import { ROOT_DIRECTORY } from '../support/root-directory';
+import { runDotnet } from '../support/run-dotnet';
+import { computeKey, type Part } from './part-cache';
 
 const SOLUTION_DIRECTORY = join(ROOT_DIRECTORY, 'engine');
-
-async function runDotnet(commandArguments: string[]): Promise<string> {
-  try {
-    const { stdout } = await promisify(execFile)('dotnet', commandArguments, {
-      cwd: ROOT_DIRECTORY,
-      env: { ...process.env, DOTNET_NOLOGO: '1', DOTNET_CLI_TELEMETRY_OPTOUT: '1' },
-    });
-    return stdout;
-  } catch (error) {
-    const { code, stdout, stderr } = error as { code: unknown; stdout: string; stderr: string };
-    throw new Error(
-      code === 'ENOENT'
-        ? 'The dotnet command was not found. Install the .NET SDK that global.json names.'
-        : `dotnet ${commandArguments.join(' ')} failed:\n${stdout}${stderr}`,
-    );
-  }
-}
 
 export function getProjectPath(projectName: string): string {
   const pathStem = join(SOLUTION_DIRECTORY, projectName, projectName);

@@ -2,10 +2,10 @@ import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readdir, readFile, rename, rm, stat, utimes } from 'node:fs/promises';
 import { join, relative } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { lock } from 'proper-lockfile';
 
-export const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+import { ROOT_DIRECTORY } from '../support/root-directory';
+
 const CACHE_DIRECTORY = join(ROOT_DIRECTORY, 'node_modules/.cache/twosharp');
 
 /** The number of versions of each part that the cache keeps. */

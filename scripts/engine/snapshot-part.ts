@@ -5,8 +5,9 @@ import { promisify } from 'node:util';
 import type { Language } from '@twosharp/protocol';
 import { glob } from 'tinyglobby';
 
+import { ROOT_DIRECTORY } from '../support/root-directory';
 import { assembleEngine, listFiles } from './assemble-engine';
-import { computeKey, ROOT_DIRECTORY, type Part } from './part-cache';
+import { computeKey, type Part } from './part-cache';
 
 const SCRIPT_PATH = join(ROOT_DIRECTORY, 'scripts/engine/take-snapshot.ts');
 

@@ -1,8 +1,6 @@
-import { execFile } from 'node:child_process';
 import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import { FRAMEWORK_NAMES } from '@twosharp/protocol';
 import { unzipSync } from 'fflate';
 import { glob } from 'tinyglobby';
@@ -19,19 +17,19 @@ import { createBlankDraft, instantiateDraft } from '../../apps/mobile/src/featur
 import * as edits from '../../apps/mobile/src/features/projects/model/edit-contents';
 import { createTextContent } from '../../apps/mobile/src/features/projects/model/file-content';
 import { createProgram } from '../../apps/mobile/src/features/projects/model/program';
+import { runDotnet } from '../../scripts/support/run-dotnet';
 import { createSharedEngine } from './support';
 
 const engine = createSharedEngine();
 const rootDirectory = await mkdtemp(path.join(tmpdir(), 'twosharp-round-trip-'));
 afterAll(() => rm(rootDirectory, { recursive: true, force: true }));
 
-async function runDotnet(directory: string, ...commandArguments: string[]) {
-  const env = { ...process.env, DOTNET_NOLOGO: '1', DOTNET_CLI_TELEMETRY_OPTOUT: '1', NuGetAudit: 'false' };
-  try {
-    return (await promisify(execFile)('dotnet', commandArguments, { cwd: directory, env })).stdout;
-  } catch (error) {
-    throw new Error(error.stdout + error.stderr);
-  }
+/** Runs `dotnet build` or `dotnet run` without the network, and leaves no build server behind. */
+function runBuildCommand(directory: string, ...commandArguments: string[]) {
+  return runDotnet([...commandArguments, '--disable-build-servers'], {
+    cwd: directory,
+    env: { NuGetAudit: 'false' },
+  });
 }
 
 /** Starts from a new project, as the app's screens do. The last of `files` replaces the entry file's text. */
@@ -84,7 +82,7 @@ test.each([
     createProject(`My ${language} app`, language, langVersion, files),
   );
 
-  expect(await runDotnet(directory, 'run', '--disable-build-servers')).toMatch(/^From two files\s*$/);
+  expect(await runBuildCommand(directory, 'run')).toMatch(/^From two files\s*$/);
 });
 
 test('a project that references the frameworks builds with dotnet build, and imports again unchanged', async () => {
@@ -97,9 +95,7 @@ test('a project that references the frameworks builds with dotnet build, and imp
     project.contents = edits.setFrameworkReference(project.contents, name, true);
   const { archive, directory } = await exportProject(project);
 
-  expect(await runDotnet(directory, 'build', '--disable-build-servers', '-warnaserror')).toContain(
-    'Frameworks.dll',
-  );
+  expect(await runBuildCommand(directory, 'build', '-warnaserror')).toContain('Frameworks.dll');
 
   const imported = await importProject(
     await openSource([{ path: 'Frameworks.zip', size: archive.length, read: async () => archive }]),
@@ -114,15 +110,8 @@ test.each([
 ])('a %s project made by dotnet new console imports and runs', async (language, expectedOutput) => {
   const directory = path.join(rootDirectory, `Template${language[0]}`);
   await runDotnet(
-    rootDirectory,
-    'new',
-    'console',
-    '--language',
-    language,
-    '--output',
-    directory,
-    '--no-restore',
-    '--no-update-check',
+    ['new', 'console', '--language', language, '--output', directory, '--no-restore', '--no-update-check'],
+    { cwd: rootDirectory },
   );
   const files = (await glob('**', { cwd: directory })).map((filePath) => ({
     path: filePath,

@@ -25,3 +25,23 @@ export const engineMessageSchema = z.discriminatedUnion('type', [
 ]);
 export type EngineMessage = z.infer<typeof engineMessageSchema>;
 export type MessageOf<Type extends EngineMessage['type']> = Extract<EngineMessage, { type: Type }>;
+
+/** The type of the reply to each language request. */
+export interface LanguageReplyTypes {
+  getCompletions: 'completions';
+  getSignatureHelp: 'signatureHelp';
+  getSymbol: 'symbol';
+  getReferences: 'references';
+  getRenameEdits: 'renameEdits';
+  getQuickFixes: 'quickFixes';
+  getSemanticTokens: 'semanticTokens';
+}
+
+/** The type of the reply to each request that has a `requestId`. */
+export interface ReplyTypes extends LanguageReplyTypes {
+  getDocumentation: 'documentation';
+  searchDocumentation: 'documentationResults';
+  refreshWatch: 'watchRefreshed';
+  getCallTargets: 'callTargets';
+  getWatchCompletions: 'completions';
+}

@@ -1,11 +1,11 @@
-import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { copyFile, mkdir, rename, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { promisify } from 'node:util';
 
 import { createTargetingPackPart } from '../../../scripts/engine/dotnet-parts';
-import { computeKey, ensurePart, ROOT_DIRECTORY } from '../../../scripts/engine/part-cache';
+import { computeKey, ensurePart } from '../../../scripts/engine/part-cache';
+import { ROOT_DIRECTORY } from '../../../scripts/support/root-directory';
+import { runDotnet } from '../../../scripts/support/run-dotnet';
 
 const CACHE_DIRECTORY = join(ROOT_DIRECTORY, 'node_modules/.cache/twosharp-desktop');
 const SCRIPT_PATH = join(import.meta.dirname, 'compile-programs.fsx');
@@ -14,16 +14,11 @@ const RUNTIME_CONFIG = JSON.stringify({
   runtimeOptions: { framework: { name: 'Microsoft.NETCore.App', version: '10.0.0' } },
 });
 
-async function runDotnet(commandArguments: string[], cwd: string, input = ''): Promise<string> {
-  // The runner's culture is en-US.
-  const env = { ...process.env, LANG: 'en_US.UTF-8', LC_ALL: 'en_US.UTF-8', DOTNET_NOLOGO: '1' };
-  const execution = promisify(execFile)('dotnet', commandArguments, { cwd, env });
-  execution.child.stdin?.end(input);
-  return (await execution).stdout;
-}
+/** The culture of the engine's runner. */
+const CULTURE_ENVIRONMENT = { LANG: 'en_US.UTF-8', LC_ALL: 'en_US.UTF-8' };
 
 async function findSdkDirectory(): Promise<string> {
-  const information = await runDotnet(['--info'], ROOT_DIRECTORY);
+  const information = await runDotnet(['--info'], { env: CULTURE_ENVIRONMENT });
   const directory = /Base Path:\s*(.+)/.exec(information)?.[1]?.trim();
   if (!directory) throw new Error(`dotnet --info names no SDK:\n${information}`);
   return directory;
@@ -52,7 +47,7 @@ export async function compileOnDesktop(sourcePaths: string[]): Promise<string[]>
       program.sourcePath,
       join(program.stagingDirectory, 'Program.dll'),
     ]);
-    await runDotnet(['fsi', libraryOption, SCRIPT_PATH, referenceDirectory, ...paths], ROOT_DIRECTORY);
+    await runDotnet(['fsi', libraryOption, SCRIPT_PATH, referenceDirectory, ...paths]);
     for (const { directory, stagingDirectory } of stalePrograms) {
       if (!existsSync(directory)) await rename(stagingDirectory, directory);
     }
@@ -62,5 +57,5 @@ export async function compileOnDesktop(sourcePaths: string[]): Promise<string[]>
 
 /** Returns the program's standard output. Rejects when its exit code is not 0. */
 export function runOnDesktop(assemblyPath: string, input: string): Promise<string> {
-  return runDotnet([assemblyPath], dirname(assemblyPath), input);
+  return runDotnet([assemblyPath], { cwd: dirname(assemblyPath), env: CULTURE_ENVIRONMENT, input });
 }

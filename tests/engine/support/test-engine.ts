@@ -3,6 +3,7 @@ import {
   engineMessageSchema,
   type EngineMessage,
   type EngineRequest,
+  type LanguageReplyTypes,
   type MessageOf,
 } from '@twosharp/protocol';
 
@@ -10,16 +11,6 @@ import { createNodePlatform } from '../../../packages/engine-host/src/node/node-
 import { isRunSettled } from '../../../packages/engine-host/src/run-progress';
 import { createProgram, extractCursor, type ProgramInput } from './programs';
 import { RunResult } from './run-result';
-
-interface ReplyTypes {
-  getCompletions: 'completions';
-  getSignatureHelp: 'signatureHelp';
-  getSymbol: 'symbol';
-  getReferences: 'references';
-  getRenameEdits: 'renameEdits';
-  getQuickFixes: 'quickFixes';
-  getSemanticTokens: 'semanticTokens';
-}
 
 /** The real engine under Node. It starts no worker before the first request, and needs no test framework. */
 export class TestEngine {
@@ -98,7 +89,11 @@ export class TestEngine {
   }
 
   /** Sends a language request for the position of `$$` in `program`, with any further `fields`. */
-  async request<Type extends keyof ReplyTypes>(type: Type, program: ProgramInput, fields: object = {}) {
+  async request<Type extends keyof LanguageReplyTypes>(
+    type: Type,
+    program: ProgramInput,
+    fields: object = {},
+  ) {
     const requestId = `request-${++this.requestCount}`;
     const pendingReply = this.waitUntil(
       (message) => 'requestId' in message && message.requestId === requestId,
@@ -106,7 +101,7 @@ export class TestEngine {
     void this.send({ type, requestId, ...extractCursor(createProgram(program)), ...fields } as EngineRequest);
     const reply = await pendingReply;
     if (reply.type === 'requestFailed') throw new Error(reply.error);
-    return reply as MessageOf<ReplyTypes[Type]>;
+    return reply as MessageOf<LanguageReplyTypes[Type]>;
   }
 
   dispose(): void {

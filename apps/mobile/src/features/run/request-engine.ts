@@ -1,31 +1,15 @@
 import {
   type EngineRequest,
   getPathLanguage,
+  type LanguageReplyTypes,
   type MessageOf,
   type Program,
+  type ReplyTypes,
   type RequestOf,
 } from '@twosharp/protocol';
 
 import { getWorkspaceStore } from '@/features/projects/workspace-store';
 import type { Services } from '@/services/services';
-
-interface LanguageReplyTypes {
-  getCompletions: 'completions';
-  getSignatureHelp: 'signatureHelp';
-  getSymbol: 'symbol';
-  getReferences: 'references';
-  getRenameEdits: 'renameEdits';
-  getQuickFixes: 'quickFixes';
-  getSemanticTokens: 'semanticTokens';
-}
-
-interface ReplyTypes extends LanguageReplyTypes {
-  getDocumentation: 'documentation';
-  searchDocumentation: 'documentationResults';
-  refreshWatch: 'watchRefreshed';
-  getCallTargets: 'callTargets';
-  getWatchCompletions: 'completions';
-}
 
 type RequestFields<Type extends keyof ReplyTypes> = Omit<RequestOf<Type>, 'type' | 'requestId'>;
 
