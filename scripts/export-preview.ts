@@ -4,7 +4,9 @@ import path from 'node:path';
 
 import sirv from 'sirv';
 
-const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '../apps/mobile/dev');
+import { ROOT_DIRECTORY } from './support/root-directory';
+
+const PROJECT_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/mobile/dev');
 
 /** Exports the dev entry as an optimised web build, and returns a listener that serves it. */
 export function exportPreview(): RequestListener {

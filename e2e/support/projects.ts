@@ -39,6 +39,19 @@ export async function writeStoredFiles(page: Page, records: [path: string, text:
   }, JSON.stringify(records));
 }
 
+/** Returns the text of every file in the preview's file store, by path. */
+export function readStoredFiles(page: Page): Promise<Record<string, string>> {
+  return page.evaluate(async () => {
+    const openRequest = indexedDB.open('twosharp');
+    await new Promise((resolve) => (openRequest.onsuccess = resolve));
+    const request = openRequest.result.transaction('files').objectStore('files').getAll();
+    await new Promise((resolve) => (request.onsuccess = resolve));
+    return Object.fromEntries(
+      request.result.flatMap(([path, bytes]) => (bytes ? [[path, new TextDecoder().decode(bytes)]] : [])),
+    );
+  });
+}
+
 /** Stores projects without starting the app, and returns their ids. */
 export async function seedProjects(page: Page, seeds: ProjectSeed[]): Promise<string[]> {
   const projects = seeds.map(({ name = 'Sample', files, ageMs = 0, ...options }) => {

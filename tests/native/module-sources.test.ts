@@ -6,7 +6,7 @@ import { parse, registerDynamicLanguage } from '@ast-grep/napi';
 import { globSync } from 'tinyglobby';
 import { describe, expect, it } from 'vitest';
 
-import { APP_DIRECTORY, MODULE_DIRECTORY } from './support';
+import { APP_DIRECTORY, LAUNCH_INTENTS_DIRECTORY, MODULE_DIRECTORY } from './support';
 
 registerDynamicLanguage({ '.kt': kotlin, '.swift': swift });
 
@@ -59,6 +59,10 @@ describe.each([
     const [policy] = readModuleFile('generated/engine/index.html').match(/default-src[^"]+/)!;
     expect(source).toContain(`"${policy}"`);
   });
+});
+
+it.each(globSync('**/*.kt', { cwd: LAUNCH_INTENTS_DIRECTORY }))('parses %s', (path) => {
+  expect(findSyntaxErrors('.kt', readFileSync(join(LAUNCH_INTENTS_DIRECTORY, path), 'utf8'))).toEqual([]);
 });
 
 it('packages no file that Android would drop or unpack', () => {

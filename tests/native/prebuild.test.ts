@@ -1,24 +1,31 @@
+import { existsSync } from 'node:fs';
 import { cp, readFile, rm, symlink } from 'node:fs/promises';
 import { join } from 'node:path';
 import plist from '@expo/plist';
 import { glob } from 'tinyglobby';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
-import { APP_DIRECTORY, createTemporaryDirectory, MODULE_DIRECTORY, runExpoCommand } from './support';
+import {
+  APP_DIRECTORY,
+  createTemporaryDirectory,
+  LAUNCH_INTENTS_DIRECTORY,
+  MODULE_DIRECTORY,
+  runExpoCommand,
+} from './support';
 
 let projectDirectory: string;
 
 const readProjectFile = (path: string) => readFile(join(projectDirectory, path), 'utf8');
 const listProjectFiles = (pattern: string) => glob(pattern, { cwd: projectDirectory });
 
-async function resolveEngineModule(platform: string) {
+async function resolveModule(name: string, platform: string) {
   const output = await runExpoCommand([
     'expo-modules-autolinking',
     'resolve',
     `--platform=${platform}`,
     '--json',
   ]);
-  return JSON.parse(output).modules.find(({ packageName }) => packageName === 'engine-host');
+  return JSON.parse(output).modules.find(({ packageName }) => packageName === name);
 }
 
 // Prebuild runs in a copy, so that it leaves a developer's own ios/ and android/ alone.
@@ -37,7 +44,7 @@ describe('iOS', () => {
   const readPlist = async (name: string) => plist.parse(await readProjectFile(`ios/Twosharp/${name}`));
 
   it('links the engine module', async () => {
-    expect(await resolveEngineModule('apple')).toMatchObject({
+    expect(await resolveModule('engine-host', 'apple')).toMatchObject({
       pods: [{ podName: 'EngineHost', podspecDir: MODULE_DIRECTORY }],
       modules: [{ class: 'EngineHostModule' }],
     });
@@ -94,7 +101,7 @@ describe('Android', () => {
   const readManifest = () => readProjectFile('android/app/src/main/AndroidManifest.xml');
 
   it('links the engine module', async () => {
-    expect(await resolveEngineModule('android')).toMatchObject({
+    expect(await resolveModule('engine-host', 'android')).toMatchObject({
       projects: [{ modules: [{ classifier: 'app.twosharp.enginehost.EngineHostModule' }] }],
     });
   });
@@ -119,6 +126,44 @@ describe('Android', () => {
     expect(manifest).toMatch(/android:configChanges="[^"]*orientation\|screenSize\|screenLayout/);
     expect(manifest).toContain('android:screenOrientation="unspecified"');
     expect(manifest).not.toContain('android:resizeableActivity="false"');
+  });
+
+  it('keeps its activity when a keyboard is connected', async () => {
+    const changes = /android:configChanges="([^"]+)"/.exec(await readManifest())[1].split('|');
+    expect(changes).toEqual(expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']));
+  });
+
+  describe('Health Connect’s privacy policy link', () => {
+    async function readRedirectSource() {
+      const [path] = await glob('**/PrivacyIntent.kt', { cwd: LAUNCH_INTENTS_DIRECTORY, absolute: true });
+      return readFile(path, 'utf8');
+    }
+
+    it.each([
+      [
+        'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE',
+        /<activity android:name="\.MainActivity".*?<\/activity>/s,
+      ],
+      [
+        'android.intent.action.VIEW_PERMISSION_USAGE',
+        /<activity-alias [^>]*targetActivity="\.MainActivity"[^>]*START_VIEW_PERMISSION_USAGE.*?HEALTH_PERMISSIONS/s,
+      ],
+    ])('sends %s to the main activity, which redirects it', async (action, elementPattern) => {
+      expect(elementPattern.exec(await readManifest())?.[0]).toContain(`<action android:name="${action}"/>`);
+      expect(await readRedirectSource()).toContain(`"${action}"`);
+    });
+
+    it('is redirected to a route of the app’s own scheme', async () => {
+      const [, scheme, route] = /PRIVACY_URL = "(\w+):\/\/(\w+)"/.exec(await readRedirectSource());
+      expect(await readManifest()).toContain(`<data android:scheme="${scheme}"/>`);
+      expect(existsSync(join(APP_DIRECTORY, `src/app/${route}.tsx`))).toBe(true);
+    });
+
+    it('has its listeners linked', async () => {
+      expect(await resolveModule('launch-intents', 'android')).toMatchObject({
+        projects: [{ packages: ['app.twosharp.launchintents.LaunchIntentsPackage'] }],
+      });
+    });
   });
 
   it('receives shared files', async () => {

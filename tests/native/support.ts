@@ -2,11 +2,13 @@ import { execFile } from 'node:child_process';
 import { mkdtemp } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 
-export const APP_DIRECTORY = fileURLToPath(new URL('../../apps/mobile', import.meta.url));
+import { ROOT_DIRECTORY } from '../../scripts/support/root-directory';
+
+export const APP_DIRECTORY = join(ROOT_DIRECTORY, 'apps/mobile');
 export const MODULE_DIRECTORY = join(APP_DIRECTORY, 'modules/engine-host');
+export const LAUNCH_INTENTS_DIRECTORY = join(APP_DIRECTORY, 'modules/launch-intents');
 
 export const createTemporaryDirectory = () => mkdtemp(join(tmpdir(), 'twosharp-'));
 

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -107,6 +108,12 @@ export function SettingsScreen() {
             icon="bug-outline"
             isOn={settings.crashReportingOptIn}
             onChange={(crashReportingOptIn) => update({ crashReportingOptIn })}
+          />
+          <Row
+            title="Privacy policy"
+            icon="shield-checkmark-outline"
+            hasChevron
+            onPress={() => router.push('/privacy')}
           />
         </Group>
         <Group heading="About">
