@@ -85,24 +85,47 @@ test.each([
   expect(await runBuildCommand(directory, 'run')).toMatch(/^From two files\s*$/);
 });
 
-test('a project that references the frameworks builds with dotnet build, and imports again unchanged', async () => {
-  const project = createProject('Frameworks', 'csharp', 'latest', {
-    'Program.cs': `Twosharp.UI.View label = new Twosharp.UI.Label("Hello");
+test.each([
+  [
+    'csharp',
+    {
+      'Program.cs': `Twosharp.UI.View label = new Twosharp.UI.Label("Hello");
       var scene = new Twosharp.Game2D.Scene(100, 100);
       Console.WriteLine((label, scene, new Twosharp.Drawing.Canvas(10, 10)));`,
-  });
-  for (const name of FRAMEWORK_NAMES)
-    project.contents = edits.setFrameworkReference(project.contents, name, true);
-  const { archive, directory } = await exportProject(project);
+    },
+  ],
+  [
+    'fsharp',
+    {
+      // The project's own targets must apply beside the generated ones.
+      'Directory.Build.targets':
+        '<Project><PropertyGroup><DefineConstants>OWN</DefineConstants></PropertyGroup></Project>',
+      'Program.fs': `open Twosharp.UI
+let button = Button("Hello")
+button.Clicked.Add(fun _ -> Twosharp.Devices.Health.GetStepsAsync(System.DateTime.Today, System.DateTime.Now) |> ignore)
+#if OWN
+let scenes = Twosharp.Game2D.Scene(100, 100), Twosharp.Game3D.Scene()
+#endif
+printfn "%A" (scenes, Twosharp.Drawing.Canvas(10, 10), Twosharp.NativeUI.DatePicker())`,
+    },
+  ],
+])(
+  'a %s project with the frameworks builds with dotnet build, and imports again unchanged',
+  async (language, files) => {
+    const project = createProject(`${language}Frameworks`, language, 'latest', files);
+    for (const name of FRAMEWORK_NAMES)
+      project.contents = edits.setFrameworkReference(project.contents, name, true);
+    const { archive, directory } = await exportProject(project);
 
-  expect(await runBuildCommand(directory, 'build', '-warnaserror')).toContain('Frameworks.dll');
+    expect(await runBuildCommand(directory, 'build', '-warnaserror')).toContain('Frameworks.dll');
 
-  const imported = await importProject(
-    await openSource([{ path: 'Frameworks.zip', size: archive.length, read: async () => archive }]),
-  );
-  expect(imported.report).toEqual({ skipped: [], warnings: [] });
-  expect(unzipSync(await createProjectArchive(imported.project))).toEqual(unzipSync(archive));
-});
+    const imported = await importProject(
+      await openSource([{ path: 'Frameworks.zip', size: archive.length, read: async () => archive }]),
+    );
+    expect(imported.report).toEqual({ skipped: [], warnings: [] });
+    expect(unzipSync(await createProjectArchive(imported.project))).toEqual(unzipSync(archive));
+  },
+);
 
 test.each([
   ['C#', 'Hello, World!\n'],

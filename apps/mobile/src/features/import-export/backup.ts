@@ -16,25 +16,45 @@ import type { ReportProgress, StoredProject } from '../projects/storage/project-
 import { createArchive, getProjectEntries } from './export-project';
 import { ImportError } from './import-source';
 import type { ImportSource } from './import-source';
-import { checkProjectXml, decodeFile } from './read-import';
+import { decodeFile } from './read-directory';
+import { checkProjectXml } from './read-import';
 
 const INDEX_FILE_NAME = 'twosharp-backup.json';
 
-/** Holds what the files of each project do not. */
-const indexSchema = z.array(
-  projectRecordSchema.omit({ id: true }).extend({
-    directory: z.string(),
-    scriptLangVersion: langVersionSchema,
-    paths: z.array(z.string()),
-  }),
-);
-const INDEX_FORMAT = { version: 1, schema: indexSchema };
+/** Holds what the projects' files do not. Their own features validate `watchEntries` and `settings`. */
+const indexSchema = z.object({
+  projects: z.array(
+    projectRecordSchema.omit({ id: true }).extend({
+      directory: z.string(),
+      scriptLangVersion: langVersionSchema,
+      paths: z.array(z.string()),
+      watchEntries: z.array(z.unknown()).default([]),
+    }),
+  ),
+  settings: z.record(z.string(), z.unknown()),
+});
+const INDEX_FORMAT = {
+  version: 2,
+  schema: indexSchema,
+  // Version 1 is the list of projects alone.
+  migrate: (projects: unknown) => ({ projects, settings: {} }),
+};
+
+export interface BackupProject extends StoredProject {
+  watchEntries: unknown[];
+}
+
+export interface Backup {
+  projects: { draft: ProjectDraft; watchEntries: unknown[] }[];
+  settings: Record<string, unknown>;
+}
 
 const BACKUP_LIMITS = `${MAX_ARCHIVE_ENTRY_COUNT} files and ${MAX_BACKUP_BYTES / MEGABYTE} MB, or ${MAX_ARCHIVE_BYTES / MEGABYTE} MB once compressed`;
 
 /** Throws instead of creating a backup that Import would refuse. */
 export async function createBackup(
-  projects: StoredProject[],
+  projects: BackupProject[],
+  settings: Backup['settings'],
   reportProgress?: ReportProgress,
 ): Promise<Uint8Array> {
   const allocateDirectory = createNameAllocator([INDEX_FILE_NAME]);
@@ -42,14 +62,18 @@ export async function createBackup(
     const name = toFileName(project.record.name);
     return { project, directory: allocateDirectory(isIgnoredDirectoryName(name) ? `${name}_` : name) };
   });
-  const index = items.map(({ project: { record, contents }, directory }) => ({
+  const records = items.map(({ project: { record, contents, watchEntries }, directory }) => ({
     ...record,
     directory,
     scriptLangVersion: contents.scriptLangVersion,
     paths: contents.files.map(({ path }) => path),
+    watchEntries,
   }));
   const entries = [
-    { path: INDEX_FILE_NAME, bytes: serializeDocument(INDEX_FORMAT, indexSchema.parse(index)) },
+    {
+      path: INDEX_FILE_NAME,
+      bytes: serializeDocument(INDEX_FORMAT, indexSchema.parse({ projects: records, settings })),
+    },
     ...items.flatMap(({ project, directory }) => getProjectEntries(project, directory)),
   ];
 
@@ -64,10 +88,7 @@ export function isBackup({ entries }: ImportSource): boolean {
   return entries.some(({ path }) => path === INDEX_FILE_NAME);
 }
 
-export async function readBackup(
-  source: ImportSource,
-  reportProgress?: ReportProgress,
-): Promise<ProjectDraft[]> {
+export async function readBackup(source: ImportSource, reportProgress?: ReportProgress): Promise<Backup> {
   const createError = (message: string) => new ImportError('This backup can’t be restored', message);
   if (source.entries.reduce((total, { size }) => total + size, 0) > MAX_BACKUP_BYTES) {
     throw createError(`A backup can hold ${BACKUP_LIMITS}.`);
@@ -90,17 +111,14 @@ export async function readBackup(
   } catch (error) {
     throw createError(`${INDEX_FILE_NAME}: ${(error as Error).message}`);
   }
-  return index.map(
-    ({ directory, paths, projectFileName, createdAt, updatedAt, lastOpenedAt, ...details }) => {
+  const projects = index.projects.map(
+    ({ directory, paths, projectFileName, watchEntries, createdAt, updatedAt, lastOpenedAt, ...details }) => {
       const readFile = (path: string) => decodeFile(path, takeBytes(joinPath(directory, path)));
       const projectFile = projectFileName === null ? null : readFile(projectFileName);
       if (projectFile) checkProjectXml(projectFile);
-      return {
-        ...details,
-        projectFile,
-        files: paths.map(readFile),
-        times: { createdAt, updatedAt, lastOpenedAt },
-      };
+      const times = { createdAt, updatedAt, lastOpenedAt };
+      return { draft: { ...details, projectFile, files: paths.map(readFile), times }, watchEntries };
     },
   );
+  return { projects, settings: index.settings };
 }

@@ -57,7 +57,7 @@ export function createProjectArchive(
 ): Promise<Uint8Array> {
   const directory = toFileName(project.record.name);
   const hasReferences = getProjectSettings(project.record, project.contents).references.length > 0;
-  const frameworkEntries = (hasReferences ? getFrameworkFiles(frameworkAssemblies) : []).map(
+  const frameworkEntries = (hasReferences ? getFrameworkFiles(project, frameworkAssemblies) : []).map(
     ({ path, bytes }) => ({
       path: `${directory}/${path}`,
       bytes,

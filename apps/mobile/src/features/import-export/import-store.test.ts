@@ -2,11 +2,14 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 
 import { getProjectsStore } from '@/features/projects/projects-store';
 import { getStorageStore } from '@/features/projects/storage/storage-store';
+import { getSettingsStore } from '@/features/settings/settings-store';
+import { entriesDocument } from '@/features/watch/watch-store';
 
 import { createTestServices } from '../../../test/create-test-services';
 import { createFaultyFileStore } from '../../../test/faulty-file-store';
+import { shareBackup } from './backup-actions';
 import { getImportStore } from './import-store';
-import { shareBackup, shareProject } from './share';
+import { shareProject } from './share';
 
 const PROJECT_XML = '<Project Sdk="Microsoft.NET.Sdk" />';
 const PNG_BYTES = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0, 13, 10, 255);
@@ -112,6 +115,16 @@ describe('rejections', () => {
 });
 
 describe('loose files', () => {
+  test('a second tap on Import leaves the open picker and its selection alone', async () => {
+    const app = createApp();
+    const step = app.pickFiles({ 'Main.cs': '' });
+    app.filePicker.pickFiles.mockRejectedValue(new Error('Different document picking in progress'));
+
+    getImportStore(app.services).getState().startImport();
+
+    expect(await step).toMatchObject({ type: 'chooseDestination', paths: ['Main.cs'] });
+  });
+
   test('a clash that differs in letter case is a clash, and each copy gets a free name', async () => {
     const app = createApp();
     const { id } = await app.createProject('App', { 'Main.cs': 'old', 'Main-1.cs': 'older' });
@@ -174,17 +187,33 @@ describe('projects', () => {
       'repo/src/Игра.CSPROJ':
         '<Project><ItemGroup><Compile Include="Уровень.cs;Gone.cs" /></ItemGroup></Project>',
       'repo/src/Уровень.cs': 'class Level {}',
-      'repo/src/App.config': '',
+      'repo/src/.env': '',
       'repo/src/bin/Debug/Copy.cs': '',
       '__MACOSX/repo/src/._Игра.CSPROJ': '',
     });
 
     const result = await app.pickFiles({ 'repo.zip': archive });
 
-    expect(result.skipped.map(({ path }) => path)).toEqual(['bin/', 'App.config']);
+    expect(result.skipped.map(({ path }) => path)).toEqual(['bin/', '.env']);
     expect(result.warnings).toEqual([expect.stringContaining('Gone.cs')]);
     expect(await app.readStoredProjects()).toEqual({
       Игра: { 'Directory.Build.props': '<Project />', 'Уровень.cs': 'class Level {}' },
+    });
+  });
+
+  test('files that only desktop tools use give way when the project is full', async () => {
+    const sources = Object.fromEntries(Array.from({ length: 1999 }, (_, index) => [`${index}.cs`, '']));
+
+    const result = await createApp().pickFiles({
+      'A.resx': '',
+      'B.resx': '',
+      'App.csproj': PROJECT_XML,
+      ...sources,
+    });
+
+    expect(result).toMatchObject({
+      type: 'result',
+      skipped: [{ path: 'B.resx', reason: 'No room left in the project' }],
     });
   });
 
@@ -207,6 +236,10 @@ describe('projects', () => {
       ),
       'App/Legacy.cs': Uint8Array.of(0x2f, 0x2f, 0xe9, 13, 10),
       'App/art/logo.PNG': PNG_BYTES,
+      'App/App.sln': toBytes('\uFEFF\r\nMicrosoft Visual Studio Solution File\r\n'),
+      'App/Properties/Strings.resx': toBytes('<root />'),
+      'App/app.ico': PNG_BYTES,
+      'App/.gitignore': toBytes('bin/\n'),
     };
     const { project } = await app.pickFiles({ 'App.zip': createZip(files) });
 
@@ -225,6 +258,81 @@ describe('backups', () => {
     await shareBackup(app.services);
     return { bytes: app.getSharedBytes(), projects: await app.readStoredProjects() };
   }
+
+  async function restoreBackup(bytes, app = createApp()) {
+    await app.pickFiles({ 'backup.zip': bytes });
+    await app.answer();
+    return app;
+  }
+
+  const getSettings = (app) => getSettingsStore(app.services).getState();
+
+  async function createSettingsBackup(settings) {
+    const app = createApp();
+    await getSettings(app).updateSettings(settings);
+    await app.createProject('App', { 'Main.csx': '' });
+    await shareBackup(app.services);
+    return app.getSharedBytes();
+  }
+
+  test('a restore gives each project its Watch entries', async () => {
+    const app = createApp();
+    const entries = [{ entryId: '1', kind: 'instance', expression: 'new Point(1, 2)', name: 'point' }];
+    await entriesDocument.write(
+      app.services,
+      (await app.createProject('Watched', { 'Main.csx': '' })).id,
+      entries,
+    );
+    await app.createProject('Other', { 'Main.csx': '' });
+    await shareBackup(app.services);
+
+    const { services } = await restoreBackup(app.getSharedBytes());
+
+    const restored = {};
+    for (const { id, name } of getProjectsStore(services).getState().projects)
+      restored[name] = await entriesDocument.read(services, id);
+    expect(restored).toEqual({ Watched: entries, Other: null });
+  });
+
+  test('a restore on a new device applies the settings, except consent', async () => {
+    const app = await restoreBackup(await createSettingsBackup({ fontSize: 20, crashReportingOptIn: true }));
+
+    expect(getSettings(app)).toMatchObject({ fontSize: 20, crashReportingOptIn: false });
+  });
+
+  test('a restore leaves settings that the user has changed', async () => {
+    const app = createApp();
+    await getSettings(app).updateSettings({ theme: 'light' });
+
+    await restoreBackup(await createSettingsBackup({ fontSize: 20 }), app);
+
+    expect(getSettings(app)).toMatchObject({ fontSize: 14, theme: 'light' });
+  });
+
+  test('a backup of version 1 is restored', async () => {
+    const project = {
+      name: 'Old',
+      language: 'csharp',
+      kind: 'script',
+      entryPath: 'Main.csx',
+      projectFileName: null,
+      createdAt: 1,
+      updatedAt: 2,
+      lastOpenedAt: 3,
+      directory: 'Old',
+      scriptLangVersion: '6',
+      paths: ['Main.csx'],
+    };
+
+    const app = await restoreBackup(
+      createZip({
+        'twosharp-backup.json': JSON.stringify({ version: 1, data: [project] }),
+        'Old/Main.csx': '1 + 1',
+      }),
+    );
+
+    expect(await app.readStoredProjects()).toEqual({ Old: { 'Main.csx': '1 + 1' } });
+  });
 
   test('a restore brings back every project or, after a failure at any step, none', async () => {
     const backup = await createBackup();

@@ -10,14 +10,15 @@ import type { ExternalFile } from '@/services/file-services';
 import { defineStore } from '@/state/define-store';
 
 import { isBackup, readBackup } from './backup';
+import { restoreSettings, restoreWatchEntries } from './backup-actions';
 import { ImportError, createFileSource } from './import-source';
 import type { ImportSource } from './import-source';
 import type { ImportStep, Question, ResultStep } from './import-steps';
 import { applyMerge, createDraftFromFiles, getMergedPaths, isDestinationFor, planMerge } from './merge-files';
 import type { Clash, ClashChoice } from './merge-files';
 import { createProgressReporter } from './progress';
+import type { ImportedFiles } from './read-directory';
 import { findProjectPaths, openSource, readLooseFiles, readProject, readProjectXml } from './read-import';
-import type { ImportedFiles } from './read-import';
 
 interface ImportState {
   /** Null while no import is in progress. */
@@ -37,6 +38,7 @@ export const [useImportStore, getImportStore] = defineStore<ImportState>((servic
   const workspaceStore = getWorkspaceStore(services);
   const { repository } = getStorageStore(services).getState();
   let importCount = 0;
+  let isPickerOpen = false;
 
   /** One import, from the picker to its result. Nothing is stored until every question is answered. */
   async function runImport(selection: Promise<ExternalFile[] | null>, destinationId?: string): Promise<void> {
@@ -74,11 +76,13 @@ export const [useImportStore, getImportStore] = defineStore<ImportState>((servic
     }
 
     async function restoreBackup(source: ImportSource): Promise<ResultStep> {
-      const drafts = await readBackup(source, showProgress('reading'));
+      const backup = await readBackup(source, showProgress('reading'));
+      const drafts = backup.projects.map(({ draft }) => draft);
       await askQuestion<void>((answer) => ({ type: 'confirmRestore', projectCount: drafts.length, answer }));
-      await createProjects(drafts);
-      const message = `${formatCount(drafts.length, 'project')} added to your list.`;
-      return { type: 'result', title: 'Backup restored', message, skipped: [], warnings: [] };
+      const warnings = await restoreWatchEntries(services, backup, await createProjects(drafts));
+      const settingsNote = restoreSettings(services, backup) ? ' Your settings are back too.' : '';
+      const message = `${formatCount(drafts.length, 'project')} added to your list.${settingsNote}`;
+      return { type: 'result', title: 'Backup restored', message, skipped: [], warnings };
     }
 
     /** A picked file gives no access to its siblings, so the user also picks the directory that holds it. */
@@ -191,7 +195,13 @@ export const [useImportStore, getImportStore] = defineStore<ImportState>((servic
 
   return {
     step: null,
-    startImport: (destinationId) => void runImport(services.filePicker.pickFiles(), destinationId),
+    startImport(destinationId) {
+      // A second tap can land before the picker covers the screen, and the system would refuse its request.
+      if (isPickerOpen) return;
+      isPickerOpen = true;
+      const selection = services.filePicker.pickFiles().finally(() => (isPickerOpen = false));
+      void runImport(selection, destinationId);
+    },
     importIncomingFile: (file) => void runImport(Promise.all([file])),
     closeImport() {
       if (get().step?.type === 'storing') return;

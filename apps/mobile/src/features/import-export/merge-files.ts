@@ -6,8 +6,8 @@ import type { ProjectType } from '../projects/model/program';
 import type { FileDraft, ProjectContents, ProjectDraft } from '../projects/model/project';
 import { createEntryFile } from '../projects/model/templates';
 import type { SkippedFile } from './import-source';
-import { checkProjectSize } from './read-import';
-import type { ImportedFiles } from './read-import';
+import { checkProjectSize } from './read-directory';
+import type { ImportedFiles } from './read-directory';
 
 export interface Clash {
   file: FileDraft;

@@ -7,15 +7,14 @@ import type { StoredProject } from '@/features/projects/storage/project-reposito
 import { getStorageStore } from '@/features/projects/storage/storage-store';
 import type { Services } from '@/services/services';
 
-import { createBackup } from './backup';
 import { createProjectArchive } from './export-project';
 import { createProgressReporter } from './progress';
 
-function shareBytes(services: Services, name: string, bytes: Uint8Array): Promise<void> {
+export function shareBytes(services: Services, name: string, bytes: Uint8Array): Promise<void> {
   return services.shareFile({ name, mimeType: getMimeType(name), bytes });
 }
 
-async function readProject(services: Services, record: ProjectRecord): Promise<StoredProject> {
+export async function readStoredProject(services: Services, record: ProjectRecord): Promise<StoredProject> {
   return { record, contents: await getStorageStore(services).getState().repository.read(record) };
 }
 
@@ -29,26 +28,11 @@ export async function shareProject(services: Services, projectId: string): Promi
     .getState()
     .projects.find(({ id }) => id === projectId);
   if (!record) throw new Error('This project no longer exists.');
-  const project = await readProject(services, record);
+  const project = await readStoredProject(services, record);
   const [file, ...otherFiles] = project.contents.files;
   const name = toFileName(record.name);
   if (record.kind === 'script' && file && otherFiles.length === 0) {
     return shareBytes(services, name + getExtension(file.path), encodeContent(file));
   }
   return shareBytes(services, `${name}.zip`, await createProjectArchive(project, createProgressReporter()));
-}
-
-export async function shareBackup(services: Services): Promise<void> {
-  const projects: StoredProject[] = [];
-  for (const record of getProjectsStore(services).getState().projects)
-    projects.push(await readProject(services, record));
-  const now = new Date();
-  const date = [now.getFullYear(), now.getMonth() + 1, now.getDate()].map((part) =>
-    String(part).padStart(2, '0'),
-  );
-  return shareBytes(
-    services,
-    `Twosharp backup ${date.join('-')}.zip`,
-    await createBackup(projects, createProgressReporter()),
-  );
 }

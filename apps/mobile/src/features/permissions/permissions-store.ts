@@ -45,6 +45,7 @@ export function isSameRequest(first: PermissionRequest, second: PermissionReques
 
 export const [usePermissionsStore, getPermissionsStore] = defineStore<PermissionsState>(
   (services) => (set, get, store) => {
+    const projectsStore = getProjectsStore(services);
     const loading = decisionsDocument.read(services).then((decisions) => set({ decisions: decisions ?? [] }));
 
     const findDecision = (request: PermissionRequest) =>
@@ -62,12 +63,26 @@ export const [usePermissionsStore, getPermissionsStore] = defineStore<Permission
       });
     }
 
-    function removeDeletedProjects(decisions: readonly Decision[]): Decision[] {
-      const { status, projects } = getProjectsStore(services).getState();
-      return decisions.filter(
-        ({ projectId }) => status !== 'ready' || projects.some(({ id }) => id === projectId),
-      );
+    async function saveDecisions(): Promise<void> {
+      const saveError = await decisionsDocument
+        .write(services, [...get().decisions])
+        .then(() => null, getErrorMessage);
+      set({ saveError });
     }
+
+    function deleteOrphanedDecisions(): void {
+      const { status, projects } = projectsStore.getState();
+      if (status !== 'ready') return;
+      const decisions = get().decisions.filter(({ projectId }) =>
+        projects.some(({ id }) => id === projectId),
+      );
+      if (decisions.length === get().decisions.length) return;
+      set({ decisions });
+      void saveDecisions();
+    }
+
+    void loading.then(deleteOrphanedDecisions);
+    projectsStore.subscribe(deleteOrphanedDecisions);
 
     return {
       decisions: [],
@@ -89,10 +104,7 @@ export const [usePermissionsStore, getPermissionsStore] = defineStore<Permission
           decisions: [...get().decisions.filter((other) => !isSameRequest(other, decision)), decision],
           requests: get().requests.filter((request) => !isSameRequest(request, decision)),
         });
-        const saveError = await decisionsDocument
-          .write(services, removeDeletedProjects(get().decisions))
-          .then(() => null, getErrorMessage);
-        set({ saveError });
+        await saveDecisions();
       },
       cancelRequests: () => set({ requests: [] }),
       setSheetProject: (sheetProjectId) => set({ sheetProjectId }),

@@ -1,10 +1,11 @@
 import { Image, ScrollView, View } from 'react-native';
 
+import { EmptyState } from '@/components/empty-state';
 import { Text } from '@/components/text';
 import { createStyles, radius } from '@/theme';
 
 import { getChangedRange } from './model/changed-range';
-import { getMimeType } from './model/paths';
+import { getMimeType, isUnusedFile } from './model/paths';
 import type { FileDraft } from './model/project';
 
 const MAX_LINE_COUNT = 400;
@@ -18,6 +19,15 @@ interface FilePreviewProps {
 
 export function FilePreview({ file, currentText }: FilePreviewProps) {
   const styles = useStyles();
+  if (file.encoding === 'base64' && isUnusedFile(file.path)) {
+    return (
+      <EmptyState
+        icon="document-outline"
+        title="No preview"
+        message="Twosharp doesn’t use this file. It stays in the project, and is part of an export."
+      />
+    );
+  }
   if (file.encoding === 'base64') {
     const uri = `data:${getMimeType(file.path)};base64,${file.content}`;
     return (

@@ -11,7 +11,7 @@ import { Header, Screen } from '@/components/screen';
 import { SegmentedControl } from '@/components/segmented-control';
 import { Stepper } from '@/components/stepper';
 import { useImportStore } from '@/features/import-export/import-store';
-import { shareBackup } from '@/features/import-export/share';
+import { shareBackup } from '@/features/import-export/backup-actions';
 import { PermissionSettings } from '@/features/permissions/permission-settings';
 import { useHomeBottomInset } from '@/features/projects/home/home-layout-metrics';
 import { useProjectsStore } from '@/features/projects/projects-store';
@@ -140,7 +140,7 @@ function BackupSettings() {
     <>
       <Group
         heading="Backup"
-        footer="A backup is one zip with the files of every project, which any computer can open."
+        footer="A backup is one zip with every project and your settings. Any computer can open it."
       >
         <Row
           title="Back up all projects"

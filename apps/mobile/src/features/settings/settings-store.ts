@@ -8,7 +8,7 @@ export const FONT_SIZE_RANGE = { minimum: 10, maximum: 28, step: 1 };
 export const DEBOUNCE_RANGE = { minimum: 200, maximum: 2000, step: 100 };
 
 /** A field that is missing or invalid takes its default, and leaves the others as they are. */
-const settingsSchema = z.object({
+export const settingsSchema = z.object({
   fontSize: z.int().min(FONT_SIZE_RANGE.minimum).max(FONT_SIZE_RANGE.maximum).catch(14),
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
   debounceMs: z.int().min(DEBOUNCE_RANGE.minimum).max(DEBOUNCE_RANGE.maximum).catch(400),

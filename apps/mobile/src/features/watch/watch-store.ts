@@ -19,7 +19,7 @@ import { findChangedPaths } from './tree/changed-paths';
 
 export const MAX_ENTRY_COUNT = 100;
 
-const watchEntrySchema = z.object({
+export const watchEntrySchema = z.object({
   entryId: z.string(),
   kind: watchKindSchema,
   expression: z.string(),
@@ -29,7 +29,7 @@ const watchEntrySchema = z.object({
 export type WatchEntry = z.infer<typeof watchEntrySchema>;
 
 // Results are never stored: they are evaluated again, and they may hold health data.
-const entriesDocument = defineProjectDocument({
+export const entriesDocument = defineProjectDocument({
   name: 'watch',
   label: 'Watch entries',
   version: 1,

@@ -4,7 +4,7 @@ import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
 import { z } from 'zod';
 
 export const fileContentSchema = z.object({
-  /** Text with `\n` line endings and no byte order mark, or the bytes of an image in Base64. */
+  /** Text with `\n` line endings and no byte order mark, or the bytes of a binary file in Base64. */
   content: z.string(),
   encoding: z.enum(['utf-8', 'utf-16le', 'utf-16be', 'windows-1252', 'base64']),
   hasByteOrderMark: z.boolean(),

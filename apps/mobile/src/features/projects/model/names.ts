@@ -7,6 +7,7 @@ import {
   getExtension,
   getFileType,
   getSourceExtension,
+  isUnusedFile,
   isUsableIn,
   removeExtension,
 } from './paths';
@@ -15,6 +16,9 @@ import type { ProjectKind } from './project';
 // The rules are those of Windows, the strictest system that an exported project may be unpacked on.
 const FORBIDDEN_CHARACTERS = /[\u0000-\u001f<>:"\\|?*]/g;
 const RESERVED_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(\.|$)/i;
+
+/** Other names that start with a dot are tool data, or secrets such as `.env`. */
+const ALLOWED_DOT_FILE_NAME = /^\.(editorconfig|gitattributes|gitignore)$/;
 
 /** Tells whether a directory holds build output or tool data, which import skips. */
 export function isIgnoredDirectoryName(name: string): boolean {
@@ -65,7 +69,8 @@ export function getPathError(path: string): string | null {
   if (path.search(FORBIDDEN_CHARACTERS) >= 0) return 'A name can’t contain < > : " \\ | ? or *.';
   for (const segment of path.split('/')) {
     if (segment === '') return 'Put a name on both sides of each /.';
-    if (/^[. ]|[. ]$/.test(segment)) return 'A name can’t start or end with a dot or a space.';
+    if (/^[. ]|[. ]$/.test(segment) && !ALLOWED_DOT_FILE_NAME.test(segment))
+      return 'A name can’t start or end with a dot or a space.';
     if (RESERVED_NAME.test(segment)) return `Windows reserves the name “${segment}”.`;
   }
   const ignoredName = getDirectory(path).split('/').find(isIgnoredDirectoryName);
@@ -133,7 +138,7 @@ export function getFilePathError(
   if (error) return error;
   const previousExtension = previousPath === undefined ? null : getExtension(previousPath).toLowerCase();
   if (previousExtension === getExtension(path).toLowerCase()) return null;
-  if (previousPath !== undefined && getFileType(previousPath) === 'image') {
+  if (previousPath !== undefined && (getFileType(previousPath) === 'image' || isUnusedFile(previousPath))) {
     return `Keep the extension ${previousExtension}.`;
   }
   if (isUsableIn(path, project) && getFileType(path) !== 'image') return null;

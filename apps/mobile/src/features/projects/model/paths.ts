@@ -31,6 +31,12 @@ export function isDataFile(path: string): boolean {
   return fileType === 'text' || fileType === 'image';
 }
 
+/** Tells whether only desktop tools use the file, as with a `.resx` or `.sln`. A project keeps it for its export. */
+export function isUnusedFile(path: string): boolean {
+  const fileType = getFileType(path);
+  return fileType === null || fileType === 'archive';
+}
+
 /** Tells whether a project of this language and kind can compile or read the file. */
 export function isUsableIn(path: string, project: { language: Language; kind: ProjectKind }): boolean {
   return isDataFile(path) || isCompilableIn(path, project);
