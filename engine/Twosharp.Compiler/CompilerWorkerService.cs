@@ -7,6 +7,8 @@ namespace Twosharp.Compiler;
 /// <summary>Translates between the worker's JSON calls and a language's compiler.</summary>
 public class CompilerWorkerService(ILanguageCompiler compiler) : IWorkerService
 {
+    private readonly FileContents fileContents = new();
+
     public async Task<WorkerReply> HandleAsync(string method, string json, byte[] payload)
     {
         object? reply = method switch
@@ -41,9 +43,14 @@ public class CompilerWorkerService(ILanguageCompiler compiler) : IWorkerService
         return null;
     }
 
-    private static T Read<T>(string json) =>
-        (T?)JsonSerializer.Deserialize(json, typeof(T), ProtocolJson.Default)
-        ?? throw new JsonException($"Expected a {typeof(T).Name}, but the JSON is null.");
+    private T Read<T>(string json)
+    {
+        var request = (T?)JsonSerializer.Deserialize(json, typeof(T), ProtocolJson.Default)
+            ?? throw new JsonException($"Expected a {typeof(T).Name}, but the JSON is null.");
+        if (request is ProgramRequest program)
+            program.Files = fileContents.Restore(program.Files);
+        return request;
+    }
 
     private static string Write(object reply) =>
         JsonSerializer.Serialize(reply, reply.GetType(), ProtocolJson.Default);

@@ -2,7 +2,14 @@ namespace Twosharp.Compiler.Protocol;
 
 // These records mirror the schemas in packages/protocol, which document each field.
 
-public sealed record ProgramFile(string Path, string Content);
+public sealed record ProgramFile(string Path, string Content)
+{
+    /// <summary>On arrival, the length of the previous content's start that precedes <see cref="Content"/>.</summary>
+    public int PrefixLength { get; set; }
+
+    /// <summary>On arrival, the length of the previous content's end that follows <see cref="Content"/>.</summary>
+    public int SuffixLength { get; set; }
+}
 
 public sealed record CompilerOptions
 {

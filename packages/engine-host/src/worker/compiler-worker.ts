@@ -2,6 +2,7 @@ import type { Language } from '@twosharp/protocol';
 
 import type { WorkerScope } from '../platform';
 import { bootRuntime, type ServiceReply } from './boot-runtime';
+import { FileDeltaEncoder } from './file-deltas';
 
 /** The host sends the next call only after the reply to the previous one. */
 export interface CompilerCall {
@@ -23,10 +24,14 @@ export async function runCompilerWorker(
     onEvent: (json) => scope.postMessage({ type: 'event', json }),
   });
   scope.postMessage({ type: 'ready', isRestored: runtime.isRestored });
+  const deltas = new FileDeltaEncoder();
   scope.onMessage(({ method, json }) => {
-    runtime.call(method, json).then(
+    runtime.call(method, deltas.encodeRequest(json)).then(
       (reply) => scope.postMessage({ type: 'reply', reply, heapSize: runtime.getHeapSize() }),
-      (error) => scope.postMessage({ type: 'failure', error: String(error) }),
+      (error) => {
+        deltas.reset();
+        scope.postMessage({ type: 'failure', error: String(error) });
+      },
     );
   });
 }
