@@ -1,25 +1,33 @@
-using System.Buffers.Binary;
-using System.Reflection.Metadata;
-using System.Reflection.Metadata.Ecma335;
-using System.Reflection.PortableExecutable;
+using System.Globalization;
 using Mono.Cecil;
 using Mono.Cecil.Cil;
+using Twosharp.Compiler.Images;
 using Twosharp.Instrumentation;
 using Twosharp.Runtime;
-using MethodDefinition = Mono.Cecil.MethodDefinition;
-using ModuleDefinition = Mono.Cecil.ModuleDefinition;
 
 namespace Twosharp.Compiler;
+
+/// <param name="Methods">The methods that have a new body.</param>
+/// <param name="KeepsDefinitions">Whether the module has the same types and members as before, with the same tokens.</param>
+public sealed record ModuleChange(List<MethodDefinition> Methods, bool KeepsDefinitions);
 
 /// <summary>An instrumented program that can follow small edits of its source without being built again.</summary>
 /// <param name="module">The module that <paramref name="program"/> was written from.</param>
 public sealed class EditableProgram(ModuleDefinition module, InstrumentedProgram program)
 {
+    /// <summary>In the module these instructions load their current constants, and in the image a field.</summary>
+    private readonly Dictionary<Instruction, FieldDefinition> fieldsByLiteral = [];
+    private BodyAppender appender = new(program.Assembly.Length);
+    private Dictionary<int, MethodDefinition>? methodsByToken;
+
     public ModuleDefinition Module => module;
 
     public InstrumentedProgram Program { get; private set; } = program;
 
     private ProgramManifest Manifest => Program.Manifest;
+
+    private Dictionary<int, MethodDefinition> MethodsByToken =>
+        methodsByToken ??= module.GetTypes().SelectMany(type => type.Methods).ToDictionary(GetToken);
 
     /// <summary>Moves the positions in <paramref name="path"/> after an edit that joined or split no line of code.</summary>
     public void MovePositions(string path, Func<SourcePosition, SourcePosition> move) =>
@@ -47,22 +55,20 @@ public sealed class EditableProgram(ModuleDefinition module, InstrumentedProgram
             return false;
 
         load.Operand = newValue;
-        Program = new InstrumentedProgram(
-            newValue is string ? WriteModule() : PatchNumber(method, load),
-            Manifest
-        );
+        var image = fieldsByLiteral.ContainsKey(load) ? Program.Assembly : RedirectLiteral(method, load);
+        Program = new InstrumentedProgram(image, Manifest with { Literals = GetLiterals() });
         return true;
     }
 
     /// <summary>
-    /// Lets <paramref name="replaceMethods"/> change the module, and instruments the methods that it returns.
+    /// Lets <paramref name="changeModule"/> replace methods, and instruments them.
     /// After an exception or an error this instance is unusable.
     /// </summary>
     /// <param name="isReplaced">Selects the positions of the code that is replaced.</param>
     /// <param name="moveOthers">Called to move the remaining positions, before the new ones are added.</param>
     /// <returns>Whether instrumentation accepted the methods.</returns>
     public bool TryReplaceMethods(
-        Func<IReadOnlyCollection<MethodDefinition>> replaceMethods,
+        Func<ModuleChange> changeModule,
         Func<string, int, bool> isReplaced,
         Action moveOthers,
         IReadOnlyDictionary<string, string> sources
@@ -72,35 +78,48 @@ public sealed class EditableProgram(ModuleDefinition module, InstrumentedProgram
         var siteCount =
             1
             + Array.FindLastIndex(Manifest.Sites, site =>
-                Manifest.Locations[site.LocationIndex] is var location
-                && !isReplaced(Manifest.Paths[location.DocumentIndex], location.Line)
+                !isReplaced(Manifest.Paths[site.Location.DocumentIndex], site.Location.Line)
             );
         moveOthers();
 
-        var oldMethods = GetMethods().ToArray();
-        var oldTokens = Array.ConvertAll(oldMethods, method => method.MetadataToken.ToInt32());
-        var newMethods = replaceMethods();
-        if (
-            Instrumenter.Instrument(module, Manifest.Language, sources, newMethods, siteCount).Program
-            is not { } added
-        )
+        var oldMethodsByToken = MethodsByToken;
+        var change = changeModule();
+        var rewrite = new MethodRewrite(
+            module,
+            Manifest.Language,
+            sources,
+            change.Methods,
+            Manifest.FirstSiteIndex + siteCount
+        );
+        if (rewrite.Errors.Count > 0)
             return false;
 
-        var keptMethods = GetMethods().Except(newMethods).ToHashSet();
-        var newTokensByRow = new int[oldMethods.Length + 1];
-        for (var index = 0; index < oldMethods.Length; index++)
-            newTokensByRow[GetRow(oldTokens[index])] = keptMethods.Contains(oldMethods[index])
-                ? oldMethods[index].MetadataToken.ToInt32()
-                : 0;
+        var appendedImage = change.KeepsDefinitions
+            ? appender.TryAppend(Program.Assembly, change.Methods)
+            : null;
+        var image = appendedImage ?? WriteModule();
+        foreach (var method in change.Methods)
+            MethodsByToken[GetToken(method)] = method;
 
-        Program = new InstrumentedProgram(
-            added.Assembly,
-            MergeManifests(siteCount, newTokensByRow, added.Manifest)
-        );
+        var replacedTokens = change.Methods.Select(GetToken).ToHashSet();
+        int? FindKeptToken(int oldToken)
+        {
+            var token = appendedImage is null ? FindToken(oldMethodsByToken[oldToken]) : oldToken;
+            return token is null || replacedTokens.Contains(token.Value) ? null : token;
+        }
+
+        var manifest = ManifestMerger.Merge(Manifest, siteCount, FindKeptToken, rewrite.CreateManifest()) with
+        {
+            Literals = GetLiterals(),
+            StaticFieldTokens = appendedImage is null
+                ? StaticState.FindFieldTokens(module, Manifest.Language)
+                : Manifest.StaticFieldTokens,
+        };
+        Program = new InstrumentedProgram(image, manifest);
         return true;
     }
 
-    private static int GetRow(int token) => token & 0xFFFFFF;
+    private static int GetToken(IMemberDefinition member) => member.MetadataToken.ToInt32();
 
     // A constant just before a call to the recorder is a site's index.
     private static bool LoadsLiteral(Instruction instruction, object value) =>
@@ -112,93 +131,61 @@ public sealed class EditableProgram(ModuleDefinition module, InstrumentedProgram
                 DeclaringType: { Name: nameof(Recorder), Namespace: "Twosharp.Runtime" }
             };
 
-    private IEnumerable<MethodDefinition> GetMethods() => module.GetTypes().SelectMany(type => type.Methods);
+    /// <summary>Returns null for a method that has been removed from the module.</summary>
+    private int? FindToken(MethodDefinition method) =>
+        MethodsByToken.GetValueOrDefault(GetToken(method)) == method ? GetToken(method) : null;
 
-    private IEnumerable<(MethodDefinition Method, Instruction Instruction)> FindInstructions(
+    private List<(MethodDefinition Method, Instruction Instruction)> FindInstructions(
         string path,
         Func<SourcePosition, bool> isSelected
     )
     {
+        var found = new List<(MethodDefinition, Instruction)>();
         var documentIndex = Array.IndexOf(Manifest.Paths, path);
-        var (statements, locations) = (Manifest.Statements, Manifest.Locations);
+        var statements = Manifest.Statements;
         for (var index = 0; index < statements.Length; index++)
         {
-            var statement = statements[index];
-            var location = locations[statement.LocationIndex];
+            var location = statements[index].Location;
             if (
                 location.DocumentIndex != documentIndex
                 || !isSelected(new SourcePosition(location.Line, location.Column))
             )
                 continue;
 
-            var isLast =
-                index + 1 == statements.Length || statements[index + 1].MethodToken != statement.MethodToken;
+            var (methodToken, startOffset, _) = statements[index];
+            var isLast = index + 1 == statements.Length || statements[index + 1].MethodToken != methodToken;
             var endOffset = isLast ? int.MaxValue : statements[index + 1].Offset;
-            var method = GetMethods()
-                .First(candidate => candidate.MetadataToken.ToInt32() == statement.MethodToken);
-            foreach (var instruction in method.Body.Instructions)
-            {
-                if (instruction.Offset >= statement.Offset && instruction.Offset < endOffset)
-                    yield return (method, instruction);
-            }
+            var method = MethodsByToken[methodToken];
+            foreach (var instruction in method.Body.Instructions.ToArray())
+                if (instruction.Offset >= startOffset && instruction.Offset < endOffset)
+                    found.Add((method, instruction));
         }
+        return found;
     }
 
+    private byte[] RedirectLiteral(MethodDefinition method, Instruction load)
+    {
+        var freeFields = LiteralFields.FindAll(module, load.Operand).Except(fieldsByLiteral.Values);
+        if (freeFields.FirstOrDefault() is not { } field)
+            return WriteModule();
+        fieldsByLiteral[load] = field;
+        return LiteralRedirector.RedirectToField(Program.Assembly, method, load, field);
+    }
+
+    private LiteralField[] GetLiterals() =>
+        [
+            .. fieldsByLiteral.Select(pair => new LiteralField(
+                GetToken(pair.Value),
+                Convert.ToString(pair.Key.Operand, CultureInfo.InvariantCulture)!
+            )),
+        ];
+
+    /// <summary>Returns an image without appended bodies or redirected literals. Tokens may change.</summary>
     private byte[] WriteModule()
     {
-        using var stream = new MemoryStream();
-        module.Write(stream);
-        return stream.ToArray();
-    }
-
-    /// <summary>Overwrites the operand in a copy of the image, which is far quicker than writing the module.</summary>
-    private byte[] PatchNumber(MethodDefinition method, Instruction load)
-    {
-        const int tinyHeaderFormat = 2,
-            tinyHeaderSize = 1,
-            fatHeaderSize = 12;
-
-        byte[] image = [.. Program.Assembly];
-        using var reader = new PEReader(new MemoryStream(image));
-        var handle = MetadataTokens.MethodDefinitionHandle(GetRow(method.MetadataToken.ToInt32()));
-        var address = reader.GetMetadataReader().GetMethodDefinition(handle).RelativeVirtualAddress;
-        reader.PEHeaders.TryGetDirectoryOffset(new DirectoryEntry(address, 1), out var bodyOffset);
-
-        var headerSize = (image[bodyOffset] & 3) == tinyHeaderFormat ? tinyHeaderSize : fatHeaderSize;
-        var operand = image.AsSpan(bodyOffset + headerSize + load.Offset + load.OpCode.Size);
-        if (load.Operand is double number)
-            BinaryPrimitives.WriteDoubleLittleEndian(operand, number);
-        else
-            BinaryPrimitives.WriteInt32LittleEndian(
-                operand,
-                load.Operand as int? ?? BitConverter.SingleToInt32Bits((float)load.Operand)
-            );
+        var image = Instrumenter.WriteModule(module);
+        fieldsByLiteral.Clear();
+        (appender, methodsByToken) = (new BodyAppender(image.Length), null);
         return image;
-    }
-
-    private ProgramManifest MergeManifests(int siteCount, int[] newTokensByRow, ProgramManifest added)
-    {
-        var locations = new List<SourceLocation>(added.Locations);
-        var sites = new List<RecordingSite>();
-        var statements = new List<StatementOffset>(added.Statements);
-        foreach (var site in Manifest.Sites.AsSpan(0, siteCount))
-        {
-            sites.Add(site with { LocationIndex = locations.Count });
-            locations.Add(Manifest.Locations[site.LocationIndex]);
-        }
-        foreach (var statement in Manifest.Statements)
-        {
-            if (newTokensByRow[GetRow(statement.MethodToken)] is not 0 and var token)
-            {
-                statements.Add(new StatementOffset(token, statement.Offset, locations.Count));
-                locations.Add(Manifest.Locations[statement.LocationIndex]);
-            }
-        }
-        return added with
-        {
-            Locations = [.. locations],
-            Sites = [.. sites, .. added.Sites],
-            Statements = [.. statements],
-        };
     }
 }

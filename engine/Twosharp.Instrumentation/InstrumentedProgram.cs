@@ -23,14 +23,26 @@ public sealed record InstrumentedProgram(byte[] Assembly, ProgramManifest Manife
     public InstrumentedProgram MovePositions(string path, Func<SourcePosition, SourcePosition> move)
     {
         var documentIndex = Array.IndexOf(Manifest.Paths, path);
-        var locations = (SourceLocation[])Manifest.Locations.Clone();
-        foreach (ref var location in locations.AsSpan())
+        SourceLocation Move(SourceLocation location)
         {
-            if (location.DocumentIndex != documentIndex)
-                continue;
             var position = move(new SourcePosition(location.Line, location.Column));
-            location = new SourceLocation(documentIndex, position.Line, position.Column);
+            return new SourceLocation(documentIndex, position.Line, position.Column);
         }
-        return new InstrumentedProgram(Assembly, Manifest with { Locations = locations });
+
+        SiteEntry[] sites = [.. Manifest.Sites];
+        foreach (ref var site in sites.AsSpan())
+            if (site.Location.DocumentIndex == documentIndex)
+                site = new SiteEntry(site.DataOffset, Move(site.Location));
+
+        StatementOffset[] statements = [.. Manifest.Statements];
+        foreach (ref var statement in statements.AsSpan())
+            if (statement.Location.DocumentIndex == documentIndex)
+                statement = new StatementOffset(
+                    statement.MethodToken,
+                    statement.Offset,
+                    Move(statement.Location)
+                );
+
+        return new InstrumentedProgram(Assembly, Manifest with { Sites = sites, Statements = statements });
     }
 }

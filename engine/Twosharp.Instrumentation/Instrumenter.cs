@@ -1,6 +1,5 @@
 using Mono.Cecil;
 using Mono.Cecil.Cil;
-using Twosharp.Instrumentation.Recording;
 using Twosharp.Runtime;
 
 namespace Twosharp.Instrumentation;
@@ -8,15 +7,6 @@ namespace Twosharp.Instrumentation;
 /// <summary>Rewrites a compiled assembly so that the runner can observe and stop it.</summary>
 public static class Instrumenter
 {
-    /// <summary>Adds guards and inline-value recorders to a program.</summary>
-    /// <param name="sources">The text of each user file, by its document name in the PDB.</param>
-    public static InstrumentationResult Instrument(
-        byte[] assembly,
-        byte[] portablePdb,
-        ProgramLanguage language,
-        IReadOnlyDictionary<string, string> sources
-    ) => Instrument(ReadModule(assembly, portablePdb), language, sources);
-
     /// <summary>Adds only guards, for a Watch expression.</summary>
     public static InstrumentationResult AddGuards(byte[] assembly) =>
         Instrument(
@@ -36,46 +26,37 @@ public static class Instrumenter
         return ModuleDefinition.ReadModule(new MemoryStream(assembly), parameters);
     }
 
+    public static byte[] WriteModule(ModuleDefinition module)
+    {
+        using var output = new MemoryStream();
+        module.Write(output);
+        return output.ToArray();
+    }
+
     /// <summary>
-    /// Rewrites <paramref name="module"/> in place. Afterwards its tokens and IL offsets are those of the
-    /// result, its original instructions keep their identity, and each <c>ldc.i4</c> has the long form.
+    /// Applies a <see cref="MethodRewrite"/> to all of <paramref name="module"/>, whose tokens and IL offsets are
+    /// then those of the result.
     /// </summary>
-    /// <param name="methods">The methods to rewrite and to describe in the manifest, when the others are already instrumented.</param>
-    /// <param name="firstSiteIndex">The index that the IL uses for the manifest's first site.</param>
     public static InstrumentationResult Instrument(
         ModuleDefinition module,
         ProgramLanguage language,
         IReadOnlyDictionary<string, string> sources,
-        IEnumerable<MethodDefinition>? methods = null,
         int firstSiteIndex = 0
     )
     {
-        var documents = SourceDocument.CreateAll(sources);
-        var bodies = new List<MethodCode>();
-        foreach (var method in methods ?? module.GetTypes().SelectMany(type => type.Methods))
-            if (method.HasBody)
-                bodies.Add(new MethodCode(method, documents));
+        var methods = module.GetTypes().SelectMany(type => type.Methods);
+        var rewrite = new MethodRewrite(module, language, sources, methods, firstSiteIndex);
+        if (rewrite.Errors.Count > 0)
+            return new InstrumentationResult(null, rewrite.Errors);
 
-        var runtime = new RuntimeReferences(module);
-        var manifest = new ManifestBuilder(module, language, [.. sources.Keys], firstSiteIndex);
-        var recorders = new RecorderInserter(language, runtime, manifest, bodies);
-        var calls = new CallRedirector(runtime);
-        foreach (var body in bodies)
+        if (language == ProgramLanguage.FSharp)
+            StaticState.MakeFSharpValuesWritable(module);
+        LiteralFields.Declare(module);
+        var image = WriteModule(module);
+        var manifest = rewrite.CreateManifest() with
         {
-            GuardInserter.InsertGuards(body, runtime);
-            recorders.InsertRecorders(body);
-            ConversionRedirector.RedirectConversions(body, runtime);
-            calls.RedirectCalls(body);
-            body.ApplyInsertions();
-        }
-        if (calls.Errors.Count > 0)
-            return new InstrumentationResult(null, calls.Errors);
-
-        using var output = new MemoryStream();
-        module.Write(output);
-        return new InstrumentationResult(
-            new InstrumentedProgram(output.ToArray(), manifest.Build(bodies)),
-            []
-        );
+            StaticFieldTokens = StaticState.FindFieldTokens(module, language),
+        };
+        return new InstrumentationResult(new InstrumentedProgram(image, manifest), []);
     }
 }

@@ -11,8 +11,8 @@ internal sealed class ManifestBuilder(
     int firstSiteIndex
 )
 {
-    private readonly List<SourceLocation> locations = [];
-    private readonly List<RecordingSite> sites = [];
+    private readonly List<SiteEntry> sites = [];
+    private readonly BinaryWriter siteWriter = new(new MemoryStream());
     private readonly Dictionary<string, int> siteIndexes = [];
 
     /// <summary>The method that starts the program, or null for a library.</summary>
@@ -29,8 +29,8 @@ internal sealed class ManifestBuilder(
             $"{location.DocumentIndex}:{location.Line}:{(int)site.Kind}:{(int)site.TypeCode}:{lambdaName}:{site.Label}";
         if (siteIndexes.TryGetValue(key, out var index))
             return index;
-        sites.Add(site with { LocationIndex = locations.Count });
-        locations.Add(location);
+        sites.Add(new SiteEntry((int)siteWriter.BaseStream.Position, location));
+        site.Write(siteWriter);
         return siteIndexes[key] = firstSiteIndex + sites.Count - 1;
     }
 
@@ -42,20 +42,18 @@ internal sealed class ManifestBuilder(
         {
             var token = body.Method.MetadataToken.ToInt32();
             foreach (var statement in body.Statements)
-            {
                 statements.Add(
-                    new StatementOffset(token, statement.FirstInstruction.Offset, locations.Count)
+                    new StatementOffset(token, statement.FirstInstruction.Offset, statement.Location)
                 );
-                locations.Add(statement.Location);
-            }
         }
         var entryPointToken = EntryPoint?.MetadataToken.ToInt32() ?? 0;
         return new ProgramManifest(
             language,
             entryPointToken,
             paths,
-            [.. locations],
+            firstSiteIndex,
             [.. sites],
+            ((MemoryStream)siteWriter.BaseStream).ToArray(),
             [.. statements]
         );
     }

@@ -6,7 +6,7 @@ namespace Twosharp.Instrumentation;
 /// <summary>The text of one user file.</summary>
 internal sealed class SourceDocument(int index, string path, string text)
 {
-    private readonly string[] lines = text.Split(["\r\n", "\n", "\r"], StringSplitOptions.None);
+    private string[] Lines => field ??= text.Replace("\r\n", "\n").Split('\n', '\r');
 
     public int Index => index;
     public string Path => path;
@@ -20,7 +20,7 @@ internal sealed class SourceDocument(int index, string path, string text)
     }
 
     /// <summary>Returns the text of <paramref name="line"/> (from 1), or "" for a line outside the file.</summary>
-    public string GetLine(int line) => line >= 1 && line <= lines.Length ? lines[line - 1] : "";
+    public string GetLine(int line) => line >= 1 && line <= Lines.Length ? Lines[line - 1] : "";
 
     /// <summary>Returns the location of the first non-blank character of <paramref name="line"/>.</summary>
     public SourceLocation GetLineStart(int line) => new(index, line, GetIndentation(line) + 1);

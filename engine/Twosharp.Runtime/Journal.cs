@@ -10,7 +10,7 @@ internal sealed record ExternalEvent(string? Channel, string Payload, string? Ca
 /// run at an unanswered read, and when the line arrives it replays the journal to reach that read again.
 /// </summary>
 /// <param name="isEnabled">False for a program that cannot read input, so that a game's frames take no memory.</param>
-internal sealed class Journal(bool isEnabled)
+internal sealed class Journal(Lazy<bool> isEnabled)
 {
     private const int MaximumEventCount = 20_000;
     private const int MaximumClockReadingCount = 200_000;
@@ -27,7 +27,7 @@ internal sealed class Journal(bool isEnabled)
 
     public void RecordEvent(ExternalEvent externalEvent, long firedTimerCount)
     {
-        CanReplay &= externalEvent.Channel is null || (isEnabled && events.Count < MaximumEventCount);
+        CanReplay &= externalEvent.Channel is null || (isEnabled.Value && events.Count < MaximumEventCount);
         if (!CanReplay)
             return;
         if (!IsReplaying)
@@ -51,7 +51,7 @@ internal sealed class Journal(bool isEnabled)
         if (IsReplaying && replayedClockReadingCount < clockReadings.Count)
             return clockReadings[replayedClockReadingCount++];
         var ticks = MonotonicClock.GetTicks();
-        if (isEnabled && clockReadings.Count < MaximumClockReadingCount)
+        if (isEnabled.Value && clockReadings.Count < MaximumClockReadingCount)
             clockReadings.Add(ticks);
         replayedClockReadingCount = clockReadings.Count;
         return ticks;

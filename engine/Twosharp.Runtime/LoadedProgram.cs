@@ -7,24 +7,22 @@ namespace Twosharp.Runtime;
 
 internal sealed record UserFrame(string Method, string Path, int Line);
 
-/// <summary>One load of an instrumented assembly. Each has its own static fields.</summary>
+/// <summary>The assemblies of one run, with their static fields in the initial state.</summary>
 internal sealed class LoadedProgram
 {
     private const int MaximumFrameCount = 20;
 
-    private readonly ProgramLoadContext context = new();
+    private ProgramLoadContext? watchContext;
 
-    public LoadedProgram(byte[] payload)
+    /// <param name="previous">The program of the run before, which must have ended.</param>
+    public LoadedProgram(byte[] payload, LoadedProgram? previous)
     {
-        Manifest = ProgramManifest.Read(payload);
-        if (Manifest.LibraryPayload is [_, ..] library)
-            Images.Add((LoadAssembly(library), ProgramManifest.Read(library)));
-        Assembly = LoadAssembly(payload);
-        Images.Add((Assembly, Manifest));
+        AddImages(payload, previous?.Images ?? []);
+        (Assembly, Manifest) = (Images[^1].Assembly, Images[^1].Manifest);
     }
 
     /// <summary>The program's assemblies, in the order of their site indexes. The last has the entry point.</summary>
-    public List<(Assembly Assembly, ProgramManifest Manifest)> Images { get; } = [];
+    public List<LoadedImage> Images { get; } = [];
 
     public ProgramManifest Manifest { get; }
     public Assembly Assembly { get; }
@@ -33,10 +31,11 @@ internal sealed class LoadedProgram
     public static bool IsProgramAssembly(Assembly assembly) =>
         assembly.IsDynamic || AssemblyLoadContext.GetLoadContext(assembly) is ProgramLoadContext;
 
-    public bool Contains(Assembly assembly) => AssemblyLoadContext.GetLoadContext(assembly) == context;
+    public bool Contains(Assembly assembly) =>
+        FindImage(assembly) is not null || AssemblyLoadContext.GetLoadContext(assembly) == watchContext;
 
     public Assembly LoadAssembly(byte[] payload) =>
-        context.LoadFromStream(new MemoryStream(payload, 0, ProgramManifest.GetAssemblyLength(payload)));
+        (watchContext ??= new ProgramLoadContext([.. Images])).LoadPayload(payload);
 
     /// <summary>Returns what the entry point returns: nothing, an exit code, or a task of either.</summary>
     public object? InvokeEntryPoint()
@@ -63,7 +62,7 @@ internal sealed class LoadedProgram
         {
             if (
                 frame.GetMethod() is not { } method
-                || Images.Find(image => image.Assembly == method.Module.Assembly).Manifest is not { } manifest
+                || FindImage(method.Module.Assembly)?.Manifest is not { } manifest
             )
                 continue;
             if (FindLocation(manifest, method.MetadataToken, frame.GetILOffset()) is not { } location)
@@ -86,9 +85,23 @@ internal sealed class LoadedProgram
         SourceLocation? location = null;
         foreach (var statement in manifest.Statements)
             if (statement.MethodToken == methodToken && (location is null || statement.Offset <= offset))
-                location = manifest.Locations[statement.LocationIndex];
+                location = statement.Location;
         return location;
     }
 
-    private sealed class ProgramLoadContext : AssemblyLoadContext;
+    private LoadedImage? FindImage(Assembly assembly) => Images.Find(image => image.Assembly == assembly);
+
+    /// <summary>Returns whether every image was reused. One that is new makes those that depend on it new too.</summary>
+    private bool AddImages(byte[] payload, List<LoadedImage> previousImages)
+    {
+        var manifest = ProgramManifest.Read(payload);
+        var hasSameDependencies =
+            manifest.LibraryPayload is [] || AddImages(manifest.LibraryPayload, previousImages);
+        var isReused =
+            hasSameDependencies
+            && Images.Count < previousImages.Count
+            && previousImages[Images.Count].TryReset(payload, manifest);
+        Images.Add(isReused ? previousImages[Images.Count] : new LoadedImage(payload, manifest, [.. Images]));
+        return isReused;
+    }
 }

@@ -4,72 +4,67 @@ namespace Twosharp.Runtime;
 
 public readonly record struct SourceLocation(int DocumentIndex, int Line, int Column);
 
-/// <summary>The IL offset at which a statement starts. Entries are ordered by offset within a method.</summary>
-public readonly record struct StatementOffset(int MethodToken, int Offset, int LocationIndex);
+/// <summary>The IL offset at which a statement starts. The entries of a method are adjacent, and ordered by offset.</summary>
+public readonly record struct StatementOffset(int MethodToken, int Offset, SourceLocation Location);
 
-/// <summary>The values of one line are shown in this order.</summary>
-public enum SiteKind : byte
-{
-    Parameter,
-    Variable,
-    Expression,
-    Return,
-}
+/// <param name="DataOffset">Where <see cref="ProgramManifest.SiteData"/> holds the site's <see cref="RecordingSite"/>.</param>
+public readonly record struct SiteEntry(int DataOffset, SourceLocation Location);
 
-/// <summary>A place in the program that records values.</summary>
-/// <param name="TypeCode">The primitive type that a typed recorder has widened, or else <c>Object</c>.</param>
-/// <param name="IsOption">Whether null stands for F#'s <c>None</c>.</param>
-public sealed record RecordingSite(
-    int LocationIndex,
-    SiteKind Kind,
-    TypeCode TypeCode,
-    bool IsInLambda,
-    bool IsOption,
-    string Label,
-    string? WatchExpression
-);
+/// <summary>An edited literal, which the IL loads from a static field.</summary>
+/// <param name="Value">The field's value, as text in the invariant culture.</param>
+public sealed record LiteralField(int FieldToken, string Value);
 
-/// <summary>What the runner must know about an instrumented assembly. It travels after the PE image.</summary>
+/// <summary>
+/// What the runner must know about an instrumented assembly. It travels after the PE image. All that grows with
+/// the program is in arrays of structs, which are copied without interpreting any code per element.
+/// </summary>
 /// <param name="EntryPointToken">Zero for a library.</param>
+/// <param name="FirstSiteIndex">The index by which the IL refers to the first of <paramref name="Sites"/>.</param>
 public sealed record ProgramManifest(
     ProgramLanguage Language,
     int EntryPointToken,
     string[] Paths,
-    SourceLocation[] Locations,
-    RecordingSite[] Sites,
+    int FirstSiteIndex,
+    SiteEntry[] Sites,
+    byte[] SiteData,
     StatementOffset[] Statements
 )
 {
-    /// <summary>The payload of an assembly that holds the program's earlier files. Its sites precede this one's.</summary>
+    /// <summary>The fields whose clearing makes the loaded assembly as new, or null when it must be loaded again.</summary>
+    public int[]? StaticFieldTokens { get; init; }
+
+    public LiteralField[] Literals { get; init; } = [];
+
+    /// <summary>The payload of an assembly that holds the program's earlier code. Its sites precede this one's.</summary>
     public byte[] LibraryPayload { get; init; } = [];
 
     /// <summary>Returns <paramref name="assembly"/>, this manifest, and the length of the assembly.</summary>
     public byte[] AppendTo(byte[] assembly)
     {
-        using var stream = new MemoryStream();
-        using var writer = new BinaryWriter(stream);
+        var writer = SharedWriter.Instance;
+        writer.BaseStream.SetLength(0);
         writer.Write(assembly);
         writer.Write((byte)Language);
         writer.Write(EntryPointToken);
         writer.Write(Paths.Length);
         foreach (var path in Paths)
-            writer.Write(path);
-        WriteStructs(writer, Locations);
-        writer.Write(Sites.Length);
-        foreach (var site in Sites)
+            WriteStructs<char>(writer, path);
+        writer.Write(FirstSiteIndex);
+        WriteStructs<SiteEntry>(writer, Sites);
+        WriteStructs<byte>(writer, SiteData);
+        WriteStructs<StatementOffset>(writer, Statements);
+        writer.Write(StaticFieldTokens is not null);
+        if (StaticFieldTokens is not null)
+            WriteStructs<int>(writer, StaticFieldTokens);
+        writer.Write(Literals.Length);
+        foreach (var literal in Literals)
         {
-            writer.Write(site.LocationIndex);
-            writer.Write((byte)site.Kind);
-            writer.Write((byte)site.TypeCode);
-            writer.Write(site.IsInLambda);
-            writer.Write(site.IsOption);
-            writer.Write(site.Label);
-            writer.Write(site.WatchExpression ?? "");
+            writer.Write(literal.FieldToken);
+            WriteStructs<char>(writer, literal.Value);
         }
-        WriteStructs(writer, Statements);
-        WriteStructs(writer, LibraryPayload);
+        WriteStructs<byte>(writer, LibraryPayload);
         writer.Write(assembly.Length);
-        return stream.ToArray();
+        return ((MemoryStream)writer.BaseStream).ToArray();
     }
 
     internal static ProgramManifest Read(byte[] payload)
@@ -77,25 +72,18 @@ public sealed record ProgramManifest(
         using var reader = new BinaryReader(
             new MemoryStream(payload) { Position = GetAssemblyLength(payload) }
         );
-        var language = (ProgramLanguage)reader.ReadByte();
-        var entryPointToken = reader.ReadInt32();
-        var paths = new string[reader.ReadInt32()];
-        for (var index = 0; index < paths.Length; index++)
-            paths[index] = reader.ReadString();
-        var locations = ReadStructs<SourceLocation>(reader);
-        var sites = new RecordingSite[reader.ReadInt32()];
-        for (var index = 0; index < sites.Length; index++)
-            sites[index] = new RecordingSite(
-                reader.ReadInt32(),
-                (SiteKind)reader.ReadByte(),
-                (TypeCode)reader.ReadByte(),
-                reader.ReadBoolean(),
-                reader.ReadBoolean(),
-                reader.ReadString(),
-                reader.ReadString() is [_, ..] watchExpression ? watchExpression : null
-            );
-        return new(language, entryPointToken, paths, locations, sites, ReadStructs<StatementOffset>(reader))
+        return new(
+            (ProgramLanguage)reader.ReadByte(),
+            reader.ReadInt32(),
+            ReadObjects(reader, ReadText),
+            reader.ReadInt32(),
+            ReadStructs<SiteEntry>(reader),
+            ReadStructs<byte>(reader),
+            ReadStructs<StatementOffset>(reader)
+        )
         {
+            StaticFieldTokens = reader.ReadBoolean() ? ReadStructs<int>(reader) : null,
+            Literals = ReadObjects(reader, reader => new LiteralField(reader.ReadInt32(), ReadText(reader))),
             LibraryPayload = ReadStructs<byte>(reader),
         };
     }
@@ -103,11 +91,11 @@ public sealed record ProgramManifest(
     internal static int GetAssemblyLength(byte[] payload) =>
         BitConverter.ToInt32(payload, payload.Length - sizeof(int));
 
-    private static void WriteStructs<T>(BinaryWriter writer, T[] items)
+    private static void WriteStructs<T>(BinaryWriter writer, ReadOnlySpan<T> items)
         where T : struct
     {
         writer.Write(items.Length);
-        writer.Write(MemoryMarshal.AsBytes(items.AsSpan()));
+        writer.Write(MemoryMarshal.AsBytes(items));
     }
 
     private static T[] ReadStructs<T>(BinaryReader reader)
@@ -116,5 +104,21 @@ public sealed record ProgramManifest(
         var items = new T[reader.ReadInt32()];
         reader.BaseStream.ReadExactly(MemoryMarshal.AsBytes(items.AsSpan()));
         return items;
+    }
+
+    private static string ReadText(BinaryReader reader) => new(ReadStructs<char>(reader));
+
+    private static T[] ReadObjects<T>(BinaryReader reader, Func<BinaryReader, T> readItem)
+    {
+        var items = new T[reader.ReadInt32()];
+        for (var index = 0; index < items.Length; index++)
+            items[index] = readItem(reader);
+        return items;
+    }
+
+    /// <summary>Growing a new buffer for each payload would soon cause a full garbage collection.</summary>
+    private static class SharedWriter
+    {
+        public static readonly BinaryWriter Instance = new(new MemoryStream());
     }
 }

@@ -12,17 +12,18 @@ public static class Recorder
     private const int MaximumSpanLength = 100;
 
     /// <summary>The current run's histories, by site index.</summary>
-    internal static SiteHistory[] Histories = null!;
+    internal static SiteHistory?[] Histories = null!;
 
     /// <summary>For a number inside a loop, instrumented code updates the history itself, which is faster than a call.</summary>
-    public static SiteHistory GetHistory(int siteIndex) => Histories[siteIndex];
+    [MethodImpl(MethodImplOptions.AggressiveInlining)]
+    public static SiteHistory GetHistory(int siteIndex) => Histories[siteIndex] ?? AddHistory(siteIndex);
 
     // An inlined recorder would add its variables to the caller's frame, and so limit the depth of recursion.
 
     [MethodImpl(MethodImplOptions.NoInlining)]
     public static void RecordInteger(long value, int siteIndex)
     {
-        var history = Histories[siteIndex];
+        var history = GetHistory(siteIndex);
         history.LastInteger = value;
         history.Count++;
         if (!history.HasFirstValues)
@@ -32,7 +33,7 @@ public static class Recorder
     [MethodImpl(MethodImplOptions.NoInlining)]
     public static void RecordFloat(double value, int siteIndex)
     {
-        var history = Histories[siteIndex];
+        var history = GetHistory(siteIndex);
         history.LastFloat = value;
         history.Count++;
         if (!history.HasFirstValues)
@@ -42,7 +43,7 @@ public static class Recorder
     [MethodImpl(MethodImplOptions.NoInlining)]
     public static void RecordObject(object? value, int siteIndex)
     {
-        var history = Histories[siteIndex];
+        var history = GetHistory(siteIndex);
         history.LastObject = value;
         history.Count++;
         if (!history.HasFirstValues)
@@ -52,7 +53,7 @@ public static class Recorder
     /// <summary>Records a struct, or a value of a generic parameter's type.</summary>
     public static void RecordValue<T>(T value, int siteIndex)
     {
-        var history = Histories[siteIndex];
+        var history = GetHistory(siteIndex);
         if (history.LastObject is not ValueCell<T> cell)
             history.LastObject = cell = new ValueCell<T>();
         cell.Value = value;
@@ -67,9 +68,13 @@ public static class Recorder
     public static void RecordReadOnlySpan<T>(ReadOnlySpan<T> value, int siteIndex)
     {
         var cell =
-            Histories[siteIndex].LastObject as SpanCell<T> ?? new SpanCell<T>(new T[MaximumSpanLength]);
+            GetHistory(siteIndex).LastObject as SpanCell<T> ?? new SpanCell<T>(new T[MaximumSpanLength]);
         cell.Length = Math.Min(value.Length, MaximumSpanLength);
         value[..cell.Length].CopyTo(cell.Buffer);
         RecordObject(cell, siteIndex);
     }
+
+    [MethodImpl(MethodImplOptions.NoInlining)]
+    private static SiteHistory AddHistory(int siteIndex) =>
+        Run.Current.InlineValues.AddHistory(Histories, siteIndex);
 }

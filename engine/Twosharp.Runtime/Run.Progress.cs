@@ -12,7 +12,7 @@ public sealed partial class Run
         "Out of memory: the program needs more than the 512 MiB that Twosharp allows.";
 
     private long nextOutputTime;
-    private long nextHeartbeatTime;
+    private long nextHeartbeatTime = Environment.TickCount64 + HeartbeatIntervalMs;
     private bool hasUnsentValues;
 
     /// <summary>The end of the time limit of <see cref="InvokeIsolated"/>, which waiting does not extend.</summary>
@@ -34,7 +34,7 @@ public sealed partial class Run
             Guard.IsIsolated.Value
         );
         isolatedDeadline = Environment.TickCount64 + (long)timeLimit.TotalMilliseconds;
-        Recorder.Histories = inlineValues.DiscardedHistories;
+        Recorder.Histories = InlineValues.DiscardedHistories;
         Guard.IsIsolated.Value = true;
         RestartTimeLimit();
         (T? Value, Exception? Error) result;
@@ -81,7 +81,7 @@ public sealed partial class Run
             return delayMs;
         var sendTime = Output.HasPendingOutput
             ? nextOutputTime
-            : Math.Max(nextOutputTime, inlineValues.NextSendTime);
+            : Math.Max(nextOutputTime, InlineValues.NextSendTime);
         return Math.Min(delayMs ?? long.MaxValue, Math.Max(0, sendTime - now));
     }
 
@@ -125,7 +125,7 @@ public sealed partial class Run
             return;
         nextOutputTime = now + OutputIntervalMs;
         Output.FlushWithinBudget(now);
-        if (hasUnsentValues && !Journal.IsReplaying && now >= inlineValues.NextSendTime)
+        if (hasUnsentValues && !Journal.IsReplaying && now >= InlineValues.NextSendTime)
             SendInlineValues();
     }
 
@@ -138,6 +138,6 @@ public sealed partial class Run
     private void SendInlineValues()
     {
         hasUnsentValues = false;
-        inlineValues.SendChanges();
+        InlineValues.SendChanges();
     }
 }

@@ -14,7 +14,6 @@ public sealed partial class Run
 
     private readonly RunRequest request;
     private readonly FrameworkServices services;
-    private readonly InlineValueTable inlineValues;
 
     /// <summary>The entry point's task, from its start until its result is reported.</summary>
     private Task? entryPointTask;
@@ -25,12 +24,12 @@ public sealed partial class Run
     {
         this.request = request;
         Journal = journal;
-        Program = new LoadedProgram(request.Payload);
+        Program = new LoadedProgram(request.Payload, current?.Program);
         Loop = new EventLoop(this, journal);
         Output = new ConsoleOutput(journal);
         Input = new ConsoleInput(this, request.RecordedInput);
         services = new FrameworkServices(request.RunId, journal);
-        inlineValues = new InlineValueTable(Program.Images.ConvertAll(image => image.Manifest));
+        InlineValues = new InlineValueTable(Program.Images);
     }
 
     /// <summary>The latest run. A replay of console input replaces it with a new instance.</summary>
@@ -50,6 +49,7 @@ public sealed partial class Run
     internal EventLoop Loop { get; }
     internal ConsoleOutput Output { get; }
     internal ConsoleInput Input { get; }
+    internal InlineValueTable InlineValues { get; }
 
     internal bool HasPendingCalls => services.HasPendingCalls;
 
@@ -76,7 +76,7 @@ public sealed partial class Run
     }
 
     internal static void Start(RunRequest request) =>
-        Start(request, new Journal(ConsoleInput.MayBeReadBy(request.Payload)));
+        Start(request, new Journal(new Lazy<bool>(() => ConsoleInput.MayBeReadBy(request.Payload))));
 
     /// <summary>Ends the current run, if there is one.</summary>
     internal static void Stop()
@@ -146,7 +146,7 @@ public sealed partial class Run
         ProcessState.Reset(request.DataFiles);
         var run = current = new Run(request, journal);
         ProgramRun.Current = run.services;
-        Recorder.Histories = run.inlineValues.Histories;
+        Recorder.Histories = run.InlineValues.Histories;
         RandomShim.SeedSharedGenerators(request.Seed, run.Language);
         Assembly.SetEntryAssembly(run.ProgramAssembly);
         Console.SetOut(new ConsoleWriter(run.Output, isError: false));

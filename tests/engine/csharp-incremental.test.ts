@@ -107,3 +107,53 @@ test('top-level statements see the other parts of the Program class', async () =
 
   expect([result.built.strategy, result.output]).toEqual(['partial', 'hihi']);
 });
+
+const BODIES = {
+  'exception handlers': `try { try { return int.Parse("x"); } finally { Console.Write("finally "); } }
+    catch (FormatException error) when (error.Message != "") { return error.GetType().Name; }`,
+  'a switch':
+    'switch (count) { case 1: return "one"; case 2: return "two"; case 3: return "three"; } return 0;',
+  'constants of every width': 'return (5_000_000_000L + count, 1.5f * count, -2.5 * count, 1.25m, "é😀");',
+  'a rectangular array': 'var grid = new T[2, count]; grid[1, 2] = item; return grid[1, 2];',
+  'generic calls': 'var map = new Dictionary<T, List<int>> { [item] = new() }; return map.Keys.First();',
+  'spans and pointers': `ReadOnlySpan<char> text = "abcd"; var array = new int[count];
+    unsafe { fixed (int* start = array) start[1] = text[count]; } return array[1];`,
+  'an assembly that was not referenced': 'return System.Numerics.BigInteger.Pow(count, 50);',
+  'an exception': 'var zero = count - 3;\nreturn count / zero;',
+};
+
+test.each(Object.entries(BODIES))('a body with %s replaces the one before it', async (_, body) => {
+  const createScript = (text: string) =>
+    createCSharpScript(`Console.Write(new Box<string>().Run("item", 3));
+      class Box<T> where T : notnull
+      {
+        public object Run(T item, int count)
+        {
+          ${text}
+        }
+        object Use() => new List<int>().First();
+      }`);
+  await engine.run(createScript('return item;'));
+
+  const result = await engine.run(createScript(body));
+  const fullResult = await engine.run({ ...createScript(body), fullBuild: true });
+
+  expect([result.built.strategy, result.errors]).toEqual(['partial', []]);
+  expect(getObservations(result)).toEqual(getObservations(fullResult));
+});
+
+test('edits stay right while their references outgrow the tables of the first image', async () => {
+  const TYPES = ['int', 'long', 'byte', 'char', 'bool', 'float', 'double', 'short', 'uint', 'ulong'];
+  const pairs = TYPES.flatMap((first) => TYPES.map((second) => `${first}, ${second}`));
+  for (const type of TYPES) {
+    const names = pairs.flatMap((pair) =>
+      ['Func', 'Action', 'Tuple'].map((name) => `${name}<${type}, ${pair}>`),
+    );
+    const script = `Console.Write(CountTypes());
+      int CountTypes()
+      {
+        return new HashSet<Type> { ${names.map((name) => `typeof(${name})`).join(', ')} }.Count;
+      }`;
+    expect((await engine.run(createCSharpScript(script))).output).toBe('300');
+  }
+});

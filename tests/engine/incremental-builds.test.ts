@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { CSHARP_PROGRAMS } from './incremental/csharp-programs';
-import { applyEdit, editArbitrary, type Files } from './incremental/edits';
+import { applyEdit, editArbitrary, repeatLiteralEdit, type Files } from './incremental/edits';
 import { FSHARP_PROGRAMS } from './incremental/fsharp-programs';
 import { createSharedEngine } from './support';
 
@@ -12,9 +12,13 @@ const EDIT_COUNT = Number(process.env.TWOSHARP_EDIT_COUNT ?? 16);
 const TIMEOUT_MS_PER_EDIT = 20_000;
 
 const engine = createSharedEngine();
+// A runner keeps assemblies between runs, so the full builds must not come between the others.
+const fullBuildEngine = createSharedEngine();
 
 async function observeRun(files: Files, fullBuild: boolean) {
-  const { built, diagnostics, output, inlineValues, runState } = await engine.run({ files, fullBuild });
+  const { built, diagnostics, output, inlineValues, runState } = await (
+    fullBuild ? fullBuildEngine : engine
+  ).run({ files, fullBuild });
   const outcome = built.assemblyRef && { ...runState, buildId: undefined };
   return { strategy: built.strategy, result: { diagnostics, output, inlineValues, outcome } };
 }
@@ -36,7 +40,8 @@ it.for([...CSHARP_PROGRAMS, ...FSHARP_PROGRAMS])(
 
     let files = program.files;
     let workingFiles = files;
-    for (const edit of fc.sample(fc.noBias(editArbitrary), { seed: SEED, numRuns: EDIT_COUNT })) {
+    const edits = fc.sample(fc.noBias(editArbitrary), { seed: SEED, numRuns: EDIT_COUNT });
+    for (const edit of edits.flatMap(repeatLiteralEdit)) {
       files = applyEdit(program, files, edit);
       if (await runBothWays(files)) workingFiles = files;
       // Most errors are mended by the next edit, or the program would soon never run again.

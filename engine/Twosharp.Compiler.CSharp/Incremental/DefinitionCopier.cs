@@ -12,6 +12,9 @@ internal sealed class DefinitionCopier(ReferenceMapper mapper, TypeReference pla
     private readonly List<Action> signatureSteps = [];
     private readonly List<(MethodDefinition Source, MethodDefinition Copy)> bodies = [];
 
+    /// <summary>The types, fields and methods that were declared or replaced.</summary>
+    public List<IMemberDefinition> Copies { get; } = [];
+
     /// <summary>Declares a nested type, with the members that <paramref name="isIncluded"/> accepts.</summary>
     public void DeclareType(
         TypeDefinition source,
@@ -23,7 +26,7 @@ internal sealed class DefinitionCopier(ReferenceMapper mapper, TypeReference pla
         if (source.HasLayoutInfo)
             (copy.PackingSize, copy.ClassSize) = (source.PackingSize, source.ClassSize);
         parent.NestedTypes.Add(copy);
-        mapper.Add(source, copy);
+        Register(source, copy);
         DeclareGenericParameters(source, copy);
 
         // Whether a type is a struct must be known before any signature mentions it.
@@ -68,7 +71,7 @@ internal sealed class DefinitionCopier(ReferenceMapper mapper, TypeReference pla
 
     public void ReplaceField(FieldDefinition source, FieldDefinition target)
     {
-        mapper.Add(source, target);
+        Register(source, target);
         signatureSteps.Add(() =>
         {
             (target.Attributes, target.FieldType) = (source.Attributes, mapper.Map(source.FieldType));
@@ -110,6 +113,13 @@ internal sealed class DefinitionCopier(ReferenceMapper mapper, TypeReference pla
         ];
     }
 
+    private void Register<T>(T source, T copy)
+        where T : MemberReference, IMemberDefinition
+    {
+        mapper.Add(source, copy);
+        Copies.Add(copy);
+    }
+
     private void DeclareMethod(MethodDefinition source, TypeDefinition parent)
     {
         if (!source.HasBody)
@@ -120,7 +130,7 @@ internal sealed class DefinitionCopier(ReferenceMapper mapper, TypeReference pla
             ImplAttributes = source.ImplAttributes,
         };
         parent.Methods.Add(copy);
-        mapper.Add(source, copy);
+        Register(source, copy);
         DeclareGenericParameters(source, copy);
         bodies.Add((source, copy));
         signatureSteps.Add(() =>
@@ -166,7 +176,11 @@ internal sealed class DefinitionCopier(ReferenceMapper mapper, TypeReference pla
     {
         // Setting null first discards the old body's debug information.
         target.Body = null;
-        var body = target.Body = new MethodBody(target) { InitLocals = source.Body.InitLocals };
+        var body = target.Body = new MethodBody(target)
+        {
+            InitLocals = source.Body.InitLocals,
+            MaxStackSize = source.Body.MaxStackSize,
+        };
         foreach (var variable in source.Body.Variables)
         {
             variable.VariableType = mapper.Map(variable.VariableType);

@@ -8,9 +8,8 @@ internal static class MethodSplicer
 {
     /// <param name="methods">Methods of one type, from the compilation of <paramref name="stub"/>.</param>
     /// <param name="replacesFields">True for a script's top-level code, which declares the script's fields.</param>
-    /// <returns>The methods of <paramref name="target"/> that have a new body.</returns>
     /// <exception cref="SpliceException">The splice is impossible, and <paramref name="target"/> is damaged.</exception>
-    public static List<MethodDefinition> Splice(
+    public static ModuleChange Splice(
         ModuleDefinition stub,
         ModuleDefinition target,
         IReadOnlyList<IMethodSymbol> methods,
@@ -40,6 +39,13 @@ internal static class MethodSplicer
         // All methods share the delegate container and number its fields, so the spliced ones get their own.
         FindNested(type, GeneratedNames.DelegateContainer)?.Name += $"__{ordinals[0]}";
 
+        var replaced = new ReplacedMembers();
+        var targetLambdas = FindNested(targetType, GeneratedNames.LambdaContainer);
+        foreach (var container in new[] { targetType, targetLambdas }.OfType<TypeDefinition>())
+            replaced.AddMembers(container, IsOwned);
+        if (replacesFields)
+            replaced.AddMembers(targetType, member => member is FieldDefinition);
+
         RemoveMembers(targetType, IsOwned);
         copier.DeclareMembers(type, targetType, IsOwned);
         SpliceLambdas(type, targetType, copier, IsOwned);
@@ -52,7 +58,8 @@ internal static class MethodSplicer
             var source = FindMethod(type, method);
             copier.ReplaceBody(source, (MethodDefinition)mapper.Map(source));
         }
-        return copier.Complete();
+        var newMethods = copier.Complete();
+        return new ModuleChange(newMethods, replaced.TryTransferTokens(copier.Copies));
     }
 
     /// <summary>Whether methods other than the one with <paramref name="ordinal"/> have generated members.</summary>

@@ -1,3 +1,4 @@
+using System.Text;
 using Twosharp.Compiler.CSharp.Language;
 using Twosharp.Compiler.CSharp.Sources;
 
@@ -134,6 +135,21 @@ internal sealed class StubCompilation
             .Any(node => node is SingleVariableDesignationSyntax)
         || member is GlobalStatementSyntax { Statement: LabeledStatementSyntax };
 
+    /// <summary>A stub is mostly blanks, through which each of a large program's names would be searched.</summary>
+    private static string RemoveBlankLines(string text)
+    {
+        var result = new StringBuilder();
+        var rest = text.AsSpan();
+        while (rest.IndexOfAnyExcept(' ', '\r', '\n') is >= 0 and var start)
+        {
+            rest = rest[start..];
+            var lineLength = rest.IndexOf('\n') is >= 0 and var end ? end + 1 : rest.Length;
+            result.Append(rest[..lineLength]);
+            rest = rest[lineLength..];
+        }
+        return result.ToString();
+    }
+
     private Dictionary<SyntaxTree, string> FindNeededTexts()
     {
         var trees = program.Compilation.SyntaxTrees;
@@ -168,7 +184,7 @@ internal sealed class StubCompilation
             foreach (var tree in changedTrees)
                 textsByTree[tree] = CreateText(tree);
 
-            var searchedText = string.Concat(changedTrees.Select(GetSearchedText));
+            var searchedText = string.Concat(changedTrees.Select(GetSearchedText).Select(RemoveBlankLines));
             var named = candidates.FindAll(member =>
                 !needed.Contains(member) && GetNames(member).Any(searchedText.Contains)
             );

@@ -75,7 +75,6 @@ internal sealed class RecorderInserter
         if (CreateRecorderCall(type, typeCode) is not { } call)
             return;
         var site = new RecordingSite(
-            0,
             observation.Kind,
             typeCode,
             isLambda,

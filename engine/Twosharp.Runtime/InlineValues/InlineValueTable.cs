@@ -9,48 +9,61 @@ internal sealed class InlineValueTable
     /// <summary>Sending takes at most one part in this many of the program's time.</summary>
     private const int IntervalToCostRatio = 25;
 
+    private readonly List<LoadedImage> images;
     private readonly ProgramLanguage language;
-    private readonly Dictionary<long, LineValues> lines = [];
+    private readonly Dictionary<long, LineValues> linesByPosition = [];
+    private readonly List<LineValues> lines = [];
     private bool hasSent;
 
-    public InlineValueTable(List<ProgramManifest> manifests)
+    public InlineValueTable(List<LoadedImage> images)
     {
-        language = manifests[0].Language;
-        var histories = new List<SiteHistory>();
-        foreach (var manifest in manifests)
-        foreach (var site in manifest.Sites)
-        {
-            var (documentIndex, line, column) = manifest.Locations[site.LocationIndex];
-            var key = ((long)documentIndex << 32) + line;
-            if (!lines.TryGetValue(key, out var values))
-                lines[key] = values = new LineValues(manifest.Paths[documentIndex], line);
-            histories.Add(new SiteHistory(site, language));
-            values.Add(histories[^1], column);
-        }
-        Histories = [.. histories];
+        this.images = images;
+        var lastManifest = images[^1].Manifest;
+        language = lastManifest.Language;
+        Histories = new SiteHistory?[lastManifest.FirstSiteIndex + lastManifest.Sites.Length];
     }
 
-    public SiteHistory[] Histories { get; }
+    /// <summary>By site index. An entry is null until the program reaches its site.</summary>
+    public SiteHistory?[] Histories { get; }
 
     /// <summary>Receives, and never formats, the values of code that Watch runs.</summary>
-    public SiteHistory[] DiscardedHistories =>
-        field ??= Array.ConvertAll(Histories, history => new SiteHistory(history.Site, language)
-        {
-            HasFirstValues = true,
-        });
+    public SiteHistory?[] DiscardedHistories => field ??= new SiteHistory?[Histories.Length];
 
     public long NextSendTime { get; private set; } = Environment.TickCount64 + FirstDelayMs;
+
+    /// <param name="histories">Either <see cref="Histories"/> or <see cref="DiscardedHistories"/>.</param>
+    public SiteHistory AddHistory(SiteHistory?[] histories, int siteIndex)
+    {
+        var (image, indexInImage) = LocateSite(siteIndex);
+        var history = histories[siteIndex] = new SiteHistory(image.GetSite(indexInImage), language);
+        if (histories != Histories)
+        {
+            history.HasFirstValues = true;
+            return history;
+        }
+
+        var (documentIndex, line, column) = image.Manifest.Sites[indexInImage].Location;
+        var position = ((long)documentIndex << 32) + line;
+        if (!linesByPosition.TryGetValue(position, out var values))
+        {
+            values = linesByPosition[position] = new LineValues(image.Manifest.Paths[documentIndex], line);
+            lines.Add(values);
+        }
+        values.Add(history, column, siteIndex);
+        return history;
+    }
 
     public void SendChanges()
     {
         var startTime = Environment.TickCount64;
         var hasChanged = !hasSent;
         var fields = new List<string?> { "inlineValues" };
-        foreach (var line in lines.Values)
+        // Formatting can run the user's code, and so add lines.
+        for (var index = 0; index < lines.Count; index++)
         {
-            hasChanged |= line.Update();
-            if (line.EventFields is not null)
-                fields.Add(line.EventFields);
+            hasChanged |= lines[index].Update();
+            if (lines[index].EventFields is { } lineFields)
+                fields.Add(lineFields);
         }
         if (hasChanged)
             RunnerEvents.Emit([.. fields]);
@@ -59,5 +72,13 @@ internal sealed class InlineValueTable
         NextSendTime =
             now
             + Math.Clamp((now - startTime) * IntervalToCostRatio, MinimumIntervalMs, 4 * MinimumIntervalMs);
+    }
+
+    private (LoadedImage Image, int IndexInImage) LocateSite(int siteIndex)
+    {
+        var imageIndex = images.Count - 1;
+        while (siteIndex < images[imageIndex].Manifest.FirstSiteIndex)
+            imageIndex--;
+        return (images[imageIndex], siteIndex - images[imageIndex].Manifest.FirstSiteIndex);
     }
 }

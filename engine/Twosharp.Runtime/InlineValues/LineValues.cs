@@ -19,10 +19,10 @@ internal sealed class LineValues(string path, int line)
     /// <summary>The line's fields in an <c>inlineValues</c> event, or null while it has recorded nothing.</summary>
     public string? EventFields { get; private set; }
 
-    /// <summary>Keeps the sites ordered by kind, then by column.</summary>
-    public void Add(SiteHistory history, int column)
+    /// <summary>Keeps the sites ordered by kind, then by column, then by index.</summary>
+    public void Add(SiteHistory history, int column, int siteIndex)
     {
-        var sortKey = ((long)history.Site.Kind << 32) + column;
+        var sortKey = ((long)history.Site.Kind << 56) + ((long)column << 32) + siteIndex;
         var index = sortKeys.Count;
         while (index > 0 && sortKeys[index - 1] > sortKey)
             index--;

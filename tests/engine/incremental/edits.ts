@@ -40,6 +40,12 @@ export const editArbitrary = fc.record({
 
 export type Edit = typeof editArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
+/** Changes every other literal twice in a row, as dragging a number does. */
+export const repeatLiteralEdit = (edit: Edit): Edit[] =>
+  edit.kind === 'changeLiteral' && edit.choice % 2 === 0
+    ? [edit, { ...edit, choice: edit.choice + 1 }]
+    : [edit];
+
 function editContent(content: string, { kind, target, choice }: Edit): string {
   const replaceRange = (start: number, length: number, text: string) =>
     content.slice(0, start) + text + content.slice(start + length);

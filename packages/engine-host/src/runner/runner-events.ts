@@ -68,7 +68,7 @@ export function decodeRunnerEvent(event: string, buildId: string): RunnerEvent {
     }
     case 'inlineValues': {
       const inlineValues = groupFields(body.split(FIELD_SEPARATOR), 5).map(decodeInlineValue);
-      inlineValues.sort((left, right) => left.line - right.line);
+      inlineValues.sort((left, right) => left.line - right.line || (left.path < right.path ? -1 : 1));
       return { type, buildId, inlineValues };
     }
     case 'consoleCleared':

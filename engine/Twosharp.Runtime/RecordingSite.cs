@@ -1,0 +1,43 @@
+namespace Twosharp.Runtime;
+
+/// <summary>The values of one line are shown in this order.</summary>
+public enum SiteKind : byte
+{
+    Parameter,
+    Variable,
+    Expression,
+    Return,
+}
+
+/// <summary>A place in the program that records values.</summary>
+/// <param name="TypeCode">The primitive type that a typed recorder has widened, or else <c>Object</c>.</param>
+/// <param name="IsOption">Whether null stands for F#'s <c>None</c>.</param>
+public sealed record RecordingSite(
+    SiteKind Kind,
+    TypeCode TypeCode,
+    bool IsInLambda,
+    bool IsOption,
+    string Label,
+    string? WatchExpression
+)
+{
+    public void Write(BinaryWriter writer)
+    {
+        writer.Write((byte)Kind);
+        writer.Write((byte)TypeCode);
+        writer.Write(IsInLambda);
+        writer.Write(IsOption);
+        writer.Write(Label);
+        writer.Write(WatchExpression ?? "");
+    }
+
+    internal static RecordingSite Read(BinaryReader reader) =>
+        new(
+            (SiteKind)reader.ReadByte(),
+            (TypeCode)reader.ReadByte(),
+            reader.ReadBoolean(),
+            reader.ReadBoolean(),
+            reader.ReadString(),
+            reader.ReadString() is [_, ..] watchExpression ? watchExpression : null
+        );
+}
