@@ -18,7 +18,7 @@ test('nothing that a program read from the health store is stored', async ({ pag
   const resultPattern = /steps=\d+/;
   const id = await openSeededProject(
     page,
-    createFrameworkSeed(`var day = new DateTime(2024, 5, 1);
+    createFrameworkSeed(`var day = DateTime.Today.AddDays(-1);
 var report = "steps=" + await Health.GetStepsAsync(day, day.AddDays(1));
 Console.WriteLine(report);`),
   );

@@ -133,6 +133,10 @@ describe('Android', () => {
     expect(changes).toEqual(expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']));
   });
 
+  it('is not mirrored under a right-to-left system language', async () => {
+    expect(await readManifest()).toContain('android:supportsRtl="false"');
+  });
+
   describe('Health Connect’s privacy policy link', () => {
     async function readRedirectSource() {
       const [path] = await glob('**/PrivacyIntent.kt', { cwd: LAUNCH_INTENTS_DIRECTORY, absolute: true });

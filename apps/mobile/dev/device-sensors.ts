@@ -65,22 +65,25 @@ function createReading(sensor: SensorName, { x, y }: Tilt, previous: Tilt, inter
 }
 
 /** Sensors that follow a pad, which shows on the page while any of them runs. */
-export function createSimulatedSensors(): Sensors {
+export function createSimulatedSensors({ hasGyroscope }: { hasGyroscope: boolean }): Sensors {
   const tilt: Tilt = { x: 0, y: 0 };
-  let subscriptionCount = 0;
+  const timers = new Set<ReturnType<typeof setInterval>>();
   let removePad: (() => void) | undefined;
+  // Both platforms need a gyroscope to separate gravity from acceleration.
+  const hasSensor = (sensor: SensorName) => hasGyroscope || (sensor !== 'gyroscope' && sensor !== 'motion');
   return {
-    isAvailable: () => Promise.resolve(true),
+    isAvailable: (sensor) => Promise.resolve(hasSensor(sensor)),
     subscribe(sensor, intervalMs, listener) {
-      if (subscriptionCount++ === 0) removePad = showTiltPad(tilt);
+      if (timers.size === 0) removePad = showTiltPad(tilt);
       let previous = { ...tilt };
       const timer = setInterval(() => {
-        listener(createReading(sensor, tilt, previous, intervalMs));
+        if (hasSensor(sensor)) listener(createReading(sensor, tilt, previous, intervalMs));
         previous = { ...tilt };
       }, intervalMs);
+      timers.add(timer);
       return () => {
         clearInterval(timer);
-        if (--subscriptionCount === 0) removePad?.();
+        if (timers.delete(timer) && timers.size === 0) removePad?.();
       };
     },
   };

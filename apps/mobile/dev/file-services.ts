@@ -1,19 +1,37 @@
-import type { ExternalDirectory, ExternalFile, FileServices, SharedFile } from '@/services/file-services';
+import type {
+  ExternalDirectory,
+  ExternalFile,
+  FilePicker,
+  FileServices,
+  SharedFile,
+} from '@/services/file-services';
 
-import { createMemoryFileStore } from './file-store';
+import { checkDiskSpace } from './disk-space';
 import { createBrowserFileStore } from './file-store-browser';
 
 function toExternalFile(file: File, path = file.name): ExternalFile {
   return { path, size: file.size, read: async () => new Uint8Array(await file.arrayBuffer()) };
 }
 
-function showFileInput(properties: { multiple: true } | { webkitdirectory: true }): Promise<File[] | null> {
+let isPickerOpen = false;
+
+async function showFileInput(
+  properties: { multiple: true } | { webkitdirectory: true },
+): Promise<File[] | null> {
+  if (isPickerOpen) throw new Error('Different document picking in progress.');
+  isPickerOpen = true;
   const input = Object.assign(document.createElement('input'), { type: 'file', ...properties });
-  return new Promise((resolve) => {
-    input.onchange = () => resolve(Array.from(input.files ?? []));
-    input.oncancel = () => resolve(null);
+  const files = await new Promise<File[] | null>((resolve) => {
+    input.addEventListener('change', () => resolve(Array.from(input.files ?? [])));
+    input.addEventListener('cancel', () => resolve(null));
     input.click();
   });
+  isPickerOpen = false;
+  return files;
+}
+
+async function pickFiles(): Promise<ExternalFile[] | null> {
+  return (await showFileInput({ multiple: true }))?.map((file) => toExternalFile(file)) ?? null;
 }
 
 async function pickDirectory(
@@ -33,46 +51,46 @@ async function pickDirectory(
   return { name, files, skippedDirectoryPaths: [...skippedPaths] };
 }
 
-function downloadFile({ name, mimeType, bytes }: SharedFile): Promise<void> {
-  const href = URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType }));
-  Object.assign(document.createElement('a'), { href, download: name }).click();
-  return Promise.resolve();
+export const browserFilePicker: FilePicker = { pickFiles, pickDirectory };
+
+export function downloadFile({ name, mimeType, bytes }: SharedFile): Promise<void> {
+  return Promise.resolve().then(() => {
+    // A device writes the file to its cache for the share sheet.
+    checkDiskSpace();
+    const href = URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType }));
+    Object.assign(document.createElement('a'), { href, download: name }).click();
+  });
 }
 
-/** A file dropped on the page stands for one that another app opens. */
-function subscribeToDroppedFiles(listener: (file: Promise<ExternalFile>) => void): () => void {
-  const allowDrop = (event: DragEvent) => event.preventDefault();
-  const handleDrop = (event: DragEvent) => {
+/** A file dropped on `target` stands for one that another app opens. */
+export function listenForDroppedFiles(target: GlobalEventHandlers): FileServices['subscribeToIncomingFiles'] {
+  let pendingFile: File | undefined;
+  let currentListener: ((file: Promise<ExternalFile>) => void) | undefined;
+
+  function reportPendingFile(): void {
+    if (!pendingFile || !currentListener) return;
+    currentListener(Promise.resolve(toExternalFile(pendingFile)));
+    pendingFile = undefined;
+  }
+
+  target.addEventListener('dragover', (event) => event.preventDefault());
+  target.addEventListener('drop', (event) => {
     event.preventDefault();
-    const file = event.dataTransfer?.files[0];
-    if (file) listener(Promise.resolve(toExternalFile(file)));
-  };
-  window.addEventListener('dragover', allowDrop);
-  window.addEventListener('drop', handleDrop);
-  return () => {
-    window.removeEventListener('dragover', allowDrop);
-    window.removeEventListener('drop', handleDrop);
+    pendingFile = event.dataTransfer?.files[0];
+    reportPendingFile();
+  });
+  return (listener) => {
+    currentListener = listener;
+    reportPendingFile();
+    return () => (currentListener = undefined);
   };
 }
 
 export function createDevFileServices(): FileServices {
   return {
     fileStore: createBrowserFileStore(),
-    filePicker: {
-      pickFiles: async () =>
-        (await showFileInput({ multiple: true }))?.map((file) => toExternalFile(file)) ?? null,
-      pickDirectory,
-    },
+    filePicker: browserFilePicker,
     shareFile: downloadFile,
-    subscribeToIncomingFiles: subscribeToDroppedFiles,
-  };
-}
-
-export function createMemoryFileServices(): FileServices {
-  return {
-    fileStore: createMemoryFileStore(),
-    filePicker: { pickFiles: () => Promise.resolve(null), pickDirectory: () => Promise.resolve(null) },
-    shareFile: () => Promise.resolve(),
-    subscribeToIncomingFiles: () => () => undefined,
+    subscribeToIncomingFiles: listenForDroppedFiles(window),
   };
 }

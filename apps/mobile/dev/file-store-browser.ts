@@ -1,13 +1,11 @@
 import type { FileStore } from '@/services/file-services';
 
+import { checkDiskSpace } from './disk-space';
 import { createMemoryFileStore } from './file-store';
 import type { FileRecord } from './file-store';
 
 const DATABASE_NAME = 'twosharp';
 const OBJECT_STORE_NAME = 'files';
-
-/** While `sessionStorage` has this key, writes fail as they do on a full disk. */
-const DISK_FULL_KEY = 'isDiskFull';
 
 function getResult<Result>(request: IDBRequest<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
@@ -53,7 +51,7 @@ export function createBrowserFileStore(): FileStore {
     read: async (path) => (await getMemory()).read(path),
     list: async (path) => (await getMemory()).list(path),
     async write(path, bytes) {
-      if (sessionStorage.getItem(DISK_FULL_KEY)) throw new Error('No space left on device');
+      checkDiskSpace();
       await (await getMemory()).write(path, bytes);
       await persistPaths([path]);
     },

@@ -5,7 +5,7 @@ import type { Services } from '@/services/services';
 
 import { createDevDeviceServices } from '../dev/device-services';
 import { createFakeEngine } from '../dev/fake-engine';
-import { createMemoryFileServices } from '../dev/file-services';
+import { createMemoryFileStore } from '../dev/file-store';
 
 export function createTestServices(overrides: Partial<Services> = {}): Services {
   return {
@@ -13,7 +13,12 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     PageView: () => createElement(View),
     setSystemAppearance: jest.fn(),
     openSystemSettings: jest.fn(),
-    ...createMemoryFileServices(),
+    copyText: jest.fn(async () => true),
+    subscribeToMemoryWarnings: () => jest.fn(),
+    fileStore: createMemoryFileStore(),
+    filePicker: { pickFiles: async () => null, pickDirectory: async () => null },
+    shareFile: jest.fn(async () => undefined),
+    subscribeToIncomingFiles: () => jest.fn(),
     ...createDevDeviceServices(),
     ...overrides,
   };

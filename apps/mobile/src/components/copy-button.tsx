@@ -1,5 +1,6 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useEffect, useState } from 'react';
+
+import { useServices } from '@/services/services';
 
 import { IconButton } from './button';
 
@@ -14,6 +15,7 @@ export function CopyButton({
   getText: () => string;
   disabled?: boolean;
 }) {
+  const { copyText } = useServices();
   const [isCopied, setIsCopied] = useState(false);
 
   useEffect(() => {
@@ -28,7 +30,7 @@ export function CopyButton({
       icon={isCopied ? 'checkmark' : 'copy-outline'}
       iconSize={18}
       disabled={disabled}
-      onPress={() => void setStringAsync(getText()).then(setIsCopied)}
+      onPress={() => void copyText(getText()).then(setIsCopied)}
     />
   );
 }

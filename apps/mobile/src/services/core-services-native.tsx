@@ -1,5 +1,6 @@
+import { setStringAsync } from 'expo-clipboard';
 import { useImperativeHandle, useRef } from 'react';
-import { Appearance, Linking, StyleSheet } from 'react-native';
+import { Appearance, AppState, Linking, StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import type { CoreServices, PageViewProps } from './core-services';
@@ -60,5 +61,10 @@ export function createNativeCoreServices(): CoreServices {
     setSystemAppearance: (preference) =>
       Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),
     openSystemSettings: () => void Linking.openSettings(),
+    copyText: (text) => setStringAsync(text).catch(() => false),
+    subscribeToMemoryWarnings(listener) {
+      const subscription = AppState.addEventListener('memoryWarning', listener);
+      return () => subscription.remove();
+    },
   };
 }

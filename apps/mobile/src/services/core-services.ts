@@ -24,4 +24,8 @@ export interface CoreServices {
   /** Makes system controls, and the keyboard of a page, follow the app's theme. */
   setSystemAppearance: (preference: 'system' | 'light' | 'dark') => void;
   openSystemSettings: () => void;
+  /** Resolves to false if the clipboard refuses `text`, as Android's does from about a megabyte. */
+  copyText: (text: string) => Promise<boolean>;
+  /** Returns a function that removes `listener`. On Android the engine's native module gets the warnings instead. */
+  subscribeToMemoryWarnings: (listener: () => void) => () => void;
 }

@@ -6,7 +6,7 @@ import { Picker } from '@expo/ui/community/picker';
 import { SegmentedControl } from '@expo/ui/community/segmented-control';
 import { Slider } from '@expo/ui/community/slider';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { ActionSheetIOS, Platform, StyleSheet, View } from 'react-native';
+import { type AccessibilityActionEvent, ActionSheetIOS, Platform, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Row } from '@/components/row';
@@ -22,16 +22,52 @@ import type {
   SelectionProps,
 } from './device-controls';
 
-function NativeSwitch({ value, isDisabled, onChange }: ControlProps<boolean>) {
+const SWITCH_ACTIONS = [{ name: 'activate' }];
+const SLIDER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const SLIDER_ACTION_STEP = 0.1;
+
+// The switch and the slider of @expo/ui take no accessibility label on Android, so a view speaks for each.
+
+function NativeSwitch({ label, value, isDisabled, onChange }: ControlProps<boolean>) {
   return (
-    <Host matchContents ignoreSafeArea="all" colorScheme={useTheme().scheme}>
-      <Switch value={value} disabled={isDisabled} onValueChange={onChange} />
-    </Host>
+    <View
+      accessible
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      aria-disabled={isDisabled}
+      accessibilityActions={SWITCH_ACTIONS}
+      onAccessibilityAction={() => isDisabled || onChange(!value)}
+    >
+      <View aria-hidden>
+        <Host matchContents ignoreSafeArea="all" colorScheme={useTheme().scheme}>
+          <Switch value={value} disabled={isDisabled} onValueChange={onChange} />
+        </Host>
+      </View>
+    </View>
   );
 }
 
-function NativeSlider({ value, isDisabled, onChange }: ControlProps<number>) {
-  return <Slider value={value} disabled={isDisabled} onValueChange={onChange} />;
+function NativeSlider({ label, value, isDisabled, onChange }: ControlProps<number>) {
+  function handleAction({ nativeEvent }: AccessibilityActionEvent): void {
+    const step = nativeEvent.actionName === 'increment' ? SLIDER_ACTION_STEP : -SLIDER_ACTION_STEP;
+    if (!isDisabled) onChange(Math.min(1, Math.max(0, value + step)));
+  }
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuetext={`${Math.round(value * 100)}%`}
+      aria-disabled={isDisabled}
+      accessibilityActions={SLIDER_ACTIONS}
+      onAccessibilityAction={handleAction}
+    >
+      <View aria-hidden>
+        <Slider value={value} disabled={isDisabled} onValueChange={onChange} />
+      </View>
+    </View>
+  );
 }
 
 function NativePicker({ items, value, isDisabled, onChange }: SelectionProps) {
@@ -42,6 +78,8 @@ function NativePicker({ items, value, isDisabled, onChange }: SelectionProps) {
       enabled={!isDisabled}
       onValueChange={(index) => onChange(Number(index))}
     >
+      {/* A wheel always selects a row, so it would show the first item, and never report choosing it. */}
+      {value < 0 && Platform.OS === 'ios' && <Picker.Item label="Choose" value={String(value)} />}
       {items.map((item, index) => (
         <Picker.Item key={index} label={item} value={String(index)} />
       ))}

@@ -1,4 +1,5 @@
 import type { HealthMetric } from '@twosharp/protocol/devices';
+import { addEventListener } from 'expo-linking';
 import {
   aggregateRecord,
   getGrantedPermissions,
@@ -19,6 +20,12 @@ import {
 
 const recordTypes = { steps: 'Steps', distance: 'Distance', heartRate: 'HeartRate' } as const;
 
+/** `modules/launch-intents` opens this URL for the privacy policy link in the system's prompt. */
+const PRIVACY_URL = 'twosharp://privacy';
+
+/** Watches write heart rate as series of a minute to a day. */
+const MAX_SERIES_DURATION_MS = 24 * 60 * 60 * 1000;
+
 function createFilter({ start, end }: TimeRange) {
   return { operator: 'between', startTime: start.toISOString(), endTime: end.toISOString() } as const;
 }
@@ -32,14 +39,15 @@ async function hasAccess(metric: HealthMetric): Promise<boolean> {
 
 async function readHeartRate(range: TimeRange): Promise<HeartRateSample[]> {
   const samples: HeartRateSample[] = [];
+  // The filter matches a series by its start, which may precede the range.
+  const seriesRange = { ...range, start: new Date(range.start.getTime() - MAX_SERIES_DURATION_MS) };
   let pageToken: string | undefined;
   do {
     const page = await readRecords('HeartRate', {
-      timeRangeFilter: createFilter(range),
+      timeRangeFilter: createFilter(seriesRange),
       ascendingOrder: false,
       pageToken,
     });
-    // A record is a series, and may have samples outside the range.
     for (const { time, beatsPerMinute } of page.records.flatMap((record) => record.samples)) {
       const timeMs = Date.parse(time);
       if (timeMs >= range.start.getTime() && timeMs < range.end.getTime())
@@ -52,6 +60,10 @@ async function readHeartRate(range: TimeRange): Promise<HeartRateSample[]> {
 
 export function createHealthConnect(): Health {
   let systemPrompt: Promise<unknown> | undefined;
+  // The link brings the app's activity forward, which closes the prompt above it without an answer.
+  addEventListener('url', ({ url }) => {
+    if (url === PRIVACY_URL) systemPrompt = undefined;
+  });
   return {
     isAvailable: async () => (await getSdkStatus()) === SdkAvailabilityStatus.SDK_AVAILABLE,
     async requestAccess(metric) {

@@ -42,5 +42,6 @@ export const healthKit: Health = {
       .map((sample) => ({ timeMs: sample.startDate.getTime(), beatsPerMinute: sample.quantity }))
       .reverse();
   },
-  openSettings: () => void Linking.openSettings(),
+  // The app's page in Settings has no switches for health data. They are in the Health app, under Sharing.
+  openSettings: () => void Linking.openURL('x-apple-health://').catch(() => Linking.openSettings()),
 };

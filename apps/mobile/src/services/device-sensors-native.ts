@@ -73,13 +73,28 @@ function addSensorListener(sensor: SensorName, listener: (reading: Vector[] | nu
 export const nativeSensors: Sensors = {
   isAvailable: (sensor) => sensorModules[sensor].isAvailableAsync(),
   subscribe(sensor, intervalMs, listener) {
-    let rotationDegrees = 0;
-    const rotationSubscription = subscribeToRotation((degrees) => (rotationDegrees = degrees));
+    let rotationDegrees: number | undefined;
+    let pendingReading: Vector[] | null = null;
+
+    /** The rotation arrives asynchronously, and a program may calibrate with its first reading. */
+    function reportReading(): void {
+      const [reading, degrees] = [pendingReading, rotationDegrees];
+      if (!reading || degrees === undefined) return;
+      pendingReading = null;
+      listener(reading.map((vector) => rotateToScreen(vector, degrees)));
+    }
+
+    const rotationSubscription = subscribeToRotation((degrees) => {
+      rotationDegrees = degrees;
+      reportReading();
+    });
     sensorModules[sensor].setUpdateInterval(intervalMs);
     const subscription = addSensorListener(sensor, (reading) => {
-      if (reading) listener(reading.map((vector) => rotateToScreen(vector, rotationDegrees)));
+      pendingReading = reading;
+      reportReading();
     });
     return () => {
+      pendingReading = null;
       subscription.remove();
       rotationSubscription.remove();
     };

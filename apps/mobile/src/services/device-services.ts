@@ -34,7 +34,7 @@ export interface Health {
   isAvailable(): Promise<boolean>;
   /**
    * Opens the system's prompt if it is needed, at most once per launch. HealthKit hides a refusal: there,
-   * this resolves to true and reads find nothing.
+   * this resolves to true and reads find nothing. Rejects unless `isAvailable`.
    */
   requestAccess(metric: HealthMetric): Promise<boolean>;
   /** Resolves to a step count, or to metres. */

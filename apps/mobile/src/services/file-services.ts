@@ -33,7 +33,7 @@ export interface ExternalDirectory {
   skippedDirectoryPaths: string[];
 }
 
-/** The system's document picker. Both methods resolve to null if the user cancels. */
+/** The system's document picker. Both methods resolve to null if the user cancels. `pickFiles` rejects while it is open. */
 export interface FilePicker {
   pickFiles(): Promise<ExternalFile[] | null>;
   pickDirectory(isSkippedDirectory: (name: string) => boolean): Promise<ExternalDirectory | null>;
@@ -48,17 +48,14 @@ export interface SharedFile {
 export interface FileServices {
   fileStore: FileStore;
   filePicker: FilePicker;
-  /** Opens the system's share sheet. */
+  /** Opens the system's share sheet. It needs a temporary file, so it rejects on a full disk. */
   shareFile: (file: SharedFile) => Promise<void>;
   /**
-   * Reports each file that another app opens in this one, including the one that launched it.
+   * Reports each file that another app opens in this one, once. The latest one waits for a listener.
    * Returns a function that removes `listener`.
    */
   subscribeToIncomingFiles: (listener: (file: Promise<ExternalFile>) => void) => () => void;
 }
-
-/** expo-sharing opens this URL when an Android app shares a file. */
-export const SHARE_URL = 'twosharp://expo-sharing';
 
 export function isFileUrl(url: string): boolean {
   return /^(file|content):/i.test(url);

@@ -17,7 +17,7 @@ import { createTestServices } from '../../../test/create-test-services';
 import { renderWithServices } from '../../../test/render-with-services';
 import { DeviceHost } from './device-host';
 
-const READ_STEPS = { method: 'readHealth', metric: 'steps', startMs: 0, endMs: 86_400_000 };
+const READ_STEPS = { method: 'readHealth', metric: 'steps', startMs: 0, endMs: Date.now() };
 const START_SENSOR = { method: 'startSensor', sensor: 'accelerometer', intervalMs: 1 };
 const SHARE_TEXT = { method: 'shareText', text: 'Hello' };
 

@@ -249,6 +249,17 @@ describe('projects', () => {
   });
 });
 
+test('on a full disk, a script is shared as text', async () => {
+  const app = createApp();
+  const { id } = await app.createProject('Sum', { 'Main.csx': '1 + 1' });
+  app.services.shareFile.mockRejectedValue(new Error('ENOSPC'));
+  app.services.shareText = jest.fn();
+
+  await shareProject(app.services, id);
+
+  expect(app.services.shareText).toHaveBeenCalledWith('1 + 1');
+});
+
 describe('backups', () => {
   async function createBackup() {
     const app = createApp();

@@ -1,3 +1,4 @@
+import { isDiskFullError } from '@/features/projects/error-message';
 import { encodeContent } from '@/features/projects/model/file-content';
 import { toFileName } from '@/features/projects/model/names';
 import { getBaseName, getExtension, getMimeType } from '@/features/projects/model/paths';
@@ -18,8 +19,14 @@ export async function readStoredProject(services: Services, record: ProjectRecor
   return { record, contents: await getStorageStore(services).getState().repository.read(record) };
 }
 
-export function shareSourceFile(services: Services, file: FileDraft): Promise<void> {
-  return shareBytes(services, getBaseName(file.path), encodeContent(file));
+/** On a full disk, shares the file's text instead, so that unsaved work can still leave the device. */
+export async function shareSourceFile(services: Services, file: FileDraft): Promise<void> {
+  try {
+    await shareBytes(services, getBaseName(file.path), encodeContent(file));
+  } catch (error) {
+    if (!isDiskFullError(error) || file.encoding === 'base64') throw error;
+    await services.shareText(file.content);
+  }
 }
 
 /** Shares a zip, or the file itself for a script that has only one. Unsaved changes are included. */
@@ -32,7 +39,7 @@ export async function shareProject(services: Services, projectId: string): Promi
   const [file, ...otherFiles] = project.contents.files;
   const name = toFileName(record.name);
   if (record.kind === 'script' && file && otherFiles.length === 0) {
-    return shareBytes(services, name + getExtension(file.path), encodeContent(file));
+    return shareSourceFile(services, { ...file, path: name + getExtension(file.path) });
   }
   return shareBytes(services, `${name}.zip`, await createProjectArchive(project, createProgressReporter()));
 }

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { useProjectsStore } from '@/features/projects/projects-store';
 import { getRunStore } from '@/features/run/run-store';
@@ -18,11 +17,8 @@ export function useEngineLifecycle(): void {
     if (likelyLanguage) services.engine.send({ type: 'warmUp', language: likelyLanguage });
   }, [services, likelyLanguage]);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('memoryWarning', () =>
-      services.engine.send({ type: 'releaseMemory' }),
-    );
-    // react-native-web has no memory warning, and returns no subscription for it.
-    return () => subscription?.remove();
-  }, [services]);
+  useEffect(
+    () => services.subscribeToMemoryWarnings(() => services.engine.send({ type: 'releaseMemory' })),
+    [services],
+  );
 }

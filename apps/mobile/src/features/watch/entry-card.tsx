@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
@@ -9,6 +8,7 @@ import { Separator } from '@/components/group';
 import { HighlightedCode } from '@/components/highlighted-code';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
+import { useServices } from '@/services/services';
 
 import { flattenTree } from './tree/changed-paths';
 import { NodeRow } from './tree/node-row';
@@ -17,6 +17,7 @@ import { useWatchStore, type WatchEntry } from './watch-store';
 
 export function EntryCard({ entry, onLayout }: { entry: WatchEntry; onLayout: ViewProps['onLayout'] }) {
   const { entryId, expression, name } = entry;
+  const { copyText } = useServices();
   const result = useWatchStore((state) => state.results[entryId]);
   const putEntry = useWatchStore((state) => state.putEntry);
   const removeEntry = useWatchStore((state) => state.removeEntry);
@@ -32,7 +33,7 @@ export function EntryCard({ entry, onLayout }: { entry: WatchEntry; onLayout: Vi
       label: 'Copy value',
       icon: 'copy-outline',
       disabled: !root,
-      onPress: () => void setStringAsync(root?.text ?? ''),
+      onPress: () => void copyText(root?.text ?? ''),
     },
     { label: 'Remove', icon: 'trash-outline', isDestructive: true, onPress: () => removeEntry(entryId) },
   ];

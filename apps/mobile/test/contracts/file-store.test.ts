@@ -1,12 +1,14 @@
+import { disk } from '../native-modules/file-system';
+
+import { isDiskFullError } from '@/features/projects/error-message';
 import { nativeFileStore } from '@/services/file-store-native';
 
-import { createMemoryFileStore } from '../dev/file-store';
+import { createMemoryFileStore } from '../../dev/file-store';
 
 const BYTES = Uint8Array.of(0, 1, 255);
 
-// Under Jest, expo-file-system runs its own JavaScript over the in-memory native module that it publishes.
 describe.each([
-  ['the device file store', nativeFileStore],
+  ['the native adapter', nativeFileStore],
   ['the stand-in', createMemoryFileStore()],
 ])('%s', (_, store) => {
   beforeEach(async () => {
@@ -43,8 +45,7 @@ describe.each([
     expect([...(await store.read('root/file.json.new'))]).toEqual([...BYTES]);
   });
 
-  // The published module requires the destination directory to exist. The Swift and Kotlin sources do not.
-  (store === nativeFileStore ? test.skip : test)('moves a directory with its contents', async () => {
+  test('moves a directory with its contents', async () => {
     await store.move('root/directory', 'root/directory.new');
 
     expect(await store.list('root')).toEqual(['directory.new']);
@@ -69,4 +70,10 @@ describe.each([
 
     expect(await store.exists('root/directory/file.json')).toBe(false);
   });
+});
+
+test('the native adapter reports a full disk, also where the write is truncated without an exception', async () => {
+  disk.isFull = true;
+
+  expect(await nativeFileStore.write('file.json', BYTES).catch(isDiskFullError)).toBe(true);
 });
