@@ -27,6 +27,9 @@ internal static class WarmUp
         ("value * value;", "value * value"),
         ("value * value", "value * missing;"),
         ("missing", "value + 1"),
+        ("public event", "bool IsEmpty() => Count == 0;\npublic event"),
+        ("public int Row,", "public int Depth => missing;\npublic int Row,"),
+        ("Depth => missing", "Depth => Row"),
     ];
 
     public static async Task RunAsync(WarmUpClient client)

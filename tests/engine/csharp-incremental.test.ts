@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { createCSharpScript, createSharedEngine, type RunResult } from './support';
+import { CSHARP_CLASSES, DECLARATION_EDITS } from './incremental/csharp-classes';
+import { createCSharpScript, createSharedEngine, type ProgramInput, type RunResult } from './support';
 
 const engine = createSharedEngine();
 
@@ -42,6 +43,15 @@ const getObservations = ({ diagnostics, output, inlineValues, runState }: RunRes
   errorLine: runState?.line,
 });
 
+async function expectResultOfFullBuild(program: ProgramInput, strategy: string) {
+  const result = await engine.run(program);
+  const fullResult = await engine.run({ ...program, fullBuild: true });
+
+  expect(getObservations(result)).toEqual(getObservations(fullResult));
+  expect(result.built.strategy).toBe(strategy);
+  return result;
+}
+
 test.each([
   ['a new comment', 'unchanged', 'var shop', '// Open.\n\nvar shop'],
   ['spacing', 'unchanged', 'count * rate', 'count*rate'],
@@ -58,18 +68,57 @@ test.each([
   ['a top-level function', 'partial', '+ sizes.Length', '- sizes[1]'],
   ['a new top-level variable', 'partial', 'sizes[1] =', 'var extra = 1L;\nsizes[1] ='],
   ['an error in a method', 'partial', 'count * rate', 'count * missing'],
-  ['the type of a variable that a function uses', 'full', 'new int[3]', 'new long[3]'],
-  ['a constant', 'full', 'Bonus = 7', 'Bonus = 8'],
+  ['the type of a variable that a function uses', 'partial', 'new int[3]', 'new long[3]'],
+  ['a constant', 'partial', 'Bonus = 7', 'Bonus = 8'],
   ['a signature', 'full', 'Price(int', 'Price(long'],
 ])('an edit to %s is built as %s, with the result of a full build', async (_, strategy, oldText, newText) => {
   await engine.build(createCSharpScript(SCRIPT));
-  const edited = createCSharpScript(SCRIPT.replace(oldText, newText));
+  await expectResultOfFullBuild(createCSharpScript(SCRIPT.replace(oldText, newText)), strategy);
+});
 
-  const result = await engine.run(edited);
-  const fullResult = await engine.run({ ...edited, fullBuild: true });
+function editClasses(edit: (content: string) => string) {
+  const entries = Object.entries(CSHARP_CLASSES.files);
+  return { files: Object.fromEntries(entries.map(([path, content]) => [path, edit(content)])) };
+}
 
-  expect(result.built.strategy).toBe(strategy);
-  expect(getObservations(result)).toEqual(getObservations(fullResult));
+test.each(DECLARATION_EDITS)(
+  'in a project, %s is built as %s, with the result of a full build',
+  async (_, strategy, oldText, newText) => {
+    await engine.build({ files: CSHARP_CLASSES.files });
+    await expectResultOfFullBuild(
+      editClasses((content) => content.replace(oldText, newText)),
+      strategy,
+    );
+  },
+);
+
+test('a method is renamed in several files without a full build', async () => {
+  await engine.build({ files: CSHARP_CLASSES.files });
+  await expectResultOfFullBuild(
+    editClasses((content) => content.replace('Admit(', 'Welcome(')),
+    'partial',
+  );
+});
+
+test('a script gains a function without a full build', async () => {
+  const script = Object.values(CSHARP_CLASSES.files).join('');
+  await engine.build(createCSharpScript(script));
+  const edited = `int Twice(int value) => value * 2;\nTwice(4);\n${script}`;
+  await expectResultOfFullBuild(createCSharpScript(edited), 'partial');
+});
+
+test('an error in the edited member is reported before a full build', async () => {
+  await engine.build({ files: CSHARP_CLASSES.files });
+  const addConstructor = (content: string) =>
+    content.replace('    public void Put', '    public Pen() { missing++; }\n$&');
+
+  const { messages } = await engine.build(editClasses(addConstructor));
+
+  const diagnostics = [{ path: 'Zoo.cs', line: 15, code: 'CS0103' }];
+  expect(messages).toMatchObject([
+    { type: 'diagnostics', diagnostics },
+    { type: 'built', strategy: 'full' },
+  ]);
 });
 
 test('a comment that moves a caller line number changes the output', async () => {
@@ -134,12 +183,8 @@ test.each(Object.entries(BODIES))('a body with %s replaces the one before it', a
         object Use() => new List<int>().First();
       }`);
   await engine.run(createScript('return item;'));
-
-  const result = await engine.run(createScript(body));
-  const fullResult = await engine.run({ ...createScript(body), fullBuild: true });
-
-  expect([result.built.strategy, result.errors]).toEqual(['partial', []]);
-  expect(getObservations(result)).toEqual(getObservations(fullResult));
+  const { errors } = await expectResultOfFullBuild(createScript(body), 'partial');
+  expect(errors).toEqual([]);
 });
 
 test('edits stay right while their references outgrow the tables of the first image', async () => {

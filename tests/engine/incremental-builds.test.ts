@@ -2,6 +2,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
+import { CSHARP_CLASSES } from './incremental/csharp-classes';
 import { CSHARP_PROGRAMS } from './incremental/csharp-programs';
 import { applyEdit, editArbitrary, repeatLiteralEdit, type Files } from './incremental/edits';
 import { FSHARP_PROGRAMS } from './incremental/fsharp-programs';
@@ -23,7 +24,7 @@ async function observeRun(files: Files, fullBuild: boolean) {
   return { strategy: built.strategy, result: { diagnostics, output, inlineValues, outcome } };
 }
 
-it.for([...CSHARP_PROGRAMS, ...FSHARP_PROGRAMS])(
+it.for([...CSHARP_PROGRAMS, CSHARP_CLASSES, ...FSHARP_PROGRAMS])(
   'gives the results of a full build after every edit of a $name',
   { timeout: EDIT_COUNT * TIMEOUT_MS_PER_EDIT },
   async (program) => {

@@ -12,6 +12,7 @@ internal sealed record SuccessfulBuild(CSharpProgram Program, InstrumentedProgra
 internal sealed class ProgramBuilder(ProgramLoader sharedLoader)
 {
     private Baseline? baseline;
+    private CSharpProgram? lastBoundProgram;
 
     /// <summary>The last successful build that was sent to the runner.</summary>
     public SuccessfulBuild? RunningBuild { get; private set; }
@@ -24,9 +25,7 @@ internal sealed class ProgramBuilder(ProgramLoader sharedLoader)
             return new CompileReply(syntaxErrors, null);
 
         var (reply, result) =
-            !request.FullBuild
-            && baseline is not null
-            && await baseline.TryBuildAsync(program) is { } shortcut
+            !request.FullBuild && await TryShortcutAsync(request, program) is { } shortcut
                 ? (shortcut, baseline)
                 : await BuildFullyAsync(program, layout => loader.Load(request, layout));
         if (result is null || reply.Diagnostics.Any(diagnostic => diagnostic.IsError))
@@ -38,6 +37,18 @@ internal sealed class ProgramBuilder(ProgramLoader sharedLoader)
 
         RunningBuild = new SuccessfulBuild(result.Program, result.Output.Program);
         return reply with { Assembly = RunningBuild.Output.ToPayload() };
+    }
+
+    /// <summary>Before it returns null for a full build, reports the errors that can be found sooner.</summary>
+    private async Task<CompileReply?> TryShortcutAsync(CompileRequest request, CSharpProgram program)
+    {
+        var previous = lastBoundProgram ?? program;
+        lastBoundProgram = program;
+        if (baseline is not null && await baseline.TryBuildAsync(program) is { } reply)
+            return reply;
+        if (EarlyErrors.Find(previous, program) is [_, ..] errors)
+            CompilerWorkerService.EmitEarlyDiagnostics(request, errors);
+        return null;
     }
 
     /// <param name="loadWithLayout">Loads the program again for a second attempt. Null in that attempt.</param>

@@ -9,11 +9,28 @@ internal sealed class Baseline(CSharpProgram program, EditableProgram output, Li
     /// <summary>Each splice may leave unused data and recording sites behind, which a full build discards.</summary>
     private const int MaxSpliceCount = 1000;
 
+    /// <summary>
+    /// Caller information puts line numbers and source text into the IL, a type that is found by reflection alone
+    /// can be among those left behind by a splice, and the members of an async method builder are used unnamed.
+    /// </summary>
+    private static readonly string[] UnsupportedWords =
+    [
+        "CallerLineNumber",
+        "CallerArgumentExpression",
+        "GetTypes(",
+        "AsyncMethodBuilder",
+    ];
+
+    /// <summary>These warnings about a <c>Main</c> method depend on the other candidates for the entry point.</summary>
+    private static readonly string[] EntryPointWarningCodes = ["CS0028", "CS0402", "CS7022", "CS8892"];
+
     private readonly LiteralPatcher literals = new();
     private readonly Dictionary<string, IncrementalParser> stubParsers = [];
     private INamedTypeSymbol? scriptClass = program.Compilation.ScriptClass;
     private int spliceCount;
-    private bool isUsable = SupportsShortcuts(program.Documents);
+    private bool isUsable =
+        SupportsShortcuts(program.Documents)
+        && !warnings.Exists(warning => EntryPointWarningCodes.Contains(warning.Code));
 
     public CSharpProgram Program { get; private set; } = program;
 
@@ -24,27 +41,27 @@ internal sealed class Baseline(CSharpProgram program, EditableProgram output, Li
     /// <summary>Returns the result of building <paramref name="edited"/>, without its assembly, or null when it needs a full build.</summary>
     public async Task<CompileReply?> TryBuildAsync(CSharpProgram edited)
     {
-        if (!isUsable || DocumentEdit.Find(Program, edited) is not { } edit || !SupportsShortcuts([edit.New]))
+        if (
+            !isUsable
+            || DocumentEdit.FindAll(Program, edited) is not { } edits
+            || !SupportsShortcuts(edits.Select(edit => edit.New))
+        )
             return null;
-        return TryReuse(edited, edit)
-            ?? (spliceCount < MaxSpliceCount ? await TryBuildUnitAsync(edited, edit) : null);
+
+        var reply = edits is [var edit]
+            ? TryReuse(edited, edit)
+                ?? await TryBuildUnitAsync(edited, BuildUnit.CreatePlan(Program, edited, edit))
+            : null;
+        return reply is null && isUsable
+            ? await TryBuildUnitAsync(edited, new ChangedTypes(Program, edited).CreatePlan(edits))
+            : reply;
     }
 
-    /// <summary>
-    /// Caller information puts line numbers and source text into the IL, a file-local type's name depends on its
-    /// file, and a type that the program finds by reflection alone can be among those left behind by a splice.
-    /// </summary>
+    /// <summary>A file-local type's name depends on its file.</summary>
     private static bool SupportsShortcuts(IEnumerable<SourceDocument> documents) =>
         !documents.Any(document =>
-            document.Content.Contains("CallerLineNumber")
-            || document.Content.Contains("CallerArgumentExpression")
-            || document.Content.Contains("GetTypes(")
-            || document.Trees.Any(tree =>
-                tree.GetRoot()
-                    .DescendantNodes(node => node is CompilationUnitSyntax or BaseNamespaceDeclarationSyntax)
-                    .OfType<MemberDeclarationSyntax>()
-                    .Any(ScriptLayouts.IsFileLocal)
-            )
+            UnsupportedWords.Any(document.Content.Contains)
+            || document.Trees.SelectMany(Declarations.GetAll).Any(ScriptLayouts.IsFileLocal)
         );
 
     private CompileReply? TryReuse(CSharpProgram edited, DocumentEdit edit)
@@ -73,15 +90,18 @@ internal sealed class Baseline(CSharpProgram program, EditableProgram output, Li
             warning.Path == edit.Old.Path && warning.Line <= line && line <= warning.EndLine
         );
 
-    private async Task<CompileReply?> TryBuildUnitAsync(CSharpProgram edited, DocumentEdit edit)
+    private async Task<CompileReply?> TryBuildUnitAsync(CSharpProgram edited, BuildPlan? plan)
     {
-        if (BuildUnit.Find(Program, edited, edit) is not var (oldUnit, newUnit))
+        if (plan is not { OldUnit: var oldUnit, NewUnit: var newUnit } || spliceCount == MaxSpliceCount)
             return null;
 
         var compilation = StubCompilation.Create(edited, newUnit, stubParsers);
-        var newScriptClass = newUnit.Kind == BuildUnitKind.TopLevelCode ? compilation.ScriptClass : null;
+        var newScriptClass = newUnit.Kind is BuildUnitKind.TopLevelCode or BuildUnitKind.Types
+            ? compilation.ScriptClass
+            : null;
         if (
             newScriptClass is not null
+            && newUnit.Kind == BuildUnitKind.TopLevelCode
             && !ScriptMembers.KeepsFunctionsValid(edited, scriptClass!, newScriptClass, output.Module)
         )
             return null;
@@ -102,13 +122,13 @@ internal sealed class Baseline(CSharpProgram program, EditableProgram output, Li
                     Program.GetDocument(warning.Path).GetPosition(warning.Line, warning.Column)
                 )
             )
-            .Select(warning => edit.MoveDiagnostic(warning, edit.MovePosition));
+            .Select(plan.MoveDiagnostic);
         var diagnostics = DiagnosticConverter.Sort(edited, unitDiagnostics.Concat(otherWarnings));
         if (build.IsSuccess)
         {
             // Stays false if the splice throws.
             isUsable = false;
-            if (!build.TrySplice(output, oldUnit, edit))
+            if (!build.TrySplice(output, plan))
                 return null;
             (Program, Warnings, scriptClass, isUsable) = (
                 edited,

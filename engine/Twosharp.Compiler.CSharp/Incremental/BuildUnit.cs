@@ -12,24 +12,34 @@ internal enum BuildUnitKind
 
     /// <summary>A program's top-level statements, or a script's statements and variables.</summary>
     TopLevelCode,
+
+    /// <summary>Whole types, among which all of a program's top-level code may be one.</summary>
+    Types,
 }
 
-/// <summary>The smallest part of a program that can be compiled again by itself.</summary>
+/// <summary>A part of a program that can be compiled again by itself.</summary>
 /// <param name="Members">Its declarations, none of which shares a line with other code.</param>
 internal sealed record BuildUnit(BuildUnitKind Kind, IReadOnlyList<MemberDeclarationSyntax> Members)
 {
-    /// <summary>Returns the unit before and after <paramref name="edit"/>, or null when the edit reaches beyond one.</summary>
-    public static (BuildUnit Old, BuildUnit New)? Find(
-        CSharpProgram oldProgram,
-        CSharpProgram newProgram,
-        DocumentEdit edit
-    )
+    /// <summary>Plans the build of the one body, or the top-level code, that <paramref name="edit"/> stays within.</summary>
+    public static BuildPlan? CreatePlan(CSharpProgram oldProgram, CSharpProgram newProgram, DocumentEdit edit)
     {
         var units = FindAroundBody(edit) ?? FindTopLevelCode(oldProgram, newProgram, edit);
         return units is var (oldUnit, newUnit) && oldUnit.Members.Count > 0 && newUnit.Members.Count > 0
-            ? units
+            ? new BuildPlan(
+                oldUnit,
+                newUnit,
+                program => edit.MoveManifest(program, edit.MovePosition),
+                diagnostic => edit.MoveDiagnostic(diagnostic, edit.MovePosition)
+            )
             : null;
     }
+
+    /// <summary>Returns the simple name of the type that a top-level declaration is compiled into.</summary>
+    public static string GetOwnerName(MemberDeclarationSyntax member) =>
+        member.SyntaxTree.Options.Kind == SourceCodeKind.Script
+            ? CSharpProgram.ScriptClassName
+            : Declarations.GetTypeName(member) ?? Declarations.TopLevelClassName;
 
     public static bool IsTopLevelCode(MemberDeclarationSyntax member) =>
         member is GlobalStatementSyntax
@@ -105,7 +115,7 @@ internal sealed record BuildUnit(BuildUnitKind Kind, IReadOnlyList<MemberDeclara
                 && span.End <= node.Span.End - (node is BlockSyntax ? 1 : 0)
             );
 
-    private static bool IsBody(SyntaxNode node) =>
+    public static bool IsBody(SyntaxNode node) =>
         node switch
         {
             BlockSyntax or ArrowExpressionClauseSyntax => node.Parent
@@ -189,7 +199,7 @@ internal sealed record BuildUnit(BuildUnitKind Kind, IReadOnlyList<MemberDeclara
                 .Where(node => node is not MemberDeclarationSyntax member || !IsTopLevelCode(member)),
         ];
 
-    private static bool HasOwnLines(SourceDocument document, SyntaxNode node)
+    public static bool HasOwnLines(SourceDocument document, SyntaxNode node)
     {
         var before = document.CompiledContent.AsSpan(0, node.SpanStart).TrimEnd(" \t");
         var after = document.CompiledContent.AsSpan(node.Span.End).TrimStart(" \t");

@@ -1,10 +1,11 @@
 using Mono.Cecil;
 using Mono.Cecil.Cil;
+using Mono.Collections.Generic;
 
 namespace Twosharp.Compiler.CSharp.Incremental;
 
 /// <summary>
-/// Copies generated types and members into another module. They refer to one another, so all are declared
+/// Copies types and members into another module. They refer to one another, so all are declared
 /// first, and <see cref="Complete"/> then fills them in. Instructions are moved, which ruins the source.
 /// </summary>
 internal sealed class DefinitionCopier(ReferenceMapper mapper, TypeReference placeholderType)
@@ -15,37 +16,38 @@ internal sealed class DefinitionCopier(ReferenceMapper mapper, TypeReference pla
     /// <summary>The types, fields and methods that were declared or replaced.</summary>
     public List<IMemberDefinition> Copies { get; } = [];
 
-    /// <summary>Declares a nested type, with the members that <paramref name="isIncluded"/> accepts.</summary>
+    public RecycledDefinitions Recycled { get; } = new();
+
+    /// <summary>Adds a type to <paramref name="siblings"/>, with the members that <paramref name="isIncluded"/> accepts.</summary>
     public void DeclareType(
         TypeDefinition source,
-        TypeDefinition parent,
+        Collection<TypeDefinition> siblings,
         Func<MemberReference, bool>? isIncluded = null
     )
     {
-        var copy = new TypeDefinition(source.Namespace, source.Name, source.Attributes);
-        if (source.HasLayoutInfo)
-            (copy.PackingSize, copy.ClassSize) = (source.PackingSize, source.ClassSize);
-        parent.NestedTypes.Add(copy);
+        var copy = Recycled.Find(source) ?? new TypeDefinition(source.Namespace, source.Name, default);
+        copy.Attributes = source.Attributes;
+        (copy.PackingSize, copy.ClassSize) = (source.PackingSize, source.ClassSize);
+        siblings.Add(copy);
         Register(source, copy);
         DeclareGenericParameters(source, copy);
 
         // Whether a type is a struct must be known before any signature mentions it.
-        copy.BaseType = mapper.Map(source.BaseType);
+        copy.BaseType = source.IsValueType ? mapper.Map(source.BaseType) : null;
         signatureSteps.Add(() =>
         {
+            copy.BaseType = source.IsInterface ? null : mapper.Map(source.BaseType);
             foreach (var implementation in source.Interfaces)
-                copy.Interfaces.Add(new InterfaceImplementation(mapper.Map(implementation.InterfaceType)));
-            foreach (var property in source.Properties)
-                copy.Properties.Add(
-                    new PropertyDefinition(
-                        property.Name,
-                        property.Attributes,
-                        mapper.Map(property.PropertyType)
+                copy.Interfaces.Add(
+                    CopyAttributes(
+                        implementation,
+                        new InterfaceImplementation(mapper.Map(implementation.InterfaceType))
                     )
-                    {
-                        GetMethod = (MethodDefinition)mapper.Map(property.GetMethod),
-                    }
                 );
+            foreach (var property in source.Properties)
+                copy.Properties.Add(CopyProperty(property));
+            foreach (var @event in source.Events)
+                copy.Events.Add(CopyEvent(@event));
             CopyAttributes(source, copy);
         });
         DeclareMembers(source, copy, isIncluded ?? (_ => true));
@@ -58,10 +60,11 @@ internal sealed class DefinitionCopier(ReferenceMapper mapper, TypeReference pla
     )
     {
         foreach (var type in source.NestedTypes.Where(type => isIncluded(type)))
-            DeclareType(type, parent);
+            DeclareType(type, parent.NestedTypes);
         foreach (var field in source.Fields.Where(field => isIncluded(field)))
         {
-            var copy = new FieldDefinition(field.Name, field.Attributes, placeholderType);
+            var copy = Recycled.Find(field)
+                ?? new FieldDefinition(field.Name, field.Attributes, placeholderType);
             parent.Fields.Add(copy);
             ReplaceField(field, copy);
         }
@@ -69,15 +72,32 @@ internal sealed class DefinitionCopier(ReferenceMapper mapper, TypeReference pla
             DeclareMethod(method, parent);
     }
 
+    /// <summary>Adds the data of new array initializers. Their fields and types are named after their content.</summary>
+    public void DeclareNewData(ModuleDefinition source, ModuleDefinition target)
+    {
+        if (
+            source.GetType(GeneratedNames.DataContainer) is not { } data
+            || target.GetType(GeneratedNames.DataContainer) is not { } targetData
+        )
+            return;
+
+        var names = targetData
+            .Fields.Concat<MemberReference>(targetData.NestedTypes)
+            .Select(member => member.Name)
+            .ToHashSet();
+        DeclareMembers(data, targetData, member =>
+            member is not MethodDefinition && !names.Contains(member.Name)
+        );
+    }
+
     public void ReplaceField(FieldDefinition source, FieldDefinition target)
     {
         Register(source, target);
         signatureSteps.Add(() =>
         {
+            (target.InitialValue, target.Offset) = (source.InitialValue, source.Offset);
             (target.Attributes, target.FieldType) = (source.Attributes, mapper.Map(source.FieldType));
-            if (source.InitialValue.Length > 0)
-                target.InitialValue = source.InitialValue;
-            target.CustomAttributes.Clear();
+            CopyConstant(source, target);
             CopyAttributes(source, target);
         });
     }
@@ -102,15 +122,24 @@ internal sealed class DefinitionCopier(ReferenceMapper mapper, TypeReference pla
             step();
         foreach (var (source, copy) in bodies)
             MoveBody(source, copy);
+        if (bodies is not [var (first, _), ..])
+            return [];
         var copies = bodies.ToDictionary();
         return
         [
-            .. bodies[0]
-                .Source.Module.GetTypes()
+            .. first
+                .Module.GetTypes()
                 .SelectMany(type => type.Methods)
                 .Where(copies.ContainsKey)
                 .Select(source => copies[source]),
         ];
+    }
+
+    private static void CopyConstant(IConstantProvider source, IConstantProvider copy)
+    {
+        copy.HasConstant = source.HasConstant;
+        if (source.HasConstant)
+            copy.Constant = source.Constant;
     }
 
     private void Register<T>(T source, T copy)
@@ -122,54 +151,91 @@ internal sealed class DefinitionCopier(ReferenceMapper mapper, TypeReference pla
 
     private void DeclareMethod(MethodDefinition source, TypeDefinition parent)
     {
-        if (!source.HasBody)
-            throw new SpliceException($"{source.FullName} is an external local function.");
+        if (!source.IsAbstract && !source.IsRuntime && source.RVA == 0)
+            throw new SpliceException($"{source.FullName} is an external method.");
 
-        var copy = new MethodDefinition(source.Name, source.Attributes, placeholderType)
-        {
-            ImplAttributes = source.ImplAttributes,
-        };
+        var copy = Recycled.Find(source)
+            ?? new MethodDefinition(source.Name, source.Attributes, placeholderType);
+        (copy.Attributes, copy.ImplAttributes) = (source.Attributes, source.ImplAttributes);
         parent.Methods.Add(copy);
         Register(source, copy);
         DeclareGenericParameters(source, copy);
-        bodies.Add((source, copy));
+        if (source.HasBody)
+            bodies.Add((source, copy));
         signatureSteps.Add(() =>
         {
             mapper.CopySignature(source, copy);
             foreach (var (parameter, parameterCopy) in source.Parameters.Zip(copy.Parameters))
             {
-                if (parameter.HasConstant)
-                    parameterCopy.Constant = parameter.Constant;
+                CopyConstant(parameter, parameterCopy);
                 CopyAttributes(parameter, parameterCopy);
             }
             foreach (var overridden in source.Overrides)
                 copy.Overrides.Add(mapper.Map(overridden));
+            CopyAttributes(source.MethodReturnType, copy.MethodReturnType);
             CopyAttributes(source, copy);
         });
     }
 
+    /// <summary>A recycled <paramref name="owner"/> keeps its parameters, to which other types refer.</summary>
     private void DeclareGenericParameters(IGenericParameterProvider source, IGenericParameterProvider owner)
     {
         foreach (var parameter in source.GenericParameters)
         {
-            var copy = new GenericParameter(parameter.Name, owner) { Attributes = parameter.Attributes };
-            owner.GenericParameters.Add(copy);
+            ReferenceMapper.AddGenericParameters(owner, parameter.Position + 1);
+            var copy = owner.GenericParameters[parameter.Position];
+            (copy.Name, copy.Attributes) = (parameter.Name, parameter.Attributes);
             signatureSteps.Add(() =>
             {
+                copy.Constraints.Clear();
                 foreach (var constraint in parameter.Constraints)
                     copy.Constraints.Add(
-                        new GenericParameterConstraint(mapper.Map(constraint.ConstraintType))
+                        CopyAttributes(
+                            constraint,
+                            new GenericParameterConstraint(mapper.Map(constraint.ConstraintType))
+                        )
                     );
+                CopyAttributes(parameter, copy);
             });
         }
     }
 
-    private void CopyAttributes(ICustomAttributeProvider source, ICustomAttributeProvider copy)
+    private PropertyDefinition CopyProperty(PropertyDefinition source) =>
+        CopyAttributes(
+            source,
+            new PropertyDefinition(source.Name, source.Attributes, mapper.Map(source.PropertyType))
+            {
+                GetMethod = MapAccessor(source.GetMethod),
+                SetMethod = MapAccessor(source.SetMethod),
+            }
+        );
+
+    private EventDefinition CopyEvent(EventDefinition source) =>
+        CopyAttributes(
+            source,
+            new EventDefinition(source.Name, source.Attributes, mapper.Map(source.EventType))
+            {
+                AddMethod = MapAccessor(source.AddMethod),
+                RemoveMethod = MapAccessor(source.RemoveMethod),
+            }
+        );
+
+    private MethodDefinition? MapAccessor(MethodDefinition? accessor) =>
+        accessor is null ? null : (MethodDefinition)mapper.Map(accessor);
+
+    private T CopyAttributes<T>(T source, T copy)
+        where T : ICustomAttributeProvider
     {
-        foreach (var attribute in source.CustomAttributes)
-            copy.CustomAttributes.Add(
-                new CustomAttribute(mapper.Map(attribute.Constructor), attribute.GetBlob())
-            );
+        if (source is IMarshalInfoProvider { HasMarshalInfo: true })
+            throw new SpliceException($"{source} has marshalling information.");
+        if (copy.HasCustomAttributes)
+            copy.CustomAttributes.Clear();
+        if (source.HasCustomAttributes)
+            foreach (var attribute in source.CustomAttributes)
+                copy.CustomAttributes.Add(
+                    new CustomAttribute(mapper.Map(attribute.Constructor), attribute.GetBlob())
+                );
+        return copy;
     }
 
     private void MoveBody(MethodDefinition source, MethodDefinition target)

@@ -3,7 +3,7 @@ using Twosharp.Instrumentation;
 
 namespace Twosharp.Compiler.CSharp.Incremental;
 
-/// <summary>The difference between two programs that differ in one stretch of one file's compiled text.</summary>
+/// <summary>The difference between two versions of a file, as one stretch of its compiled text.</summary>
 internal sealed class DocumentEdit(SourceDocument oldDocument, SourceDocument newDocument)
 {
     private readonly TextChangeRange change = EditedText.FindChange(
@@ -23,8 +23,8 @@ internal sealed class DocumentEdit(SourceDocument oldDocument, SourceDocument ne
 
     public bool IsEmpty => OldSpan.IsEmpty && NewSpan.IsEmpty;
 
-    /// <summary>Returns null when the programs differ in more than that, or in a directive.</summary>
-    public static DocumentEdit? Find(CSharpProgram oldProgram, CSharpProgram newProgram)
+    /// <summary>Returns at least one edit, or null when the programs differ in their files, settings or directives.</summary>
+    public static List<DocumentEdit>? FindAll(CSharpProgram oldProgram, CSharpProgram newProgram)
     {
         var (oldCompilation, newCompilation) = (oldProgram.Compilation, newProgram.Compilation);
         var hasSameSettings =
@@ -38,17 +38,13 @@ internal sealed class DocumentEdit(SourceDocument oldDocument, SourceDocument ne
         if (!hasSameSettings)
             return null;
 
-        var changed = oldProgram
+        var edits = oldProgram
             .Documents.Zip(newProgram.Documents)
             .Where(pair => pair.First.Content != pair.Second.Content)
+            .DefaultIfEmpty((First: oldProgram.MainDocument, Second: newProgram.MainDocument))
+            .Select(pair => new DocumentEdit(pair.First, pair.Second))
             .ToList();
-        var edit = changed switch
-        {
-            [] => new DocumentEdit(oldProgram.MainDocument, newProgram.MainDocument),
-            [var (oldDocument, newDocument)] => new DocumentEdit(oldDocument, newDocument),
-            _ => null,
-        };
-        return edit is not null && edit.KeepsDirectives() ? edit : null;
+        return edits.TrueForAll(edit => edit.KeepsDirectives()) ? edits : null;
     }
 
     /// <summary>Maps a position outside the edit. One inside goes to the edit's start.</summary>

@@ -49,7 +49,7 @@ internal static class MethodSplicer
         RemoveMembers(targetType, IsOwned);
         copier.DeclareMembers(type, targetType, IsOwned);
         SpliceLambdas(type, targetType, copier, IsOwned);
-        AddData(stub, target, copier);
+        copier.DeclareNewData(stub, target);
         if (replacesFields)
             ReplaceFields(type, targetType, copier);
 
@@ -125,29 +125,11 @@ internal static class MethodSplicer
             return;
 
         if (targetLambdas is null)
-            copier.DeclareType(lambdas, targetType, member =>
+            copier.DeclareType(lambdas, targetType.NestedTypes, member =>
                 isOwned(member) || !GeneratedNames.IsNumbered(member.Name)
             );
         else
             copier.DeclareMembers(lambdas, targetLambdas, isOwned);
-    }
-
-    /// <summary>Adds the data of new array initializers. Their fields and types are named after their content.</summary>
-    private static void AddData(ModuleDefinition stub, ModuleDefinition target, DefinitionCopier copier)
-    {
-        if (
-            stub.GetType(GeneratedNames.DataContainer) is not { } data
-            || target.GetType(GeneratedNames.DataContainer) is not { } targetData
-        )
-            return;
-
-        var names = targetData
-            .Fields.Concat<MemberReference>(targetData.NestedTypes)
-            .Select(member => member.Name)
-            .ToHashSet();
-        copier.DeclareMembers(data, targetData, member =>
-            member is not MethodDefinition && !names.Contains(member.Name)
-        );
     }
 
     private static void ReplaceFields(TypeDefinition type, TypeDefinition targetType, DefinitionCopier copier)

@@ -41,22 +41,14 @@ internal sealed class PartialBuild(
     }
 
     /// <summary>Returns false when the unit cannot be spliced. <paramref name="target"/> is then unusable.</summary>
-    public bool TrySplice(EditableProgram target, BuildUnit oldUnit, DocumentEdit edit)
+    public bool TrySplice(EditableProgram target, BuildPlan plan)
     {
         try
         {
-            var replacesFields =
-                unit.Kind == BuildUnitKind.TopLevelCode && compilation.ScriptClass is not null;
             return target.TryReplaceMethods(
-                () =>
-                    MethodSplicer.Splice(
-                        Instrumenter.ReadModule(emitted.Image, emitted.Pdb),
-                        target.Module,
-                        GetMethods(),
-                        replacesFields
-                    ),
-                oldUnit.CreateLineFilter(),
-                () => edit.MoveManifest(target, edit.MovePosition),
+                () => Splice(target.Module, plan.OldUnit),
+                plan.OldUnit.CreateLineFilter(),
+                () => plan.MoveManifest(target),
                 program.GetCompiledSources()
             );
         }
@@ -64,6 +56,20 @@ internal sealed class PartialBuild(
         {
             return false;
         }
+    }
+
+    private ModuleChange Splice(Mono.Cecil.ModuleDefinition target, BuildUnit oldUnit)
+    {
+        var stub = Instrumenter.ReadModule(emitted.Image, emitted.Pdb);
+        if (unit.Kind == BuildUnitKind.Types)
+            return TypeSplicer.Splice(
+                stub,
+                target,
+                [.. oldUnit.Members.Concat(unit.Members).Select(BuildUnit.GetOwnerName)]
+            );
+
+        var replacesFields = unit.Kind == BuildUnitKind.TopLevelCode && compilation.ScriptClass is not null;
+        return MethodSplicer.Splice(stub, target, GetMethods(), replacesFields);
     }
 
     private static TextSpan GetSpan(SourceDocument document, Location location)

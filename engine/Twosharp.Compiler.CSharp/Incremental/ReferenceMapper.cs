@@ -39,7 +39,7 @@ internal sealed class ReferenceMapper(ModuleDefinition target)
         return copy;
     }
 
-    private static void AddGenericParameters(IGenericParameterProvider owner, int count)
+    public static void AddGenericParameters(IGenericParameterProvider owner, int count)
     {
         while (owner.GenericParameters.Count < count)
             owner.GenericParameters.Add(new GenericParameter(owner));

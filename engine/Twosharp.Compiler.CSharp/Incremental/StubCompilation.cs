@@ -1,5 +1,4 @@
 using System.Text;
-using Twosharp.Compiler.CSharp.Language;
 using Twosharp.Compiler.CSharp.Sources;
 
 namespace Twosharp.Compiler.CSharp.Incremental;
@@ -10,9 +9,6 @@ namespace Twosharp.Compiler.CSharp.Incremental;
 /// </summary>
 internal sealed class StubCompilation
 {
-    /// <summary>Stands for the class that holds a regular program's top-level statements.</summary>
-    private const string TopLevelClassName = "Program";
-
     private readonly CSharpProgram program;
     private readonly BuildUnit unit;
     private readonly HashSet<SyntaxNode> unitMembers;
@@ -49,8 +45,8 @@ internal sealed class StubCompilation
             .Select(tree => Parse(tree.FilePath, texts[tree], (CSharpParseOptions)tree.Options))
             .ToList();
         var namespaces = original
-            .SyntaxTrees.SelectMany(GetDeclarations)
-            .Select(GetNamespaceName)
+            .SyntaxTrees.SelectMany(Declarations.GetAll)
+            .Select(Declarations.GetNamespaceName)
             .Distinct()
             .Where(name => name.Length > 0);
         if (
@@ -63,67 +59,26 @@ internal sealed class StubCompilation
             tree.Options.Kind == SourceCodeKind.Script
             || tree.GetCompilationUnitRoot().Members.Any(SyntaxKind.GlobalStatement)
         );
-        var options = hasTopLevelCode
-            ? original.Options
-            : original.Options.WithOutputKind(OutputKind.DynamicallyLinkedLibrary);
+        var options =
+            hasTopLevelCode
+            || (unit.Kind == BuildUnitKind.Types && unit.Members.Any(CompilationFactory.DeclaresMain))
+                ? original.Options
+                : original.Options.WithOutputKind(OutputKind.DynamicallyLinkedLibrary);
         return original.RemoveAllSyntaxTrees().WithOptions(options).AddSyntaxTrees(trees);
     }
-
-    /// <summary>Returns a tree's top-level members, and those of its namespaces.</summary>
-    private static IEnumerable<MemberDeclarationSyntax> GetDeclarations(SyntaxTree tree) =>
-        GetDeclarations(tree.GetCompilationUnitRoot().Members);
-
-    private static IEnumerable<MemberDeclarationSyntax> GetDeclarations(
-        SyntaxList<MemberDeclarationSyntax> members
-    ) =>
-        members.SelectMany(member =>
-            member is BaseNamespaceDeclarationSyntax { Members.Count: > 0 } container
-                ? GetDeclarations(container.Members)
-                : [member]
-        );
-
-    private static string GetNamespaceName(MemberDeclarationSyntax member) =>
-        member.Parent is CompilationUnitSyntax && member is not BaseNamespaceDeclarationSyntax
-            ? ""
-            : string.Join(
-                '.',
-                member
-                    .AncestorsAndSelf()
-                    .OfType<BaseNamespaceDeclarationSyntax>()
-                    .Reverse()
-                    .Select(container => container.Name)
-            );
 
     private static IEnumerable<string> GetNames(MemberDeclarationSyntax member) =>
         member switch
         {
-            BaseTypeDeclarationSyntax type =>
-            [
-                type.Identifier.ValueText,
-                type.Identifier.ValueText.Replace(SymbolFinder.AttributeSuffix, ""),
-            ],
-            DelegateDeclarationSyntax type => [type.Identifier.ValueText],
+            _ when Declarations.GetTypeName(member) is { } typeName => Declarations.GetSpellings(typeName),
             FieldDeclarationSyntax { Declaration: { Type.IsVar: true } declaration } =>
                 declaration.Variables.Select(variable => variable.Identifier.ValueText),
-            GlobalStatementSyntax { SyntaxTree.Options.Kind: SourceCodeKind.Regular } => [TopLevelClassName],
+            GlobalStatementSyntax { SyntaxTree.Options.Kind: SourceCodeKind.Regular } =>
+            [
+                Declarations.TopLevelClassName,
+            ],
             _ => [],
         };
-
-    /// <summary>Code can use extension members, and the compiler the types of <c>System</c>, without naming them.</summary>
-    private static bool IsUsedWithoutName(MemberDeclarationSyntax member) =>
-        GetNamespaceName(member).StartsWith("System", StringComparison.Ordinal)
-        || (
-            member is ClassDeclarationSyntax type
-            && type.Modifiers.Any(SyntaxKind.StaticKeyword)
-            && type.Members.Any(IsExtension)
-        );
-
-    private static bool IsExtension(MemberDeclarationSyntax member) =>
-        member is ExtensionBlockDeclarationSyntax
-        || (
-            member is MethodDeclarationSyntax { ParameterList.Parameters: [var first, ..] }
-            && first.Modifiers.Any(SyntaxKind.ThisKeyword)
-        );
 
     private static bool AffectsOtherFiles(CompilationUnitSyntax root) =>
         root.AttributeLists.Count > 0 || root.Usings.Any(directive => directive.GlobalKeyword != default);
@@ -153,16 +108,18 @@ internal sealed class StubCompilation
     private Dictionary<SyntaxTree, string> FindNeededTexts()
     {
         var trees = program.Compilation.SyntaxTrees;
-        var isInScript = unit.Members[0].SyntaxTree.Options.Kind == SourceCodeKind.Script;
+        var isInScript = unit.Members.Any(member => member.SyntaxTree.Options.Kind == SourceCodeKind.Script);
         var usableTrees = trees
             .Where(tree => isInScript || tree.Options.Kind == SourceCodeKind.Regular)
             .ToList();
-        var candidates = usableTrees.SelectMany(GetDeclarations).ToList();
+        var candidates = usableTrees.SelectMany(Declarations.GetAll).ToList();
 
         needed.UnionWith(unit.Members.SelectMany(member => member.AncestorsAndSelf()));
-        needed.UnionWith(candidates.Where(IsUsedWithoutName));
+        needed.UnionWith(candidates.Where(Declarations.IsUsedWithoutName));
         if (!isInScript && unit.Kind == BuildUnitKind.TopLevelCode)
-            needed.UnionWith(candidates.Where(member => GetNames(member).Contains(TopLevelClassName)));
+            needed.UnionWith(
+                candidates.Where(member => GetNames(member).Contains(Declarations.TopLevelClassName))
+            );
         if (isInScript && unit.Kind != BuildUnitKind.TopLevelCode)
             needed.UnionWith(
                 candidates.Where(member =>
@@ -204,7 +161,7 @@ internal sealed class StubCompilation
     {
         var text = new StubText(tree);
         var isScript = tree.Options.Kind == SourceCodeKind.Script;
-        foreach (var member in GetDeclarations(tree).Where(member => !unitMembers.Contains(member)))
+        foreach (var member in Declarations.GetAll(tree).Where(member => !unitMembers.Contains(member)))
         {
             var isNeeded = needed.Contains(member);
             if (isScript && isNeeded && member is GlobalStatementSyntax or FieldDeclarationSyntax)

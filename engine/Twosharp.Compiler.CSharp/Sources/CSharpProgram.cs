@@ -15,6 +15,9 @@ internal sealed record CSharpProgram(
     /// <summary>The class whose members are a script's top-level variables and functions.</summary>
     public const string ScriptClassName = "TwosharpScript";
 
+    /// <summary>The number of characters in all files.</summary>
+    public int Length => Documents.Sum(document => document.Content.Length);
+
     /// <summary>Returns null for generated code.</summary>
     public SourceDocument? FindDocument(SyntaxTree? tree) =>
         tree is null ? null : FindDocument(TreePaths.GetDocumentPath(tree.FilePath));

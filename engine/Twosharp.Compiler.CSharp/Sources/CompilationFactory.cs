@@ -84,7 +84,7 @@ internal sealed class CompilationFactory
     private static bool HasEntryPoint(MemberDeclarationSyntax member) =>
         !ScriptLayouts.IsTypeOrNamespace(member) || DeclaresMain(member);
 
-    private static bool DeclaresMain(MemberDeclarationSyntax member) =>
+    public static bool DeclaresMain(MemberDeclarationSyntax member) =>
         member switch
         {
             BaseNamespaceDeclarationSyntax container => container.Members.Any(DeclaresMain),
