@@ -1,6 +1,5 @@
 namespace Twosharp.Compiler.FSharp.Driver
 
-open System.Collections.Generic
 open Internal.Utilities
 open Internal.Utilities.Library
 open FSharp.Compiler.AbstractIL
@@ -10,19 +9,14 @@ open FSharp.Compiler.CreateILModule
 open FSharp.Compiler.IlxGen
 
 /// A PE image and its portable PDB.
-[<ReferenceEquality>]
-type AssemblyImage = { Image: byte[]; Symbols: byte[] }
+type AssemblyImage internal (image: byte[], symbols: byte[], contents: AssemblyContents, linkKey: string list)
+    =
+    member _.Image = image
+    member _.Symbols = symbols
+    member internal _.Contents = contents
 
-/// The units that one assembly holds. `Dependencies` hold all the units before them.
-[<ReferenceEquality>]
-type internal AssemblyContents =
-    {
-        Name: string
-        Units: GeneratedUnit list
-        Types: ILTypeDef list
-        TypeNames: HashSet<string>
-        Dependencies: AssemblyContents list
-    }
+    /// Describes what the image assumes about the assemblies before it.
+    member internal _.LinkKey = linkKey
 
 /// Joins generated units into assemblies.
 module internal AssemblyWriter =
@@ -31,46 +25,27 @@ module internal AssemblyWriter =
         match parts with
         | [ whole ] -> whole
         | _ ->
-            // A part's static constructor has no effect, because the entry point runs the initializers.
-            let methods =
-                parts
-                |> List.collect _.Methods.AsList()
-                |> List.filter (fun method -> not method.IsClassInitializer)
-
             parts.Head.With(
-                methods = mkILMethods methods,
+                methods = mkILMethods (parts |> List.collect _.Methods.AsList()),
                 fields = mkILFields (parts |> List.collect _.Fields.AsList()),
                 properties = mkILProperties (parts |> List.collect _.Properties.AsList()),
                 nestedTypes =
                     mkILTypeDefs (parts |> List.collect _.NestedTypes.AsList() |> List.distinctBy _.Name)
             )
 
-    let collectContents
-        (environment: BuildEnvironment)
-        name
-        (dependencies: AssemblyContents list)
-        (units: GeneratedUnit list)
-        =
-        let namedTypes =
-            units
-            |> List.choose _.Code
-            |> List.collect _.ilTypeDefs
-            |> List.groupBy _.Name
-            |> List.map (snd >> mergeModuleParts)
-
-        let anonymousTypes =
-            [
-                for typeName in units |> List.collect _.AnonymousTypeNames |> List.distinct do
-                    if not (dependencies |> List.exists _.TypeNames.Contains(typeName)) then
-                        environment.AnonymousTypesByName[typeName]
-            ]
-
+    let private createContents name (dependencies: AssemblyContents list) (units: GeneratedUnit list) =
         {
             Name = name
             Units = units
-            Types = namedTypes @ anonymousTypes
-            TypeNames = HashSet(namedTypes @ anonymousTypes |> List.map _.Name)
-            Dependencies = dependencies
+            AnonymousTypeNames =
+                units
+                |> List.collect _.AnonymousTypeNames
+                |> List.except (
+                    List.collect
+                        (fun (dependency: AssemblyContents) -> dependency.AnonymousTypeNames)
+                        dependencies
+                )
+            TypesByName = lazy (units |> List.collect _.Types |> List.groupBy _.Name |> dict)
         }
 
     let private createModule (environment: BuildEnvironment) assemblyName (units: GeneratedUnit list) types =
@@ -137,55 +112,97 @@ module internal AssemblyWriter =
 
         ILBinaryWriter.WriteILBinaryInMemory(options, definition, normalizeReference)
 
-    /// The units were generated as parts of one assembly, so each refers to all the program's types as local ones.
-    let private linkToDependencies
+    let private writeAssembly
         (environment: BuildEnvironment)
+        dependencies
         (contents: AssemblyContents)
-        (definition: ILModuleDef)
+        isLibrary
+        (types: ILTypeDef list)
         =
-        let scopes =
+        let allTypes =
             [
-                for dependency in contents.Dependencies ->
-                    dependency.TypeNames, ILScopeRef.Assembly(mkSimpleAssemblyRef dependency.Name)
+                for _, parts in List.groupBy (fun (part: ILTypeDef) -> part.Name) types do
+                    mergeModuleParts parts
+                for name in contents.AnonymousTypeNames do
+                    environment.AnonymousTypesByName[name]
             ]
 
-        let rescope (reference: ILTypeRef) =
-            let outermostName =
-                reference.Enclosing |> List.tryHead |> Option.defaultValue reference.Name
-
-            if reference.Scope.IsLocalRef && not (contents.TypeNames.Contains outermostName) then
-                match scopes |> List.tryFind (fun (typeNames, _) -> typeNames.Contains outermostName) with
-                | Some(_, scope) -> ILTypeRef.Create(scope, reference.Enclosing, reference.Name)
-                | None -> reference
-            else
-                reference
-
-        if scopes.IsEmpty then
-            definition
-        else
-            Morphs.morphILTypeRefsInILModuleMemoized (fun _ -> false) rescope definition
-            |> GeneratedTypes.grantAccess environment.Globals.ilg (List.map _.Name contents.Dependencies)
-
-    let private writeTypes environment (contents: AssemblyContents) isLibrary types =
         let definition =
-            createModule environment contents.Name contents.Units types
-            |> linkToDependencies environment contents
+            createModule environment contents.Name contents.Units allTypes
+            |> AssemblyLinker.linkToDependencies environment dependencies contents
 
-        let image, symbols = write environment { definition with IsDLL = isLibrary }
+        write environment { definition with IsDLL = isLibrary }
 
-        {
-            Image = image
-            Symbols = symbols.Value
-        }
+    /// Returns the PE image of a library that holds `unit` and refers to the assemblies of `program`.
+    let writeDependentLibrary environment (program: AssemblyImage list) name (unit: GeneratedUnit) =
+        let dependencies = program |> List.map _.Contents
 
-    let writeLibrary (environment: BuildEnvironment) (contents: AssemblyContents) =
-        writeTypes environment contents true contents.Types
+        writeAssembly environment dependencies (createContents name dependencies [ unit ]) true unit.Types
+        |> fst
 
-    let writeExecutable (environment: BuildEnvironment) hasOwnEntryPoint (contents: AssemblyContents) =
-        let initializers =
-            contents.Dependencies @ [ contents ]
-            |> List.collect _.Units
-            |> List.choose _.Initializer
+    /// Returns an image for each element of `assemblies`, taken from `previous` if that has the same code. The
+    /// last one has the entry point.
+    let writeProgram
+        (environment: BuildEnvironment)
+        (previous: AssemblyImage list)
+        (assemblies: ProgramUnit list list)
+        =
+        let addImage (images: AssemblyImage list) (units: ProgramUnit list) =
+            let dependencies = images |> List.map _.Contents
+            let isLibrary = images.Length < assemblies.Length - 1
 
-        GeneratedTypes.addEntryPoint environment.Globals.ilg initializers hasOwnEntryPoint contents.Types
-        |> writeTypes environment contents false
+            let name =
+                environment.Settings.AssemblyName
+                + (if isLibrary then
+                       "." + string images.Length + ".Library"
+                   else
+                       "")
+
+            let contents =
+                createContents name dependencies (List.map _.Node.Generated.Value units)
+
+            let initializers =
+                if isLibrary then
+                    []
+                else
+                    dependencies @ [ contents ] |> List.collect _.Units |> List.choose _.Initializer
+
+            let linkKey =
+                [
+                    name
+                    for dependency in dependencies do
+                        string dependency.Units.Length
+                        yield! dependency.AnonymousTypeNames
+                    for initializer in initializers do
+                        initializer.DeclaringType.TypeRef.Name
+                ]
+
+            let writeImage () =
+                let types = List.collect AssemblyLinker.getMovedTypes units
+
+                let hasOwnEntryPoint =
+                    (List.last units).Node.Unit.Implementation
+                    |> Option.exists _.HasExplicitEntryPoint
+
+                let image, symbols =
+                    if isLibrary then
+                        types
+                    else
+                        GeneratedTypes.addEntryPoint
+                            environment.Globals.ilg
+                            initializers
+                            hasOwnEntryPoint
+                            types
+                    |> writeAssembly environment dependencies contents isLibrary
+
+                AssemblyImage(image, symbols.Value, contents, linkKey)
+
+            let image =
+                previous
+                |> List.tryFind (fun image ->
+                    image.Contents.Units = contents.Units && image.LinkKey = linkKey)
+                |> Option.defaultWith writeImage
+
+            images @ [ image ]
+
+        List.fold addImage [] assemblies

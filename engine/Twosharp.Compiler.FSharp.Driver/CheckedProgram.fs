@@ -1,20 +1,28 @@
 namespace Twosharp.Compiler.FSharp.Driver
 
-open System.Runtime.CompilerServices
 open FSharp.Compiler.CodeAnalysis
 open FSharp.Compiler.DiagnosticsLogger
 open FSharp.Compiler.ParseAndCheckInputs
 open FSharp.Compiler.Text
 open Twosharp.Compiler.Protocol
 
-/// The check results for some lines of a file.
-type CheckedRegion =
+type LineRange =
     {
         Path: string
         FirstLine: int
         LastLine: int
-        Results: Lazy<FSharpCheckFileResults>
     }
+
+/// The check results for some lines of a file.
+type CheckedRegion =
+    {
+        Lines: LineRange
+        /// The number of lines by which the code has moved down from its positions in `Results`.
+        LineShift: int
+        Completions: CompletionSource
+    }
+
+    member region.Results: FSharpCheckFileResults = region.Completions.Results
 
 /// `Output` is None when `Diagnostics` holds an error.
 type EmitResult<'Output> =
@@ -23,42 +31,18 @@ type EmitResult<'Output> =
         Output: 'Output option
     }
 
-type ProgramImages =
+/// One of the assemblies of a program, each of which refers only to those before it.
+type ProgramAssembly =
     {
-        Executable: AssemblyImage
-        /// The files before the last one, if they have an assembly of their own. It stays the same object
-        /// until one of them changes.
-        Library: AssemblyImage option
+        /// It stays the same object, with the line numbers of its first build, while its code is unchanged.
+        Image: AssemblyImage
+        /// The current lines of each of its units.
+        UnitLines: LineRange list
     }
 
-module internal UnitResults =
-    /// As in the check of a whole file, an inference error suppresses the final checks of all its units.
-    let getCheckDiagnostics (nodes: UnitNode list) =
-        nodes
-        |> List.groupBy _.Source.Path
-        |> List.collect (fun (_, fileNodes) ->
-            match fileNodes |> List.collect _.Unit.InferenceDiagnostics with
-            | diagnostics when Diagnostics.hasErrors diagnostics -> diagnostics
-            | diagnostics -> diagnostics @ List.collect _.Unit.FinalDiagnostics fileNodes)
-
-    let private librariesByLastUnit =
-        ConditionalWeakTable<GeneratedUnit, AssemblyContents * AssemblyImage>()
-
-    let getLibrary (environment: BuildEnvironment) (units: GeneratedUnit list) =
-        let write _ =
-            let contents =
-                AssemblyWriter.collectContents
-                    environment
-                    (environment.Settings.AssemblyName + ".Library")
-                    []
-                    units
-
-            contents, AssemblyWriter.writeLibrary environment contents
-
-        librariesByLastUnit.GetValue(List.last units, ConditionalWeakTable.CreateValueCallback write)
-
+module internal EmitResult =
     /// Calls `write` unless `diagnostics` holds an error.
-    let writeAssembly (unit: CheckedUnit) diagnostics (write: unit -> 'Output) =
+    let create (unit: CheckedUnit) diagnostics (write: unit -> 'Output) =
         let collector = DiagnosticCollector(unit.DiagnosticOptions, unit.Path)
 
         let output =
@@ -74,14 +58,21 @@ module internal UnitResults =
 
 /// A file that was checked at the end of a built program, and compiles to an assembly of its own.
 type DependentFile
-    internal (environment: BuildEnvironment, program: AssemblyContents, file: ParsedFile, unit: CheckedUnit) =
-    member _.Diagnostics =
-        file.Diagnostics @ unit.InferenceDiagnostics @ unit.FinalDiagnostics
+    internal
+    (
+        environment: BuildEnvironment,
+        program: AssemblyImage list,
+        nodes: UnitNode list,
+        file: ParsedFile,
+        unit: CheckedUnit
+    ) =
+    member _.Diagnostics = file.Diagnostics @ unit.Diagnostics
 
-    member _.Results = unit.Results.Value
+    member _.Results = unit.Completions.Results
 
     member _.Completions = unit.Completions
 
+    /// Returns the PE image.
     member dependent.Emit(assemblyName: string) =
         if Diagnostics.hasErrors dependent.Diagnostics then
             {
@@ -89,23 +80,54 @@ type DependentFile
                 Output = None
             }
         else
-            let backEnd = (List.last program.Units).StateAfter
+            let backEnd = nodes |> List.map _.Generated.Value.StateAfter |> List.last
 
             let generated =
-                CodeGeneration.generate environment backEnd LastFile assemblyName file.Tree false unit
-
-            UnitResults.writeAssembly unit (dependent.Diagnostics @ generated.Diagnostics) (fun () ->
-                AssemblyWriter.collectContents
+                CodeGeneration.generate
                     environment
+                    backEnd
+                    (StaticFieldTable())
+                    LastFile
                     assemblyName
-                    (program :: program.Dependencies)
-                    [ generated ]
-                |> AssemblyWriter.writeLibrary environment)
+                    file.Tree
+                    false
+                    unit
 
-type CheckedProgram internal (environment: BuildEnvironment, nodes: UnitNode list, isReused: bool) =
-    let lastUnit = (List.last nodes).Unit
-    let dependentState = lazy WatchScope.createState environment nodes
-    let mutable emittedContents: AssemblyContents option = None
+            EmitResult.create unit (dependent.Diagnostics @ generated.Diagnostics) (fun () ->
+                AssemblyWriter.writeDependentLibrary environment program assemblyName generated)
+
+type CheckedProgram
+    internal (cache: UnitCache, program: ParsedProgram, units: ProgramUnit list, isReused: bool) =
+    let environment = cache.Environment
+    let lastUnit = (List.last units).Node.Unit
+    let mutable images: AssemblyImage list = []
+
+    let createScopeAtEnd (units: ProgramUnit list) =
+        let nodes = List.map _.Original units
+        nodes, WatchScope.createState environment nodes
+
+    /// The scope that later units were compiled in. It is out of date for the `ChangedNames` of the units.
+    let reusedScope = lazy createScopeAtEnd units
+
+    let exactScope =
+        lazy
+            (cache.Check(program, CheckOptions.Create(CheckExtent.WholeFile, LaterUnitReuse.Never))
+             |> fst
+             |> createScopeAtEnd)
+
+    let getLines (unit: ProgramUnit) =
+        {
+            Path = unit.Path
+            FirstLine = unit.FirstLine
+            LastLine = unit.LastLine
+        }
+
+    let getRegion (unit: ProgramUnit) =
+        {
+            Lines = getLines unit
+            LineShift = unit.LineShift
+            Completions = unit.Node.Unit.Completions
+        }
 
     let getMissingImplementations () =
         let collector = DiagnosticCollector(lastUnit.DiagnosticOptions, lastUnit.Path)
@@ -119,75 +141,65 @@ type CheckedProgram internal (environment: BuildEnvironment, nodes: UnitNode lis
 
         collector.TakeDiagnostics()
 
+    let rec generate diagnostics (remainingUnits: ProgramUnit list) =
+        match remainingUnits with
+        | unit :: laterUnits when not (Diagnostics.hasErrors diagnostics) ->
+            generate (diagnostics @ ProgramUnits.getDiagnostics _.Generated.Value.Diagnostics unit) laterUnits
+        | _ -> diagnostics
+
     /// Whether the check took any unit from an earlier one.
     member _.IsReused = isReused
 
     member _.Settings = environment.Settings
 
-    member _.Diagnostics = UnitResults.getCheckDiagnostics nodes
+    member _.Diagnostics = ProgramUnits.getCheckDiagnostics units
 
-    member _.Regions =
-        [
-            for node in nodes ->
-                {
-                    Path = node.Source.Path
-                    FirstLine = node.FirstLine
-                    LastLine = node.LastLine
-                    Results = node.Unit.Results
-                }
-        ]
+    member _.Regions = List.map getRegion units
 
-    /// Returns the completion source of the region that holds `line`.
-    member _.GetCompletionSource(path: string, line: int) =
-        (nodes
-         |> List.findBack (fun node -> node.Source.Path = path && node.FirstLine <= line))
-            .Unit.Completions
+    member _.GetRegion(path: string, line: int) =
+        units
+        |> List.findBack (fun unit -> unit.Path = path && unit.FirstLine <= line)
+        |> getRegion
 
-    member program.GetResults(path: string, line: int) =
-        program.GetCompletionSource(path, line).Results
-
-    /// Generates the program. The result also has the diagnostics of the check.
-    member _.Emit(separatesLibrary: bool) =
-        let rec generate diagnostics (remainingNodes: UnitNode list) =
-            match remainingNodes with
-            | node :: laterNodes when not (Diagnostics.hasErrors diagnostics) ->
-                generate (diagnostics @ node.Generated.Value.Diagnostics) laterNodes
-            | _ -> diagnostics
-
+    /// Generates the program. The result also has the diagnostics of the check. With `previousImages`, which are
+    /// those of the last build, the program may become several assemblies.
+    member checkedProgram.Emit(previousImages: AssemblyImage list option) =
         let diagnostics =
-            generate (UnitResults.getCheckDiagnostics nodes @ getMissingImplementations ()) nodes
+            generate (checkedProgram.Diagnostics @ getMissingImplementations ()) units
 
-        UnitResults.writeAssembly lastUnit diagnostics (fun () ->
-            let hasOwnEntryPoint =
-                lastUnit.Implementation |> Option.exists _.HasExplicitEntryPoint
+        EmitResult.create lastUnit diagnostics (fun () ->
+            cache.RecordBuild units
 
-            let libraryNodes, ownNodes =
-                nodes
-                |> List.partition (fun node -> separatesLibrary && node.Source.Kind <> LastFile)
+            let assemblies =
+                match previousImages with
+                | Some previous ->
+                    AssemblyLayout.divideProgram (previous |> List.map _.Contents.Units) (Array.ofList units)
+                | None -> [ units ]
 
-            let library =
-                if libraryNodes.IsEmpty then
-                    None
-                else
-                    Some(UnitResults.getLibrary environment (List.map _.Generated.Value libraryNodes))
+            images <- AssemblyWriter.writeProgram environment (defaultArg previousImages []) assemblies
 
-            let contents =
-                List.map _.Generated.Value ownNodes
-                |> AssemblyWriter.collectContents
-                    environment
-                    environment.Settings.AssemblyName
-                    (library |> Option.map fst |> Option.toList)
+            List.map2
+                (fun image units ->
+                    {
+                        Image = image
+                        UnitLines = List.map getLines units
+                    })
+                images
+                assemblies)
 
-            emittedContents <- Some contents
+    /// Checks `file` in the scope at the end of this program, which must have been emitted. Without
+    /// `needsAllNames`, that scope is certain only for the names that `file` mentions.
+    member _.CheckDependentFile(file: ParsedFile, needsAllNames: bool) =
+        let nodes, state =
+            match List.collect _.ChangedNames units with
+            | _ :: _ as names when needsAllNames || Mentions.containsName names 0 file.Text ->
+                exactScope.Value
+            | _ -> reusedScope.Value
 
-            {
-                Executable = AssemblyWriter.writeExecutable environment hasOwnEntryPoint contents
-                Library = Option.map snd library
-            })
-
-    /// Checks `file` in the scope at the end of this program, which must have been emitted.
-    member _.CheckDependentFile(file: ParsedFile) =
-        let unit =
-            CheckedUnit.check environment dependentState.Value file.HasErrors file file.Tree
-
-        DependentFile(environment, emittedContents.Value, file, unit)
+        DependentFile(
+            environment,
+            images,
+            nodes,
+            file,
+            CheckedUnit.check environment state file.HasErrors file file.Tree
+        )

@@ -20,6 +20,7 @@ type internal CheckedUnit =
     {
         Path: string
         DiagnosticOptions: FSharpDiagnosticOptions
+        IsInDirectiveScope: bool
         StateBefore: TcState
         /// The state for the next file.
         StateAfter: TcState
@@ -32,16 +33,26 @@ type internal CheckedUnit =
         /// From the checks that follow inference. The compiler reports none of them after an error.
         FinalDiagnostics: SourceDiagnostic list
         /// Later code in the file that mentions one of these names takes part in this unit's inference, as
-        /// `square 1.5` does for `let square x = x * x`. The empty name stands for any later code.
+        /// `square 1.5` does for `let square x = x * x`.
         UnresolvedNames: string list
         Completions: CompletionSource
     }
 
-    member unit.Results = lazy unit.Completions.Results
+    member unit.Diagnostics = unit.InferenceDiagnostics @ unit.FinalDiagnostics
 
-    member unit.HasErrors =
-        Diagnostics.hasErrors unit.InferenceDiagnostics
-        || Diagnostics.hasErrors unit.FinalDiagnostics
+    member unit.HasErrors = Diagnostics.hasErrors unit.Diagnostics
+
+/// The compiler's own sink would look for the line breaks of the whole file again, for each unit with a format string.
+type internal UnitSink(environment: BuildEnvironment, file: ParsedFile) =
+    inherit TcResultsSinkImpl(environment.Globals, file.Source)
+
+    interface ITypecheckResultsSink with
+        member _.FormatStringCheckContext =
+            Some
+                {
+                    SourceText = file.Source
+                    LineStartPositions = Array.append file.LineOffsets [| file.Text.Length |]
+                }
 
 module internal CheckedUnit =
     let private getDeclaredValues (resolution: CapturedNameResolution) =
@@ -58,13 +69,7 @@ module internal CheckedUnit =
             for resolution in sink.GetResolutions().CapturedNameResolutions do
                 for value in getDeclaredValues resolution do
                     if not (freeInType CollectTyparsNoCaching value.Type).FreeTypars.IsEmpty then
-                        // Code can use a member, an operator or an active pattern without its compiled name.
-                        let isUsedByName =
-                            not value.IsMember
-                            && PrettyNaming.IsIdentifierName value.LogicalName
-                            && not (PrettyNaming.IsLogicalOpName value.LogicalName)
-
-                        if isUsedByName then value.LogicalName else ""
+                        Mentions.getName value.Deref
         ]
 
     let private createResults
@@ -108,7 +113,7 @@ module internal CheckedUnit =
         (tree: ParsedInput)
         =
         let collector = DiagnosticCollector(file.DiagnosticOptions, file.Path, tree)
-        let sink = TcResultsSinkImpl(environment.Globals, file.Source)
+        let sink = UnitSink(environment, file)
         let endOfInference = lazy (collector.TakeDiagnostics(), getUnresolvedNames sink)
 
         // The compiler first asks this question between inference and the defaulting of type variables.
@@ -142,6 +147,7 @@ module internal CheckedUnit =
         {
             Path = file.Path
             DiagnosticOptions = file.DiagnosticOptions
+            IsInDirectiveScope = file.HasLexerDirectives
             StateBefore = state
             StateAfter = stateAfter
             ScopeAtEnd = scope
@@ -149,7 +155,11 @@ module internal CheckedUnit =
             Implementation = implementation
             InferenceDiagnostics = inferenceDiagnostics
             FinalDiagnostics = collector.TakeDiagnostics()
-            UnresolvedNames = if needsRestOfFile then [ "" ] else unresolvedNames
+            UnresolvedNames =
+                if needsRestOfFile then
+                    [ Mentions.ImplicitName ]
+                else
+                    unresolvedNames
             Completions = CompletionSource(environment, sink, createResults environment tree signature scope)
         }
 

@@ -32,6 +32,13 @@ type internal GeneratedUnit =
         StateAfter: BackEndState
     }
 
+    member unit.Types = unit.Code |> Option.fold (fun _ code -> code.ilTypeDefs) []
+
+/// Holds the generator's table of the fields of a unit's values. Their names have a counter, so versions of a
+/// unit name them alike only if they share the table.
+type internal StaticFieldTable() =
+    member val Table: obj = null with get, set
+
 /// Optimizes one checked unit and generates its IL.
 module internal CodeGeneration =
     [<Literal>]
@@ -45,7 +52,7 @@ module internal CodeGeneration =
 
     /// Returns a generator that can take another unit without changing `generator`. The compiler has no way to
     /// undo a unit, but its state is one persistent record, apart from a table of the fields of the current unit.
-    let private forkGenerator (generator: IlxAssemblyGenerator) =
+    let private forkGenerator (staticFields: StaticFieldTable) (generator: IlxAssemblyGenerator) =
         let stateField =
             typeof<IlxAssemblyGenerator>.GetField("ilxGenEnv", anyInstanceMember)
 
@@ -58,9 +65,12 @@ module internal CodeGeneration =
                 BindingFlags.Static ||| BindingFlags.Public ||| BindingFlags.NonPublic
             )
 
+        if isNull staticFields.Table then
+            staticFields.Table <- createTable.Invoke(null, null)
+
         let fork = copyObject generator
         let state = copyObject (stateField.GetValue generator)
-        tableField.SetValue(state, createTable.Invoke(null, null))
+        tableField.SetValue(state, staticFields.Table)
         stateField.SetValue(fork, state)
         fork :?> IlxAssemblyGenerator
 
@@ -84,6 +94,30 @@ module internal CodeGeneration =
             parallelIlxGenEnabled = false
             alwaysInline = environment.Config.alwaysInline
         }
+
+    /// Removes the static constructors that only trigger the one of the startup class, by using its field `init@`.
+    /// The runner can reuse a loaded assembly only if it has none.
+    let rec private removeTriggers (typeDefinition: ILTypeDef) =
+        let isPartOfTrigger instruction =
+            match instruction with
+            | I_ldsfld(_, field)
+            | I_stsfld(_, field) -> field.Name = "init@"
+            | AI_ldc _
+            | AI_pop
+            | I_ret
+            | I_seqpoint _ -> true
+            | _ -> false
+
+        let isTrigger (method: ILMethodDef) =
+            method.IsClassInitializer
+            && Array.forall isPartOfTrigger method.MethodBody.Code.Instrs
+
+        typeDefinition.With(
+            methods =
+                mkILMethodsFromArray (typeDefinition.Methods.AsArray() |> Array.filter (isTrigger >> not)),
+            nestedTypes =
+                mkILTypeDefsFromArray (Array.map removeTriggers (typeDefinition.NestedTypes.AsArray()))
+        )
 
     /// Turns the static constructor of the unit's startup class into a method for the entry point to call.
     let private exposeInitializer (types: ILTypeDef list) =
@@ -136,6 +170,7 @@ module internal CodeGeneration =
     let generate
         (environment: BuildEnvironment)
         (state: BackEndState)
+        staticFields
         kind
         unitName
         (tree: ParsedInput)
@@ -167,7 +202,7 @@ module internal CodeGeneration =
                         file.Contents
                     )
 
-            let generator = forkGenerator state.Generator
+            let generator = forkGenerator staticFields state.Generator
             let options = createOptions environment kind unitName
 
             let wasDamaged = environment.IsDamaged
@@ -196,7 +231,7 @@ module internal CodeGeneration =
                 if kind = LibraryFile then
                     namedTypes, None
                 else
-                    exposeInitializer namedTypes
+                    exposeInitializer (List.map removeTriggers namedTypes)
 
             let (CheckedImplFile(anonRecdTypeInfo = usedAnonymousTypes)) = implementation
 

@@ -14,7 +14,11 @@ type internal DeclarationGroup = { Start: int; End: int }
 type internal ModuleOutline(file: ParsedFile, input: ParsedImplFileInput, root: SynModuleOrNamespace) =
     /// A smaller group costs more in fixed overhead than reusing it saves.
     [<Literal>]
-    let MinimumGroupLength = 400
+    let MinimumGroupLength = 200
+
+    /// A group that edits have lengthened by this many characters is divided again.
+    [<Literal>]
+    let MaximumGroupGrowth = 800
 
     let (SynModuleOrNamespace(longId = moduleName; kind = kind; decls = declarationList)) =
         root
@@ -27,29 +31,16 @@ type internal ModuleOutline(file: ParsedFile, input: ParsedImplFileInput, root: 
 
     let declarations = Array.ofList declarationList
 
-    let lineOffsets =
-        let offsets = ResizeArray [ 0 ]
-        let mutable index = file.Text.IndexOf '\n'
-
-        while index >= 0 do
-            offsets.Add(index + 1)
-            index <- file.Text.IndexOf('\n', index + 1)
-
-        offsets
+    let lineOffsets = file.LineOffsets
 
     /// Returns the number of lines before the group that starts at declaration `index`.
     let getLineCountBefore index =
         if index = 0 then 0
-        elif index = declarations.Length then lineOffsets.Count
+        elif index = declarations.Length then lineOffsets.Length
         else declarations[index - 1].Range.EndLine
 
     let getOffset index =
-        let lineCount = getLineCountBefore index
-
-        if lineCount < lineOffsets.Count then
-            lineOffsets[lineCount]
-        else
-            file.Text.Length
+        file.GetOffset(Position.mkPos (getLineCountBefore index + 1) 0)
 
     /// Returns the end of the group that reaches from `start` through the declaration at `offset`.
     let getEndAfterOffset start offset =
@@ -99,7 +90,9 @@ type internal ModuleOutline(file: ParsedFile, input: ParsedImplFileInput, root: 
     member _.RootNamespace = rootNamespace
 
     member _.IsGroup(group: DeclarationGroup) =
-        group.End <= declarations.Length && isBoundary[group.End]
+        group.Start < group.End
+        && group.End <= declarations.Length
+        && isBoundary[group.End]
 
     member _.GetFirstLine(group: DeclarationGroup) = getLineCountBefore group.Start + 1
 
@@ -107,6 +100,14 @@ type internal ModuleOutline(file: ParsedFile, input: ParsedImplFileInput, root: 
 
     member _.GetText(group: DeclarationGroup) =
         file.Text[getOffset group.Start .. getOffset group.End - 1]
+
+    member _.GetEndOffset(group: DeclarationGroup) = getOffset group.End
+
+    member outline.GetDeclarationLines(group: DeclarationGroup) =
+        [
+            for index in group.Start .. group.End - 1 ->
+                declarations[index].Range.StartLine - outline.GetFirstLine group
+        ]
 
     /// Returns a group of ordinary length that starts at declaration `start`. What is likely to stay the same
     /// gets a group of its own: a run of `open` declarations, which are slow to check, and the declarations
@@ -126,7 +127,7 @@ type internal ModuleOutline(file: ParsedFile, input: ParsedImplFileInput, root: 
                 getEndAfterOffset start (getOffset start + MinimumGroupLength)
 
         let cursorEnd =
-            if cursorLine > lineOffsets.Count then
+            if cursorLine > lineOffsets.Length then
                 ordinaryEnd
             else
                 max (start + 1) (getEndAfterOffset start lineOffsets[cursorLine - 1] - 1)
@@ -136,25 +137,22 @@ type internal ModuleOutline(file: ParsedFile, input: ParsedImplFileInput, root: 
             End = getNextBoundary (min ordinaryEnd cursorEnd)
         }
 
+    /// Returns the groups that start at declaration `start` and are not much longer than an ordinary one.
+    member outline.GetPossibleGroups(start: int) =
+        let ordinaryEnd = outline.GetGroup(start, Int32.MaxValue).End
+
+        [
+            for index in start + 1 .. getEndAfterOffset start (getOffset ordinaryEnd + MaximumGroupGrowth) do
+                if isBoundary[index] then
+                    { Start = start; End = index }
+        ]
+
     /// Returns `group` extended through the next declaration that mentions one of `names`, if there is one.
     /// The length at least doubles, so that checking a growing group again and again takes linear time.
     member _.TryExtendToMention(group: DeclarationGroup, names: string list) =
         let groupEnd = getOffset group.End
 
-        let rec findWord (name: string) start =
-            let index = file.Text.IndexOf(name, start, StringComparison.Ordinal)
-
-            let isLetterAt offset =
-                offset < file.Text.Length && Char.IsLetter file.Text[offset]
-
-            if index < 0 then
-                None
-            elif name <> "" && (isLetterAt (index - 1) || isLetterAt (index + name.Length)) then
-                findWord name (index + 1)
-            else
-                Some index
-
-        match names |> List.choose (fun name -> findWord name groupEnd) with
+        match names |> List.choose (Mentions.tryFindName file.Text groupEnd) with
         | mentions when group.End < declarations.Length && not mentions.IsEmpty ->
             let endOffset = max (List.min mentions) (2 * groupEnd - getOffset group.Start)
 

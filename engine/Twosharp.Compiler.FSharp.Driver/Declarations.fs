@@ -1,6 +1,7 @@
 module internal Twosharp.Compiler.FSharp.Driver.Declarations
 
 open FSharp.Compiler.Syntax
+open FSharp.Compiler.Text
 
 let private getPatternNames (pattern: SynPat) =
     match pattern with
@@ -32,9 +33,9 @@ let getNames declaration =
         [ name.idText; name.idText + "Exception" ]
     | _ -> []
 
-/// Applies `change` to the declarations of each module and namespace of an implementation file.
-let mapTopLevel
-    (change: SynModuleOrNamespaceKind -> SynModuleDecl list -> SynModuleDecl list)
+/// Applies `change` to the declarations and the range of each module and namespace of an implementation file.
+let mapRoots
+    (change: SynModuleOrNamespaceKind -> SynModuleDecl list * range -> SynModuleDecl list * range)
     (tree: ParsedInput)
     =
     let mapRoot
@@ -48,11 +49,13 @@ let mapTopLevel
                               range,
                               trivia))
         =
+        let declarations, range = change kind (declarations, range)
+
         SynModuleOrNamespace(
             name,
             isRecursive,
             kind,
-            change kind declarations,
+            declarations,
             documentation,
             attributes,
             access,
@@ -82,3 +85,7 @@ let mapTopLevel
             )
         )
     | ParsedInput.SigFile _ -> tree
+
+let mapTopLevel change tree =
+    tree
+    |> mapRoots (fun kind (declarations, range) -> change kind declarations, range)

@@ -1,56 +1,30 @@
 namespace Twosharp.Compiler.FSharp.Driver
 
 open FSharp.Compiler
-open FSharp.Compiler.CodeAnalysis
 open FSharp.Compiler.Diagnostics
 open FSharp.Compiler.DiagnosticsLogger
 open FSharp.Compiler.ParseAndCheckInputs
-open FSharp.Compiler.Syntax
 open FSharp.Compiler.Text
-open Twosharp.Compiler.Protocol
-
-/// A file's position in the program, which decides whether it needs a module declaration.
-type FileRole = { IsLast: bool; IsExecutable: bool }
-
-[<ReferenceEquality>]
-type ParsedFile =
-    {
-        Path: string
-        Text: string
-        Source: ISourceText
-        Role: FileRole
-        Defines: string list
-        Tree: ParsedInput
-        Diagnostics: SourceDiagnostic list
-        /// The warning options, with the scopes of the file's `#nowarn` directives.
-        DiagnosticOptions: FSharpDiagnosticOptions
-    }
-
-    member file.HasErrors = Diagnostics.hasErrors file.Diagnostics
-
-    /// Returns the text of a line, counted from 1, or an empty string past the end.
-    member file.GetLine(line: int) =
-        if line >= 1 && line <= file.Source.GetLineCount() then
-            file.Source.GetLineString(line - 1)
-        else
-            ""
-
-    member file.GetParseResults() =
-        FSharpParseFileResults([||], file.Tree, file.HasErrors, [||])
 
 type SourceParser(settings: CompilerSettings) =
     let config =
         CompilerConfiguration.create settings [ "FSharp.Core"; "System.Runtime" ]
 
-    member _.Settings = settings
+    let getLineOffsets (text: string) =
+        let offsets = ResizeArray [ 0 ]
+        let mutable index = text.IndexOf '\n'
 
-    member _.Parse(path: string, text: string, role: FileRole) =
+        while index >= 0 do
+            offsets.Add(index + 1)
+            index <- text.IndexOf('\n', index + 1)
+
+        offsets.ToArray()
+
+    let parseText path (text: string) (source: ISourceText) (role: FileRole) =
         let fileName = SourcePaths.getFileName path
-        let source = SourceText.ofString text
         let position = role.IsLast, role.IsExecutable
-        let options = config.diagnosticsOptions
-        options.WarnScopeData <- None
-        let collector = DiagnosticCollector(options, path)
+        config.diagnosticsOptions.WarnScopeData <- None
+        let collector = DiagnosticCollector(config.diagnosticsOptions, path)
 
         let parse () =
             ParseOneInputSourceText(
@@ -68,16 +42,69 @@ type SourceParser(settings: CompilerSettings) =
             collector.RunPhase(BuildPhase.Parse, Range.range0, parse)
             |> Option.defaultWith (fun () -> EmptyParsedInput(fileName, position))
 
-        {
-            Path = path
-            Text = text
-            Source = source
-            Role = role
-            Defines = settings.Defines
-            Tree = tree
-            Diagnostics = collector.TakeDiagnostics()
-            DiagnosticOptions =
-                { options with
-                    WarnScopeData = options.WarnScopeData
-                }
-        }
+        tree, collector.TakeDiagnostics()
+
+    let canParseInParts (file: ParsedFile) =
+        not (
+            file.HasLexerDirectives
+            || Mentions.containsAny [ ";;"; "#indent"; "#light" ] file.Text
+        )
+
+    member _.Settings = settings
+
+    /// `previous` is an earlier version of the file, whose declarations away from the edit are not parsed again.
+    member _.Parse(path: string, text: string, role: FileRole, ?previous: ParsedFile) =
+        let source = SourceText.ofString text
+        let lineOffsets = getLineOffsets text
+
+        let cleanVersion =
+            previous
+            |> Option.bind (fun file -> if file.IsClean then Some file else file.CleanVersion)
+
+        let wholeParse = lazy parseText path text source role
+
+        let createFile (tree, diagnostics) =
+            let isClean = List.isEmpty diagnostics
+
+            {
+                Path = path
+                Text = text
+                Source = source
+                LineOffsets = lineOffsets
+                MayCapturePositions = Mentions.mayCapturePositions text
+                Role = role
+                Defines = settings.Defines
+                Tree = tree
+                HasErrors = Diagnostics.hasErrors diagnostics
+                LazyDiagnostics = if isClean then lazy [] else lazy snd wholeParse.Value
+                CleanVersion = if isClean then None else cleanVersion
+                IsClean = isClean
+                DiagnosticOptions =
+                    { config.diagnosticsOptions with
+                        WarnScopeData = config.diagnosticsOptions.WarnScopeData
+                    }
+            }
+
+        let tryParseWindow (file: ParsedFile) omitsEnd =
+            ParseWindow.tryCreate file text omitsEnd
+            |> Option.bind (fun window ->
+                let tree, diagnostics =
+                    parseText path window.Text (SourceText.ofString window.Text) role
+
+                window.TryCompleteTree tree
+                |> Option.map (fun tree -> createFile (tree, diagnostics)))
+            |> Option.filter canParseInParts
+
+        let tryParseEdit (file: ParsedFile) =
+            // An error at the end of a window, such as an open comment, may be none in the whole file.
+            (if file.LineOffsets.Length = lineOffsets.Length then
+                 tryParseWindow file true
+             else
+                 None)
+            |> Option.filter _.IsClean
+            |> Option.orElseWith (fun () -> tryParseWindow file false)
+
+        cleanVersion
+        |> Option.filter canParseInParts
+        |> Option.bind tryParseEdit
+        |> Option.defaultWith (fun () -> createFile wholeParse.Value)

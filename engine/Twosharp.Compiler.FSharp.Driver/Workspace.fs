@@ -2,15 +2,6 @@ namespace Twosharp.Compiler.FSharp.Driver
 
 open Twosharp.Compiler.Protocol
 
-/// The files of a program in compilation order, with everything else that determines its build.
-type ParsedProgram =
-    {
-        Settings: CompilerSettings
-        Frameworks: string list
-        IsScript: bool
-        Files: ParsedFile list
-    }
-
 /// Checks programs for builds and for language services, which share the imported references and the units.
 type Workspace() =
     /// The open project's, and one for an example or a guide's sample beside it.
@@ -35,24 +26,21 @@ type Workspace() =
         caches <- cache :: List.except [ cache ] caches |> List.truncate CacheCount
         cache
 
-    let defaultOptions =
-        {
-            DividesLastFile = true
-            LastLine = None
-            OnErrors = ignore
+    let buildOptions =
+        { CheckOptions.Create(CheckExtent.WholeFile, LaterUnitReuse.IfUnaffected) with
+            IsForBuild = true
         }
 
     let check (cache: UnitCache) program options =
-        let earlierFirstNodes = cache.FirstNodes
-        let nodes = cache.Check(program.Files, program.IsScript, options)
-        nodes, CheckedProgram(cache.Environment, nodes, List.contains nodes.Head earlierFirstNodes)
+        let units, isReused = cache.Check(program, options)
+        units, CheckedProgram(cache, program, units, isReused)
 
     /// Checks whole files, without reading or changing what earlier checks left for reuse.
     member _.CheckFromScratch(program: ParsedProgram) =
         check
             (UnitCache((getCache program).Environment))
             program
-            { defaultOptions with
+            { buildOptions with
                 DividesLastFile = false
             }
         |> snd
@@ -61,43 +49,42 @@ type Workspace() =
     member workspace.CheckForBuild(program: ParsedProgram, onErrors: SourceDiagnostic list -> unit) =
         let hasReportedErrors = ref false
 
-        let reportErrors nodes =
-            if not hasReportedErrors.Value then
+        let reportErrors units =
+            if not (hasReportedErrors.Value || ProgramUnits.mayHaveStaleMessages units) then
                 hasReportedErrors.Value <- true
-                onErrors (UnitResults.getCheckDiagnostics (List.rev nodes))
+                onErrors (ProgramUnits.getCheckDiagnostics units)
 
-        let nodes, checkedProgram =
+        let units, checkedProgram =
             check
                 (getCache program)
                 program
-                { defaultOptions with
+                { buildOptions with
                     OnErrors = reportErrors
                 }
 
-        let groups = nodes |> List.filter _.Source.Group.IsSome
+        let groups =
+            [
+                for unit in units do
+                    if unit.Node.Source.IsGroup then
+                        unit.Node.Unit
+            ]
 
         // An error from the final checks suppresses some of the other final checks throughout its file.
         let needsWholeFile =
             groups.Length > 1
             && groups
-               |> List.exists (fun node -> Diagnostics.hasErrors node.Unit.FinalDiagnostics)
+               |> List.exists (fun group -> Diagnostics.hasErrors group.FinalDiagnostics)
             && not (
                 groups
-                |> List.exists (fun node -> Diagnostics.hasErrors node.Unit.InferenceDiagnostics)
+                |> List.exists (fun group -> Diagnostics.hasErrors group.InferenceDiagnostics)
             )
 
         if needsWholeFile then
-            reportErrors (List.rev nodes)
+            reportErrors units
             workspace.CheckFromScratch program
         else
             checkedProgram
 
-    /// Checks a program that may have syntax errors, through `lastLine` of its last file if that is given.
-    member _.CheckForEditor(program: ParsedProgram, lastLine: int option) =
-        check
-            (getCache program)
-            program
-            { defaultOptions with
-                LastLine = lastLine
-            }
-        |> snd
+    /// Checks a program that may have syntax errors.
+    member _.CheckForEditor(program: ParsedProgram, extent: CheckExtent, reuse: LaterUnitReuse) =
+        check (getCache program) program (CheckOptions.Create(extent, reuse)) |> snd

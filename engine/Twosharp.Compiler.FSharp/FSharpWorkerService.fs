@@ -31,7 +31,9 @@ type FSharpCompiler() =
 
         member _.GetWatchCompletionsAsync request =
             let source = WatchSource.create request
-            let file, dependent = watchCompiler.Check(getRunningProgram (), source)
+
+            let file, dependent =
+                watchCompiler.Check(getRunningProgram (), source, needsAllNames = true)
 
             let cursor =
                 {

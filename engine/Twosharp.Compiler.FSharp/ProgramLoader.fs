@@ -9,9 +9,14 @@ open Twosharp.Compiler.Protocol
 type LoadedProgram =
     {
         Program: ParsedProgram
-        /// The syntax errors, and the errors in references and `#load` directives.
-        Diagnostics: SourceDiagnostic list
+        /// The errors in references and `#load` directives.
+        DirectiveDiagnostics: SourceDiagnostic list
     }
+
+    /// Includes the syntax errors.
+    member loaded.Diagnostics =
+        loaded.DirectiveDiagnostics
+        @ (loaded.Program.Files |> List.collect _.Diagnostics)
 
 module SourceFiles =
     let isScript (path: string) = ProgramFiles.HasExtension(path, ".fsx")
@@ -81,8 +86,9 @@ type ProgramLoader() =
         match filesByPath.TryGetValue file.Path with
         | _ when not reusesTrees -> parser.Parse(file.Path, text, role)
         | true, parsed when parsed.Text = text && parsed.Role = role -> parsed
-        | _ ->
-            filesByPath[file.Path] <- parser.Parse(file.Path, text, role)
+        | isKnown, parsed ->
+            let previous = if isKnown && parsed.Role = role then Some parsed else None
+            filesByPath[file.Path] <- parser.Parse(file.Path, text, role, ?previous = previous)
             filesByPath[file.Path]
 
     /// Returns the name, the argument and its range for each argument of the file's top-level directives.
@@ -129,7 +135,6 @@ type ProgramLoader() =
                         source
 
                 List.iter (applyDirective file.Path) (getDirectiveArguments file)
-                diagnostics.AddRange file.Diagnostics
                 files.Add file
 
         and applyDirective path (name, argument, range) =
@@ -182,7 +187,7 @@ type ProgramLoader() =
                     IsScript = entryScript.IsSome
                     Files = List.ofSeq files
                 }
-            Diagnostics = List.ofSeq diagnostics
+            DirectiveDiagnostics = List.ofSeq diagnostics
         }
 
     let findEntryScript request =

@@ -10,8 +10,3 @@ let getDeclarations (file: ParsedFile) =
         input.Contents
         |> List.collect (fun (SynModuleOrNamespace(decls = declarations)) -> declarations)
     | ParsedInput.SigFile _ -> []
-
-let hasConditionalCode (file: ParsedFile) =
-    match file.Tree with
-    | ParsedInput.ImplFile input -> not input.Trivia.ConditionalDirectives.IsEmpty
-    | ParsedInput.SigFile input -> not input.Trivia.ConditionalDirectives.IsEmpty

@@ -102,7 +102,13 @@ let private createPositionRequest (textBefore: string) textAfter =
 
 let private getRequests () : (string * obj) list =
     [
-        for text in [ script; script + "square true\n"; script + "let (" ] do
+        for text in
+            [
+                script
+                script.Replace("let mutable remaining", "let step = 1\nlet mutable remaining")
+                script + "square true\n"
+                script + "let ("
+            ] do
             "compile", CompileRequest(Files = createFiles text)
 
         "getSemanticTokens",

@@ -1,11 +1,13 @@
 import { describe, expect, test } from 'vitest';
 
-import { createFSharpScript, createSharedEngine, type ProgramInput, type RunResult } from './support';
+import { createFSharpScript, createSharedEngine, CURSOR, type ProgramInput, type RunResult } from './support';
 
 const engine = createSharedEngine();
 
-/** Long enough to separate what precedes it from what follows it into different groups of declarations. */
-const FILLER = `let filler = "${'-'.repeat(420)}"\n`;
+/** Long enough to separate what precedes it from what follows it into different units and assemblies. */
+const createFiller = (name: string) => `let ${name} = "${'-'.repeat(520)}"\n`;
+
+const FILLER = createFiller('filler');
 
 const summarize = ({ diagnostics, output, inlineValues, runState }: RunResult) => ({
   diagnostics,
@@ -170,7 +172,7 @@ describe('an edit after other declarations', () => {
       files: {
         'A.fs': [
           'module internal A',
-          `// ${'-'.repeat(3000)}`,
+          `// ${'-'.repeat(6000)}`,
           'type Color = Red = 1',
           'type Shape() =',
           '    abstract Area: int',
@@ -200,5 +202,105 @@ describe('an edit after other declarations', () => {
     const result = await engine.build(createFSharpScript(`let x = missing\n${FILLER}let y = absent\n`));
     expect(result.getMessages('diagnostics')).toMatchObject([{ diagnostics: [{ line: 1 }] }]);
     expect(result.errors).toHaveLength(2);
+  });
+});
+
+describe('an edit before other declarations', () => {
+  const createScript = (start: string, ending: string) =>
+    `${start}\n${FILLER}${ending}\n${createFiller('end1')}`;
+
+  /** The class of a closure gets a new name whenever it is compiled. */
+  const PRINT_CLOSURE_NAME = 'printf "%O " (fun () -> ())';
+
+  test.each([
+    ['a function body', 'let f x = x + 1', 'let f x =\n    x + 2 + 4', 'f 3'],
+    ['a method body', 'type C() =\n    member _.M = 1', 'type C() =\n    member _.M = 4 + 5', 'C().M'],
+    ['a nested module', 'module M =\n    let x = 1', 'module M =\n    let y = 8\n    let x = y + 1', 'M.x'],
+    ['an unused value', 'let x = 9', 'let unused = "a"\nlet x = 9', 'x'],
+  ])('to %s does not compile them', async (_, before, after, expression) => {
+    const ending = `${PRINT_CLOSURE_NAME}\nprintf "%d" (${expression})`;
+    const [closureName] = (await engine.run(createFSharpScript(createScript(before, ending)))).output.split(
+      ' ',
+    );
+    await engine.run(createFSharpScript(createScript(`${before} + missing`, ending)));
+    expect((await engine.run(createFSharpScript(createScript(after, ending)))).output).toBe(
+      `${closureName} 9`,
+    );
+  });
+
+  test.each([
+    ['an inferred type', 'let f () = 1', 'let f () = "a"', 'printf "%A" (f ())'],
+    ['an arity', 'let f a b = a + b + 0', 'let f (a: int) = (+) a', 'printf "%d" (f 1 2)'],
+    ['a tail call', 'let f (x: int) = x', 'let f x = List.length [ x + 1 ]', 'let g x = f x\ng 1'],
+    ['an inline body', 'let inline f x = x + x', 'let inline f x = x + x + x', 'printf "%d" (f 1)'],
+    ['a moved inline body', 'let inline f x = x + x', 'ignore 1\nlet inline f x = x + x', 'f 1'],
+    ['a shadowing name', 'let a = 1', 'let a = 1\nlet max _ _ = 0', 'printf "%d" (max 1 2)'],
+    ['a shadowing operator', 'let a = 1', 'let a = 1\nlet (+) _ _ = 0', 'printf "%d" (1 + 2)'],
+    ['an open declaration', 'let a = 1', 'let a = 1\nopen Checked', 'printf "%d" (2147483647 + a)'],
+    ['a warning and a crash that move', 'let a = 1', 'let a =\n    abs 1', 'let f Abc = Abc / 0\nf 1'],
+    [
+      'a match failure that moves',
+      'let a = 1',
+      'let a =\n    abs 1',
+      'try (match a with 2 -> ()) with MatchFailureException(_, line, _) -> printf "%d" line',
+    ],
+  ])('gives the result of a full build, with %s', async (_, before, after, ending) => {
+    await runEdit(createScript(before, ending), createScript(after, ending));
+  });
+
+  test('suggests and completes a name that was added before reused code', async () => {
+    const createEdited = (ending: string) =>
+      createFSharpScript(createScript('let a = 1\nlet amount = 2', ending));
+    await engine.run(createFSharpScript(createScript('let a = 1', 'a')));
+    await engine.run(createEdited('a'));
+    const { items } = await engine.request('getCompletions', createEdited(`am${CURSOR}`));
+    expect(items.map(({ label }) => label)).toContain('amount');
+    expect((await engine.build(createEdited('amuont'))).errors[0].message).toContain('amount');
+  });
+
+  test('colours and navigates code that has moved', async () => {
+    const ending = 'let twice number = number * 2';
+    await engine.run(createFSharpScript(`${createScript('let a = 1', ending)}twice a`));
+    const source = createScript('let a =\n    abs 1', ending);
+    await engine.run(createFSharpScript(`${source}twice a`));
+    const moved = createFSharpScript(`${source}tw${CURSOR}ice a`);
+    const { tokens } = await engine.request('getSemanticTokens', moved, { startLine: 4, endLine: 4 });
+    expect(tokens).toContainEqual({ line: 4, column: 11, length: 6, kind: 'parameter' });
+    const { references } = await engine.request('getReferences', moved);
+    expect(references.map(({ line }) => line)).toEqual([4, 6]);
+  });
+
+  test('does not compile the later files of a project, which may refer to its fields', async () => {
+    const createProject = (value: string) => ({
+      files: {
+        'A.fs': `module A\n${value}\n// ${'-'.repeat(6000)}`,
+        'B.fs': `${PRINT_CLOSURE_NAME}\nprintf "%d" (System.Threading.Interlocked.Increment &A.count)`,
+      },
+    });
+    const [closureName] = (await engine.run(createProject('let mutable count = 1'))).output.split(' ');
+    expect((await engine.run(createProject('\nlet mutable count = abs 8'))).output).toBe(`${closureName} 9`);
+  });
+
+  test('keeps the values of later lines while the edited code gains many of its own', async () => {
+    const createEdited = (count: number) =>
+      createScript(`let f () =\n${'    let a = abs 1\n'.repeat(count)}    a`, 'let b = f ()');
+    await engine.run(createFSharpScript(createEdited(1)));
+    await engine.run(createFSharpScript(createEdited(2)));
+    const result = await engine.run(createFSharpScript(createEdited(70)));
+    expect([result.getInlineText(71), result.getInlineText(74)]).toEqual(['1', '1']);
+  });
+});
+
+describe('an edit between other declarations', () => {
+  const createScript = (line: string) =>
+    `let a = 1\nlet rec b () = 2\n${line}\nprintf "d"\nprintf "e" // *)\nprintf "f"\n`;
+
+  test.each([
+    ['continues the one before it', 'and c () = 3'],
+    ['opens a comment that a later one closes', '(* note'],
+    ['has a syntax error', 'let c = (3'],
+    ['has an indentation error', 'let c ='],
+  ])('is parsed as in the whole file when it %s', async (_, line) => {
+    await runEdit(createScript('let c = 3'), createScript(line));
   });
 });

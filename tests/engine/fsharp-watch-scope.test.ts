@@ -29,7 +29,7 @@ test("sees a script's opens, private members and anonymous records", async () =>
 
 test.each([
   ['one assembly', 0],
-  ['two assemblies', 3000],
+  ['two assemblies', 6000],
 ])('reads and changes the values of a project of %s', async (_, commentLength) => {
   const files = {
     'Stock.fs': `module Shop.Stock\n// ${'-'.repeat(commentLength)}\nlet mutable count = 1\nlet private limit = 9`,
@@ -38,6 +38,16 @@ test.each([
   await engine.run({ files });
   await watch.add('Shop.Stock.count <- Stock.limit');
   expect(await getText('Stock.count + Shop.Program.start')).toBe('10');
+});
+
+test('sees the whole of a script that an edit has divided into assemblies', async () => {
+  const comment = `// ${'-'.repeat(520)}`;
+  const ending = `let first () = 1 ${comment}\nlet last () = first () + 1 ${comment}`;
+  await engine.run(createFSharpScript(ending));
+  await engine.run(createFSharpScript(`let added = 5\n${ending}`));
+  expect([await getText('last ()'), await getText('added + last ()')]).toEqual(['2', '7']);
+  const functions = (await watch.getTargets('methodCall')).filter(({ name }) => name === '');
+  expect(functions).toMatchObject([{ callables: [{ name: 'first' }, { name: 'last' }] }]);
 });
 
 test('keeps the running program after a failed build', async () => {

@@ -1,6 +1,5 @@
 namespace Twosharp.Compiler.FSharp.Building
 
-open System
 open System.Collections.Generic
 open Twosharp.Compiler
 open Twosharp.Compiler.FSharp
@@ -40,26 +39,7 @@ type Baseline
 
     /// Whether a line or column number can end up in the program or in a message.
     let dependsOnPositions =
-        lazy
-            (let mentionsPosition (file: ParsedFile) =
-                [
-                    "__LINE__"
-                    "CallerLineNumber"
-                    "#nowarn"
-                    "#line"
-                    "<@"
-                    "ReflectedDefinition"
-                    "query"
-                    "Expression<"
-                ]
-                |> List.exists (fun text -> file.Text.Contains(text, StringComparison.Ordinal))
-
-             // An incomplete match throws an exception that holds its position.
-             List.exists mentionsPosition program.Files
-             || diagnostics
-                |> List.exists (fun diagnostic ->
-                    diagnostic.Code = "FS0025"
-                    || diagnostic.Message.Contains SourcePaths.ProjectDirectory))
+        program.MayCapturePositions || Mentions.dependsOnPositions diagnostics
 
     /// Spares the search while a number is dragged.
     let literalsByPosition =
@@ -96,11 +76,7 @@ type Baseline
         let isInDeclaration (start: SourcePosition) =
             start.Line >= declaration.StartLine && start.Line <= declaration.EndLine
 
-        let assembly =
-            if range.Path = (List.last program.Files).Path then
-                output.Executable
-            else
-                defaultArg output.Library output.Executable
+        let assembly = output.GetAssemblyAt(range.Path, range.Line)
 
         let isPatched =
             oldValue.Equals newValue
@@ -140,7 +116,7 @@ type Baseline
     let tryFollowEdit (file: ParsedFile) (edit: SourceEdit) =
         let changedTokens = edit.ChangedTokens
 
-        if dependsOnPositions.Value && (edit.MovesCode || not changedTokens.IsEmpty) then
+        if dependsOnPositions && (edit.MovesCode || not changedTokens.IsEmpty) then
             None
         else
             let replacements = List.choose (tryGetReplacement file) changedTokens
@@ -163,6 +139,8 @@ type Baseline
 
     member _.CheckedProgram = checkedProgram
 
+    member _.Output = output
+
     member _.TryBuild(newRequest: CompileRequest) =
         let getNewText (file: ParsedFile) =
             newRequest.Files
@@ -180,6 +158,6 @@ type Baseline
                         Diagnostics = diagnostics
                         Program = output.Combine id
                     }
-            | [ file ] when not (SourceOutline.hasConditionalCode file) ->
+            | [ file ] when not file.HasConditionalCode ->
                 SourceEdit.tryCreate file (getNewText file) |> Option.bind (tryFollowEdit file)
             | _ -> None

@@ -123,14 +123,14 @@ module PatchableLiterals =
         let findSymbol (name: Ident list) =
             let nameEnd = (List.last name).idRange.End
 
-            program
-                .GetResults(file.Path, nameEnd.Line)
-                .GetSymbolUseAtLocation(
-                    nameEnd.Line,
-                    nameEnd.Column,
-                    file.GetLine nameEnd.Line,
-                    List.map (fun (part: Ident) -> part.idText) name
-                )
+            let region = program.GetRegion(file.Path, nameEnd.Line)
+
+            region.Results.GetSymbolUseAtLocation(
+                nameEnd.Line - region.LineShift,
+                nameEnd.Column,
+                file.GetLine nameEnd.Line,
+                List.map (fun (part: Ident) -> part.idText) name
+            )
             |> Option.map _.Symbol
 
         let findConstant path node =

@@ -7,7 +7,6 @@ open Twosharp.Compiler.Protocol
 
 /// Builds programs, doing only the work that an edit makes necessary.
 type ProgramBuilder(loader: ProgramLoader, workspace: Workspace) =
-    let instrumenter = ProgramInstrumenter()
     let mutable baseline: Baseline option = None
     let mutable runningProgram: CheckedProgram option = None
 
@@ -50,13 +49,18 @@ type ProgramBuilder(loader: ProgramLoader, workspace: Workspace) =
             else
                 BuildStrategies.Full
 
-        let emitted =
-            checkedProgram.Emit(not request.FullBuild && ProgramLayout.separatesLibrary program)
+        let previous =
+            if request.FullBuild then
+                None
+            else
+                Some(baseline |> Option.fold (fun _ baseline -> baseline.Output.Assemblies) [])
 
-        match
-            emitted.Output
-            |> Option.fold (fun _ images -> instrumenter.Instrument(program, images)) (Error [])
-        with
+        let emitted = checkedProgram.Emit(previous |> Option.map (List.map _.Written.Image))
+
+        let instrument =
+            ProgramInstrumenter.instrumentProgram program (defaultArg previous [])
+
+        match emitted.Output |> Option.fold (fun _ -> instrument) (Error []) with
         | Error errors ->
             CompileReply(Array.ofList (withLoadDiagnostics (emitted.Diagnostics @ errors)), null, strategy)
         | Ok output ->

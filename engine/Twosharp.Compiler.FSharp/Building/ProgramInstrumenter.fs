@@ -1,6 +1,6 @@
 namespace Twosharp.Compiler.FSharp.Building
 
-open System
+open System.Collections.Generic
 open Twosharp.Compiler
 open Twosharp.Compiler.FSharp.Driver
 open Twosharp.Compiler.Protocol
@@ -26,64 +26,50 @@ module InstrumentationErrors =
                 SourceDiagnostic.Create(range, Severities.Error, error.Code, error.Message)
         ]
 
-/// The instrumented form of `ProgramImages`.
+type InstrumentedAssembly =
+    {
+        /// The image with the lines that its PDB names, and the text of the files at that time.
+        Written: ProgramAssembly
+        Sources: IReadOnlyDictionary<string, string>
+        FirstSiteIndex: int
+        /// The lines of the units in the manifests of `Unpatched` and `Editable`.
+        UnitLines: LineRange list
+        Unpatched: InstrumentedProgram
+        Editable: EditableProgram
+    }
+
 type ProgramOutput =
     {
-        Executable: EditableProgram
-        Library: EditableProgram option
+        Assemblies: InstrumentedAssembly list
     }
+
+    member output.GetAssemblyAt(path: string, line: int) =
+        let startsAtOrBefore (lines: LineRange) =
+            lines.Path = path && lines.FirstLine <= line
+
+        (output.Assemblies
+         |> List.findBack (fun assembly -> List.exists startsAtOrBefore assembly.UnitLines))
+            .Editable
 
     /// Returns the program for the runner, after `change` has been applied to each assembly.
     member output.Combine(change: InstrumentedProgram -> InstrumentedProgram) =
-        let executable = change output.Executable.Program
+        output.Assemblies
+        |> List.map (fun assembly -> change assembly.Editable.Program)
+        |> List.reduce (fun library dependent -> dependent.WithLibrary library)
 
-        match output.Library with
-        | Some library -> executable.WithLibrary(change library.Program)
-        | None -> executable
-
-module ProgramLayout =
-    /// Below this many characters, writing the earlier files again costs less than linking to them.
+module ProgramInstrumenter =
+    /// The IL holds the indexes of its recording sites. This many unused ones precede an assembly's, so that it
+    /// stays valid while the assembly before it grows.
     [<Literal>]
-    let private MinimumLibraryLength = 3000
+    let private SpareSiteCount = 64
 
-    /// Whether the files before the last one get an assembly of their own, which an edit of the last file then
-    /// leaves as it is. They do not if the program might notice that it is two assemblies.
-    let separatesLibrary (program: ParsedProgram) =
-        let mentionsAny (words: string list) (file: ParsedFile) =
-            words
-            |> List.exists (fun word -> file.Text.Contains(word, StringComparison.Ordinal))
-
-        let lastFile = List.last program.Files
-
-        List.sumBy _.Text.Length program.Files - lastFile.Text.Length
-        >= MinimumLibraryLength
-        // Reflection and quotations name assemblies.
-        && not (
-            program.Files
-            |> List.exists (
-                mentionsAny
-                    [
-                        "Assembl"
-                        "Type.GetType"
-                        "FullName"
-                        "<@"
-                        "ReflectedDefinition"
-                        "Quotations"
-                        "IsByRefLike"
-                    ]
-            )
-        )
-        // Constants and attribute arguments name types in a form that is not linked.
-        && not (mentionsAny [ "Literal"; "DefaultParameterValue"; "typeof"; "typedefof" ] lastFile)
-
-type ProgramInstrumenter() =
-    /// The last library, with its output before any literal was patched.
-    let mutable lastLibrary: (AssemblyImage * EditableProgram * InstrumentedProgram) option =
-        None
-
-    let instrumentAssembly (program: ParsedProgram) firstSiteIndex (assembly: AssemblyImage) =
-        let sources = readOnlyDict [ for file in program.Files -> file.Path, file.Text ]
-        let definition = Instrumenter.ReadModule(assembly.Image, assembly.Symbols)
+    let private instrumentAssembly
+        (program: ParsedProgram)
+        (written: ProgramAssembly)
+        sources
+        firstSiteIndex
+        =
+        let definition = Instrumenter.ReadModule(written.Image.Image, written.Image.Symbols)
 
         let result =
             Instrumenter.Instrument(
@@ -96,37 +82,70 @@ type ProgramInstrumenter() =
         if isNull result.Program then
             Error(InstrumentationErrors.toDiagnostics (List.last program.Files).Path result)
         else
-            Ok(EditableProgram(definition, result.Program))
-
-    let instrumentLibrary program assembly =
-        match lastLibrary with
-        | Some(image, library, original) when
-            image = assembly && obj.ReferenceEquals(library.Program, original)
-            ->
-            Ok library
-        | _ ->
-            let result = instrumentAssembly program 0 assembly
-
-            lastLibrary <-
-                result
-                |> Result.toOption
-                |> Option.map (fun library -> assembly, library, library.Program)
-
-            result
-
-    member _.Instrument(program: ParsedProgram, images: ProgramImages) =
-        let addExecutable (library: EditableProgram option) =
-            let firstSiteIndex =
-                library
-                |> Option.fold (fun _ library -> library.Program.Manifest.Sites.Length) 0
-
-            instrumentAssembly program firstSiteIndex images.Executable
-            |> Result.map (fun executable ->
+            Ok
                 {
-                    Executable = executable
-                    Library = library
-                })
+                    Written = written
+                    Sources = sources
+                    FirstSiteIndex = firstSiteIndex
+                    UnitLines = written.UnitLines
+                    Unpatched = result.Program
+                    Editable = EditableProgram(definition, result.Program)
+                }
 
-        match images.Library with
-        | Some library -> instrumentLibrary program library |> Result.bind (Some >> addExecutable)
-        | None -> addExecutable None
+    /// Only the units of the last file can move.
+    let private moveUnits (unitLines: LineRange list) (assembly: InstrumentedAssembly) =
+        if unitLines = assembly.UnitLines then
+            assembly
+        else
+            let newLines = Dictionary<int, int>()
+
+            for oldLines, currentLines in List.zip assembly.UnitLines unitLines do
+                if oldLines <> currentLines then
+                    for line in oldLines.FirstLine .. oldLines.LastLine do
+                        newLines[line] <- line + currentLines.FirstLine - oldLines.FirstLine
+
+            let moved =
+                assembly.Unpatched.MovePositions(
+                    (List.last unitLines).Path,
+                    fun position ->
+                        SourcePosition(
+                            newLines.GetValueOrDefault(position.Line, position.Line),
+                            position.Column
+                        )
+                )
+
+            { assembly with
+                UnitLines = unitLines
+                Unpatched = moved
+                Editable = EditableProgram(assembly.Editable.Module, moved)
+            }
+
+    /// Instruments those of `assemblies` that `previous`, the output of the last build, does not hold in a usable form.
+    let instrumentProgram
+        (program: ParsedProgram)
+        (previous: InstrumentedAssembly list)
+        (assemblies: ProgramAssembly list)
+        =
+        let sources = readOnlyDict [ for file in program.Files -> file.Path, file.Text ]
+
+        let addAssembly (assembly: ProgramAssembly) (earlier: InstrumentedAssembly list) =
+            let freeSiteIndex, firstSiteIndex =
+                match earlier with
+                | last :: _ ->
+                    let index = last.FirstSiteIndex + last.Unpatched.Manifest.Sites.Length
+                    index, index + SpareSiteCount
+                | [] -> 0, 0
+
+            match previous |> List.tryFind (fun kept -> kept.Written.Image = assembly.Image) with
+            | Some kept when
+                kept.FirstSiteIndex >= freeSiteIndex
+                && obj.ReferenceEquals(kept.Editable.Program, kept.Unpatched)
+                ->
+                Ok kept
+            | Some kept -> instrumentAssembly program kept.Written kept.Sources firstSiteIndex
+            | None -> instrumentAssembly program assembly sources firstSiteIndex
+            |> Result.map (fun instrumented -> moveUnits assembly.UnitLines instrumented :: earlier)
+
+        assemblies
+        |> List.fold (fun earlier assembly -> Result.bind (addAssembly assembly) earlier) (Ok [])
+        |> Result.map (fun instrumented -> { Assemblies = List.rev instrumented })

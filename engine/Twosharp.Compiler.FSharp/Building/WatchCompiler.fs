@@ -108,18 +108,18 @@ type WatchCompiler() =
             | typeName -> typeName
         | None -> "obj"
 
-    member _.Check(program: CheckedProgram, source: WatchSource) =
+    member _.Check(program: CheckedProgram, source: WatchSource, needsAllNames: bool) =
         if not (parser |> Option.exists (fun current -> current.Settings = program.Settings)) then
             parser <- Some(SourceParser program.Settings)
 
         let file =
             parser.Value.Parse(WatchSource.Path, source.Text, { IsLast = true; IsExecutable = false })
 
-        file, program.CheckDependentFile file
+        file, program.CheckDependentFile(file, needsAllNames)
 
     member compiler.Compile(program: CheckedProgram, request: WatchRequest) =
         let source = WatchSource.create request
-        let file, dependent = compiler.Check(program, source)
+        let file, dependent = compiler.Check(program, source, needsAllNames = false)
         assemblyCount <- assemblyCount + 1
 
         let createReply diagnostics typeName assembly =
@@ -134,10 +134,7 @@ type WatchCompiler() =
         else
             let emitted = dependent.Emit("TwosharpWatch" + string assemblyCount)
 
-            match
-                emitted.Output
-                |> Option.map (fun assembly -> Instrumenter.AddGuards assembly.Image)
-            with
+            match emitted.Output |> Option.map Instrumenter.AddGuards with
             | None -> createReply emitted.Diagnostics "" null
             | Some result when isNull result.Program ->
                 createReply (InstrumentationErrors.toDiagnostics "" result) "" null

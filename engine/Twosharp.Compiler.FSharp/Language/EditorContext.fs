@@ -36,13 +36,17 @@ type EditorContext(loader: ProgramLoader, workspace: Workspace) =
         let file = List.last program.Files
         let line = Math.Clamp(request.Line, 1, max 1 (file.Source.GetLineCount()))
 
-        let lastLine = if stopsAtCursor then Some line else None
+        let extent, reuse =
+            if stopsAtCursor then
+                CheckExtent.ToCursor line, LaterUnitReuse.IfSameSignature
+            else
+                CheckExtent.ThroughLine line, LaterUnitReuse.Never
 
         {
             File = file
             Position = Position.mkPos line (Math.Clamp(request.Column - 1, 0, (file.GetLine line).Length))
             Completions =
-                lazy workspace.CheckForEditor(program, lastLine).GetCompletionSource(file.Path, line)
+                lazy workspace.CheckForEditor(program, extent, reuse).GetRegion(file.Path, line).Completions
         }
 
     /// For requests during typing: the code after the cursor's declaration is not checked.
@@ -50,13 +54,14 @@ type EditorContext(loader: ProgramLoader, workspace: Workspace) =
 
     member _.GetCursor(request: PositionRequest) = createCursor request false
 
-    member _.CheckThroughFile(request: ProgramRequest, path: string) =
+    /// The symbols in the results may be those of an earlier version of their declarations.
+    member _.CheckThroughLine(request: ProgramRequest, path: string, line: int) =
         let program = loadThroughFile request path
-        program, workspace.CheckForEditor(program, None)
+        program, workspace.CheckForEditor(program, CheckExtent.ThroughLine line, LaterUnitReuse.IfUnaffected)
 
     member _.CheckProgram(request: ProgramRequest, path: string) =
         let program = loader.LoadContaining(request, path)
-        program, workspace.CheckForEditor(program, None)
+        program, workspace.CheckForEditor(program, CheckExtent.WholeFile, LaterUnitReuse.Never)
 
 module SymbolUses =
     /// Returns the use of the name that contains or ends at the cursor.
@@ -79,10 +84,12 @@ module SymbolUses =
         |> Option.orElseWith findSmallestUse
 
     /// Returns the range of the symbol's own name, as `map` in `List.map`. Returns None for a use that does not
-    /// spell the name, such as the call of a builder's method by `let!`.
-    let tryGetNameRange (file: ParsedFile) (symbolUse: FSharpSymbolUse) =
+    /// spell the name, such as the call of a builder's method by `let!`. The code has moved down by `lineShift`
+    /// lines since it was checked.
+    let tryGetNameRange (file: ParsedFile) lineShift (symbolUse: FSharpSymbolUse) =
         let range = symbolUse.Range
-        let line = file.GetLine range.EndLine
+        let lineNumber = range.EndLine + lineShift
+        let line = file.GetLine lineNumber
 
         let start =
             if range.StartLine = range.EndLine then
@@ -100,8 +107,8 @@ module SymbolUses =
         |> Option.map (fun spelling ->
             SourceRange(
                 file.Path,
-                range.EndLine,
+                lineNumber,
                 range.EndColumn - spelling.Length + 1,
-                range.EndLine,
+                lineNumber,
                 range.EndColumn + 1
             ))

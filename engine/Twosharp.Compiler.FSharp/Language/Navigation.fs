@@ -32,12 +32,10 @@ let private findReferences (program: ParsedProgram, checkedProgram: CheckedProgr
         for file in program.Files do
             yield!
                 checkedProgram.Regions
-                |> List.filter (fun region -> region.Path = file.Path)
+                |> List.filter (fun region -> region.Lines.Path = file.Path)
                 |> Seq.collect
-                    _.Results.Value.GetUsesOfSymbolInFile(
-                        SymbolDescriptions.replaceConstructorWithType symbol
-                    )
-                |> Seq.choose (SymbolUses.tryGetNameRange file)
+                    _.Results.GetUsesOfSymbolInFile(SymbolDescriptions.replaceConstructorWithType symbol)
+                |> Seq.choose (SymbolUses.tryGetNameRange file 0)
                 |> Seq.distinct
                 |> Seq.sortBy (fun range -> range.Line, range.Column)
     ]
@@ -67,7 +65,7 @@ let private changesMeaning (context: EditorContext) (request: RenameRequest) (re
     let countErrors (programRequest: ProgramRequest) =
         let program, checkedProgram = context.CheckProgram(programRequest, request.Path)
 
-        List.collect _.Diagnostics program.Files @ checkedProgram.Diagnostics
+        (program.Files |> List.collect _.Diagnostics) @ checkedProgram.Diagnostics
         |> List.filter _.IsError
         |> List.length
 

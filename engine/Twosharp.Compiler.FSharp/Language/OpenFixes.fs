@@ -63,15 +63,14 @@ let private findUserCandidates (file: ParsedFile) (regions: CheckedRegion list) 
         |> List.tryFind (fun endLine -> endLine >= declarationLine)
 
     [
-        for region in regions |> List.filter (fun region -> region.Path = file.Path) do
-            for container, declaration in
-                findContainers name region.Results.Value.PartialAssemblySignature.Entities do
+        for region in regions |> List.filter (fun region -> region.Lines.Path = file.Path) do
+            for container, declaration in findContainers name region.Results.PartialAssemblySignature.Entities do
                 if SourcePaths.getPath declaration.FileName <> file.Path then
                     { Name = container; PrecedingLine = 0 }
                 else
                     match
                         ownPrefixes |> List.tryFind container.StartsWith,
-                        getDeclarationEnd declaration.StartLine
+                        getDeclarationEnd (declaration.StartLine + region.LineShift)
                     with
                     | Some prefix, Some endLine when endLine < line ->
                         {
@@ -105,7 +104,9 @@ let private createFix (file: ParsedFile) (candidate: Candidate) =
         QuickFix("open " + candidate.Name, [| TextEdit(file.Path, line, 1, line, 1, text) |]))
 
 let getQuickFixes (context: EditorContext) (request: PositionRequest) =
-    let program, checkedProgram = context.CheckThroughFile(request, request.Path)
+    let program, checkedProgram =
+        context.CheckThroughLine(request, request.Path, request.Line)
+
     let file = List.last program.Files
 
     let isUndefinedName (diagnostic: SourceDiagnostic) =

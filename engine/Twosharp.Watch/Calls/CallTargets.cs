@@ -23,7 +23,9 @@ internal static class CallTargets
         var types = GetProgramTypes();
         var scriptType = FindScriptType(types);
         return types
-            .Where(type => type != scriptType && !type.IsEnum && !type.IsSubclassOf(typeof(Delegate)))
+            .Where(type =>
+                !IsScriptType(type, scriptType) && !type.IsEnum && !type.IsSubclassOf(typeof(Delegate))
+            )
             .Concat(LibraryTypes)
             .Select(type => CreateTypeTarget(type, scriptType, Callables.ListConstructors(type)));
     }
@@ -47,20 +49,19 @@ internal static class CallTargets
                 [],
                 Callables.ListMethods(variable.Type, BindingFlags.Instance)
             ))
-            .Concat(
-                types.Select(type =>
-                    CreateTypeTarget(
-                        type,
-                        scriptType,
-                        Callables.ListMethods(
-                            type,
-                            type == scriptType
-                                ? BindingFlags.Static | BindingFlags.Instance
-                                : BindingFlags.Static
-                        )
-                    )
-                )
+            .Concat(types.GroupBy(type => type.FullName).Select(CreateStaticTarget));
+
+        CallTarget CreateStaticTarget(IEnumerable<Type> parts)
+        {
+            var scope = IsScriptType(parts.First(), scriptType)
+                ? BindingFlags.Static | BindingFlags.Instance
+                : BindingFlags.Static;
+            return CreateTypeTarget(
+                parts.First(),
+                scriptType,
+                [.. parts.SelectMany(part => Callables.ListMethods(part, scope))]
             );
+        }
     }
 
     private static Type[] GetProgramTypes() =>
@@ -74,7 +75,7 @@ internal static class CallTargets
     private static Type? FindScriptType(Type[] types) =>
         Run.Current.ScriptInstance?.GetType()
         ?? (
-            Array.FindAll(types, type => !type.IsNested) is [var only]
+            types.Where(type => !type.IsNested).DistinctBy(type => type.FullName).ToArray() is [var only]
             && GetFSharpKind(only) == FSharpKind.Module
                 ? only
                 : null
@@ -84,7 +85,7 @@ internal static class CallTargets
     {
         var description = GetFSharpKind(type) switch
         {
-            _ when type == scriptType => "top-level functions",
+            _ when IsScriptType(type, scriptType) => "top-level functions",
             FSharpKind.Union => "union",
             FSharpKind.Record => "record",
             FSharpKind.Module => "module",
@@ -102,8 +103,8 @@ internal static class CallTargets
     {
         if (type.IsEnum || type.ContainsGenericParameters || GetFSharpKind(type) == FSharpKind.Union)
             return [];
-        var scope = type == scriptType ? DeclaredStatic | BindingFlags.Instance : DeclaredStatic;
-        var prefix = type == scriptType ? "" : $"{GetTypeName(type, scriptType)}.";
+        var scope = IsScriptType(type, scriptType) ? DeclaredStatic | BindingFlags.Instance : DeclaredStatic;
+        var prefix = IsScriptType(type, scriptType) ? "" : $"{GetTypeName(type, scriptType)}.";
         var fields = type.GetFields(scope).Where(field => !field.IsLiteral && IsDeclaredInSource(field));
         var properties = type.GetProperties(scope).Where(IsDeclaredInSource);
         return fields

@@ -43,10 +43,14 @@ internal static class SourceNames
             .Value as string
         ?? method.Name;
 
+    /// <summary>Compares names, because an F# module can have a class in each of the program's assemblies.</summary>
+    public static bool IsScriptType(Type type, Type? scriptType) =>
+        scriptType is not null && type.FullName == scriptType.FullName;
+
     /// <summary>Returns a name that a Watch expression can use. It is empty for <paramref name="scriptType"/>.</summary>
     public static string GetTypeName(Type type, Type? scriptType)
     {
-        if (type == scriptType)
+        if (IsScriptType(type, scriptType))
             return "";
         var name = type.Name.Split('`')[0];
         var hasSuffix =
