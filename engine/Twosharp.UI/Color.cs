@@ -89,7 +89,15 @@ public readonly record struct Color
     /// <summary>Mixes two colours: an <paramref name="amount"/> of 0 gives the first, and 1 the second.</summary>
     public static Color Lerp(Color start, Color end, double amount)
     {
-        return new Color(Mix(start.R, end.R), Mix(start.G, end.G), Mix(start.B, end.B), Mix(start.A, end.A));
+        var light = new Color(
+            Mix(start.R, end.R),
+            Mix(start.G, end.G),
+            Mix(start.B, end.B),
+            Mix(start.A, end.A)
+        );
+        return start.darkDifference == 0 && end.darkDifference == 0
+            ? light
+            : Adaptive(light, Lerp(new(start.Dark, start.Dark), new(end.Dark, end.Dark), amount));
 
         int Mix(byte first, byte second) => (int)Math.Round(first + (second - first) * amount);
     }

@@ -142,6 +142,13 @@ describe('Twosharp.UI', () => {
     expect(screen.find('label').properties.textColor).toBe('#000000FF#FFFFFFFF');
   });
 
+  test('mixes both variants of adaptive colours', async () => {
+    const screen = await openScript(
+      'App.Show(new Label { TextColor = Color.Lerp(Color.Adaptive("#000", "#888"), "#222", 0.5) });',
+    );
+    expect(screen.find('label').properties.textColor).toBe('#111111FF#555555FF');
+  });
+
   test('previews a view that is not on screen, without showing it', async () => {
     const screen = await openScript('Console.Write(new Card(new Label("Hi")).CreatePreview());');
     const types = [...applyViewPatch(null, screen.result.output).nodes.values()].map(({ type }) => type);
