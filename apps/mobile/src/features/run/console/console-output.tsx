@@ -43,7 +43,9 @@ const LineBlock = memo(
       </Text>
     );
   },
-  (previous, next) => previous.lines[0] === next.lines[0] && previous.lines.at(-1) === next.lines.at(-1),
+  (previous, next) =>
+    previous.lines.length === next.lines.length &&
+    previous.lines.every((line, index) => line === next.lines[index]),
 );
 
 export function ConsoleOutput({ onHeightChange }: { onHeightChange?: (contentHeight: number) => void }) {
