@@ -20,6 +20,9 @@ let private needsOneAssembly =
         [
             // Instrumentation must see every caller of a method that suspends its thread.
             "Thread.Sleep"
+            "KeyAvailable"
+            // It must also see every tail call to a delegate that reflection creates.
+            "CreateDelegate"
             // Reflection and quotations can tell that the program, and a module's class, are in several assemblies.
             "Assembl"
             ".Module"

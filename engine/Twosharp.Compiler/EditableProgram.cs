@@ -3,6 +3,7 @@ using Mono.Cecil;
 using Mono.Cecil.Cil;
 using Twosharp.Compiler.Images;
 using Twosharp.Instrumentation;
+using Twosharp.Instrumentation.Suspending;
 using Twosharp.Runtime;
 
 namespace Twosharp.Compiler;
@@ -18,6 +19,7 @@ public sealed class EditableProgram(ModuleDefinition module, InstrumentedProgram
     /// <summary>In the module these instructions load their current constants, and in the image a field.</summary>
     private readonly Dictionary<Instruction, FieldDefinition> fieldsByLiteral = [];
     private BodyAppender appender = new(program.Assembly.Length);
+    private List<MethodDefinition>? resumableMethods;
     private Dictionary<int, MethodDefinition>? methodsByToken;
 
     public ModuleDefinition Module => module;
@@ -83,6 +85,7 @@ public sealed class EditableProgram(ModuleDefinition module, InstrumentedProgram
         moveOthers();
 
         var oldMethodsByToken = MethodsByToken;
+        resumableMethods ??= [.. oldMethodsByToken.Values.Where(SuspensionPoints.IsResumable)];
         var change = changeModule();
         var rewrite = new MethodRewrite(
             module,
@@ -91,8 +94,14 @@ public sealed class EditableProgram(ModuleDefinition module, InstrumentedProgram
             change.Methods,
             Manifest.FirstSiteIndex + siteCount
         );
-        if (rewrite.Errors.Count > 0)
+        // The callers of a method that has become resumable must be instrumented again.
+        bool HasBecomeResumable(MethodDefinition method) =>
+            SuspensionPoints.IsResumable(method)
+            && !resumableMethods.Contains(method)
+            && oldMethodsByToken.ContainsValue(method);
+        if (rewrite.Errors.Count > 0 || change.Methods.Any(HasBecomeResumable))
             return false;
+        resumableMethods = [.. resumableMethods.Union(change.Methods).Where(SuspensionPoints.IsResumable)];
 
         var appendedImage = change.KeepsDefinitions
             ? appender.TryAppend(Program.Assembly, change.Methods)

@@ -1,5 +1,6 @@
 using Mono.Cecil;
 using Mono.Cecil.Cil;
+using Twosharp.Instrumentation.Recording;
 using Twosharp.Runtime.Shims;
 
 namespace Twosharp.Instrumentation;
@@ -8,27 +9,34 @@ namespace Twosharp.Instrumentation;
 internal sealed class CallRedirector(RuntimeReferences runtime)
 {
     private const string OutsideAssemblyCode = "TWO004";
-    private const string OutsideAssemblyMessage =
-        "Twosharp cannot load outside assemblies. Programs can use the standard library and the bundled frameworks.";
     private const string JavaScriptCode = "TWO005";
     private const string JavaScriptMessage = "Programs in Twosharp cannot call JavaScript.";
+
+    private readonly List<Instruction> delegateTailPrefixes = [];
+    private bool createsDelegates;
 
     public List<InstrumentationError> Errors { get; } = [];
 
     public void RedirectCalls(MethodCode code)
     {
-        foreach (var instruction in code.Instructions)
+        foreach (var instruction in code.Calls)
         {
-            if (instruction.Operand is not MethodReference callee || callee.IsDefinition)
-                continue;
+            var callee = (MethodReference)instruction.Operand;
             var type = callee.DeclaringType.GetElementType();
+            createsDelegates |= callee.Name == nameof(Delegate.CreateDelegate);
+            if (
+                callee.Name == "Invoke"
+                && Operands.IsTailCall(instruction)
+                && !type.Name.StartsWith("FSharpFunc", StringComparison.Ordinal)
+            )
+                delegateTailPrefixes.Add(instruction.Previous);
             if (type.IsDefinition || callee.DeclaringType.IsArray)
                 continue;
 
             if (ShimTable.FindShim(type, callee) is { } shimType)
                 Redirect(instruction, callee, shimType);
             else if (LoadsOutsideAssembly(type, callee))
-                Refuse(code.GetStatement(instruction), OutsideAssemblyCode, OutsideAssemblyMessage);
+                Refuse(code.GetStatement(instruction), OutsideAssemblyCode, OutsideAssemblies.RefusalMessage);
             else if (type.Namespace == "System.Runtime.InteropServices.JavaScript")
                 Refuse(code.GetStatement(instruction), JavaScriptCode, JavaScriptMessage);
             else if (UsesNetwork(type))
@@ -37,23 +45,24 @@ internal sealed class CallRedirector(RuntimeReferences runtime)
                     runtime.CreateCall(typeof(Network), nameof(Network.ThrowOffline), runtime.Types.Void)
                 );
         }
+        if (createsDelegates)
+            RemoveDelegateTailCalls();
+    }
+
+    /// <summary>The interpreter passes wrong arguments in a tail call to some delegates that reflection creates.</summary>
+    private void RemoveDelegateTailCalls()
+    {
+        foreach (var prefix in delegateTailPrefixes)
+            prefix.OpCode = OpCodes.Nop;
+        delegateTailPrefixes.Clear();
     }
 
     private static bool LoadsOutsideAssembly(TypeReference type, MethodReference callee) =>
-        (type.Name, callee.Name) switch
-        {
-            ("Assembly" or "AppDomain", "Load") => callee.Parameters[0].ParameterType.IsArray,
-            ("Assembly", "LoadFrom" or "LoadFile" or "UnsafeLoadFrom" or "LoadModule") => true,
-            ("AppDomain", "ExecuteAssembly" or "CreateInstanceFrom" or "CreateInstanceFromAndUnwrap") => true,
-            ("Activator", "CreateInstanceFrom") => true,
-            (
-                "AssemblyLoadContext",
-                "LoadFromStream"
-                    or "LoadFromAssemblyPath"
-                    or "LoadFromNativeImagePath"
-            ) => true,
-            _ => false,
-        };
+        OutsideAssemblies.IsLoader(
+            type.Name,
+            callee.Name,
+            callee.HasParameters && callee.Parameters[0].ParameterType.IsArray
+        );
 
     private static bool UsesNetwork(TypeReference type) =>
         type.Namespace.StartsWith("System.Net", StringComparison.Ordinal)

@@ -5,7 +5,7 @@ using Twosharp.Runtime;
 
 namespace Twosharp.Instrumentation;
 
-/// <summary>Replaces conversions from floating point to integer with calls to <see cref="Conversions"/>.</summary>
+/// <summary>Routes casts, and conversions from floating point to integer, through <see cref="Conversions"/>.</summary>
 internal static class ConversionRedirector
 {
     public static void RedirectConversions(MethodCode code, RuntimeReferences runtime)
@@ -14,6 +14,13 @@ internal static class ConversionRedirector
         foreach (var instruction in code.Instructions)
         {
             var opCode = instruction.OpCode.Code;
+            if (opCode is Code.Castclass or Code.Unbox_Any)
+                InsertCastCheck(code, instruction, (TypeReference)instruction.Operand, runtime);
+            else if (
+                opCode == Code.Call
+                && instruction.Operand is GenericInstanceMethod { Name: "UnboxGeneric" } unbox
+            )
+                InsertCastCheck(code, instruction, unbox.GenericArguments[0], runtime);
             if (
                 opCode is not (Code.Conv_I4 or Code.Conv_I8 or Code.Conv_U4 or Code.Conv_U8)
                 || !IsFloat(code.Stack, code.Stack.GetProducer(instruction, 0))
@@ -33,6 +40,38 @@ internal static class ConversionRedirector
                 runtime.CreateCall(typeof(Conversions), name, resultType, types.Double)
             );
         }
+    }
+
+    /// <summary>Checks a cast that the user wrote. F# also generates many that cannot fail.</summary>
+    private static void InsertCastCheck(
+        MethodCode code,
+        Instruction cast,
+        TypeReference target,
+        RuntimeReferences runtime
+    )
+    {
+        if (
+            code.GetStatement(cast) is not { } statement
+            || !(statement.Document.IsCSharp || statement.Text.Contains(":?>", StringComparison.Ordinal))
+        )
+            return;
+        var resume = Instruction.Create(OpCodes.Nop);
+        code.InsertBefore(
+            cast,
+            Instruction.Create(OpCodes.Dup),
+            Instruction.Create(OpCodes.Isinst, target),
+            Instruction.Create(OpCodes.Brtrue, resume),
+            Instruction.Create(OpCodes.Dup),
+            Instruction.Create(OpCodes.Ldtoken, target),
+            runtime.CreateCall(
+                typeof(Conversions),
+                nameof(Conversions.CheckCast),
+                runtime.Types.Void,
+                runtime.Types.Object,
+                runtime.CreateSystemStruct(nameof(RuntimeTypeHandle))
+            ),
+            resume
+        );
     }
 
     private static bool IsFloat(StackAnalysis stack, Instruction? producer)

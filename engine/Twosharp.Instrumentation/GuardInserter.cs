@@ -27,7 +27,7 @@ internal static class GuardInserter
     /// <summary>Accessors and closure constructors, which are most of F#'s generated methods, cannot.</summary>
     private static bool CanRecurse(MethodCode code)
     {
-        foreach (var instruction in code.Instructions)
+        foreach (var instruction in code.Calls)
             if (
                 instruction.Operand is MethodReference callee
                 && (callee.Name != ".ctor" || callee.DeclaringType.Scope == code.Method.Module)

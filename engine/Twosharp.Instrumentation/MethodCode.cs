@@ -69,7 +69,9 @@ internal sealed class MethodCode
         for (var index = 0; index < Instructions.Length; index++)
             Instructions[index].Offset = index;
         foreach (var instruction in Instructions)
-            if (GetEarliestTarget(instruction)?.Offset <= instruction.Offset)
+            if (instruction.Operand is MethodReference)
+                Calls.Add(instruction);
+            else if (GetEarliestTarget(instruction)?.Offset <= instruction.Offset)
                 BackwardBranches.Add(instruction);
     }
 
@@ -77,6 +79,9 @@ internal sealed class MethodCode
     public Instruction[] Instructions { get; }
     public List<Statement> Statements { get; } = [];
     public List<Instruction> BackwardBranches { get; } = [];
+
+    /// <summary>The instructions whose operand is a method.</summary>
+    public List<Instruction> Calls { get; } = [];
     public StackAnalysis Stack => field ??= new StackAnalysis(this);
 
     /// <summary>Runs once on entry: a branch to the first instruction skips it.</summary>
@@ -121,6 +126,10 @@ internal sealed class MethodCode
 
     public void InsertAfter(Instruction instruction, params ReadOnlySpan<Instruction> code) =>
         (insertedAfter[instruction.Offset] ??= []).AddRange(code);
+
+    /// <summary>Inserts code ahead of all that was inserted after <paramref name="instruction"/>.</summary>
+    public void InsertDirectlyAfter(Instruction instruction, params ReadOnlySpan<Instruction> code) =>
+        (insertedAfter[instruction.Offset] ??= []).InsertRange(0, code);
 
     /// <summary>Returns the first instruction that runs for <paramref name="instruction"/>, inserted or not.</summary>
     private Instruction? GetStart(Instruction? instruction) =>

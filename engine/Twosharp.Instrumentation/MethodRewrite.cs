@@ -1,5 +1,6 @@
 using Mono.Cecil;
 using Twosharp.Instrumentation.Recording;
+using Twosharp.Instrumentation.Suspending;
 using Twosharp.Runtime;
 
 namespace Twosharp.Instrumentation;
@@ -38,8 +39,10 @@ public sealed class MethodRewrite
             recorders.InsertRecorders(body);
             ConversionRedirector.RedirectConversions(body, runtime);
             calls.RedirectCalls(body);
-            body.ApplyInsertions();
         }
+        SuspensionInserter.InsertSuspensions(bodies, manifest.EntryPoint, runtime);
+        foreach (var body in bodies)
+            body.ApplyInsertions();
         Errors = calls.Errors;
     }
 

@@ -22,6 +22,9 @@ internal sealed class RuntimeReferences(ModuleDefinition module)
         return reference;
     }
 
+    public TypeReference CreateSystemStruct(string name) =>
+        new("System", name, module, Types.CoreLibrary, valueType: true);
+
     /// <summary>Creates a call to a static method that has no overloads.</summary>
     public Instruction CreateCall(
         Type type,

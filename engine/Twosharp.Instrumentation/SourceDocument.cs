@@ -10,6 +10,7 @@ internal sealed class SourceDocument(int index, string path, string text)
 
     public int Index => index;
     public string Path => path;
+    public bool IsCSharp => path is [.., '.', 'c', 's'] or [.., '.', 'c', 's', 'x'];
 
     public static Dictionary<string, SourceDocument> CreateAll(IReadOnlyDictionary<string, string> sources)
     {

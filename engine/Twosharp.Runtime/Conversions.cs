@@ -1,8 +1,27 @@
 namespace Twosharp.Runtime;
 
-/// <summary>Desktop .NET saturates a floating-point value that is out of range, and converts NaN to 0. The interpreter does not.</summary>
+/// <summary>
+/// Desktop .NET saturates a floating-point value that is out of range, converts NaN to 0, and names both types
+/// of an invalid cast. The interpreter does not.
+/// </summary>
 public static class Conversions
 {
+    /// <param name="value">Null, or not an instance of the target type.</param>
+    public static void CheckCast(object? value, RuntimeTypeHandle targetHandle)
+    {
+        if (value is null)
+            return;
+        var (source, target) = (value.GetType(), Type.GetTypeFromHandle(targetHandle)!);
+        // An enum unboxes as its underlying type, and the other way round.
+        if ((source.IsEnum || target.IsEnum) && Type.GetTypeCode(source) == Type.GetTypeCode(target))
+            return;
+        throw new InvalidCastException(
+            $"Unable to cast object of type '{GetName(source)}' to type '{GetName(target)}'."
+        );
+
+        static string GetName(Type type) => type.IsNested ? type.Name : type.ToString();
+    }
+
     public static int ToInt32(double value) =>
         value >= int.MaxValue ? int.MaxValue
         : value > int.MinValue ? (int)value

@@ -14,6 +14,7 @@ internal sealed class FrameworkServices(string runId, Journal journal) : IProgra
     private bool isDisposed;
 
     public bool HasPendingCalls => pendingCalls.Count > 0;
+    public bool HasSubscribers => handlers.Count > 0;
     public bool HasPendingFlushes => flushes.Count > 0;
 
     public void Send(string channel, string payload) => Emit(channel, null, payload);

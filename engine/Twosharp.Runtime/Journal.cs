@@ -48,6 +48,9 @@ internal sealed class Journal(Lazy<bool> isEnabled)
     /// <summary>Returns the time in UTC ticks. It never goes backwards.</summary>
     public long ReadClock()
     {
+        // A replay does not repeat what Watch has evaluated.
+        if (isEnabled.Value && Guard.IsIsolated.Value)
+            return MonotonicClock.GetTicks();
         if (IsReplaying && replayedClockReadingCount < clockReadings.Count)
             return clockReadings[replayedClockReadingCount++];
         var ticks = MonotonicClock.GetTicks();

@@ -28,6 +28,13 @@ internal sealed class LoadedProgram
     public Assembly Assembly { get; }
     public object? ScriptInstance { get; private set; }
 
+    /// <summary>Null for a library.</summary>
+    public MethodBase? EntryPoint =>
+        field ??=
+            Manifest.EntryPointToken == 0
+                ? null
+                : Assembly.ManifestModule.ResolveMethod(Manifest.EntryPointToken);
+
     public static bool IsProgramAssembly(Assembly assembly) =>
         assembly.IsDynamic || AssemblyLoadContext.GetLoadContext(assembly) is ProgramLoadContext;
 
@@ -40,9 +47,8 @@ internal sealed class LoadedProgram
     /// <summary>Returns what the entry point returns: nothing, an exit code, or a task of either.</summary>
     public object? InvokeEntryPoint()
     {
-        if (Manifest.EntryPointToken == 0)
+        if (EntryPoint is not { } method)
             return null;
-        var method = Assembly.ManifestModule.ResolveMethod(Manifest.EntryPointToken)!;
         if (!method.IsStatic)
             ScriptInstance = Activator.CreateInstance(method.DeclaringType!, nonPublic: true);
         object[] arguments = method.GetParameters().Length == 0 ? [] : [Array.Empty<string>()];

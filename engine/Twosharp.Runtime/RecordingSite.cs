@@ -12,13 +12,15 @@ public enum SiteKind : byte
 /// <summary>A place in the program that records values.</summary>
 /// <param name="TypeCode">The primitive type that a typed recorder has widened, or else <c>Object</c>.</param>
 /// <param name="IsOption">Whether null stands for F#'s <c>None</c>.</param>
+/// <param name="TupleNames">The declared names of the value's tuple elements, separated by commas.</param>
 public sealed record RecordingSite(
     SiteKind Kind,
     TypeCode TypeCode,
     bool IsInLambda,
     bool IsOption,
     string Label,
-    string? WatchExpression
+    string? WatchExpression,
+    string TupleNames
 )
 {
     public void Write(BinaryWriter writer)
@@ -29,6 +31,7 @@ public sealed record RecordingSite(
         writer.Write(IsOption);
         writer.Write(Label);
         writer.Write(WatchExpression ?? "");
+        writer.Write(TupleNames);
     }
 
     internal static RecordingSite Read(BinaryReader reader) =>
@@ -38,6 +41,7 @@ public sealed record RecordingSite(
             reader.ReadBoolean(),
             reader.ReadBoolean(),
             reader.ReadString(),
-            reader.ReadString() is [_, ..] watchExpression ? watchExpression : null
+            reader.ReadString() is [_, ..] watchExpression ? watchExpression : null,
+            reader.ReadString()
         );
 }

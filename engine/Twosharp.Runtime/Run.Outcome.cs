@@ -110,7 +110,7 @@ public sealed partial class Run
     {
         hasEnded = true;
         entryPointTask = null;
-        Loop.Timers.Clear();
+        Loop.Clear();
         Journal.EndReplay();
         SendAllOutput();
         var fields = new List<string?> { "ended", state, error?.Replace(RunnerEvents.Separator, ' ') };

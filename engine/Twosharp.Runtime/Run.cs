@@ -53,6 +53,9 @@ public sealed partial class Run
 
     internal bool HasPendingCalls => services.HasPendingCalls;
 
+    /// <summary>Whether something outside the program can still give it work.</summary>
+    internal bool ExpectsEvents => isWaitingForInput || HasPendingCalls || services.HasSubscribers;
+
     /// <summary>As on a desktop, the program has not finished while a foreground thread is alive.</summary>
     internal int ForegroundThreadCount { get; set; }
 
@@ -85,7 +88,7 @@ public sealed partial class Run
             return;
         current.hasEnded = true;
         current.Loop.Execute(current.services.DisposeStates);
-        current.Loop.Timers.Clear();
+        current.Loop.Clear();
     }
 
     internal T GetState<T>()
@@ -125,7 +128,10 @@ public sealed partial class Run
         if (Guard.IsIsolated.Value)
             throw new InvalidOperationException("Watch cannot read console input.");
         RunFlushes();
+        var thread = Loop.CurrentThread!;
+        thread.IsReadingInput = true;
         Loop.WaitUntil(() => Input.HasInput || !Journal.IsReplaying);
+        thread.IsReadingInput = false;
         if (!Input.HasInput)
             Guard.Interrupt(InterruptionKind.InputRequired, kind);
     }
@@ -133,6 +139,7 @@ public sealed partial class Run
     internal void ReportInputConsumed(string line)
     {
         RestartTimeLimit();
+        Output.AdvanceCursor(line);
         if (Journal.IsReplaying)
             return;
         Output.Flush();
@@ -158,8 +165,13 @@ public sealed partial class Run
 
     private void InvokeEntryPoint()
     {
-        var result = Program.InvokeEntryPoint();
-        entryPointTask = result as Task ?? Task.FromResult(result);
+        object? result = null;
+        Suspension.Invoke(
+            Program.EntryPoint,
+            () => result = Program.InvokeEntryPoint(),
+            () => entryPointTask = result as Task ?? Task.FromResult(result),
+            isMain: true
+        );
     }
 
     private void Replay()

@@ -46,8 +46,13 @@ internal sealed class Entry
             return Awaitables.GetResult(task);
         return result.Value is null && typeName.EndsWith(" option", StringComparison.Ordinal)
             ? new TextNode("", "value", "None")
-            : new ValueNode("", result.Value);
+            : new ValueNode("", result.Value) { TupleNames = FindTupleNames() };
     }
+
+    private TupleNames? FindTupleNames() =>
+        Run.Current.Language == ProgramLanguage.CSharp && typeName.Contains('(')
+            ? TupleNames.Create(result.Value, TupleSyntax.ParseNames(typeName))
+            : null;
 
     private Evaluation Evaluate() => context.Execute(() => evaluate(Run.Current.ScriptInstance, instances));
 }

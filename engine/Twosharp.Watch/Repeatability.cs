@@ -1,4 +1,5 @@
 using System.Reflection.Emit;
+using Twosharp.Runtime.Shims;
 
 namespace Twosharp.Watch;
 
@@ -25,8 +26,19 @@ internal static class Repeatability
         "Unsafe",
         "IntrinsicFunctions",
         "HashCompare",
+        nameof(Conversions),
         nameof(Guard),
         nameof(Recorder),
+    ];
+
+    /// <summary>In these shims, each method that starts with "Get" replaces a property's getter.</summary>
+    private static readonly HashSet<string> PropertyShimNames =
+    [
+        nameof(DateTimeShim),
+        nameof(DateTimeOffsetShim),
+        nameof(StopwatchShim),
+        nameof(EnvironmentShim),
+        nameof(ThreadShim),
     ];
 
     public static bool IsRepeatable(MethodBase method) =>
@@ -86,6 +98,10 @@ internal static class Repeatability
                 || createsTuple
                 || convertsNullable
                 || PureTypeNames.Contains(type.Name)
+                || (
+                    PropertyShimNames.Contains(type.Name)
+                    && callee.Name.StartsWith("Get", StringComparison.Ordinal)
+                )
                 || (type.IsArray && callee.Name == "Get");
         }
         // The expression's own assembly holds only the wrappers that its compiler generated.

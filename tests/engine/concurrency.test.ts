@@ -31,8 +31,62 @@ describe('C#', () => {
       void Increment() { var read = total; Thread.Sleep(1); total = read + 1; }
       await Task.WhenAll(Enumerable.Range(0, 5).Select(_ => Task.Run(() => { lock (gate) Increment(); })));
       await Task.WhenAll(Enumerable.Range(0, 5).Select(_ => Task.Run(() => { semaphore.Wait(); Increment(); semaphore.Release(); })));
+      var shared = new ReaderWriterLockSlim();
+      await Task.WhenAll(Enumerable.Range(0, 5).Select(_ => Task.Run(() => { shared.EnterWriteLock(); Increment(); shared.ExitWriteLock(); })));
       Console.Write(total);`,
-      '10',
+      '15',
+    ],
+    [
+      'threads that take turns while they sleep',
+      `void Count(string name) { for (var i = 0; i < 3; i++) { Console.Write(name + i); Thread.Sleep(20); } }
+      var thread = new Thread(() => Count("b"));
+      thread.Start();
+      Count("a");
+      thread.Join();`,
+      'a0b0a1b1a2b2',
+    ],
+    [
+      'workers that loop until a sleeping Main cancels them',
+      `var source = new CancellationTokenSource();
+      int Work() { while (!source.IsCancellationRequested) Thread.Sleep(1); return 7; }
+      var returning = Task.Run(Work, source.Token);
+      var throwing = Task.Factory.StartNew(() => { Work(); source.Token.ThrowIfCancellationRequested(); }, source.Token);
+      ThreadPool.QueueUserWorkItem(_ => { while (!source.IsCancellationRequested) Task.Delay(1).Wait(); });
+      Thread.Sleep(20);
+      Console.Write(returning.Status);
+      source.Cancel();
+      try { throwing.Wait(); } catch (AggregateException) { Console.Write($" {throwing.Status} {returning.Result}"); }`,
+      'Running Canceled 7',
+    ],
+    [
+      'threads that signal each other',
+      `var (ping, pong) = (new AutoResetEvent(true), new AutoResetEvent(false));
+      new Thread(() => { for (var i = 0; i < 2; i++) { pong.WaitOne(); Console.Write("o"); ping.Set(); } }).Start();
+      for (var i = 0; i < 2; i++) { ping.WaitOne(); Console.Write("i"); pong.Set(); }`,
+      'ioio',
+    ],
+    [
+      'a method that keeps its variables, handlers and culture across sleeps',
+      `static decimal Sum(int count)
+      {
+          var total = 0.5m;
+          void Add(int? item) { Thread.Sleep(1); total += item.Value; }
+          foreach (var item in new List<int> { 1, 2 })
+              try { Add(item); count--; } finally { Console.Write($"{count} "); }
+          return total;
+      }
+      System.Globalization.CultureInfo.CurrentCulture = new("de-DE");
+      var sum = Sum(5);
+      await Task.Yield();
+      try { Thread.Sleep(-2); } catch (ArgumentException) { Thread.Sleep(1); Console.Write(sum); }`,
+      '4 3 3,5',
+    ],
+    [
+      'a Main that sleeps, then blocks on a worker that cannot be suspended',
+      `var task = Task.Run(() => new[] { 30, 30 }.Sum(delayMs => { Thread.Sleep(delayMs); return 1; }));
+      Thread.Sleep(1);
+      Console.Write($"{task.Result}");`,
+      '2',
     ],
     [
       'events and timers',
@@ -91,10 +145,10 @@ describe('C#', () => {
     });
   });
 
-  it('pauses a thread that keeps the one that would stop it from continuing', async () => {
+  it('pauses a worker that cannot be suspended, and so keeps Main from stopping it', async () => {
     const { runState } = await engine.run(
       createCSharpScript(`var isStopped = false;
-        Task.Run(() => { while (!isStopped) Thread.Sleep(10); });
+        Task.Run(() => Parallel.Invoke(() => { while (!isStopped) Thread.Sleep(10); }));
         Thread.Sleep(20);
         isStopped = true;`),
     );
@@ -136,6 +190,20 @@ let increment () =
 List.replicate 5 (async { lock gate increment }) |> Async.Parallel |> Async.RunSynchronously |> ignore
 printf "%d" total.Value`,
       '5',
+    ],
+    [
+      'a thread that loops until the sleeping script stops it',
+      `open System.Threading
+let mutable isStopped = false
+let rec work () =
+    Thread.Sleep 1
+    if isStopped then printf "stopped" else work ()
+let thread = Thread work
+thread.Start()
+Thread.Sleep 20
+isStopped <- true
+thread.Join()`,
+      'stopped',
     ],
     [
       'a task that awaits in a loop',

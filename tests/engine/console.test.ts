@@ -7,7 +7,7 @@ const engine = createSharedEngine();
 let projectCount = 0;
 
 /** Each program is a project of its own, so that it reads no other test's recorded input. */
-const runCSharp = (source: string, input?: string[]) =>
+const runCSharp = (source: string, input?: (string | null)[]) =>
   engine.run(createCSharpScript(source, { projectId: `project-${++projectCount}` }), input);
 
 describe('output', () => {
@@ -30,6 +30,12 @@ describe('output', () => {
     const { messages } = await runCSharp('Console.Write("old"); Console.Clear(); Console.Write("new");');
     const consoleMessages = messages.filter(({ type }) => type.startsWith('console'));
     expect(consoleMessages.slice(-2)).toEqual([{ type: 'consoleCleared' }, { type: 'console', text: 'new' }]);
+  });
+
+  it('follows and moves the cursor', async () => {
+    const source =
+      'Console.Write("a\\nb\\ncd"); Console.CursorTop--; Console.Write(Console.GetCursorPosition());';
+    expect((await runCSharp(source)).output).toBe('a\nb\ncd\u001b[2;3H(2, 1)');
   });
 
   it('streams while the program sleeps', async () => {
@@ -123,22 +129,50 @@ describe('input', () => {
   });
 
   it.each([
+    ['ReadLine', 'while (Console.ReadLine() is { } line) Console.WriteLine(line);'],
+    ['ReadToEnd', 'Console.Write(Console.In.ReadToEnd());'],
+    ['Peek and Read', 'while (Console.In.Peek() >= 0) Console.Write((char)Console.Read());'],
+    ['the standard stream', 'Console.Write(new StreamReader(Console.OpenStandardInput()).ReadToEnd());'],
+  ])('ends for %s', async (_, source) => {
+    expect(await runCSharp(source, ['a', '', 'b', null])).toMatchObject({ output: 'a\n\nb\n', exitCode: 0 });
+  });
+
+  it('can be read again after its end', async () => {
+    const result = await runCSharp('Console.Write(Console.ReadLine() ?? Console.ReadLine());', [null, 'a']);
+    expect(result.output).toBe('a');
+  });
+
+  it('ends at the same point in the next run', async () => {
+    await runCSharp('Console.In.ReadToEnd();', ['a', null]);
+    expect(await engine.resume({ type: 'rerun' })).toMatchObject({ type: 'entryPointReturned' });
+  });
+
+  it.each([
     ['sleeps', 'Thread.Sleep(1);'],
     ['awaits', 'await Task.Delay(1);'],
     ['spins', ''],
-  ])('is requested by a loop that polls KeyAvailable and %s', async (_, wait) => {
-    const result = await runCSharp(
-      `for (var round = 0; round < 2; round++)
-      {
-          var pollCount = 0;
-          while (!Console.KeyAvailable) { pollCount++; Console.Write("."); ${wait} }
-          while (Console.KeyAvailable) Console.Write(Console.ReadKey(true).KeyChar);
-          Console.Write(pollCount);
-      }`,
-      ['ab', 'c'],
+  ])('reaches a running loop that polls KeyAvailable and %s, also in a replay', async (_, wait) => {
+    const result = await runCSharp(`var pollCount = 0;
+      while (!Console.KeyAvailable) { if (++pollCount == 60) Console.Write("running "); ${wait} }
+      Console.Write($"{Console.ReadKey(true).Key} {pollCount} ");
+      Console.Write(Console.ReadLine() + pollCount);`);
+    await expect.poll(() => result.output, { timeout: 60_000 }).toBe('running ');
+    await engine.resume({ type: 'consoleInput', text: '↑' });
+    await engine.resume({ type: 'consoleInput', text: '' });
+    expect(result.output).toMatch(/^running UpArrow (\d+) \1$/);
+  });
+
+  it('is not recorded while the program polls', async () => {
+    await runCSharp('while (!Console.KeyAvailable) Thread.Sleep(1);', ['a']);
+    const { messages } = await engine.run(
+      createCSharpScript('Console.ReadLine();', { projectId: `project-${projectCount}` }),
     );
-    expect(result.output).toBe(`${'.'.repeat(50)}ab50${'.'.repeat(49)}c49`);
-    expect(result.getMessages('inputRequested').map(({ kind }) => kind)).toEqual(['key', 'key']);
+    expect(messages.at(-1)).toEqual({ type: 'inputRequested', kind: 'line' });
+  });
+
+  it('is waited for, with a notice, by a poll that cannot be suspended', async () => {
+    const source = 'lock ("gate") while (!Console.KeyAvailable) { }\nConsole.Write(Console.ReadKey().Key);';
+    expect((await runCSharp(source, ['a'])).output).toMatch(/Waiting for a key.*\nA$/);
   });
 
   it('reaches a reader inside a task', async () => {

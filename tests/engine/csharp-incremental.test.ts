@@ -70,6 +70,8 @@ test.each([
   ['an error in a method', 'partial', 'count * rate', 'count * missing'],
   ['the type of a variable that a function uses', 'partial', 'new int[3]', 'new long[3]'],
   ['a constant', 'partial', 'Bonus = 7', 'Bonus = 8'],
+  ['a method that starts to sleep', 'full', 'int unused;', 'Thread.Sleep(1);'],
+  ['the element names of a tuple', 'partial', 'int unused;', 'var pair = (Count: count, Rate: rate);'],
   ['a signature', 'full', 'Price(int', 'Price(long'],
 ])('an edit to %s is built as %s, with the result of a full build', async (_, strategy, oldText, newText) => {
   await engine.build(createCSharpScript(SCRIPT));

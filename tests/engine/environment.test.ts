@@ -85,6 +85,13 @@ it.each([
   expect(errors).toMatchObject([{ line: 2, message: expect.stringContaining('outside assemblies') }]);
 });
 
+it('refuses to load an outside assembly through reflection', async () => {
+  const { runState } = await runCSharp(
+    'var load = typeof(System.Reflection.Assembly).GetMethod("Load", [typeof(byte[])]);\nload.Invoke(null, [new byte[1]]);',
+  );
+  expect(runState).toMatchObject({ line: 2, error: expect.stringContaining('outside assemblies') });
+});
+
 it('computes MD5, which the WebAssembly runtime lacks', async () => {
   const lengths = [0, 55, 56, 64, 200];
   const result = await runCSharp(`using System.Security.Cryptography;

@@ -87,6 +87,7 @@ describe('the value tree', () => {
   test.each([
     ['ages', { '["Ada"]': '36' }],
     ['(1, "a")', { Item1: '1', Item2: '"a"' }],
+    ['(Id: 1, At: (X: 2, 3))', { Id: '1', At: '(X: 2, 3)' }],
     ['pets[0]', { Name: '"cat"', Legs: '4' }],
     ['new[,] { { 1 }, { 2 } }', { '[0, 0]': '1', '[1, 0]': '2' }],
   ])('lists the parts of %s', async (expression, expected) => {
@@ -122,11 +123,17 @@ describe('a refresh', () => {
     expect(watch.getResult('counter.Count * 10').text).toBe('20');
   });
 
-  test('follows an expression with nullable operators', async () => {
-    await watch.add('counter?.Count + 1');
+  test('follows the clock', async () => {
+    const { text } = await watch.add('DateTime.Now.Ticks');
+    await watch.refresh();
+    expect(watch.getResult('DateTime.Now.Ticks').text).not.toBe(text);
+  });
+
+  test.each(['counter?.Count + 1', '(int)(counter.Count * 1.5)'])('follows %s', async (expression) => {
+    await watch.add(expression);
     await watch.add('counter.Add(2)');
     await watch.refresh();
-    expect(watch.getResult('counter?.Count + 1').text).toBe('3');
+    expect(watch.getResult(expression).text).toBe('3');
   });
 
   test.each(['counter.Add()', 'counter.Next', 'counter.Reads++', 'new Box<int>(counter.Next)'])(
@@ -146,10 +153,11 @@ describe('a refresh', () => {
     expect(watch.getResult('counter').rows).toMatchObject({ Reads: '1', Next: '1' });
   });
 
-  test('follows a program that keeps running', async () => {
-    await engine.run(
-      createCSharpScript('var ticks = 0;\nvar timer = new Timer(_ => ticks++, null, 10, 10);'),
-    );
+  test.each([
+    ['a timer', 'var timer = new Timer(_ => ticks++, null, 10, 10);'],
+    ['a loop that sleeps', 'Task.Run(() => { for (; ; ticks++) Thread.Sleep(10); });'],
+  ])('follows %s', async (_, code) => {
+    await engine.run(createCSharpScript(`var ticks = 0;\n${code}`));
     const firstTicks = Number((await watch.add('ticks')).text);
     await waitUntil(async () => {
       await watch.refresh();

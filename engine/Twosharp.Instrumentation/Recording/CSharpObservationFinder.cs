@@ -163,6 +163,13 @@ internal sealed class CSharpObservationFinder : ObservationFinder
             && (statement.Text == "}" || !SourceText.ContainsWord(statement.Prefix + statement.Text, name))
         )
             return null;
+        // Without braces, a scope ends in its last statement.
+        if (
+            isClearing
+            && field is not null
+            && !SourceText.IsAssigned(statement.Prefix + statement.Text, name)
+        )
+            return null;
         var observation = new Observation(SiteKind.Variable, name, type, statement.Location, instruction)
         {
             WatchExpression = scriptClass is not null && field?.DeclaringType == scriptClass ? name : null,

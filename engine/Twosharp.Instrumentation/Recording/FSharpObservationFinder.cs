@@ -58,16 +58,24 @@ internal sealed class FSharpObservationFinder(MethodCode methodCode) : Observati
         var hasUserResult = MethodCode.Method.Name is not ("GenerateNext" or ['|', ..]);
         if (
             code == Code.Ret
-            && !IsTailCall(instruction.Previous)
+            && !Operands.IsTailCall(instruction.Previous)
             && !MethodCode.IsHidden(instruction)
             && hasUserResult
+            && !IsContinued(statement)
         )
             AddResult(SiteKind.Return, instruction, MethodCode.Method.ReturnType, statement);
     }
 
     /// <summary>The sequence point of <c>items[0] &lt;- 1</c> covers only its target.</summary>
-    protected override string? GetAssignmentTarget(Statement statement) =>
-        SourceText.GetAssignmentTarget(statement.Text.EndsWith(']') ? statement.RestOfLine : statement.Text);
+    protected override string? GetAssignmentTarget(Statement statement)
+    {
+        var text = statement.Text.EndsWith(']') ? statement.RestOfLine : statement.Text;
+        return text.Contains("<-", StringComparison.Ordinal) ? SourceText.GetAssignmentTarget(text) : null;
+    }
+
+    /// <summary>A <c>let!</c> returns the result of the rest of its computation expression.</summary>
+    private static bool IsContinued(Statement statement) =>
+        statement.Text.Contains('!') && statement.Text.Split(' ')[0] is "let!" or "use!" or "do!" or "match!";
 
     private static bool IsAssignmentTo(Statement statement, string name) =>
         statement.Text.Contains("<-", StringComparison.Ordinal)

@@ -104,7 +104,7 @@ internal abstract class ObservationFinder
         Observations.Add(
             new Observation(SiteKind.Variable, label, type, statement.Location, store)
             {
-                Placement = IsTailCall(store) ? Placement.Before : Placement.Around,
+                Placement = Operands.IsTailCall(store) ? Placement.Before : Placement.Around,
             }
         );
     }
@@ -127,7 +127,7 @@ internal abstract class ObservationFinder
             );
             return;
         }
-        if (callee.DeclaringType.Namespace == "System.Collections.Generic" && !callee.Name.Contains('_'))
+        if (ChangesCollection(callee))
             ObserveCollectionChange(call, callee, statement);
         var isArrayStore = callee.DeclaringType.IsArray && callee.Name == "Set";
         if (
@@ -149,24 +149,26 @@ internal abstract class ObservationFinder
     /// <summary>F# keeps a mutable variable of a computation expression in a reference cell.</summary>
     private static bool IsCapturedVariable(MethodReference setter) => setter.Name == "set_contents";
 
+    private static bool ChangesCollection(MethodReference callee) =>
+        callee.HasThis
+            ? callee.DeclaringType is { Namespace: "System.Collections.Generic", IsValueType: false }
+                && !callee.Name.Contains('_')
+            : callee is { DeclaringType.Name: nameof(Array), Name: "Sort" or "Reverse" or "Clear" or "Fill" };
+
     /// <summary>Shows the collection after a statement such as <c>list.Add(1)</c>, which has no result of its own.</summary>
     private void ObserveCollectionChange(Instruction call, MethodReference callee, Statement statement)
     {
-        if (
-            !callee.HasThis
-            || callee.DeclaringType.IsValueType
-            || callee.ReturnType.MetadataType != MetadataType.Void
-        )
+        if (callee.ReturnType.MetadataType != MetadataType.Void)
             return;
         var nameLength = statement.Text.IndexOf('.' + callee.Name, StringComparison.Ordinal);
         if (
             nameLength is <= 0 or > MaximumLabelLength
             || MethodCode.IsHidden(call)
-            || IsTailCall(call)
+            || Operands.IsTailCall(call)
             || !Stack.ConsumesStack(call)
         )
             return;
-        var receiver = Stack.GetProducer(call, callee.Parameters.Count);
+        var receiver = Stack.GetProducer(call, callee.Parameters.Count - (callee.HasThis ? 0 : 1));
         if (
             Stack.GetOutputType(receiver) is { IsGenericParameter: false } type
             && Operands.CopyLoad(receiver) is { } load
@@ -174,7 +176,7 @@ internal abstract class ObservationFinder
             Observations.Add(
                 new Observation(
                     SiteKind.Variable,
-                    statement.Text[..nameLength],
+                    callee.HasThis ? statement.Text[..nameLength] : "",
                     type,
                     statement.Location,
                     call
@@ -185,10 +187,6 @@ internal abstract class ObservationFinder
                 }
             );
     }
-
-    /// <summary>Code between a tail call and its return would make it an ordinary call.</summary>
-    protected static bool IsTailCall(Instruction? instruction) =>
-        instruction?.Previous?.OpCode.Code == Code.Tail;
 
     /// <summary>Returns the statement with the condition of an <c>if</c> or <c>match</c> whose branches join at <paramref name="consumer"/>.</summary>
     private Statement? FindFirstBranch(Instruction consumer)

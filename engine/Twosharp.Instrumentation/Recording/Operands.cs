@@ -15,6 +15,10 @@ internal static class Operands
     public static bool IsArgumentLoad(Code code) =>
         code is (>= Code.Ldarg_0 and <= Code.Ldarg_3) or Code.Ldarg_S or Code.Ldarg;
 
+    /// <summary>Code between a tail call and its return would make it an ordinary call.</summary>
+    public static bool IsTailCall(Instruction? instruction) =>
+        instruction?.Previous?.OpCode.Code == Code.Tail;
+
     public static VariableDefinition GetLocal(MethodBody body, Instruction instruction) =>
         instruction.OpCode.Code switch
         {

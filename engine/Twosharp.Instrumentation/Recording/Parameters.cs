@@ -11,7 +11,8 @@ internal static class Parameters
     public static IEnumerable<Observation> FindObservations(
         MethodCode code,
         List<Statement> statements,
-        ProgramLanguage language
+        ProgramLanguage language,
+        bool isLambda
     )
     {
         var method = code.Method;
@@ -40,7 +41,9 @@ internal static class Parameters
                 && !lineText.Contains("delegate")
             )
                 continue;
-            location ??= declaration;
+            // The lambdas of one line are shown in the order of their columns.
+            location ??=
+                isLambda && statements[0].Line == declaration.Line ? statements[0].Location : declaration;
             yield return new Observation(
                 SiteKind.Parameter,
                 parameter.Name,

@@ -15,8 +15,12 @@ internal static class RecordableTypes
             ? TypeCode.Boolean + (type.MetadataType - MetadataType.Boolean)
             : TypeCode.Object;
 
-    public static bool IsRecordable(TypeReference type)
+    public static bool IsRecordable(TypeReference type) =>
+        (type.IsArray || !HasNothingToShow(type.GetElementType())) && CanBeBoxed(type);
+
+    public static bool CanBeBoxed(TypeReference type)
     {
+        type = GenericTypes.RemoveModifiers(type);
         if (type is GenericParameter parameter)
             return (parameter.Attributes & AllowsRefStruct) == 0;
         if (
@@ -29,10 +33,7 @@ internal static class RecordableTypes
                 or MetadataType.TypedByReference
         )
             return false;
-        if (type.IsArray)
-            return true;
-        var definition = type.GetElementType();
-        return !HasNothingToShow(definition) && !(type.IsValueType && IsRefStruct(definition));
+        return !(type.IsValueType && IsRefStruct(type.GetElementType()));
     }
 
     /// <summary>Functions and computations that have not run.</summary>

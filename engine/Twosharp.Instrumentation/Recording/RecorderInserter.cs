@@ -38,11 +38,17 @@ internal sealed class RecorderInserter
             return;
 
         var loopRecorders = new LoopRecorders(code, runtime);
-        var isLambda =
-            method.Name.Contains(">b__", StringComparison.Ordinal) || method.DeclaringType.Name.Contains('@');
+        var lambdaName = FindLambdaName(method);
         if (method.HasParameters && method != manifest.EntryPoint)
-            foreach (var observation in Parameters.FindObservations(code, statements, language))
-                InsertRecorder(code, loopRecorders, observation, isLambda);
+            foreach (
+                var observation in Parameters.FindObservations(
+                    code,
+                    statements,
+                    language,
+                    isLambda: lambdaName != ""
+                )
+            )
+                InsertRecorder(code, loopRecorders, observation, lambdaName);
         if (code.Statements.Count == 0)
             return;
 
@@ -51,8 +57,16 @@ internal sealed class RecorderInserter
                 ? new CSharpObservationFinder(code, manifest.ScriptClass)
                 : new FSharpObservationFinder(code);
         foreach (var observation in finder.FindObservations())
-            InsertRecorder(code, loopRecorders, observation, isLambda);
+            InsertRecorder(code, loopRecorders, observation, lambdaName);
     }
+
+    /// <summary>A C# lambda is a method or has a state machine, and an F# lambda is a class. Returns "" for other code.</summary>
+    private static string FindLambdaName(MethodDefinition method) =>
+        (method.DebugInformation.StateMachineKickOffMethod ?? method).Name is var name
+        && name.Contains(">b__", StringComparison.Ordinal)
+            ? name
+        : method.DeclaringType.Name.Contains('@') ? method.DeclaringType.Name
+        : "";
 
     /// <summary>Auto-properties and the members of records and unions have sequence points, but no code of the user's.</summary>
     private static bool IsGeneratedMember(MethodDefinition method) =>
@@ -66,7 +80,7 @@ internal sealed class RecorderInserter
         MethodCode code,
         LoopRecorders loopRecorders,
         Observation observation,
-        bool isLambda
+        string lambdaName
     )
     {
         var type = GenericTypes.RemoveModifiers(observation.Type);
@@ -77,10 +91,11 @@ internal sealed class RecorderInserter
         var site = new RecordingSite(
             observation.Kind,
             typeCode,
-            isLambda,
+            lambdaName != "",
             type.Name == "FSharpOption`1",
             observation.Label,
-            observation.WatchExpression
+            observation.WatchExpression,
+            TupleDeclarations.FindNames(code, observation)
         );
 
         if (observation.Load is null && Operands.IsLocalStore(observation.Instruction.OpCode.Code))
@@ -111,7 +126,7 @@ internal sealed class RecorderInserter
         var isFloat = typeCode is TypeCode.Single or TypeCode.Double;
         if (typeCode != TypeCode.Object)
             recorder.Add(Instruction.Create(isFloat ? OpCodes.Conv_R8 : OpCodes.Conv_I8));
-        var siteIndex = manifest.AddSite(observation.Location, site, isLambda ? code.Method.Name : "");
+        var siteIndex = manifest.AddSite(observation.Location, site, lambdaName);
         if (
             typeCode != TypeCode.Object
             && observation.Placement != Placement.Prologue

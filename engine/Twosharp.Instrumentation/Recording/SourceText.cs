@@ -39,6 +39,15 @@ internal static class SourceText
 
     public static bool ContainsWord(string text, string word) => IndexOfWord(text, word) >= 0;
 
+    /// <summary>Whether <c>=</c> follows an occurrence of <paramref name="name"/>, or the tuple that it is in.</summary>
+    public static bool IsAssigned(string text, string name)
+    {
+        for (var index = IndexOfWord(text, name); index >= 0; index = IndexOfWord(text, name, index + 1))
+            if (text.AsSpan(index + name.Length).TrimStart() is ['='] or ['=', not ('=' or '>'), ..])
+                return true;
+        return GetAssignmentTarget(text) is [.., ')'] target && ContainsWord(target, name);
+    }
+
     /// <summary>Returns the target of an assignment, increment or decrement, or null for another statement.</summary>
     public static string? GetAssignmentTarget(string statement)
     {

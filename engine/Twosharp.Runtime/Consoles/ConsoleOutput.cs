@@ -28,10 +28,14 @@ internal sealed class ConsoleOutput(Journal journal)
     public ConsoleColor? Foreground { get; set; }
     public ConsoleColor? Background { get; set; }
 
+    public int CursorLeft { get; private set; }
+    public int CursorTop { get; private set; }
+
     public bool HasPendingOutput => pending.Count > 0 || isCleared;
 
     public void Write(ReadOnlySpan<char> text, bool isError)
     {
+        AdvanceCursor(text);
         if (journal.IsReplaying || Guard.IsInterrupted() || text.IsEmpty)
             return;
         var segment = pending.Count > 0 ? pending[^1] : null;
@@ -51,8 +55,23 @@ internal sealed class ConsoleOutput(Journal journal)
             DropOldestOutput();
     }
 
+    public void AdvanceCursor(ReadOnlySpan<char> text)
+    {
+        var lineStart = text.LastIndexOf('\n') + 1;
+        CursorLeft = text.Length - lineStart + (lineStart == 0 ? CursorLeft : 0);
+        CursorTop += lineStart <= 1 ? lineStart : text.Count('\n');
+    }
+
+    /// <summary>Writes the terminal escape sequence for a position, which the app's console follows.</summary>
+    public void MoveCursor(int left, int top)
+    {
+        Write($"\e[{top + 1L};{left + 1L}H", isError: false);
+        (CursorLeft, CursorTop) = (left, top);
+    }
+
     public void Clear()
     {
+        CursorLeft = CursorTop = 0;
         if (journal.IsReplaying)
             return;
         pending.Clear();

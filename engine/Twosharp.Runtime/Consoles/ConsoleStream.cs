@@ -23,7 +23,9 @@ internal sealed class ConsoleStream(ConsoleInput? reader, TextWriter? writer) : 
     {
         if (unreadBytes.Position == unreadBytes.Length)
             unreadBytes = new MemoryStream(
-                Encoding.UTF8.GetBytes((reader ?? throw new NotSupportedException()).ReadLine() + "\n")
+                (reader ?? throw new NotSupportedException()).ReadLine() is { } line
+                    ? Encoding.UTF8.GetBytes(line + "\n")
+                    : []
             );
         return unreadBytes.Read(buffer, offset, count);
     }

@@ -7,7 +7,9 @@ internal sealed class FSharpValueWriter(int maxLength) : ValueWriter(ProgramLang
 {
     protected override string ItemSeparator => "; ";
 
-    protected override string FormatNull(Type? declaredType) =>
+    protected override string FormatNull(Type? declaredType) => GetNullText(declaredType);
+
+    public static string GetNullText(Type? declaredType) =>
         declaredType?.Name switch
         {
             "FSharpOption`1" => "None",

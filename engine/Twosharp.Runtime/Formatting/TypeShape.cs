@@ -42,6 +42,7 @@ internal sealed record TypeShape(ShapeKind Kind, FieldInfo[] Fields)
             SortedDictionary`2.KeyCollection SortedDictionary`2.ValueCollection
             ConcurrentQueue`1 ConcurrentStack`1 ImmutableList`1 ImmutableHashSet`1 ImmutableSortedSet`1
             ImmutableQueue`1 ImmutableStack`1 FSharpList`1 FSharpSet`1
+            ConcurrentBag`1 ArraySegment`1 Lookup`2 CollectionLookup`2 GroupCollection
             """
         ),
         (

@@ -6,7 +6,12 @@ namespace Twosharp.Runtime.Formatting;
 /// </summary>
 public static class ValueFormatter
 {
-    public static string Format(object? value, ProgramLanguage language, int maxLength)
+    public static string Format(
+        object? value,
+        ProgramLanguage language,
+        int maxLength,
+        TupleNames? tupleNames = null
+    )
     {
         if (Literals.Format(value, language, maxLength) is { } literal)
             return Truncate(literal, maxLength);
@@ -14,6 +19,7 @@ public static class ValueFormatter
             language == ProgramLanguage.FSharp
                 ? new FSharpValueWriter(maxLength)
                 : new CSharpValueWriter(maxLength);
+        writer.TupleNames = tupleNames;
         try
         {
             writer.WriteValue(value, null);

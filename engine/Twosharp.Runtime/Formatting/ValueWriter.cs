@@ -19,6 +19,9 @@ internal abstract class ValueWriter(ProgramLanguage language, int maxLength)
     /// <summary>The objects that contain the value being written.</summary>
     private readonly List<object> ancestors = [];
 
+    /// <summary>The names from the innermost declaration that has some.</summary>
+    public TupleNames? TupleNames { get; set; }
+
     protected StringBuilder Text { get; } = new();
 
     protected abstract string ItemSeparator { get; }
@@ -60,13 +63,21 @@ internal abstract class ValueWriter(ProgramLanguage language, int maxLength)
         for (var index = 0; index < tuple.Length && !IsFull; index++)
         {
             Text.Append(index > 0 ? ", " : "");
+            if (TupleNames?.FindName(tuple.GetType(), index) is { } name)
+                Text.Append(name).Append(": ");
             WriteValue(tuple[index], index < types.Length ? types[index] : null);
         }
         Text.Append(')');
     }
 
-    protected void WriteField(object owner, FieldInfo field) =>
-        WriteValue(field.GetValue(owner), field.FieldType);
+    protected void WriteField(object owner, FieldInfo field)
+    {
+        var (value, outerNames) = (field.GetValue(owner), TupleNames);
+        if (language == ProgramLanguage.CSharp && value is ITuple or IEnumerable and not string)
+            TupleNames = TupleNames.Create(value, field) ?? outerNames;
+        WriteValue(value, field.FieldType);
+        TupleNames = outerNames;
+    }
 
     private bool IsAncestor(object value)
     {
@@ -101,7 +112,13 @@ internal abstract class ValueWriter(ProgramLanguage language, int maxLength)
                 return;
             case Exception:
                 Text.Append(type.Name).Append('(');
-                if (ExceptionMessage.GetValue(value) is string message)
+                // A few library exceptions, such as JsonException, keep a message of their own.
+                if (
+                    (type.GetField("_message", TypeShape.DeclaredInstance) ?? ExceptionMessage).GetValue(
+                        value
+                    )
+                    is string message
+                )
                     WriteValue(message, null);
                 Text.Append(')');
                 return;
@@ -145,17 +162,27 @@ internal abstract class ValueWriter(ProgramLanguage language, int maxLength)
                 );
                 break;
             default:
-                Text.Append(TypeNames.Format(GetNamedType(type), language));
+                var namedType = GetNamedType(type);
+                Text.Append(
+                    namedType.Name.StartsWith("FSharpFunc`", StringComparison.Ordinal)
+                        ? "<fun>"
+                        : TypeNames.Format(namedType, language)
+                );
                 break;
         }
     }
 
     /// <summary>Skips closure classes and a library's private subclasses, such as those of <see cref="Task"/>.</summary>
     private static Type GetNamedType(Type type) =>
-        (type.Name.Contains('@') || !(type.IsVisible || Run.IsProgramAssembly(type.Assembly)))
+        // The class of an F# object expression is known by its interface.
+        type.Name.Contains('@')
+        && type.BaseType == typeof(object)
+        && type.GetInterfaces() is [var first, ..]
+            ? first
+        : (type.Name.Contains('@') || !(type.IsVisible || Run.IsProgramAssembly(type.Assembly)))
         && type.BaseType is { IsAbstract: false } or { IsGenericType: true }
             ? GetNamedType(type.BaseType!)
-            : type;
+        : type;
 
     private static string FormatLibraryValue(object value) =>
         value switch

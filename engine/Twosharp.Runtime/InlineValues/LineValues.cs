@@ -19,10 +19,13 @@ internal sealed class LineValues(string path, int line)
     /// <summary>The line's fields in an <c>inlineValues</c> event, or null while it has recorded nothing.</summary>
     public string? EventFields { get; private set; }
 
-    /// <summary>Keeps the sites ordered by kind, then by column, then by index.</summary>
+    /// <summary>Keeps the sites ordered by kind, then by column, then by index. In lambdas the column comes first, which groups them.</summary>
     public void Add(SiteHistory history, int column, int siteIndex)
     {
-        var sortKey = ((long)history.Site.Kind << 56) + ((long)column << 32) + siteIndex;
+        var sortKey =
+            ((long)history.Site.Kind << (history.Site.IsInLambda ? 28 : 56))
+            + ((long)column << 32)
+            + siteIndex;
         var index = sortKeys.Count;
         while (index > 0 && sortKeys[index - 1] > sortKey)
             index--;

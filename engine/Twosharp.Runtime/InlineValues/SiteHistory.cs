@@ -37,7 +37,15 @@ public sealed class SiteHistory(RecordingSite site, ProgramLanguage language)
         var value = GetLastValue();
         if (value is null && site.IsOption)
             return language == ProgramLanguage.FSharp ? "None" : "null";
-        return ValueFormatter.Format(value, language, Count == 1 ? FirstValueLength : LaterValueLength);
+        if (value is null && language == ProgramLanguage.FSharp && LastObject is Cell cell)
+            return FSharpValueWriter.GetNullText(cell.GetType().GenericTypeArguments[0]);
+        var tupleNames = site.TupleNames == "" ? null : TupleNames.Create(value, site.TupleNames.Split(','));
+        return ValueFormatter.Format(
+            value,
+            language,
+            Count == 1 ? FirstValueLength : LaterValueLength,
+            tupleNames
+        );
     }
 
     private object? GetLastValue() =>

@@ -1,8 +1,8 @@
 namespace Twosharp.Runtime.Scheduling;
 
 /// <summary>
-/// Runs a program's tasks, timers and events on the one thread. A blocking call runs the loop again further
-/// up the stack, so a blocked caller continues only after everything that started during its wait has returned.
+/// Runs a program's tasks, timers and events on the one thread. A blocking call that cannot be suspended runs the
+/// loop again further up the stack, and continues only after everything above it has returned or been suspended.
 /// </summary>
 internal sealed class EventLoop(Run run, Journal journal)
 {
@@ -12,7 +12,7 @@ internal sealed class EventLoop(Run run, Journal journal)
     /// <summary>How long a due timer waits for queued work, which logically precedes it.</summary>
     private const int TimerToleranceMs = 250;
 
-    private const string DeadlockMessage =
+    public const string DeadlockMessage =
         "This call would wait forever: nothing else in the program can run. Twosharp runs threads one at a time, so two threads cannot wait for each other. Use async and await instead.";
     private const string DeviceWaitMessage =
         "A device call cannot finish while the program is blocked. Await it instead of waiting for its result.";
@@ -23,6 +23,11 @@ internal sealed class EventLoop(Run run, Journal journal)
 
     public TimerSchedule Timers { get; } = new();
 
+    public List<SuspendedThread> SuspendedThreads { get; } = [];
+
+    /// <summary>The number of work items that have started on an empty stack. Messages arrive only between them.</summary>
+    public long TurnCount { get; private set; }
+
     /// <summary>Null between work items.</summary>
     public LogicalThread? CurrentThread { get; private set; }
 
@@ -32,12 +37,25 @@ internal sealed class EventLoop(Run run, Journal journal)
         var endTime = Environment.TickCount64 + SliceMs;
         while (RunNext(includesQueuedWork: true) && Environment.TickCount64 < endTime)
             run.ReportEntryPointResult();
+        // A thread that is resumed before its wait is over crashes at that wait.
+        if (SuspendedThreads.Count > 0 && !run.ExpectsEvents && GetDelay() is null)
+            TryResume(thread => thread.IsMain);
+    }
+
+    public void Clear()
+    {
+        Timers.Clear();
+        SuspendedThreads.Clear();
     }
 
     /// <summary>Returns the delay until work is ready, or null when the program waits only for events.</summary>
     public long? GetDelay()
     {
-        if (RuntimeQueues.WorkItems.Count > 0 || journal.IsReplaying)
+        if (
+            RuntimeQueues.WorkItems.Count > 0
+            || journal.IsReplaying
+            || SuspendedThreads.Exists(thread => thread.Wait.IsOver)
+        )
             return 0;
         return Timers.Peek() is { } alarm ? Math.Max(0, alarm.DueTime - Timers.Now) : null;
     }
@@ -50,6 +68,8 @@ internal sealed class EventLoop(Run run, Journal journal)
     {
         var context = ExecutionContext.Capture() ?? DefaultContext;
         var synchronizationContext = SynchronizationContext.Current;
+        if (CurrentThread is null)
+            TurnCount++;
         var thread = CurrentThread = new LogicalThread(CurrentThread);
         ExecutionContext.Restore(DefaultContext);
         SynchronizationContext.SetSynchronizationContext(null);
@@ -60,7 +80,7 @@ internal sealed class EventLoop(Run run, Journal journal)
             if (work is Action action)
                 action();
             else
-                RuntimeQueues.Execute(work);
+                ResumableTasks.Execute(work);
         }
         catch (Exception exception)
         {
@@ -80,6 +100,8 @@ internal sealed class EventLoop(Run run, Journal journal)
 
     public void Sleep(long durationMs)
     {
+        if (Suspension.TryWait(() => false, durationMs))
+            return;
         var thread = CurrentThread!;
         if (!thread.IsInCriticalSection)
         {
@@ -95,7 +117,7 @@ internal sealed class EventLoop(Run run, Journal journal)
         Timers.AdvanceLogicalTime();
     }
 
-    /// <summary>Blocks until <paramref name="condition"/> holds, and returns false if the timeout came first.</summary>
+    /// <summary>Blocks until <paramref name="condition"/> holds, and returns false on a timeout or a suspension.</summary>
     /// <param name="condition">Has no side effects, because it is also evaluated from other threads' waits.</param>
     /// <param name="timeoutMs">Negative for no timeout.</param>
     public bool WaitUntil(
@@ -104,13 +126,13 @@ internal sealed class EventLoop(Run run, Journal journal)
         bool includesQueuedWork = true
     )
     {
+        if (Suspension.TryWait(condition, timeoutMs))
+            return condition();
         if (condition())
             return true;
         var thread = CurrentThread!;
-        var timeout = timeoutMs < 0 ? null : Timers.AddAlarm(timeoutMs);
         var startTime = Timers.Now;
-        thread.CanContinue = () => timeout?.IsFinished == true || condition();
-        run.RunFlushes();
+        var wait = thread.Wait = BeginWait(condition, timeoutMs);
         try
         {
             do
@@ -120,29 +142,37 @@ internal sealed class EventLoop(Run run, Journal journal)
                     continue;
                 var hasTimers = Timers.Peek() is not null;
                 if (
-                    timeout is null
+                    wait.Timeout is null
                     && run.HasPendingCalls
                     && (!hasTimers || Timers.Now - startTime > Guard.TimeLimitMs)
                 )
                     throw new InvalidOperationException(DeviceWaitMessage);
-                if (!hasTimers)
+                if (!hasTimers && !TryResume(suspended => suspended.Wait.IsOver))
                     Guard.Interrupt(InterruptionKind.Crashed, DeadlockMessage);
                 Idle();
-            } while (!thread.CanContinue());
+            } while (!wait.IsOver);
             return condition();
         }
         finally
         {
-            timeout?.IsFinished = true;
-            thread.CanContinue = null;
-            thread.StarvedSince = null;
+            wait.Timeout?.IsFinished = true;
+            thread.Wait = null;
             run.RestartTimeLimit();
         }
     }
 
-    /// <summary>Runs one work item, timer or replayed event. Returns false when none is ready.</summary>
+    public Wait BeginWait(Func<bool> condition, long timeoutMs)
+    {
+        var wait = new Wait(condition, timeoutMs < 0 ? null : Timers.AddAlarm(timeoutMs));
+        run.RunFlushes();
+        return wait;
+    }
+
+    /// <summary>Runs one thread, work item, timer or replayed event. Returns false when none is ready.</summary>
     private bool RunNext(bool includesQueuedWork)
     {
+        if (TryResumeReadyThread())
+            return true;
         var alarm = Timers.Peek();
         var workItems = RuntimeQueues.WorkItems;
         if (includesQueuedWork && workItems.Count > 0 && !(Timers.Now - alarm?.DueTime > TimerToleranceMs))
@@ -161,6 +191,21 @@ internal sealed class EventLoop(Run run, Journal journal)
             return false;
         if (Timers.Fire() is { } timer)
             ExecuteWorkItem(timer);
+        // An event between the end of a sleep and its thread's turn would be replayed after that turn.
+        else
+            TryResumeReadyThread();
+        return true;
+    }
+
+    private bool TryResumeReadyThread() =>
+        SuspendedThreads.Count > 0 && TryResume(thread => thread.CanResumeAbove(CurrentThread));
+
+    private bool TryResume(Predicate<SuspendedThread> isSelected)
+    {
+        if (SuspendedThreads.Find(isSelected) is not { } thread)
+            return false;
+        SuspendedThreads.Remove(thread);
+        Execute(() => Suspension.Resume(thread));
         return true;
     }
 
@@ -177,12 +222,14 @@ internal sealed class EventLoop(Run run, Journal journal)
     {
         if (run.IsOutOfTimeWhileWaiting)
             Guard.Interrupt(InterruptionKind.Paused, Guard.PausedMessage);
-        for (var blocked = thread.Below; blocked is not null && run.HasTimeLimit; blocked = blocked.Below)
-        {
-            blocked.StarvedSince =
-                blocked.CanContinue?.Invoke() == true ? blocked.StarvedSince ?? Timers.Now : null;
-            if (Timers.Now - blocked.StarvedSince > Guard.TimeLimitMs)
-                Guard.Interrupt(InterruptionKind.Paused, StarvedMessage);
-        }
+        for (var blocked = thread.Below; blocked is not null; blocked = blocked.Below)
+            CheckStarvation(blocked.Wait);
+        CheckStarvation(SuspendedThreads.Find(suspended => suspended.IsMain)?.Wait);
+    }
+
+    private void CheckStarvation(Wait? wait)
+    {
+        if (run.HasTimeLimit && wait?.IsStarved(Timers.Now) == true)
+            Guard.Interrupt(InterruptionKind.Paused, StarvedMessage);
     }
 }

@@ -14,18 +14,18 @@ internal sealed class LogicalThread(LogicalThread? below)
     /// <summary>The object that the program started, for a work item from <c>Thread.Start</c>.</summary>
     public Thread? Thread { get; set; }
 
-    /// <summary>While the thread is blocked: whether it could continue, without side effects.</summary>
-    public Func<bool>? CanContinue { get; set; }
+    /// <summary>Null unless the thread is blocked.</summary>
+    public Wait? Wait { get; set; }
 
-    /// <summary>The time since which the thread could continue, were it not for the threads on top of it.</summary>
-    public long? StarvedSince { get; set; }
+    /// <summary>Whether the thread is blocked only because a replay has not reached its console input yet.</summary>
+    public bool IsReadingInput { get; set; }
 
     /// <summary>The number of semaphores and mutexes that the thread has taken and not released.</summary>
     public int PermitCount { get; set; }
 
     public bool IsInCriticalSection => PermitCount > 0 || locks?.Exists(IsHeld) == true;
 
-    /// <param name="target">A monitor's object or a <see cref="Lock"/>.</param>
+    /// <param name="target">A monitor's object, a <see cref="Lock"/> or a <see cref="ReaderWriterLockSlim"/>.</param>
     public void AddLock(object target)
     {
         locks ??= [];
@@ -49,5 +49,12 @@ internal sealed class LogicalThread(LogicalThread? below)
     }
 
     private static bool IsHeld(object target) =>
-        target is Lock modernLock ? modernLock.IsHeldByCurrentThread : Monitor.IsEntered(target);
+        target switch
+        {
+            Lock modernLock => modernLock.IsHeldByCurrentThread,
+            ReaderWriterLockSlim shared => shared.IsReadLockHeld
+                || shared.IsUpgradeableReadLockHeld
+                || shared.IsWriteLockHeld,
+            _ => Monitor.IsEntered(target),
+        };
 }

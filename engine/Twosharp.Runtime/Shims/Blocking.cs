@@ -3,7 +3,7 @@ namespace Twosharp.Runtime.Shims;
 /// <summary>The wait that all blocking shims share: it runs the program's other work meanwhile.</summary>
 internal static class Blocking
 {
-    /// <summary>Returns false if the timeout came first.</summary>
+    /// <summary>Returns false if the timeout came first, or if the caller is being suspended.</summary>
     /// <param name="condition">Has no side effects.</param>
     public static bool WaitUntil(
         Func<bool> condition,

@@ -3,12 +3,13 @@ using Twosharp.Runtime.Consoles;
 
 namespace Twosharp.Runtime.Shims;
 
-/// <summary>The console is a scrolling log, so cursor and window settings have no effect.</summary>
+/// <summary>The console scrolls and has no window, so window settings are only stored or ignored.</summary>
 public static class ConsoleShim
 {
-    private const int Width = 80;
-    private const int Height = 25;
+    private const int LargestWidth = 240;
+    private const int LargestHeight = 63;
 
+    private static WindowSize Window => Run.Current.GetState<WindowSize>();
     private static ConsoleOutput Output => Run.Current.Output;
 
     public static ConsoleColor GetForegroundColor() => Output.Foreground ?? ConsoleColor.Gray;
@@ -34,10 +35,18 @@ public static class ConsoleShim
         var key = character switch
         {
             '\r' or '\t' or ' ' or '\b' or '\e' => (ConsoleKey)character,
+            >= '←' and <= '↓' => ConsoleKey.LeftArrow + (character - '←'),
             _ when char.IsAsciiLetterOrDigit(character) => (ConsoleKey)char.ToUpperInvariant(character),
             _ => ConsoleKey.None,
         };
-        return new ConsoleKeyInfo(character, key, shift: char.IsUpper(character), alt: false, control: false);
+        var isArrow = key is >= ConsoleKey.LeftArrow and <= ConsoleKey.DownArrow;
+        return new ConsoleKeyInfo(
+            isArrow ? '\0' : character,
+            key,
+            shift: char.IsUpper(character),
+            alt: false,
+            control: false
+        );
     }
 
     public static bool GetKeyAvailable() => Run.Current.Input.PollKey();
@@ -60,17 +69,17 @@ public static class ConsoleShim
 
     public static bool GetIsOutputRedirected() => false;
 
-    public static int GetWindowWidth() => Width;
+    public static int GetWindowWidth() => Window.Width;
 
-    public static int GetWindowHeight() => Height;
+    public static int GetWindowHeight() => Window.Height;
 
-    public static int GetBufferWidth() => Width;
+    public static int GetBufferWidth() => Window.Width;
 
-    public static int GetBufferHeight() => Height;
+    public static int GetBufferHeight() => Window.Height;
 
-    public static int GetLargestWindowWidth() => Width;
+    public static int GetLargestWindowWidth() => LargestWidth;
 
-    public static int GetLargestWindowHeight() => Height;
+    public static int GetLargestWindowHeight() => LargestHeight;
 
     public static void SetBufferWidth(int width) { }
 
@@ -80,25 +89,31 @@ public static class ConsoleShim
 
     public static void SetCursorSize(int percentage) { }
 
-    public static void SetWindowWidth(int width) { }
+    public static void SetWindowWidth(int width) => Window.Width = width;
 
-    public static void SetWindowHeight(int height) { }
+    public static void SetWindowHeight(int height) => Window.Height = height;
 
-    public static void SetWindowSize(int width, int height) { }
+    public static void SetWindowSize(int width, int height) =>
+        (Window.Width, Window.Height) = (width, height);
 
     public static void SetBufferSize(int width, int height) { }
 
-    public static int GetCursorLeft() => 0;
+    public static int GetCursorLeft() => Output.CursorLeft;
 
-    public static int GetCursorTop() => 0;
+    public static int GetCursorTop() => Output.CursorTop;
 
-    public static (int Left, int Top) GetCursorPosition() => (0, 0);
+    public static (int Left, int Top) GetCursorPosition() => (Output.CursorLeft, Output.CursorTop);
 
-    public static void SetCursorLeft(int left) { }
+    public static void SetCursorLeft(int left) => SetCursorPosition(left, Output.CursorTop);
 
-    public static void SetCursorTop(int top) { }
+    public static void SetCursorTop(int top) => SetCursorPosition(Output.CursorLeft, top);
 
-    public static void SetCursorPosition(int left, int top) { }
+    public static void SetCursorPosition(int left, int top)
+    {
+        ArgumentOutOfRangeException.ThrowIfNegative(left);
+        ArgumentOutOfRangeException.ThrowIfNegative(top);
+        Output.MoveCursor(left, top);
+    }
 
     public static void SetCursorVisible(bool isVisible) { }
 
@@ -118,4 +133,11 @@ public static class ConsoleShim
         color is >= ConsoleColor.Black and <= ConsoleColor.White
             ? color
             : throw new ArgumentException("The ConsoleColor enum value was not defined on that enum.");
+
+    /// <summary>By default, what fits on a phone.</summary>
+    private sealed class WindowSize
+    {
+        public int Width { get; set; } = 40;
+        public int Height { get; set; } = 25;
+    }
 }

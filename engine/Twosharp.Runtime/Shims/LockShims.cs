@@ -79,6 +79,27 @@ public static class MonitorShim
         : Dictionary<object, List<LogicalThread>>(ReferenceEqualityComparer.Instance);
 }
 
+public static class ReaderWriterLockSlimShim
+{
+    public static void EnterReadLock(ReaderWriterLockSlim target)
+    {
+        MonitorShim.Acquire(target);
+        target.EnterReadLock();
+    }
+
+    public static void EnterUpgradeableReadLock(ReaderWriterLockSlim target)
+    {
+        MonitorShim.Acquire(target);
+        target.EnterUpgradeableReadLock();
+    }
+
+    public static void EnterWriteLock(ReaderWriterLockSlim target)
+    {
+        MonitorShim.Acquire(target);
+        target.EnterWriteLock();
+    }
+}
+
 #pragma warning disable CS9216 // The lock is only tracked as an object, never entered as a monitor.
 public static class LockShim
 {

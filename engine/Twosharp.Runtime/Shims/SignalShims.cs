@@ -94,28 +94,29 @@ public static class WaitHandleShim
     public static int WaitAny(WaitHandle[] handles, TimeSpan timeout) =>
         WaitAny(handles, timeout.ToMilliseconds());
 
-    public static int WaitAny(WaitHandle[] handles, int timeoutMs)
-    {
-        // Testing a handle acquires it, so the first success is kept.
-        var index = WaitHandle.WaitTimeout;
-        Blocking.WaitUntil(
-            () =>
-                index != WaitHandle.WaitTimeout
-                || (index = WaitHandle.WaitAny(handles, 0)) != WaitHandle.WaitTimeout,
-            timeoutMs
-        );
-        return index;
-    }
+    public static int WaitAny(WaitHandle[] handles, int timeoutMs) =>
+        Blocking.WaitUntil(() => Array.Exists(handles, IsSignaled), timeoutMs)
+            ? WaitHandle.WaitAny(handles, 0)
+            : WaitHandle.WaitTimeout;
 
     public static bool WaitAll(WaitHandle[] handles) => WaitAll(handles, Timeout.Infinite);
 
     public static bool WaitAll(WaitHandle[] handles, TimeSpan timeout) =>
         WaitAll(handles, timeout.ToMilliseconds());
 
-    public static bool WaitAll(WaitHandle[] handles, int timeoutMs)
+    public static bool WaitAll(WaitHandle[] handles, int timeoutMs) =>
+        Blocking.WaitUntil(() => Array.TrueForAll(handles, IsSignaled), timeoutMs)
+        && WaitHandle.WaitAll(handles, 0);
+
+    /// <summary>Testing a handle acquires it, so a success is undone.</summary>
+    private static bool IsSignaled(WaitHandle handle)
     {
-        var isAcquired = false;
-        return Blocking.WaitUntil(() => isAcquired = isAcquired || WaitHandle.WaitAll(handles, 0), timeoutMs);
+        if (!handle.WaitOne(0))
+            return false;
+        (handle as EventWaitHandle)?.Set();
+        (handle as Semaphore)?.Release();
+        (handle as Mutex)?.ReleaseMutex();
+        return true;
     }
 }
 

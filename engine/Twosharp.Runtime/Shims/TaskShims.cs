@@ -72,11 +72,7 @@ public static class TaskShim
 
 public static class TaskShim<T>
 {
-    public static T GetResult(Task<T> task)
-    {
-        TaskShim.Wait(task);
-        return task.Result;
-    }
+    public static T? GetResult(Task<T> task) => TaskShim.Wait(task, Timeout.Infinite) ? task.Result : default;
 }
 
 public static class ValueTaskShim<T>

@@ -20,11 +20,20 @@ public static class ThreadShim
         ThreadPool.QueueUserWorkItem(_ =>
         {
             run.Loop.CurrentThread!.Thread = thread;
+            Suspension.Invoke(Suspension.FindTarget(start), CallStart, EndThread);
+        });
+
+        void CallStart()
+        {
             (start as ThreadStart)?.Invoke();
             (start as ParameterizedThreadStart)?.Invoke(argument);
+        }
+
+        void EndThread()
+        {
             states[thread] = ThreadState.Stopped;
             run.ForegroundThreadCount -= foregroundCount;
-        });
+        }
     }
 
     public static void Join(Thread thread) => Join(thread, Timeout.Infinite);
@@ -65,6 +74,19 @@ public static class ThreadShim
         CultureInfo.CurrentCulture = culture;
 
     private sealed class ThreadStates : Dictionary<Thread, ThreadState>;
+}
+
+public static class ThreadPoolShim
+{
+    public static bool QueueUserWorkItem(WaitCallback callback) => QueueUserWorkItem(callback, null);
+
+    public static bool QueueUserWorkItem(WaitCallback callback, object? state)
+    {
+        ArgumentNullException.ThrowIfNull(callback, "callBack");
+        return ThreadPool.QueueUserWorkItem(_ =>
+            Suspension.Invoke(Suspension.FindTarget(callback), () => callback(state), onReturn: null)
+        );
+    }
 }
 
 public static class SpinWaitShim

@@ -10,7 +10,7 @@ internal static class Members
 
     public static bool HasChildren(object? value) => value is not null && ListChildren(value).Any();
 
-    public static IEnumerable<Node> ListChildren(object value)
+    public static IEnumerable<Node> ListChildren(object value, TupleNames? tupleNames = null)
     {
         var type = value.GetType();
         if (
@@ -25,7 +25,10 @@ internal static class Members
         if (value is ITuple tuple && !Run.IsProgramAssembly(type.Assembly))
             return Enumerable
                 .Range(0, tuple.Length)
-                .Select(index => new ValueNode($"Item{index + 1}", tuple[index]));
+                .Select(index => new ValueNode(
+                    tupleNames?.FindName(type, index) ?? $"Item{index + 1}",
+                    tuple[index]
+                ));
         var shape = TypeShape.Get(type);
         return shape.Kind switch
         {
@@ -94,8 +97,11 @@ internal static class Members
             yield return current;
     }
 
-    private static ValueNode CreateFieldNode(object owner, FieldInfo field, string name) =>
-        new(name, field.GetValue(owner), field.FieldType);
+    private static ValueNode CreateFieldNode(object owner, FieldInfo field, string name)
+    {
+        var value = field.GetValue(owner);
+        return new(name, value, field.FieldType) { TupleNames = TupleNames.Create(value, field) };
+    }
 
     private static IEnumerable<Node> ListProperties(object value) =>
         ListProgramTypes(value.GetType())

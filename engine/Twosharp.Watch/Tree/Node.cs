@@ -4,6 +4,9 @@ namespace Twosharp.Watch.Tree;
 internal abstract record Node(string Name)
 {
     public bool IsPrivate { get; init; }
+
+    /// <summary>When null, the row has those of its parent.</summary>
+    public TupleNames? TupleNames { get; init; }
 }
 
 /// <param name="DeclaredType">Tells F#'s <c>None</c> from null.</param>

@@ -53,7 +53,10 @@ internal sealed class TreeWriter(
         };
         writer.WriteBoolean("isExpandable", children is not null);
         if (isExpanded && children is not null)
-            WriteChildren(children(), path);
+            WriteChildren(
+                children().Select(child => child with { TupleNames = child.TupleNames ?? node.TupleNames }),
+                path
+            );
         writer.WriteEndObject();
     }
 
@@ -85,11 +88,16 @@ internal sealed class TreeWriter(
         if (!IsImplementationType(value.GetType()))
             writer.WriteString("typeName", TypeNames.Format(value.GetType(), Language));
         Previews.Write(writer, value, isRoot);
-        var text = ValueFormatter.Format(value, Language, isRoot ? RootTextLength : TextLength);
+        var text = ValueFormatter.Format(
+            value,
+            Language,
+            isRoot ? RootTextLength : TextLength,
+            node.TupleNames
+        );
         return WriteSummary(
             "value",
             text,
-            Members.HasChildren(value) ? () => Members.ListChildren(value) : null
+            Members.HasChildren(value) ? () => Members.ListChildren(value, node.TupleNames) : null
         );
     }
 

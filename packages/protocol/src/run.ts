@@ -10,7 +10,8 @@ export type StackFrame = z.infer<typeof stackFrameSchema>;
 const consoleColorSchema = z.int().min(0).max(15);
 
 export const runRequestSchemas = [
-  z.object({ type: z.literal('consoleInput'), text: z.string() }),
+  /** A `text` of null is the end of the input, for one read. */
+  z.object({ type: z.literal('consoleInput'), text: z.string().nullable() }),
   /** Runs the last successful build again. */
   z.object({
     type: z.literal('rerun'),
@@ -49,9 +50,14 @@ export const runMessageSchemas = [
     background: consoleColorSchema.optional(),
   }),
   z.object({ type: z.literal('consoleCleared') }),
-  z.object({ type: z.literal('inputRequested'), kind: z.enum(['line', 'key']).optional() }),
+  z.object({
+    type: z.literal('inputRequested'),
+    kind: z.enum(['line', 'key']).optional(),
+    /** The program keeps running, and takes keys as they come. They are not recorded. */
+    isPolling: z.boolean().optional(),
+  }),
   /** The program read this input, newly typed or recorded. It is not part of the program's output. */
-  z.object({ type: z.literal('inputConsumed'), text: z.string() }),
+  z.object({ type: z.literal('inputConsumed'), text: z.string().nullable() }),
   z.object({ type: z.literal('entryPointReturned'), buildId: z.string(), exitCode: z.int() }),
   /** Output of a bundled framework. The payload is untrusted: its receiver validates it. */
   z.object({

@@ -45,7 +45,7 @@ class Program
         UseStackValues(out var result); // => 7
         Func<int, int> twice = value => value * 2; // => value = 4 → 8
         twice(4); // => 8
-        Func<int, int> increment = n => n + 1, negate = n => -n; // => n = 1, n = 5 → 2 → -5
+        Func<int, int> increment = n => n + 1, negate = n => -n; // => n = 1 → 2, n = 5 → -5
         increment(1); // => 2
         negate(5); // => -5
         var account = new Account("Ada"); // => Account { depositCount = 0, Balance = 1, Owner = "Ada", Tags = null }

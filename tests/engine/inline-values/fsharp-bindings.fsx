@@ -68,6 +68,18 @@ let computation = async {
     return next }
 Async.RunSynchronously computation // => 2
 
+let increment, negate = (fun n -> n + 1), (fun n -> -n) // => n = 1 → 2, n = 5 → -5
+increment 1 + negate 5 // => -3
+
+type ListBuilder() =
+    member _.Bind(items, next) = List.collect next items
+    member _.Return item = [ item ]
+let sums = ListBuilder() {
+    let! left = [ 1 ] // => 1
+    let! right = [ 2 ] // => 2
+    do! [ () ] // =>
+    return left + right }
+
 let summing = task {
     let mutable sum = 0 // => 0
     for i in 1 .. 3 do

@@ -18,5 +18,10 @@ dict [ 1, 2 ], ResizeArray [ 1 ] // => (dict [(1, 2)], seq [1])
 struct (1, 2) // => struct (1, 2)
 let counter = ref 0 // => { contents = 0 }
 Seq.initInfinite id // => int seq
+let digits = [| 1 .. 3 |] // => [|1; 2; 3|]
+Some(fun (x: int) -> x) // => Some <fun>
+{ new System.IDisposable with member _.Dispose() = () } // => IDisposable
+let wrap item = [ item ] // => item = None → [None]
+wrap missing
 exception Rejected of code: int
 Rejected 1 // => Rejected 1

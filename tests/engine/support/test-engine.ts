@@ -64,7 +64,7 @@ export class TestEngine {
    * Compiles and runs until the program returns, crashes or pauses, or asks for more lines than `input` has.
    * Returns after `built` when the build fails.
    */
-  async run(program: ProgramInput, input: string[] = []): Promise<RunResult> {
+  async run(program: ProgramInput, input: (string | null)[] = []): Promise<RunResult> {
     const result = this.beginResult();
     await this.send({ type: 'compile', ...createProgram(program) });
     if (!result.getMessages('built').length) throw new Error(`No build: ${JSON.stringify(result.messages)}`);

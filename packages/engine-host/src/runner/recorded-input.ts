@@ -4,7 +4,10 @@ const createSeed = () => Math.floor(Math.random() * 2 ** 31);
 
 /** The console lines entered in one project, which each later run reads again. */
 export class RecordedInput {
-  lines: string[] = [];
+  /** Null is the end of the input. */
+  lines: (string | null)[] = [];
+  /** True while the program takes keys in real time, which mean nothing to a later run. */
+  isPaused = false;
 
   private projectId: string | undefined;
   private seed = 0;
@@ -13,17 +16,18 @@ export class RecordedInput {
   beginRun(projectId: string): number {
     if (projectId !== this.projectId) this.clear();
     this.projectId = projectId;
+    this.isPaused = false;
     if (this.lines.length === 0) this.seed = createSeed();
     return this.seed;
   }
 
   /** Returns the lines in `text`, which has several when it was pasted. */
-  add(text: string): string[] {
+  add(text: string | null): (string | null)[] {
     const added = text
-      .replaceAll(FIELD_SEPARATOR, '')
+      ?.replaceAll(FIELD_SEPARATOR, '')
       .replace(/\r?\n$/, '')
-      .split(/\r?\n/);
-    this.lines = [...this.lines, ...added];
+      .split(/\r?\n/) ?? [null];
+    if (!this.isPaused) this.lines = [...this.lines, ...added];
     return added;
   }
 

@@ -3,6 +3,9 @@ import type { EngineMessage, InlineValue, RunState, StackFrame } from '@twosharp
 /** Separates the fields of events and calls. See `RunnerEvents` in `Twosharp.Runtime`. */
 export const FIELD_SEPARATOR = '\0';
 
+/** A line of input travels with its line end, and the end of the input as no text. */
+export const encodeInputLine = (line: string | null) => (line === null ? '' : `${line}\n`);
+
 export type RunnerEvent =
   | EngineMessage
   | { type: 'heartbeat'; remainingMs: number }
@@ -74,9 +77,9 @@ export function decodeRunnerEvent(event: string, buildId: string): RunnerEvent {
     case 'consoleCleared':
       return { type };
     case 'inputRequested':
-      return { type, kind: body === 'key' ? 'key' : 'line' };
+      return { type, kind: body === 'line' ? 'line' : 'key', ...(body === 'poll' && { isPolling: true }) };
     case 'inputConsumed':
-      return { type, text: body };
+      return { type, text: body === '' ? null : body.slice(0, -1) };
     case 'entryPointReturned':
       return { type, buildId, exitCode: Number(body) };
     case 'ended':

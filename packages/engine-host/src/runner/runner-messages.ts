@@ -12,7 +12,7 @@ export interface RunStart {
   seed: number;
   hasTimeLimit: boolean;
   /** The console lines that the program reads before it asks for more. */
-  recordedInput: string[];
+  recordedInput: (string | null)[];
 }
 
 /** From the run controller to a runner worker. */

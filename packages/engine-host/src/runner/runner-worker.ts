@@ -3,7 +3,7 @@ import type { ProgramFile } from '@twosharp/protocol';
 import type { WorkerScope } from '../platform';
 import { bootRuntime } from '../worker/boot-runtime';
 import { reportRuntimeExit } from '../worker/dotnet-runtime';
-import { decodeRunnerEvent, FIELD_SEPARATOR } from './runner-events';
+import { decodeRunnerEvent, encodeInputLine, FIELD_SEPARATOR } from './runner-events';
 import { TIME_LIMIT_MS, type RunnerInput, type RunnerOutput, type RunStart } from './runner-messages';
 
 /** With the runtime's own memory, this keeps the worker within 512 MiB. */
@@ -59,7 +59,7 @@ export async function runRunnerWorker(scope: WorkerScope<RunnerInput, RunnerOutp
   function start(run: RunStart): void {
     ({ runId, buildId } = run);
     for (const file of run.dataFiles) void runtime.call('addDataFile', file.path, getFileBytes(file));
-    const fields = [run.runId, run.seed, run.hasTimeLimit, ...run.recordedInput];
+    const fields = [run.runId, run.seed, run.hasTimeLimit, ...run.recordedInput.map(encodeInputLine)];
     runProgram('start', fields.join(FIELD_SEPARATOR), run.assembly);
   }
 
@@ -73,7 +73,7 @@ export async function runRunnerWorker(scope: WorkerScope<RunnerInput, RunnerOutp
       case 'warmUp':
         return void runtime.call('warmUp', input.language).catch(reportRuntimeExit);
       case 'consoleInput':
-        return runProgram('consoleInput', input.text);
+        return runProgram('consoleInput', encodeInputLine(input.text));
       case 'programEvent':
         return runProgram('programEvent', [input.channel, input.callId, input.payload].join(FIELD_SEPARATOR));
       case 'call':

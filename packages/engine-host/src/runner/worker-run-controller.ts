@@ -162,6 +162,7 @@ export class WorkerRunController implements RunController {
       this.run.state = message.state;
       this.current?.rejectPendingCalls();
     }
+    if (message.type === 'inputRequested') this.recordedInput.isPaused = message.isPolling === true;
     this.options.emit(message);
     if (this.current?.hasGrown) this.ensureSpare();
   }

@@ -231,5 +231,5 @@ test('a program that waits for input behind the Watch sheet gets a way to the co
   act(() => engine.emit({ type: 'inputRequested' }));
   fireEvent.press(screen.getByTestId('console-capsule'));
   expect(screen.queryByTestId('watch-panel')).toBeNull();
-  expect(screen.getByPlaceholderText('Type a line for the program')).toBeOnTheScreen();
+  expect(screen.getByPlaceholderText('Type a line')).toBeOnTheScreen();
 });

@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/button';
+import { Chip } from '@/components/chip';
 import { TextField } from '@/components/text-field';
 
+import { ArrowKeys } from './arrow-keys';
 import { useConsoleStore } from './console-store';
 
 /** The field for `Console.ReadLine` and `Console.ReadKey`. It never takes the focus, which the editor may hold. */
@@ -23,7 +25,7 @@ export function ConsoleInput({ kind }: { kind: 'line' | 'key' }) {
       isCode
       // A program may ask for a name in any script.
       keyboardType="default"
-      placeholder={kind === 'key' ? 'Press a key' : 'Type a line for the program'}
+      placeholder={kind === 'key' ? 'Press a key' : 'Type a line'}
       value={text}
       onChangeText={kind === 'key' ? submit : setText}
       onSubmitEditing={() => submit(text)}
@@ -31,7 +33,16 @@ export function ConsoleInput({ kind }: { kind: 'line' | 'key' }) {
       blurOnSubmit={false}
       enterKeyHint="send"
       trailing={
-        <IconButton label="Send input" icon="arrow-up" variant="primary" onPress={() => submit(text)} />
+        <>
+          {kind === 'key' && <ArrowKeys onPress={submit} />}
+          {kind === 'line' && text === '' && <Chip label="End input" onPress={() => submitInput(null)} />}
+          <IconButton
+            label="Send input"
+            icon={kind === 'key' ? 'return-down-back' : 'arrow-up'}
+            variant="primary"
+            onPress={() => submit(text)}
+          />
+        </>
       }
       style={styles.field}
     />

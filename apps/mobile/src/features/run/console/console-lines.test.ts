@@ -2,7 +2,8 @@ import { appendOutput, getConsoleText, getLineText, MAX_LINE_COUNT, MAX_LINE_LEN
 
 function createLines(...texts) {
   const lines = [];
-  for (const text of texts) appendOutput(lines, typeof text === 'string' ? { text } : text);
+  let cursor = null;
+  for (const text of texts) cursor = appendOutput(lines, typeof text === 'string' ? { text } : text, cursor);
   return lines;
 }
 
@@ -23,6 +24,25 @@ it('keeps the colour of each part', () => {
     { text: 'a' },
     { text: 'b', foreground: 12 },
   ]);
+});
+
+it('overwrites text at a cursor position, and keeps the colours around it', () => {
+  const lines = createLines({ text: 'abc\ndef\n', foreground: 12 }, '\u001b[1;2H', 'X');
+  expect(getConsoleText(lines)).toBe('aXc\ndef\n');
+  expect(lines[0].spans.map(({ foreground }) => foreground)).toEqual([12, undefined, 12]);
+});
+
+it('pads up to a cursor position beyond the text', () => {
+  expect(getConsoleText(createLines('a\u001b[3;3HX\nb'))).toBe('a\n\n  X\nb');
+});
+
+it('redraws several lines from the top', () => {
+  expect(getConsoleText(createLines('a\nb\n\u001b[Hc\nd\ne'))).toBe('c\nd\ne');
+});
+
+it('bounds a cursor position that is far away', () => {
+  const lines = createLines('\u001b[999999999;999999999HX');
+  expect([lines.length, getLineText(lines.at(-1)).length]).toEqual([MAX_LINE_COUNT, MAX_LINE_LENGTH]);
 });
 
 it('keeps only the last 2,000 lines', () => {

@@ -2,7 +2,13 @@ import type { EngineMessage } from '@twosharp/protocol';
 
 import { defineStore } from '@/state/define-store';
 
-import { appendOutput, type ConsoleLine, type ConsoleSpan, isLineOpen } from './console-lines';
+import {
+  appendOutput,
+  type ConsoleCursor,
+  type ConsoleLine,
+  type ConsoleSpan,
+  isLineOpen,
+} from './console-lines';
 
 export interface ConsoleAction {
   label: string;
@@ -22,7 +28,8 @@ export interface ConsoleState {
   setDrawerOpen: (isOpen: boolean) => void;
   /** Adds a line from the app to the program's output. */
   appendNotice: (text: string, action?: ConsoleAction) => void;
-  submitInput: (text: string) => void;
+  /** Null ends the input. */
+  submitInput: (text: string | null) => void;
   clear: () => void;
   /** Includes the output that `lines` does not show yet, and none from an earlier run. */
   getLatestLines: () => ConsoleLine[];
@@ -38,6 +45,7 @@ const INPUT_LINGER_MS = 3000;
 
 export const [useConsoleStore, getConsoleStore] = defineStore<ConsoleState>(({ engine }) => (set, get) => {
   let lines: ConsoleLine[] = [];
+  let cursor: ConsoleCursor | null = null;
   let publishTimer: ReturnType<typeof setTimeout> | undefined;
   let inputTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -52,12 +60,18 @@ export const [useConsoleStore, getConsoleStore] = defineStore<ConsoleState>(({ e
     publishTimer ??= setTimeout(publishLines, PUBLISH_DELAY_MS);
   }
 
+  function replaceLines(newLines: ConsoleLine[]): void {
+    lines = newLines;
+    cursor = null;
+  }
+
   function append(span: ConsoleSpan): void {
-    appendOutput(lines, span);
+    cursor = appendOutput(lines, span, cursor);
     schedulePublish();
   }
 
   function appendOwnLine(text: string, source: ConsoleSpan['source']): void {
+    cursor = null;
     append({ text: `${isLineOpen(lines.at(-1)) ? '\n' : ''}${text}\n`, source });
   }
 
@@ -71,7 +85,7 @@ export const [useConsoleStore, getConsoleStore] = defineStore<ConsoleState>(({ e
           background: message.background,
         });
       case 'consoleCleared':
-        lines = [];
+        replaceLines([]);
         return schedulePublish();
       case 'inputRequested':
         clearTimeout(inputTimer);
@@ -81,6 +95,7 @@ export const [useConsoleStore, getConsoleStore] = defineStore<ConsoleState>(({ e
         });
       case 'inputConsumed':
         set({ hasRecordedInput: true });
+        if (message.text === null) return appendOwnLine('End of input', 'notice');
         return append({ text: `${message.text}\n`, source: 'input' });
       case 'entryPointReturned':
         if (message.exitCode !== 0) appendOwnLine(`Exit code ${message.exitCode}`, 'notice');
@@ -89,7 +104,7 @@ export const [useConsoleStore, getConsoleStore] = defineStore<ConsoleState>(({ e
         return set({ inputKind: null });
       case 'runState':
         if (message.state !== 'running') return set({ inputKind: null });
-        lines = [];
+        replaceLines([]);
         schedulePublish();
         return set({ inputKind: null, hasRecordedInput: false, action: null });
     }
@@ -114,12 +129,12 @@ export const [useConsoleStore, getConsoleStore] = defineStore<ConsoleState>(({ e
       inputTimer = setTimeout(() => set({ inputKind: null }), INPUT_LINGER_MS);
     },
     clear() {
-      lines = [];
+      replaceLines([]);
       set({ lines: [], action: null });
     },
     getLatestLines: () => [...lines],
     restore(restoredLines) {
-      lines = [...restoredLines];
+      replaceLines([...restoredLines]);
       set({ inputKind: null, hasRecordedInput: false, action: null, drawerState: 'automatic' });
       publishLines();
     },

@@ -1,0 +1,114 @@
+using Mono.Cecil;
+using Mono.Cecil.Cil;
+using Twosharp.Instrumentation.Recording;
+using Twosharp.Runtime;
+using Twosharp.Runtime.Shims;
+
+namespace Twosharp.Instrumentation.Suspending;
+
+/// <summary>
+/// Finds the calls at which a method can be suspended: calls of a blocking shim or of another resumable
+/// method, where the whole frame is in variables that can be boxed. A program that never blocks has none.
+/// </summary>
+public sealed class SuspensionPoints
+{
+    private readonly Dictionary<MethodDefinition, List<Instruction>> callsByMethod = [];
+
+    internal SuspensionPoints(List<MethodCode> bodies)
+    {
+        for (var previousCount = -1; previousCount != callsByMethod.Count; )
+        {
+            previousCount = callsByMethod.Count;
+            foreach (var code in bodies)
+                if (code.Calls.Exists(MaySuspend) && HasSavableFrame(code))
+                    AddCalls(code);
+        }
+    }
+
+    /// <summary>Whether an instrumented <paramref name="method"/> accepts a permit from its caller.</summary>
+    public static bool IsResumable(MethodDefinition method) =>
+        method.Body?.Instructions
+            is [_, { Operand: MethodReference { DeclaringType.Name: nameof(Suspension) } }, ..];
+
+    /// <summary>The struct in which C# passes captured variables to a local function.</summary>
+    internal static bool IsClosureAddress(TypeReference type) =>
+        type.IsByReference && type.Name.StartsWith("<>c__DisplayClass", StringComparison.Ordinal);
+
+    internal static List<TypeReference> GetArgumentTypes(MethodReference callee) =>
+        [
+            .. callee.HasThis ? [callee.DeclaringType] : Array.Empty<TypeReference>(),
+            .. callee.Parameters.Select(parameter =>
+                GenericTypes.Substitute(parameter.ParameterType, callee)
+            ),
+        ];
+
+    internal List<Instruction>? GetCalls(MethodDefinition method) => callsByMethod.GetValueOrDefault(method);
+
+    private void AddCalls(MethodCode code)
+    {
+        if (code.Calls.FindAll(call => MaySuspend(call) && CanRepeat(code, call)) is [_, ..] calls)
+            callsByMethod[code.Method] = calls;
+    }
+
+    private bool MaySuspend(Instruction call) =>
+        call.OpCode.Code is Code.Call or Code.Callvirt
+        && (
+            call.Operand is MethodDefinition callee
+                ? (callsByMethod.ContainsKey(callee) || IsResumable(callee))
+                    && (call.OpCode.Code == Code.Call || !callee.IsVirtual || callee.IsFinal)
+                : IsRepeatableWait((MethodReference)call.Operand)
+        );
+
+    /// <summary>These shims wait once, and have no effect before that wait or after it fails.</summary>
+    private static bool IsRepeatableWait(MethodReference callee) =>
+        callee.DeclaringType.Namespace == "Twosharp.Runtime.Shims"
+        && (callee.DeclaringType.Name, callee.Name)
+            is
+                (not nameof(MonitorShim), "Sleep" or "Join" or "Wait" or "WaitAll" or "WaitAny" or "WaitOne")
+                or
+                ("TaskShim`1", nameof(TaskShim<>.GetResult))
+                or
+                (nameof(ConsoleShim), nameof(ConsoleShim.GetKeyAvailable));
+
+    private static bool HasSavableFrame(MethodCode code) =>
+        code.Method is { IsConstructor: false, HasGenericParameters: false } method
+        && method.DeclaringType is { HasGenericParameters: false, IsValueType: false }
+        && method.Body.Variables.All(local =>
+            RecordableTypes.CanBeBoxed(local.VariableType) || IsStringHandler(local.VariableType)
+        )
+        && GetArgumentTypes(method).TrueForAll(CanBePassedAgain);
+
+    private static bool CanRepeat(MethodCode code, Instruction call) =>
+        code.Stack.ConsumesStack(call)
+        && GetArgumentTypes((MethodReference)call.Operand).TrueForAll(CanBePassedAgain)
+        && !MayRecurseThroughTailCall(code, call)
+        && !IsInHandler(code, call)
+        && !IsInInterpolatedString(code, call);
+
+    private static bool CanBePassedAgain(TypeReference type) =>
+        RecordableTypes.CanBeBoxed(type) || IsClosureAddress(type);
+
+    /// <summary>A suspension point is no tail call. The method behind an F# delegate has no direct caller.</summary>
+    private static bool MayRecurseThroughTailCall(MethodCode code, Instruction call) =>
+        Operands.IsTailCall(call)
+        && call.Operand is MethodDefinition
+        && code.Method is not { Name: "Invoke", IsVirtual: false };
+
+    private static bool IsInHandler(MethodCode code, Instruction call) =>
+        code.Method.Body.ExceptionHandlers.Any(handler =>
+            (handler.FilterStart ?? handler.HandlerStart).Offset <= call.Offset
+            && call.Offset < (handler.HandlerEnd?.Offset ?? int.MaxValue)
+        );
+
+    /// <summary>A string's handler is a ref struct. It is unused from its last method to its next constructor.</summary>
+    private static bool IsInInterpolatedString(MethodCode code, Instruction call) =>
+        code
+            .Calls.Find(next =>
+                next.Offset > call.Offset && IsStringHandler(((MethodReference)next.Operand).DeclaringType)
+            )
+            ?.Operand
+            is MethodReference { Name: not ".ctor" };
+
+    private static bool IsStringHandler(TypeReference type) =>
+        type.Name.EndsWith("InterpolatedStringHandler", StringComparison.Ordinal);
+}
