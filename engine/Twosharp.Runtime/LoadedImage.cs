@@ -26,8 +26,9 @@ internal sealed class LoadedImage
     public ProgramManifest Manifest { get; private set; }
     public string Name => field ??= Assembly.GetName().Name!;
 
-    public RecordingSite GetSite(int index)
+    public RecordingSite GetSite(int siteIndex)
     {
+        var index = siteIndex - Manifest.FirstSiteIndex;
         if (sites[index] is { } site)
             return site;
         siteReader.BaseStream.Position = Manifest.Sites[index].DataOffset;

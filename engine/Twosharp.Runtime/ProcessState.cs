@@ -31,12 +31,12 @@ internal static class ProcessState
         Environment.ExitCode = 0;
 
         Directory.SetCurrentDirectory("/");
-        foreach (var entry in GetProgramEntries())
+        foreach (var path in GetProgramPaths())
         {
-            if (entry is DirectoryInfo directory)
-                directory.Delete(recursive: true);
+            if (Directory.Exists(path))
+                Directory.Delete(path, recursive: true);
             else
-                entry.Delete();
+                File.Delete(path);
         }
         foreach (var path in WritableDirectories)
             Directory.CreateDirectory(path);
@@ -53,16 +53,14 @@ internal static class ProcessState
 
     /// <summary>Returns the size of all files, which are held outside the .NET heap.</summary>
     public static long GetFileBytes() =>
-        GetProgramEntries()
-            .SelectMany(entry =>
-                entry is DirectoryInfo directory
-                    ? directory.GetFiles("*", SearchOption.AllDirectories)
-                    : [(FileInfo)entry]
+        GetProgramPaths()
+            .SelectMany(path =>
+                Directory.Exists(path) ? Directory.GetFiles(path, "*", SearchOption.AllDirectories) : [path]
             )
-            .Sum(file => file.Length);
+            .Sum(path => new FileInfo(path).Length);
 
-    private static FileSystemInfo[] GetProgramEntries() =>
-        Array.FindAll(new DirectoryInfo("/").GetFileSystemInfos(), entry =>
-            Array.IndexOf(SystemDirectories, entry.FullName) < 0
+    private static string[] GetProgramPaths() =>
+        Array.FindAll(Directory.GetFileSystemEntries("/"), path =>
+            Array.IndexOf(SystemDirectories, path) < 0
         );
 }

@@ -23,6 +23,16 @@ public sealed record RecordingSite(
     string TupleNames
 )
 {
+    /// <summary>What the host needs in order to show the site's values.</summary>
+    internal string EventFields =>
+        field ??= string.Join(
+            RunnerEvents.Separator,
+            ((int)Kind).ToString(),
+            IsInLambda.ToString(),
+            Label,
+            WatchExpression
+        );
+
     public void Write(BinaryWriter writer)
     {
         writer.Write((byte)Kind);

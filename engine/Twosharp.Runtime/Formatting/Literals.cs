@@ -58,6 +58,9 @@ internal static class Literals
 
     private static string Quote(ReadOnlySpan<char> text, char quote)
     {
+        if (!text.ContainsAny(quote, '\\') && !text.ContainsAnyInRange('\0', '\u001f'))
+            return string.Concat([quote], text, [quote]);
+
         var result = new StringBuilder().Append(quote);
         foreach (var character in text)
         {

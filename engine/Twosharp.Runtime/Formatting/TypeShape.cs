@@ -58,6 +58,11 @@ internal sealed record TypeShape(ShapeKind Kind, FieldInfo[] Fields)
         (ShapeKind.Text, "Uri Version Regex Match Group CultureInfo IPAddress FileInfo DirectoryInfo")
     );
 
+    public string[] FieldNames => field ??= Array.ConvertAll(Fields, GetSourceName);
+
+    /// <summary>The text around the fields, by <see cref="ProgramLanguage"/>, once a writer has determined it.</summary>
+    public (string Open, string Close)?[] Brackets { get; } = [null, null];
+
     public static TypeShape Get(Type type)
     {
         if (!Shapes.TryGetValue(type, out var shape))

@@ -8,7 +8,7 @@ public static class UnionCases
     private const BindingFlags Static =
         BindingFlags.Static | BindingFlags.Public | BindingFlags.NonPublic | BindingFlags.DeclaredOnly;
 
-    private static readonly Dictionary<(Type, int), UnionCase> Cases = [];
+    private static readonly Dictionary<Type, UnionLayout> Layouts = [];
 
     /// <summary>Whether <paramref name="type"/> is a union, or the subclass for one of its cases.</summary>
     public static bool IsUnion(Type type)
@@ -28,9 +28,11 @@ public static class UnionCases
     public static UnionCase GetCase(object value)
     {
         var type = value.GetType();
-        var tag = (int?)type.GetField("_tag", TypeShape.DeclaredInstance)?.GetValue(value) ?? -1;
-        if (!Cases.TryGetValue((type, tag), out var unionCase))
-            Cases[(type, tag)] = unionCase = FindCase(type, tag);
+        if (!Layouts.TryGetValue(type, out var layout))
+            Layouts[type] = layout = new UnionLayout(type.GetField("_tag", TypeShape.DeclaredInstance), []);
+        var tag = layout.TagField is null ? -1 : (int)layout.TagField.GetValue(value)!;
+        if (!layout.CasesByTag.TryGetValue(tag, out var unionCase))
+            layout.CasesByTag[tag] = unionCase = FindCase(type, tag);
         return unionCase;
     }
 
@@ -78,6 +80,8 @@ public static class UnionCases
             ]
         );
     }
+
+    private sealed record UnionLayout(FieldInfo? TagField, Dictionary<int, UnionCase> CasesByTag);
 }
 
 public sealed record UnionCase(string Name, FieldInfo[] Fields);

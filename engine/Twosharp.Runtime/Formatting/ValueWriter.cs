@@ -10,6 +10,7 @@ namespace Twosharp.Runtime.Formatting;
 internal abstract class ValueWriter(ProgramLanguage language, int maxLength)
 {
     private const int MaximumDepth = 12;
+    private const int InitialCapacity = 128;
 
     private static readonly FieldInfo ExceptionMessage = typeof(Exception).GetField(
         "_message",
@@ -22,7 +23,7 @@ internal abstract class ValueWriter(ProgramLanguage language, int maxLength)
     /// <summary>The names from the innermost declaration that has some.</summary>
     public TupleNames? TupleNames { get; set; }
 
-    protected StringBuilder Text { get; } = new();
+    protected StringBuilder Text { get; } = new(InitialCapacity);
 
     protected abstract string ItemSeparator { get; }
 
@@ -151,7 +152,7 @@ internal abstract class ValueWriter(ProgramLanguage language, int maxLength)
                 WriteUnion(value, UnionCases.GetCase(value));
                 break;
             case ShapeKind.Fields when shape.Fields.Length > 0:
-                WriteFields(value, type, shape.Fields);
+                WriteFields(value, type, shape);
                 break;
             case ShapeKind.LazySequence:
                 Text.Append(
@@ -236,15 +237,14 @@ internal abstract class ValueWriter(ProgramLanguage language, int maxLength)
         Text.Append(count == 0 ? close.TrimStart() : close);
     }
 
-    private void WriteFields(object value, Type type, FieldInfo[] fields)
+    private void WriteFields(object value, Type type, TypeShape shape)
     {
-        var (open, close) = GetFieldBrackets(type, fields);
+        var fields = shape.Fields;
+        var (open, close) = shape.Brackets[(int)language] ??= GetFieldBrackets(type, fields);
         Text.Append(open);
         for (var index = 0; index < fields.Length && !IsFull; index++)
         {
-            Text.Append(index > 0 ? ItemSeparator : "")
-                .Append(TypeShape.GetSourceName(fields[index]))
-                .Append(" = ");
+            Text.Append(index > 0 ? ItemSeparator : "").Append(shape.FieldNames[index]).Append(" = ");
             WriteField(value, fields[index]);
         }
         Text.Append(close);

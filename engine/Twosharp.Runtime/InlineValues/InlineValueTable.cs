@@ -1,3 +1,5 @@
+using System.Runtime.InteropServices;
+
 namespace Twosharp.Runtime.InlineValues;
 
 /// <summary>Holds one run's recorded values and sends them, less often the more that costs.</summary>
@@ -11,9 +13,7 @@ internal sealed class InlineValueTable
 
     private readonly List<LoadedImage> images;
     private readonly ProgramLanguage language;
-    private readonly Dictionary<long, LineValues> linesByPosition = [];
-    private readonly List<LineValues> lines = [];
-    private bool hasSent;
+    private long? sentValueCount;
 
     public InlineValueTable(List<LoadedImage> images)
     {
@@ -34,51 +34,49 @@ internal sealed class InlineValueTable
     /// <param name="histories">Either <see cref="Histories"/> or <see cref="DiscardedHistories"/>.</param>
     public SiteHistory AddHistory(SiteHistory?[] histories, int siteIndex)
     {
-        var (image, indexInImage) = LocateSite(siteIndex);
-        var history = histories[siteIndex] = new SiteHistory(image.GetSite(indexInImage), language);
-        if (histories != Histories)
+        var imageIndex = images.Count - 1;
+        while (siteIndex < images[imageIndex].Manifest.FirstSiteIndex)
+            imageIndex--;
+        return histories[siteIndex] = new SiteHistory(images[imageIndex].GetSite(siteIndex), language)
         {
-            history.HasFirstValues = true;
-            return history;
-        }
-
-        var (documentIndex, line, column) = image.Manifest.Sites[indexInImage].Location;
-        var position = ((long)documentIndex << 32) + line;
-        if (!linesByPosition.TryGetValue(position, out var values))
-        {
-            values = linesByPosition[position] = new LineValues(image.Manifest.Paths[documentIndex], line);
-            lines.Add(values);
-        }
-        values.Add(history, column, siteIndex);
-        return history;
+            HasFirstValues = histories != Histories,
+        };
     }
 
+    /// <summary>Sends the values of every site, from which <c>inline-values.ts</c> composes those of the lines.</summary>
     public void SendChanges()
     {
         var startTime = Environment.TickCount64;
-        var hasChanged = !hasSent;
-        var fields = new List<string?> { "inlineValues" };
-        // Formatting can run the user's code, and so add lines.
-        for (var index = 0; index < lines.Count; index++)
+        long valueCount = 0;
+        foreach (var history in Histories)
+            if (history is not null)
+                valueCount += history.Count;
+        if (valueCount != sentValueCount)
         {
-            hasChanged |= lines[index].Update();
-            if (lines[index].EventFields is { } lineFields)
-                fields.Add(lineFields);
+            var fields = new List<string?> { "inlineValues" };
+            foreach (var image in images)
+                AddEventFields(fields, image.Manifest);
+            RunnerEvents.Emit(CollectionsMarshal.AsSpan(fields));
         }
-        if (hasChanged)
-            RunnerEvents.Emit([.. fields]);
-        hasSent = true;
+        sentValueCount = valueCount;
         var now = Environment.TickCount64;
         NextSendTime =
             now
             + Math.Clamp((now - startTime) * IntervalToCostRatio, MinimumIntervalMs, 4 * MinimumIntervalMs);
     }
 
-    private (LoadedImage Image, int IndexInImage) LocateSite(int siteIndex)
+    private void AddEventFields(List<string?> fields, ProgramManifest manifest)
     {
-        var imageIndex = images.Count - 1;
-        while (siteIndex < images[imageIndex].Manifest.FirstSiteIndex)
-            imageIndex--;
-        return (images[imageIndex], siteIndex - images[imageIndex].Manifest.FirstSiteIndex);
+        var (sites, histories) = (manifest.Sites, Histories);
+        for (var index = 0; index < sites.Length; index++)
+        {
+            if (histories[manifest.FirstSiteIndex + index] is not { HasValues: true } history)
+                continue;
+            var location = sites[index].Location;
+            fields.Add(manifest.Paths[location.DocumentIndex]);
+            fields.Add(location.Line.ToString());
+            fields.Add(location.Column.ToString());
+            history.AddEventFields(fields);
+        }
     }
 }

@@ -18,21 +18,38 @@ public sealed class SiteHistory(RecordingSite site, ProgramLanguage language)
     public double LastFloat;
     public object? LastObject;
 
-    public RecordingSite Site => site;
+    private readonly List<string> firstValues = new(FirstValueCount);
 
-    public List<string> FirstValues => field ??= [];
+    /// <summary>The last value as it was first sent. An object may change after it was recorded.</summary>
+    private (long Count, string? Text) sentLastValue;
+
+    internal bool HasValues => firstValues.Count > 0;
 
     /// <summary>Formats the last value at once, because the program may go on to change it.</summary>
     [MethodImpl(MethodImplOptions.NoInlining)]
     public void KeepLastValue()
     {
         HasFirstValues = Count == FirstValueCount;
-        FirstValues.Add(FormatLastValue());
+        firstValues.Add(FormatLastValue());
         // The program expects an object that it no longer references to be collected.
         LastObject = null;
     }
 
-    public string FormatLastValue()
+    internal void AddEventFields(List<string?> fields)
+    {
+        fields.Add(site.EventFields);
+        fields.Add(Count.ToString());
+        fields.Add(firstValues.Count.ToString());
+        for (var index = 0; index < firstValues.Count; index++)
+            fields.Add(firstValues[index]);
+        if (Count == firstValues.Count)
+            return;
+        if (sentLastValue.Count != Count)
+            sentLastValue = (Count, FormatLastValue());
+        fields.Add(sentLastValue.Text);
+    }
+
+    private string FormatLastValue()
     {
         var value = GetLastValue();
         if (value is null && site.IsOption)

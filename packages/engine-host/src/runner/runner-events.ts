@@ -1,4 +1,6 @@
-import type { EngineMessage, InlineValue, RunState, StackFrame } from '@twosharp/protocol';
+import type { EngineMessage, RunState, StackFrame } from '@twosharp/protocol';
+
+import { composeInlineValues, SITE_KINDS, type SiteValues } from './inline-values';
 
 /** Separates the fields of events and calls. See `RunnerEvents` in `Twosharp.Runtime`. */
 export const FIELD_SEPARATOR = '\0';
@@ -26,14 +28,28 @@ function groupFields(fields: string[], groupSize: number): string[][] {
 
 const parseOptionalNumber = (field: string | undefined) => (field ? Number(field) : undefined);
 
-function decodeInlineValue([path = '', line, text = '', detail, watchExpression]: string[]): InlineValue {
-  return {
-    path,
-    line: Number(line),
-    text,
-    ...(detail && { detail }),
-    ...(watchExpression && { watchExpression }),
-  };
+/** Reads the fields that `InlineValueTable` sends for each site. */
+function decodeSites(fields: string[]): SiteValues[] {
+  const sites: SiteValues[] = [];
+  let index = 0;
+  const readText = () => fields[index++] ?? '';
+  const readNumber = () => Number(readText());
+  while (index < fields.length) {
+    const site: SiteValues = {
+      path: readText(),
+      line: readNumber(),
+      column: readNumber(),
+      kind: SITE_KINDS[readNumber()] ?? 'expression',
+      isInLambda: readText() === 'True',
+      label: readText(),
+      watchExpression: readText(),
+      count: readNumber(),
+      firstValues: Array.from({ length: readNumber() }, readText),
+    };
+    if (site.count > site.firstValues.length) site.lastValue = readText();
+    sites.push(site);
+  }
+  return sites;
 }
 
 function decodeEnd([state, error, ...frameFields]: string[], buildId: string): EngineMessage {
@@ -70,9 +86,8 @@ export function decodeRunnerEvent(event: string, buildId: string): RunnerEvent {
       return { type, channel, payload, ...(callId && { callId }) };
     }
     case 'inlineValues': {
-      const inlineValues = groupFields(body.split(FIELD_SEPARATOR), 5).map(decodeInlineValue);
-      inlineValues.sort((left, right) => left.line - right.line || (left.path < right.path ? -1 : 1));
-      return { type, buildId, inlineValues };
+      const sites = body ? decodeSites(body.split(FIELD_SEPARATOR)) : [];
+      return { type, buildId, inlineValues: composeInlineValues(sites) };
     }
     case 'consoleCleared':
       return { type };
