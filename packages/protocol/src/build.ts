@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { languageSchema, positionSchema, programSchema } from './program';
 
-export const diagnosticSchema = positionSchema.extend({
+const diagnosticSchema = positionSchema.extend({
   endLine: z.int().optional(),
   endColumn: z.int().optional(),
   severity: z.enum(['error', 'warning', 'info']),

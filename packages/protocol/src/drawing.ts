@@ -7,7 +7,7 @@ const MAX_COORDINATE = 1_000_000;
 const PATH_UNITS_PER_POINT = 100;
 
 /** A program may compute any number, so one that is out of range is clamped and not refused. */
-export function clampedNumber(minimum: number, maximum: number) {
+export function createClampedSchema(minimum: number, maximum: number) {
   return z.number().overwrite((value) => Math.min(maximum, Math.max(minimum, value)));
 }
 
@@ -66,8 +66,8 @@ const pathSchema = z.array(z.unknown()).transform((values, context) => {
   return data ?? z.NEVER;
 });
 
-const coordinate = clampedNumber(-MAX_COORDINATE, MAX_COORDINATE);
-const extent = clampedNumber(0, 10_000);
+const coordinate = createClampedSchema(-MAX_COORDINATE, MAX_COORDINATE);
+const extent = createClampedSchema(0, 10_000);
 
 const commonAttributes = { color: colorSchema, transform: z.array(coordinate).length(6).optional() };
 
@@ -88,7 +88,7 @@ export const shapeSchema = z.object({
       text: textSchema,
       x: coordinate,
       y: coordinate,
-      size: clampedNumber(0.01, 1000),
+      size: createClampedSchema(0.01, 1000),
       alignment: alignmentSchema,
     }),
     z.object({

@@ -5,7 +5,7 @@ import { positionSchema, programSchema, rangeSchema } from './program';
 const programRequestSchema = programSchema.extend({ requestId: z.string() });
 const positionRequestSchema = programRequestSchema.extend(positionSchema.shape);
 
-export const symbolKindSchema = z.enum([
+const symbolKindSchema = z.enum([
   'namespace',
   'module',
   'class',
@@ -31,7 +31,7 @@ export type SymbolKind = z.infer<typeof symbolKindSchema>;
  * A compiler supplies `documentationId` (such as `M:System.Math.Abs(System.Int32)`) for a library symbol, or
  * `documentationXml` for one of the user's. The engine host derives `summary` from them.
  */
-export const symbolDescriptionSchema = z.object({
+const symbolDescriptionSchema = z.object({
   signature: z.string(),
   summary: z.string(),
   documentationId: z.string().optional(),
@@ -39,7 +39,7 @@ export const symbolDescriptionSchema = z.object({
 });
 export type SymbolDescription = z.infer<typeof symbolDescriptionSchema>;
 
-export const completionItemSchema = symbolDescriptionSchema.extend({
+const completionItemSchema = symbolDescriptionSchema.extend({
   label: z.string(),
   kind: symbolKindSchema,
   /** Defaults to `label`. */
@@ -51,7 +51,7 @@ export const completionItemSchema = symbolDescriptionSchema.extend({
 });
 export type CompletionItem = z.infer<typeof completionItemSchema>;
 
-export const signatureSchema = symbolDescriptionSchema.extend({
+const signatureSchema = symbolDescriptionSchema.extend({
   /** The offsets of each parameter in `signature`. */
   parameters: z.array(z.object({ name: z.string(), start: z.int(), end: z.int() })),
 });
@@ -65,10 +65,10 @@ export const semanticTokenSchema = z.object({
 });
 export type SemanticToken = z.infer<typeof semanticTokenSchema>;
 
-export const textEditSchema = rangeSchema.extend({ text: z.string() });
+const textEditSchema = rangeSchema.extend({ text: z.string() });
 export type TextEdit = z.infer<typeof textEditSchema>;
 
-export const quickFixSchema = z.object({ title: z.string(), edits: z.array(textEditSchema) });
+const quickFixSchema = z.object({ title: z.string(), edits: z.array(textEditSchema) });
 export type QuickFix = z.infer<typeof quickFixSchema>;
 
 /** Each request gets one reply with its `requestId`: the message below, or `requestFailed`. */

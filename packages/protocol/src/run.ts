@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-export const runStateSchema = z.enum(['idle', 'running', 'paused', 'crashed', 'stopped']);
+const runStateSchema = z.enum(['idle', 'running', 'paused', 'crashed', 'stopped']);
 export type RunState = z.infer<typeof runStateSchema>;
 
-export const stackFrameSchema = z.object({ method: z.string(), path: z.string(), line: z.int() });
+const stackFrameSchema = z.object({ method: z.string(), path: z.string(), line: z.int() });
 export type StackFrame = z.infer<typeof stackFrameSchema>;
 
 /** A value of `System.ConsoleColor`. */

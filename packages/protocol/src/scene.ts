@@ -33,7 +33,7 @@ const vector = z.tuple([coordinate, coordinate, coordinate]);
 const color = z.string().regex(/^#[0-9A-F]{6}([0-9A-F]{2})?$/);
 const textureId = z.int().min(0);
 /** Base64 of at most `byteCount` little-endian bytes. */
-const binary = (byteCount: number) => z.string().max(Math.ceil(byteCount / 3) * 4);
+const createBase64Schema = (byteCount: number) => z.string().max(Math.ceil(byteCount / 3) * 4);
 
 const nodeBase = z.object({ id: z.int().min(1), parentId: z.int().min(0), zIndex: z.int().optional() });
 const outlinedNode = nodeBase.extend({ stroke: z.object({ color, width: length }).optional() });
@@ -57,7 +57,10 @@ const nodeDescriptionSchema = z.discriminatedUnion('kind', [
   outlinedNode.extend({ kind: z.literal('circle'), radius: length }),
   outlinedNode.extend({ kind: z.literal('rectangle'), width: length, height: length, cornerRadius: length }),
   /** `points` has two 32-bit floats for each point. */
-  outlinedNode.extend({ kind: z.literal('polygon'), points: binary(SCENE_LIMITS.polygonPointCount * 8) }),
+  outlinedNode.extend({
+    kind: z.literal('polygon'),
+    points: createBase64Schema(SCENE_LIMITS.polygonPointCount * 8),
+  }),
   nodeBase.extend({
     kind: z.literal('label'),
     text: z.string().max(SCENE_LIMITS.textLength),
@@ -93,9 +96,9 @@ const nodeDescriptionSchema = z.discriminatedUnion('kind', [
   /** Three 32-bit floats and optionally three colour bytes for each vertex; three 16-bit indices for each triangle. */
   solidNode.extend({
     kind: z.literal('mesh'),
-    vertices: binary(SCENE_LIMITS.meshVertexCount * 12),
-    colors: binary(SCENE_LIMITS.meshVertexCount * 3).optional(),
-    indices: binary(SCENE_LIMITS.meshTriangleCount * 6),
+    vertices: createBase64Schema(SCENE_LIMITS.meshVertexCount * 12),
+    colors: createBase64Schema(SCENE_LIMITS.meshVertexCount * 3).optional(),
+    indices: createBase64Schema(SCENE_LIMITS.meshTriangleCount * 6),
   }),
 ]);
 export type NodeDescription = z.infer<typeof nodeDescriptionSchema>;
@@ -159,7 +162,7 @@ export const sceneFrameSchema = z.object({
    * a rotation (degrees) and a scale have 2, 1 and 2 values; in 3D they have 3, 4 (a quaternion) and 3. A
    * colour is a packed RGB value and an alpha from 0 to 255.
    */
-  values: binary(SCENE_LIMITS.nodeCount * 14 * 4).optional(),
+  values: createBase64Schema(SCENE_LIMITS.nodeCount * 14 * 4).optional(),
   effects: z.array(effectSchema).max(SCENE_LIMITS.effectsPerFrame).optional(),
 });
 export type SceneFrame = z.infer<typeof sceneFrameSchema>;

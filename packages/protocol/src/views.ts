@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import {
   alignmentSchema,
-  clampedNumber,
+  createClampedSchema,
   colorSchema,
   imageUriSchema,
   shapeSchema,
@@ -15,9 +15,9 @@ export const VIEWS_CHANNEL = 'views';
 const MAX_LIST_ITEM_COUNT = 100_000;
 const MAX_CHOICE_COUNT = 1000;
 
-const length = clampedNumber(0, 10_000);
-const offset = clampedNumber(-10_000, 10_000);
-const fontSize = clampedNumber(1, 400);
+const length = createClampedSchema(0, 10_000);
+const offset = createClampedSchema(-10_000, 10_000);
+const fontSize = createClampedSchema(1, 400);
 const choices = z.array(textSchema).max(MAX_CHOICE_COUNT);
 
 /** The properties that every view has. An absent one is at its default. */
@@ -26,15 +26,15 @@ const styleSchema = z
     width: length,
     height: length,
     grow: length,
-    columnSpan: clampedNumber(1, 64),
+    columnSpan: createClampedSchema(1, 64),
     cornerRadius: length,
-    opacity: clampedNumber(0, 1),
-    rotation: clampedNumber(-1e9, 1e9),
-    scale: clampedNumber(-100, 100),
+    opacity: createClampedSchema(0, 1),
+    rotation: createClampedSchema(-1e9, 1e9),
+    scale: createClampedSchema(-100, 100),
     translationX: offset,
     translationY: offset,
     /** How long this patch's change of opacity and transform is animated. */
-    transitionMs: clampedNumber(0, 600_000),
+    transitionMs: createClampedSchema(0, 600_000),
     /** Left, top, right and bottom. */
     margin: z.tuple([offset, offset, offset, offset]),
     padding: z.tuple([length, length, length, length]),
@@ -86,7 +86,7 @@ const viewNodeSchema = z.discriminatedUnion('type', [
     itemCount: z.int().min(0).max(MAX_LIST_ITEM_COUNT),
     /** The index of the item that the first child shows. */
     firstIndex: z.int().min(0).max(MAX_LIST_ITEM_COUNT),
-    rowHeight: clampedNumber(16, 1000),
+    rowHeight: createClampedSchema(16, 1000),
     emptyText: textSchema,
     handlesItemTap: z.boolean(),
   }),
@@ -119,7 +119,7 @@ const viewNodeSchema = z.discriminatedUnion('type', [
   defineView('slider', range),
   defineView('stepper', range),
   defineView('picker', selection),
-  defineView('progressBar', { progress: clampedNumber(0, 1), color: colorSchema }),
+  defineView('progressBar', { progress: createClampedSchema(0, 1), color: colorSchema }),
   defineView('image', { uri: imageUriSchema, aspect: z.literal([0, 1, 2]) }),
 
   defineView('nativeSwitch', toggle),
@@ -143,7 +143,7 @@ const viewNodeSchema = z.discriminatedUnion('type', [
   }),
   defineView('actionSheet', dialog),
 
-  defineView('canvas', { width: clampedNumber(0.01, 1e6), height: clampedNumber(0.01, 1e6) }),
+  defineView('canvas', { width: createClampedSchema(0.01, 1e6), height: createClampedSchema(0.01, 1e6) }),
   defineView('canvasLayer', { shapes: z.array(shapeSchema) }),
   defineView('scene', { sceneId: z.int() }),
 ]);

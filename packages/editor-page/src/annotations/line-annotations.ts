@@ -45,7 +45,7 @@ interface LineAnnotationOptions<Item> {
 export function defineLineAnnotations<Item>({ decorateLine, needsRedraw }: LineAnnotationOptions<Item>) {
   const setAnchors = StateEffect.define<AnchorSet<Item>>();
 
-  function decorate(anchors: AnchorSet<Item>, state: EditorState, from: number, to: number) {
+  function createDecorations(anchors: AnchorSet<Item>, state: EditorState, from: number, to: number) {
     const itemsByLine = new Map<number, [Item, ...Item[]]>();
     anchors.between(from, to, (anchorFrom, _, { item }) => {
       if (anchorFrom < from) return;
@@ -64,7 +64,10 @@ export function defineLineAnnotations<Item>({ decorateLine, needsRedraw }: LineA
       const replacement = transaction.effects.findLast((effect) => effect.is(setAnchors));
       const anchors = replacement ? replacement.value : value.anchors.map(changes);
       if (replacement || needsRedraw?.(transaction)) {
-        return { anchors, decorations: Decoration.set(decorate(anchors, state, 0, state.doc.length), true) };
+        return {
+          anchors,
+          decorations: Decoration.set(createDecorations(anchors, state, 0, state.doc.length), true),
+        };
       }
       if (changes.empty || value.anchors.size === 0) return value;
 
@@ -72,7 +75,7 @@ export function defineLineAnnotations<Item>({ decorateLine, needsRedraw }: LineA
       changes.iterChangedRanges((_fromA, _toA, fromB, toB) => {
         const filterFrom = state.doc.lineAt(fromB).from;
         const filterTo = state.doc.lineAt(toB).to;
-        const add = decorate(anchors, state, filterFrom, filterTo);
+        const add = createDecorations(anchors, state, filterFrom, filterTo);
         decorations = decorations.update({ filterFrom, filterTo, filter: () => false, add, sort: true });
       });
       return { anchors, decorations };

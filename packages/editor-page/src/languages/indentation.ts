@@ -5,7 +5,7 @@ import type { Extension } from '@codemirror/state';
 import { getIndentWidth } from '../positions';
 import { getCodeText } from './syntax';
 
-export interface CodeLine {
+interface CodeLine {
   /** The line without comments and surrounding white space. */
   code: string;
   indent: number;

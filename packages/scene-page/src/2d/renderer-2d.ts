@@ -11,8 +11,8 @@ import { SpritePainter } from './sprite-painter';
 import {
   getLocalTransform,
   IDENTITY,
-  invert,
-  multiply,
+  invertTransform,
+  multiplyTransforms,
   type Transform,
   transformPoint,
   visitNodes,
@@ -92,11 +92,11 @@ export class Renderer2D implements Renderer {
     for (const root of model.roots) {
       visitNodes(root, view, (node, transform) => {
         traceOutline(this.context, node);
-        if (this.context.isPointInPath(...transformPoint(invert(transform), viewX, viewY)))
+        if (this.context.isPointInPath(...transformPoint(invertTransform(transform), viewX, viewY)))
           nodeId = node.description.id;
       });
     }
-    const [x, y] = transformPoint(invert(view), viewX, viewY);
+    const [x, y] = transformPoint(invertTransform(view), viewX, viewY);
     return { nodeId, x, y };
   }
 
@@ -116,13 +116,13 @@ export class Renderer2D implements Renderer {
     context.globalAlpha = opacity * node.colorAlpha;
     switch (description.kind) {
       case 'sprite': {
-        const box = multiply(transform, [description.width, 0, 0, -description.height, 0, 0]);
+        const box = multiplyTransforms(transform, [description.width, 0, 0, -description.height, 0, 0]);
         const pixelSize = Math.max(Math.hypot(box[0], box[1]), Math.hypot(box[2], box[3]));
         context.setTransform(...box);
         return this.sprites.draw(context, model.textures[description.textureId] ?? '', node.color, pixelSize);
       }
       case 'label':
-        context.setTransform(...multiply(transform, FLIP_Y));
+        context.setTransform(...multiplyTransforms(transform, FLIP_Y));
         context.fillStyle = toCssColor(node.color);
         return drawLabel(context, description);
       case 'circle':
@@ -142,7 +142,7 @@ export class Renderer2D implements Renderer {
 }
 
 function getSceneTransform(node: SceneNode | null): Transform {
-  return node ? multiply(getSceneTransform(node.parent), getLocalTransform(node)) : IDENTITY;
+  return node ? multiplyTransforms(getSceneTransform(node.parent), getLocalTransform(node)) : IDENTITY;
 }
 
 /** Returns the transform from the scene to a view of the given size, and the rectangle that the scene covers. */
@@ -154,9 +154,9 @@ function getViewport({ settings, roots }: SceneModel, viewWidth: number, viewHei
   const left = Math.round((viewWidth - width * scale) / 2);
   const top = Math.round((viewHeight - height * scale) / 2);
   return {
-    view: multiply(
+    view: multiplyTransforms(
       [scale, 0, 0, -scale, viewWidth / 2, viewHeight / 2],
-      invert(getSceneTransform(camera ?? null)),
+      invertTransform(getSceneTransform(camera ?? null)),
     ),
     bounds: [left, top, viewWidth - 2 * left, viewHeight - 2 * top] as const,
   };

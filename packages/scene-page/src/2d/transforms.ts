@@ -6,7 +6,7 @@ export type Transform = readonly [a: number, b: number, c: number, d: number, e:
 export const IDENTITY: Transform = [1, 0, 0, 1, 0, 0];
 
 /** Returns the transform that applies `inner` first. */
-export function multiply(outer: Transform, inner: Transform): Transform {
+export function multiplyTransforms(outer: Transform, inner: Transform): Transform {
   return [
     outer[0] * inner[0] + outer[2] * inner[1],
     outer[1] * inner[0] + outer[3] * inner[1],
@@ -18,7 +18,7 @@ export function multiply(outer: Transform, inner: Transform): Transform {
 }
 
 /** The result has non-finite values if `transform` has a scale of 0. */
-export function invert([a, b, c, d, e, f]: Transform): Transform {
+export function invertTransform([a, b, c, d, e, f]: Transform): Transform {
   const determinant = a * d - b * c;
   return [
     d / determinant,
@@ -52,7 +52,7 @@ export function visitNodes(
 ) {
   const opacity = parentOpacity * node.opacity;
   if (opacity === 0) return;
-  const transform = multiply(parentTransform, getLocalTransform(node));
+  const transform = multiplyTransforms(parentTransform, getLocalTransform(node));
   if (node.children.size === 0) return visit(node, transform, opacity);
   const getZIndex = (other: SceneNode) => (other === node ? -0.5 : (other.description.zIndex ?? 0));
   for (const other of [node, ...node.children].sort(

@@ -134,7 +134,7 @@ describe('health', () => {
 
   test.each([
     ['denied', /^denied /, 'Allow it in the system settings'],
-    ['hidden', /^ok 0$/, 'access may be off in the system settings'],
+    ['hidden', /^ok 0$/, 'access may be off in the Health app'],
   ] as const)('points to the system settings when the system’s answer is %s', async (mode, reply, notice) => {
     const program = await startProgram({ health: createFakeHealth(mode) });
     await program.call(READ_STEPS);

@@ -1,5 +1,6 @@
 import { type DeviceRequest, HAPTIC_KINDS, type SensorName } from '@twosharp/protocol/devices';
 import { applyViewPatch } from '@twosharp/protocol/view-tree';
+import { Platform } from 'react-native';
 
 import { type Permission, permissionTexts } from '@/features/permissions/permissions';
 import { getPermissionsStore } from '@/features/permissions/permissions-store';
@@ -14,6 +15,8 @@ import { getPictureStore } from './picture-store';
 import { SensorStreams } from './sensor-streams';
 
 const MIN_HAPTIC_INTERVAL_MS = 50;
+const HEALTH_ACCESS_LOCATION =
+  Platform.OS === 'ios' ? 'the Health app, under Sharing' : 'the system settings';
 
 type RequestOf<Method extends DeviceRequest['method']> = Extract<DeviceRequest, { method: Method }>;
 
@@ -104,7 +107,7 @@ export class DeviceSession {
     getRunStore(this.services).getState().markHealthDataRead();
     if (!values.some((value) => value > 0))
       this.showNotice(
-        'No health data was found. There may be none, or access may be off in the system settings.',
+        `No health data was found. There may be none, or access may be off in ${HEALTH_ACCESS_LOCATION}.`,
         openSettings,
       );
     return values.join(' ');

@@ -3,7 +3,8 @@ import { useImperativeHandle } from 'react';
 import { Dimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { deleteFiles } from '@/features/projects/model/edit-contents';
+import { deleteFiles, replaceFileContent } from '@/features/projects/model/edit-contents';
+import { createTextContent } from '@/features/projects/model/file-content';
 import { getProjectsStore } from '@/features/projects/projects-store';
 import { getWorkspaceStore } from '@/features/projects/workspace-store';
 import { getSettingsStore } from '@/features/settings/settings-store';
@@ -145,7 +146,11 @@ describe('files', () => {
 
   test('a text replaced from outside reaches the page, and voids a keystroke in the old one', async () => {
     const editor = await openEditor('silent');
-    await act(() => editor.getWorkspace().replaceFileContent(editor.mainId, 'restored'));
+    await act(() =>
+      editor
+        .getWorkspace()
+        .applyEdit((contents) => replaceFileContent(contents, editor.mainId, createTextContent('restored'))),
+    );
     await editor.typeAtStart('!');
     expect(editor.getLastCommand('loadFile')).toMatchObject({ fileId: editor.mainId, text: 'restored' });
     expect(editor.getTexts()).toEqual(['restored', 'other']);

@@ -21,7 +21,7 @@ export interface Notice {
   pendingChangeCount?: number;
 }
 
-export interface EditorState {
+interface EditorState {
   isPageReady: boolean;
   hasFocus: boolean;
   canUndo: boolean;

@@ -12,7 +12,7 @@ const decisionSchema = z.object({
   permission: permissionSchema,
   isAllowed: z.boolean(),
 });
-export type Decision = z.infer<typeof decisionSchema>;
+type Decision = z.infer<typeof decisionSchema>;
 
 const decisionsDocument = defineAppDocument({
   name: 'permissions',

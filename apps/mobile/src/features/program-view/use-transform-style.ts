@@ -25,8 +25,15 @@ function getPose({
 
 function interpolatePose({ start, end }: Transition, progress: number): Pose {
   if (progress >= 1) return end;
-  const mix = (index: 0 | 1 | 2 | 3 | 4) => start[index] + (end[index] - start[index]) * ease(progress);
-  return [mix(0), mix(1), mix(2), mix(3), mix(4)];
+  const interpolateValue = (index: 0 | 1 | 2 | 3 | 4) =>
+    start[index] + (end[index] - start[index]) * ease(progress);
+  return [
+    interpolateValue(0),
+    interpolateValue(1),
+    interpolateValue(2),
+    interpolateValue(3),
+    interpolateValue(4),
+  ];
 }
 
 /**

@@ -10,7 +10,7 @@ export const ACCENT_COLOR = '#1F62D6FF#7AB0FFFF';
 /** A translucent grey, so that a control stands out on a page, on a card and on a program's own colours. */
 export const CONTROL_COLOR = '#54667C24#959CA938';
 
-export function resolveColor(color: string, scheme: Theme['scheme']): string {
+function resolveColor(color: string, scheme: Theme['scheme']): string {
   return scheme === 'dark' ? color.slice(-HEX_COLOR_LENGTH) : color.slice(0, HEX_COLOR_LENGTH);
 }
 

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { createMemoryFileStore } from '../../../dev/file-store';
 import { createTestServices } from '../../../test/create-test-services';
 import { createFaultyFileStore } from '../../../test/faulty-file-store';
-import { addFiles, deleteFiles, moveFiles } from './model/edit-contents';
+import { addFiles, deleteFiles, moveFiles, replaceFileContent } from './model/edit-contents';
 import { createTextContent } from './model/file-content';
 import { getProjectSettings } from './model/program';
 import { getProjectsStore } from './projects-store';
@@ -83,7 +83,10 @@ async function runCommands(commands) {
         addFiles(project, contents, [{ path, ...createTextContent(content) }]),
       );
     } else if (type === 'edit') state.setFileContent(file.id, formatText(owner, ++expected.latest));
-    else if (type === 'replace') state.replaceFileContent(file.id, formatText(owner, ++expected.latest));
+    else if (type === 'replace')
+      state.applyEdit((contents) =>
+        replaceFileContent(contents, file.id, createTextContent(formatText(owner, ++expected.latest))),
+      );
     else if (type === 'switchTab') state.openFile(file.id);
     else if (type === 'rename') {
       // A small set of names makes one file take the former name of another.

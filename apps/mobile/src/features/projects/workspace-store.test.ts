@@ -4,7 +4,8 @@ import { z } from 'zod';
 
 import { createTestServices } from '../../../test/create-test-services';
 import { createFaultyFileStore } from '../../../test/faulty-file-store';
-import { deleteFiles, moveFiles } from './model/edit-contents';
+import { deleteFiles, moveFiles, replaceFileContent } from './model/edit-contents';
+import { createTextContent } from './model/file-content';
 import { getProjectsStore } from './projects-store';
 import { defineProjectDocument } from './storage/documents';
 import { getStorageStore } from './storage/storage-store';
@@ -208,7 +209,9 @@ describe('history', () => {
     const { getState, getFile, readHistory } = await createWorkspace();
     getState().setFileContent(getFile('Program.cs').id, 'just typed');
 
-    getState().replaceFileContent(getFile('Program.cs').id, 'replacement');
+    getState().applyEdit((contents) =>
+      replaceFileContent(contents, getFile('Program.cs').id, createTextContent('replacement')),
+    );
     await getState().save();
 
     expect(await readHistory('Program.cs')).toContain('just typed');

@@ -6,7 +6,6 @@ import { defineStore } from '@/state/define-store';
 
 import { getErrorMessage } from './error-message';
 import * as edits from './model/edit-contents';
-import { withText } from './model/file-content';
 import { createProgram } from './model/program';
 import type { ProjectContents, ProjectRecord } from './model/project';
 import { getProjectsStore } from './projects-store';
@@ -30,8 +29,6 @@ export interface WorkspaceState extends WorkspaceView {
   save: () => Promise<void>;
   /** For typing. `content` has `\n` line endings; the file keeps its own when exported. */
   setFileContent: (fileId: string, content: string) => void;
-  /** For a change made outside the editor: increases the file's `revision` and keeps the old text in its history. */
-  replaceFileContent: (fileId: string, content: string) => void;
   /** Opens the file's tab if necessary, and makes it active. */
   openFile: (fileId: string) => void;
   closeTab: (fileId: string) => void;
@@ -181,11 +178,6 @@ export const [useWorkspaceStore, getWorkspaceStore] = defineStore<WorkspaceState
       save,
       setFileContent: (fileId, content) =>
         applyDebouncedEdit((contents) => edits.setFileText(contents, fileId, content)),
-      replaceFileContent: (fileId, content) =>
-        applyEdit((contents) => {
-          const file = contents.files.find(({ id }) => id === fileId);
-          return file ? edits.replaceFileContent(contents, fileId, withText(file, content)) : contents;
-        }),
       openFile: (fileId) => applyDebouncedEdit((contents) => edits.openTab(contents, fileId)),
       closeTab: (fileId) => applyDebouncedEdit((contents) => edits.closeTab(contents, fileId)),
       setCursor: (fileId, line, column) =>

@@ -3,7 +3,7 @@ import type { Diagnostic, InlineValue, MessageOf, RunState } from '@twosharp/pro
 /** The text of each file, by path, as it was sent to a build. Lines and columns refer to it. */
 export type Sources = ReadonlyMap<string, string>;
 
-export type RunFault = Pick<MessageOf<'runState'>, 'path' | 'line' | 'stackFrames'> & { message: string };
+type RunFault = Pick<MessageOf<'runState'>, 'path' | 'line' | 'stackFrames'> & { message: string };
 
 export interface RunSession {
   projectId: string | null;

@@ -31,7 +31,7 @@ function openSession(services: Services, projectId: string): () => void {
     saveTimer ??= setTimeout(saveResults, SAVE_INTERVAL_MS);
   }
 
-  async function start(): Promise<void> {
+  async function restoreAndRun(): Promise<void> {
     const program = getWorkspaceStore(services).getState().getProgram();
     if (!program) return;
     const [lastRun, wasGuarded] = await Promise.all([
@@ -55,7 +55,7 @@ function openSession(services: Services, projectId: string): () => void {
     saveResults();
   });
   consoleStore.getState().restore([]);
-  void start();
+  void restoreAndRun();
 
   return () => {
     isOpen = false;

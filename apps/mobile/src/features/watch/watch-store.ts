@@ -36,7 +36,7 @@ export const entriesDocument = defineProjectDocument({
   schema: z.array(watchEntrySchema),
 });
 
-export interface WatchResult {
+interface WatchResult {
   node: WatchNode | null;
   error: string | null;
   /** The nodes whose text differs from the previous result's. */

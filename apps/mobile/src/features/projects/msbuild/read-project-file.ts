@@ -17,7 +17,7 @@ export interface ProjectFileInput {
 }
 
 /** Something in the project file that the app cannot honour. */
-export interface ProjectProblem {
+interface ProjectProblem {
   code: 'TWO101' | 'TWO102';
   line: number;
   message: string;
