@@ -25,6 +25,10 @@ public class Plot : View, IPicture
     public Plot AddLine(IEnumerable<double> values, string name = "") =>
         AddSeries(PlotKind.Line, ToPoints(values), name);
 
+    /// <summary>Adds a line through whole numbers, at x = 0, 1, 2 and so on.</summary>
+    public Plot AddLine(IEnumerable<int> values, string name = "") =>
+        AddLine(values.Select(double.CreateChecked), name);
+
     /// <summary>Adds a line through <paramref name="points"/>, named <paramref name="name"/> in the legend.</summary>
     public Plot AddLine(IEnumerable<Point> points, string name = "") =>
         AddSeries(PlotKind.Line, points, name);
@@ -49,6 +53,10 @@ public class Plot : View, IPicture
         categories = [.. labels];
         return AddSeries(PlotKind.Bars, ToPoints(values), name);
     }
+
+    /// <summary>Adds one bar for each whole number, with its label underneath.</summary>
+    public Plot AddBars(IEnumerable<string> labels, IEnumerable<int> values, string name = "") =>
+        AddBars(labels, values.Select(double.CreateChecked), name);
 
     /// <summary>Removes all lines, bars and dots.</summary>
     public Plot Clear()

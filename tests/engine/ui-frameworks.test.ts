@@ -142,6 +142,11 @@ describe('Twosharp.UI', () => {
     expect(screen.find('label').properties.textColor).toBe('#000000FF#FFFFFFFF');
   });
 
+  test("takes a slider's limits from an initializer, and keeps its value between them", async () => {
+    const screen = await openScript('App.Show(new Slider { Minimum = 10, Maximum = 30 });');
+    expect(screen.find('slider').properties).toMatchObject({ minimum: 10, maximum: 30, value: 10 });
+  });
+
   test('mixes both variants of adaptive colours', async () => {
     const screen = await openScript(
       'App.Show(new Label { TextColor = Color.Lerp(Color.Adaptive("#000", "#888"), "#222", 0.5) });',

@@ -5,25 +5,30 @@ namespace Twosharp.UI;
 /// <summary>A control with which the user chooses a number between two limits.</summary>
 public abstract class RangeControl : View
 {
+    private (double Minimum, double Maximum) limits;
+
     private protected RangeControl(double minimum, double maximum, double value)
     {
-        if (!(minimum < maximum))
-            throw new ArgumentException(
-                $"The minimum ({minimum}) must be less than the maximum ({maximum})."
-            );
-        Minimum = minimum;
-        Maximum = maximum;
+        SetLimits(minimum, maximum);
         Value = value;
     }
 
     /// <summary>Occurs when <see cref="Value"/> changes, with the new value.</summary>
     public event EventHandler<double>? ValueChanged;
 
-    /// <summary>The lowest value.</summary>
-    public double Minimum { get; }
+    /// <summary>The lowest value. Raising it past <see cref="Maximum"/> raises that too.</summary>
+    public double Minimum
+    {
+        get => limits.Minimum;
+        set => SetLimits(value, Maximum > value ? Maximum : value + 1);
+    }
 
-    /// <summary>The highest value.</summary>
-    public double Maximum { get; }
+    /// <summary>The highest value. Lowering it past <see cref="Minimum"/> lowers that too.</summary>
+    public double Maximum
+    {
+        get => limits.Maximum;
+        set => SetLimits(Minimum < value ? Minimum : value - 1, value);
+    }
 
     /// <summary>The distance between two values that the user can choose. A slider moves smoothly at 0.</summary>
     public double Increment
@@ -57,6 +62,16 @@ public abstract class RangeControl : View
     {
         if (name == "number")
             Value = EventValue.ParseNumber(value);
+    }
+
+    private void SetLimits(double minimum, double maximum)
+    {
+        if (!(minimum < maximum))
+            throw new ArgumentException(
+                $"The minimum ({minimum}) must be less than the maximum ({maximum})."
+            );
+        Set(ref limits, (minimum, maximum));
+        Value = Math.Clamp(Value, minimum, maximum);
     }
 }
 
