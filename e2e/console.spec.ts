@@ -31,6 +31,30 @@ test('a guessing game is playable, and its input is reused after an edit until i
   await expect(output).toHaveText('Guess: ');
 });
 
+test('End input finishes a loop that reads every line', async ({ page }) => {
+  await openSeededProject(page, {
+    files: { 'Main.csx': 'Console.Write(Console.In.ReadToEnd().ToUpper());' },
+  });
+  await page.getByRole('textbox', { name: 'Console input' }).fill('abc');
+  await page.getByRole('button', { name: 'Send input' }).click();
+  await page.getByRole('button', { name: 'End input', exact: true }).click();
+  await expect(page.getByTestId('console-output')).toHaveText('abc\nEnd of input\nABC');
+});
+
+test('a console game redraws in place, and follows the arrow keys', async ({ page }) => {
+  const game = String.raw`Console.Write("top\n\nbottom");
+var column = 0;
+while (true) {
+  if (Console.KeyAvailable && Console.ReadKey(true).Key == ConsoleKey.RightArrow) column++;
+  Console.SetCursorPosition(column, 1);
+  Console.Write(".@");
+  Thread.Sleep(50);
+}`;
+  await openSeededProject(page, { files: { 'Main.csx': game } });
+  await page.getByRole('button', { name: 'Right arrow key' }).click();
+  await expect(page.getByTestId('console-output')).toHaveText('top\n..@\nbottom');
+});
+
 test('a paused program can run without the time limit, and be stopped', async ({ page }) => {
   await openSeededProject(page, { files: { 'Main.csx': 'while (true) { }' } });
   await page.getByRole('button', { name: 'Run without time limit' }).click();

@@ -59,6 +59,10 @@ public sealed partial class Run
             case InterruptionKind.Crashed when unhandledException is not null:
                 Crash(unhandledException);
                 break;
+            case InterruptionKind.Paused
+                when Loop.SuspendedThreads.Exists(thread => thread.IsMain && thread.Wait.Timeout is not null):
+                End("paused", Scheduling.EventLoop.StarvedMessage, Program.GetUserFrames(interruption));
+                break;
             case InterruptionKind.Crashed or InterruptionKind.Paused:
                 var state = interruption.Kind == InterruptionKind.Paused ? "paused" : "crashed";
                 End(state, interruption.Message, Program.GetUserFrames(interruption));

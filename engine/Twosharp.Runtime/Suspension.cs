@@ -43,17 +43,19 @@ public static class Suspension
 
     public static object? RestoreValue() => thread!.Values.Pop();
 
-    public static void AwaitResumption(ref AsyncTaskMethodBuilder builder, object stateMachine)
+    /// <typeparam name="TMachine">The state machine's own type. For another, the builder would start a second task.</typeparam>
+    public static void AwaitResumption<TMachine>(ref AsyncTaskMethodBuilder builder, TMachine machine)
+        where TMachine : IAsyncStateMachine
     {
-        var (awaiter, machine) = (TakeThread(isMain: true), (IAsyncStateMachine)stateMachine);
+        var awaiter = TakeThread(isMain: true);
         builder.AwaitOnCompleted(ref awaiter, ref machine);
     }
 
-    public static void AwaitResumption(ref AsyncTaskMethodBuilder<int> builder, object stateMachine) =>
-        AwaitResumption<int>(ref builder, stateMachine);
+    public static void AwaitResumption<TMachine>(ref AsyncTaskMethodBuilder<int> builder, TMachine machine)
+        where TMachine : IAsyncStateMachine => AwaitResumption<TMachine, int>(ref builder, machine);
 
-    public static void AwaitResumption(ref AsyncTaskMethodBuilder<object> builder, object stateMachine) =>
-        AwaitResumption<object>(ref builder, stateMachine);
+    public static void AwaitResumption<TMachine>(ref AsyncTaskMethodBuilder<object> builder, TMachine machine)
+        where TMachine : IAsyncStateMachine => AwaitResumption<TMachine, object>(ref builder, machine);
 
     /// <summary>Runs the first method of a thread.</summary>
     /// <param name="method">Null for code that must not be suspended.</param>
@@ -103,9 +105,13 @@ public static class Suspension
         return isPermitted;
     }
 
-    private static void AwaitResumption<T>(ref AsyncTaskMethodBuilder<T> builder, object stateMachine)
+    private static void AwaitResumption<TMachine, TResult>(
+        ref AsyncTaskMethodBuilder<TResult> builder,
+        TMachine machine
+    )
+        where TMachine : IAsyncStateMachine
     {
-        var (awaiter, machine) = (TakeThread(isMain: true), (IAsyncStateMachine)stateMachine);
+        var awaiter = TakeThread(isMain: true);
         builder.AwaitOnCompleted(ref awaiter, ref machine);
     }
 

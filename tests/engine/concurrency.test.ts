@@ -52,6 +52,7 @@ describe('C#', () => {
       var returning = Task.Run(Work, source.Token);
       var throwing = Task.Factory.StartNew(() => { Work(); source.Token.ThrowIfCancellationRequested(); }, source.Token);
       ThreadPool.QueueUserWorkItem(_ => { while (!source.IsCancellationRequested) Task.Delay(1).Wait(); });
+      Task.Run(() => { while (!source.IsCancellationRequested) Thread.SpinWait(50000); });
       Thread.Sleep(20);
       Console.Write(returning.Status);
       source.Cancel();
@@ -108,6 +109,23 @@ describe('C#', () => {
       Console.Write(isReady);`,
       'True',
     ],
+    [
+      'a consumer that waits on a monitor for a sleeping Main',
+      `var queue = new Queue<int>();
+      var consumer = new Thread(() => { for (var i = 0; i < 2; i++) lock (queue) { while (queue.Count == 0) Monitor.Wait(queue); Console.Write(queue.Dequeue()); } });
+      consumer.Start();
+      for (var i = 0; i < 2; i++) { Thread.Sleep(5); lock (queue) { Console.Write("+"); queue.Enqueue(i); Monitor.Pulse(queue); } }
+      consumer.Join();`,
+      '+0+1',
+    ],
+    [
+      'a bounded queue',
+      `var queue = new System.Collections.Concurrent.BlockingCollection<int>(1);
+      Task.Run(() => { for (var i = 0; i < 3; i++) queue.Add(i); });
+      for (var i = 0; i < 3; i++) Console.Write(queue.Take());`,
+      '012',
+    ],
+    ['a sleep after an await', 'await Task.Delay(1); Thread.Sleep(1); Console.Write("done");', 'done'],
     [
       'a producer and a consumer',
       `var queue = new System.Collections.Concurrent.BlockingCollection<int>();

@@ -163,16 +163,22 @@ internal sealed class SuspensionInserter(MethodCode code, RuntimeReferences runt
     private Instruction[] CreateAwait()
     {
         var builder = code.Method.DeclaringType.Fields.First(field => field.Name == "<>t__builder");
+        var method = new MethodReference(
+            nameof(Suspension.AwaitResumption),
+            Types.Void,
+            runtime.GetType(typeof(Suspension))
+        );
+        method.GenericParameters.Add(new GenericParameter(method));
+        method.Parameters.Add(new ParameterDefinition(new ByReferenceType(builder.FieldType)));
+        method.Parameters.Add(new ParameterDefinition(method.GenericParameters[0]));
         return
         [
             Instruction.Create(OpCodes.Ldarg_0),
             Instruction.Create(OpCodes.Ldflda, builder),
             Instruction.Create(OpCodes.Ldarg_0),
-            CreateCall(
-                nameof(Suspension.AwaitResumption),
-                Types.Void,
-                new ByReferenceType(builder.FieldType),
-                Types.Object
+            Instruction.Create(
+                OpCodes.Call,
+                new GenericInstanceMethod(method) { GenericArguments = { code.Method.DeclaringType } }
             ),
         ];
     }

@@ -59,16 +59,17 @@ public sealed class SuspensionPoints
                 : IsRepeatableWait((MethodReference)call.Operand)
         );
 
-    /// <summary>These shims wait once, and have no effect before that wait or after it fails.</summary>
+    /// <summary>These shims wait once, and can be called again after a suspension without repeating an effect.</summary>
     private static bool IsRepeatableWait(MethodReference callee) =>
         callee.DeclaringType.Namespace == "Twosharp.Runtime.Shims"
-        && (callee.DeclaringType.Name, callee.Name)
-            is
-                (not nameof(MonitorShim), "Sleep" or "Join" or "Wait" or "WaitAll" or "WaitAny" or "WaitOne")
-                or
-                ("TaskShim`1", nameof(TaskShim<>.GetResult))
-                or
-                (nameof(ConsoleShim), nameof(ConsoleShim.GetKeyAvailable));
+        && callee.DeclaringType.Name switch
+        {
+            nameof(ThreadShim) => callee.Name is "Sleep" or "Join" or "Yield" or "SpinWait",
+            nameof(ConsoleShim) => callee.Name == nameof(ConsoleShim.GetKeyAvailable),
+            "TaskShim`1" => true,
+            "BlockingCollectionShim`1" => callee.Name is "Add" or "Take",
+            _ => callee.Name is "Wait" or "WaitAll" or "WaitAny" or "WaitOne",
+        };
 
     private static bool HasSavableFrame(MethodCode code) =>
         code.Method is { IsConstructor: false, HasGenericParameters: false } method

@@ -16,8 +16,8 @@ internal sealed class EventLoop(Run run, Journal journal)
         "This call would wait forever: nothing else in the program can run. Twosharp runs threads one at a time, so two threads cannot wait for each other. Use async and await instead.";
     private const string DeviceWaitMessage =
         "A device call cannot finish while the program is blocked. Await it instead of waiting for its result.";
-    private const string StarvedMessage =
-        "Program paused: Twosharp runs threads one at a time, and this one keeps another from continuing. Use async and await instead.";
+    public const string StarvedMessage =
+        "Program paused: Twosharp runs threads one at a time, and this one keeps another from continuing. Let its loop await Task.Delay.";
 
     private static readonly ExecutionContext DefaultContext = ExecutionContext.Capture()!;
 
@@ -85,6 +85,7 @@ internal sealed class EventLoop(Run run, Journal journal)
         catch (Exception exception)
         {
             failure = exception;
+            Suspension.RevokePermit();
         }
         CurrentThread = thread.Below;
         ExecutionContext.Restore(context);

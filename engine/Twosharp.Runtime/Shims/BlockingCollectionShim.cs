@@ -9,18 +9,17 @@ public static class BlockingCollectionShim<T>
 
     public static void Add(BlockingCollection<T> collection, T item, CancellationToken token)
     {
-        Blocking.WaitUntil(
-            () => collection.Count != collection.BoundedCapacity || collection.IsAddingCompleted,
-            Timeout.Infinite,
-            token
-        );
-        collection.Add(item, token);
+        bool CanAdd() => collection.Count != collection.BoundedCapacity || collection.IsAddingCompleted;
+        if (Blocking.WaitUntil(CanAdd, Timeout.Infinite, token))
+            collection.Add(item, token);
     }
 
     public static T Take(BlockingCollection<T> collection) => Take(collection, default);
 
     public static T Take(BlockingCollection<T> collection, CancellationToken token) =>
-        TryTake(collection, out var item, Timeout.Infinite, token) ? item : collection.Take(token);
+        TryTake(collection, out var item, Timeout.Infinite, token) || Suspension.IsSuspending()
+            ? item!
+            : collection.Take(token);
 
     public static bool TryTake(
         BlockingCollection<T> collection,

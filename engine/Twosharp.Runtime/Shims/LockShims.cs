@@ -38,17 +38,19 @@ public static class MonitorShim
 
     public static bool Wait(object target, int timeoutMs)
     {
-        var waiters = GetWaiters(target);
-        var thread = CurrentThread;
-        waiters.Add(thread);
-        thread.RemoveLock(target);
-        var isPulsed = Blocking.WaitUntil(() => !waiters.Contains(thread), timeoutMs);
-        waiters.Remove(thread);
-        thread.AddLock(target);
-        return isPulsed;
+        var waiter = Suspension.IsResuming() ? (Waiter)Suspension.RestoreValue()! : BeginWait(target);
+        Blocking.WaitUntil(() => !waiter.Queue.Contains(waiter) && !Monitor.IsEntered(target), timeoutMs);
+        if (Suspension.IsSuspending())
+        {
+            Suspension.SaveValue(waiter);
+            return false;
+        }
+        for (var count = 0; count < waiter.EntryCount; count++)
+            Enter(target);
+        return !waiter.Queue.Remove(waiter);
     }
 
-    /// <summary>Wakes the newest waiter, because only the top of the stack can continue.</summary>
+    /// <summary>Wakes the newest waiter, because of blocked ones only the top of the stack can continue.</summary>
     public static void Pulse(object target)
     {
         if (GetWaiters(target) is [_, ..] waiters)
@@ -66,7 +68,17 @@ public static class MonitorShim
         thread.AddLock(target);
     }
 
-    private static List<LogicalThread> GetWaiters(object target)
+    private static Waiter BeginWait(object target)
+    {
+        var waiter = new Waiter(GetWaiters(target));
+        waiter.Queue.Add(waiter);
+        for (; Monitor.IsEntered(target); waiter.EntryCount++)
+            Monitor.Exit(target);
+        CurrentThread.RemoveLock(target);
+        return waiter;
+    }
+
+    private static List<Waiter> GetWaiters(object target)
     {
         if (!Monitor.IsEntered(target))
             throw new SynchronizationLockException();
@@ -75,8 +87,14 @@ public static class MonitorShim
         return waiters[target];
     }
 
-    private sealed class Waiters()
-        : Dictionary<object, List<LogicalThread>>(ReferenceEqualityComparer.Instance);
+    /// <param name="queue">Holds the waiter until it is pulsed.</param>
+    private sealed class Waiter(List<Waiter> queue)
+    {
+        public List<Waiter> Queue => queue;
+        public int EntryCount { get; set; }
+    }
+
+    private sealed class Waiters() : Dictionary<object, List<Waiter>>(ReferenceEqualityComparer.Instance);
 }
 
 public static class ReaderWriterLockSlimShim

@@ -53,6 +53,9 @@ public static class ThreadShim
         Run.Current.Loop.Sleep(durationMs);
     }
 
+    /// <summary>A desktop makes about 25,000 iterations in a millisecond, while its other threads run.</summary>
+    public static void SpinWait(int iterationCount) => Sleep(Math.Max(0, iterationCount) / 25_000);
+
     public static bool Yield()
     {
         Sleep(0);
