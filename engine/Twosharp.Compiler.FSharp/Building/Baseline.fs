@@ -131,8 +131,11 @@ type Baseline
                                 BuildStrategies.LiteralPatch
                         Diagnostics = List.map (moveDiagnostic file.Path edit) diagnostics
                         Program =
-                            output.Combine
-                                _.MovePositions(file.Path, fun position -> edit.MovePosition position)
+                            if edit.MovesCode then
+                                output.Combine
+                                    _.MovePositions(file.Path, fun position -> edit.MovePosition position)
+                            else
+                                output.Combine id
                     }
             else
                 None

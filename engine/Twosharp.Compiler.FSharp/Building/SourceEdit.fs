@@ -57,6 +57,10 @@ type SourceEdit =
             | None -> position
 
 module SourceEdit =
+    /// Lexing more lines than this costs about as much as compiling the units that changed.
+    [<Literal>]
+    let private MaximumLineCount = 30
+
     let private getCodeTokens lineNumber (line: SourceTokens.TokenizedLine) =
         let addToken (tokens: CodeToken list) (token: FSharpTokenInfo) =
             let text = line.Text[token.LeftColumn .. token.RightColumn]
@@ -85,7 +89,8 @@ module SourceEdit =
     /// Returns the tokens of each line that has code, or None if a string or a directive spans lines.
     let private tryGetCodeLines (file: ParsedFile) state firstLine (texts: string[]) =
         // The empty line tells whether the last one ends in code.
-        let lines, _ = SourceTokens.tokenizeLines file.Defines state [ yield! texts; "" ]
+        let lines, endState =
+            SourceTokens.tokenizeLines file.Defines state [ yield! texts; "" ]
 
         if
             lines
@@ -99,7 +104,8 @@ module SourceEdit =
                 |> List.mapi (fun index -> getCodeTokens (firstLine + index))
                 |> List.filter (List.isEmpty >> not)
 
-            Some(codeLines, (List.last lines).Start)
+            // The other bits of the state hold the position of an open comment.
+            Some(codeLines, endState.OtherBits)
 
     /// Whether the lines have the same indentation and tokens, apart from literals. Space between two tokens
     /// can change the meaning (`f -1`, `f - 1`), but its width cannot.
@@ -154,34 +160,64 @@ module SourceEdit =
             && nextLine.Length - code.Length + operatorLength <
                 min oldToken.Start.Column newToken.Start.Column
 
-    let private splitLines (text: string) = text.Replace("\r\n", "\n").Split '\n'
+    /// Halves the range, because comparing a span is far faster than an interpreted loop over its characters.
+    let rec private getCommonSuffixLength (left: string) (right: string) minimum maximum =
+        let middle = (minimum + maximum + 1) / 2
 
-    /// Returns None unless `newText` certainly has the structure of `file`, which must have no syntax error.
-    let tryCreate (file: ParsedFile) (newText: string) =
-        let oldLines, newLines = splitLines file.Text, splitLines newText
-        let commonCount = min oldLines.Length newLines.Length
+        if minimum = maximum then
+            minimum
+        elif
+            left
+                .AsSpan(left.Length - middle, middle - minimum)
+                .SequenceEqual(right.AsSpan(right.Length - middle, middle - minimum))
+        then
+            getCommonSuffixLength left right middle maximum
+        else
+            getCommonSuffixLength left right minimum (middle - 1)
 
-        let countWhile limit isSame =
-            let mutable count = 0
+    /// Returns the number of the first line that differs, and the old and the new lines up to the last that does.
+    let private getEditedLines (file: ParsedFile) (newText: string) =
+        let oldText = file.Text
 
-            while count < limit && isSame count do
-                count <- count + 1
+        let searchResult =
+            Array.BinarySearch(file.LineOffsets, oldText.AsSpan().CommonPrefixLength(newText.AsSpan()))
 
-            count
+        let firstLine =
+            if searchResult >= 0 then
+                searchResult + 1
+            else
+                ~~~searchResult
 
-        let prefixCount =
-            countWhile commonCount (fun index -> oldLines[index] = newLines[index])
+        let start = file.LineOffsets[firstLine - 1]
 
-        let suffixCount =
-            countWhile (commonCount - prefixCount) (fun index ->
-                oldLines[oldLines.Length - 1 - index] = newLines[newLines.Length - 1 - index])
+        let suffixLength =
+            getCommonSuffixLength oldText newText 0 (min oldText.Length newText.Length - start)
 
-        let state = SourceTokens.getStateAtLine file (prefixCount + 1)
+        let startsLine (text: string) =
+            suffixLength = text.Length || text[text.Length - suffixLength - 1] = '\n'
 
-        let tryGetEditedLines (lines: string[]) =
-            tryGetCodeLines file state (prefixCount + 1) lines[prefixCount .. lines.Length - suffixCount - 1]
+        let getLines (text: string) =
+            let lineEnd =
+                if startsLine oldText && startsLine newText then
+                    text.Length - suffixLength - 1
+                else
+                    match text.IndexOf('\n', text.Length - suffixLength) with
+                    | -1 -> text.Length
+                    | index -> index
 
-        match tryGetEditedLines oldLines, tryGetEditedLines newLines with
+            if lineEnd < start then
+                [||]
+            else
+                text.Substring(start, lineEnd - start).Split '\n' |> Array.map _.TrimEnd('\r')
+
+        firstLine, getLines oldText, getLines newText
+
+    let private tryMatchLines (file: ParsedFile) firstLine (oldLines: string[]) (newLines: string[]) =
+        let state = SourceTokens.getStateAtLine file firstLine
+
+        match
+            tryGetCodeLines file state firstLine oldLines, tryGetCodeLines file state firstLine newLines
+        with
         | Some(oldCode, oldEnd), Some(newCode, newEnd) when
             oldEnd = newEnd
             && oldCode.Length = newCode.Length
@@ -194,8 +230,15 @@ module SourceEdit =
             Some
                 {
                     TokenPairs = List.zip (List.concat oldCode) (List.concat newCode)
-                    FirstLine = prefixCount + 1
-                    FollowingLine = oldLines.Length - suffixCount + 1
+                    FirstLine = firstLine
+                    FollowingLine = firstLine + oldLines.Length
                     LineShift = newLines.Length - oldLines.Length
                 }
+        | _ -> None
+
+    /// Returns None unless `newText` certainly has the structure of `file`, which must have no syntax error.
+    let tryCreate (file: ParsedFile) (newText: string) =
+        match getEditedLines file newText with
+        | firstLine, oldLines, newLines when max oldLines.Length newLines.Length <= MaximumLineCount ->
+            tryMatchLines file firstLine oldLines newLines
         | _ -> None
