@@ -29,6 +29,19 @@ type Counter(start: int) =
             count <- count + 1
             count
 
+[<AbstractClass>]
+type Holder<'Item>(item: 'Item) =
+    abstract Label: string
+    member _.Item = item
+
+type TextHolder() =
+    inherit Holder<string>("text")
+    static let prefix = "a"
+    override this.Label = prefix + this.Item[1..]
+
+[<Struct>]
+type Size = { Width: int }
+
 exception NegativeValue of int
 
 let (|Even|Odd|) number = if number % 2 = 0 then Even else Odd
@@ -48,6 +61,7 @@ let rec sum total numbers =
 let squares = [ 1..10 ] |> List.map square |> List.filter (fun value -> value > 3)
 let names = [| "a"; "b" |] |> Array.mapi (fun index name -> name.ToUpper() + string index)
 let pairs = seq { for index in 0..3 -> index, {| Root = sqrt (float index) |} } |> Map.ofSeq
+let cells = [ for row, column in [ 1, 2 ] do if row <> column then yield min row column ]
 let table = Dictionary<string, int>()
 
 for name in names do

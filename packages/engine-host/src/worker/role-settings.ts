@@ -32,7 +32,8 @@ export const ROLE_SETTINGS: Record<WorkerRole, RoleSettings> = {
     serviceTypeName: 'Twosharp.Compiler.FSharp.FSharpWorkerService, Twosharp.Compiler.FSharp',
     environmentVariables: {
       ...COMPILER_ENVIRONMENT,
-      ...SAFE_INTERPRETER,
+      // Without tiers, as for C#.
+      MONO_INTERPRETER_OPTIONS: `${SAFE_INTERPRETER.MONO_INTERPRETER_OPTIONS},-tiering`,
       FCS_ParallelReferenceResolution: 'false',
       // Admits --langversion:4.7.
       SKIP_VERSION_SUPPORTED_CHECK: '1',
