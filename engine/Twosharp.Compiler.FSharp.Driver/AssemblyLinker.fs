@@ -19,26 +19,6 @@ type internal AssemblyContents =
 
 /// Adapts generated IL to the assembly and the lines that it ends up in.
 module internal AssemblyLinker =
-    let rec private mapInstructions (change: ILInstr -> ILInstr) (typeDefinition: ILTypeDef) =
-        let mapMethod (method: ILMethodDef) =
-            match method.Body with
-            | MethodBody.IL body ->
-                let code =
-                    { body.Value.Code with
-                        Instrs = Array.map change body.Value.Code.Instrs
-                    }
-
-                method.With(body = notlazy (MethodBody.IL(notlazy { body.Value with Code = code })))
-            | _ -> method
-
-        typeDefinition.With(
-            methods = mkILMethodsFromArray (Array.map mapMethod (typeDefinition.Methods.AsArray())),
-            nestedTypes =
-                mkILTypeDefsFromArray (
-                    Array.map (mapInstructions change) (typeDefinition.NestedTypes.AsArray())
-                )
-        )
-
     /// Returns the types of `unit`, with its sequence points on its current lines. Those of inlined code stay.
     let getMovedTypes (unit: ProgramUnit) =
         let movePoint instruction =
@@ -64,7 +44,7 @@ module internal AssemblyLinker =
         if unit.LineShift = 0 then
             types
         else
-            List.map (mapInstructions movePoint) types
+            List.map (UnitTypes.mapInstructions movePoint) types
 
     /// The units were generated as parts of one assembly, so each refers to all the program's code as local.
     let linkToDependencies
@@ -151,7 +131,9 @@ module internal AssemblyLinker =
         else
             { definition with
                 TypeDefs =
-                    mkILTypeDefs (List.map (mapInstructions linkModuleMember) (definition.TypeDefs.AsList()))
+                    mkILTypeDefs (
+                        List.map (UnitTypes.mapInstructions linkModuleMember) (definition.TypeDefs.AsList())
+                    )
             }
             |> Morphs.morphILTypeRefsInILModuleMemoized (fun _ -> false) linkType
             |> GeneratedTypes.grantAccess environment.Globals.ilg (List.map _.Name dependencies)

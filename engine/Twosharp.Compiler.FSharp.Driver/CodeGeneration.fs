@@ -34,16 +34,13 @@ type internal GeneratedUnit =
 
     member unit.Types = unit.Code |> Option.fold (fun _ code -> code.ilTypeDefs) []
 
-/// Holds the generator's table of the fields of a unit's values. Their names have a counter, so versions of a
-/// unit name them alike only if they share the table.
+/// Holds the generator's table of the fields of a unit's values. In a `LibraryFile` their names have a counter, so
+/// versions of the file name them alike only if they share the table.
 type internal StaticFieldTable() =
     member val Table: obj = null with get, set
 
 /// Optimizes one checked unit and generates its IL.
 module internal CodeGeneration =
-    [<Literal>]
-    let private InitializerName = "initialize@"
-
     let private anyInstanceMember =
         BindingFlags.Instance ||| BindingFlags.Public ||| BindingFlags.NonPublic
 
@@ -94,59 +91,6 @@ module internal CodeGeneration =
             parallelIlxGenEnabled = false
             alwaysInline = environment.Config.alwaysInline
         }
-
-    /// Removes the static constructors that only trigger the one of the startup class, by using its field `init@`.
-    /// The runner can reuse a loaded assembly only if it has none.
-    let rec private removeTriggers (typeDefinition: ILTypeDef) =
-        let isPartOfTrigger instruction =
-            match instruction with
-            | I_ldsfld(_, field)
-            | I_stsfld(_, field) -> field.Name = "init@"
-            | AI_ldc _
-            | AI_pop
-            | I_ret
-            | I_seqpoint _ -> true
-            | _ -> false
-
-        let isTrigger (method: ILMethodDef) =
-            method.IsClassInitializer
-            && Array.forall isPartOfTrigger method.MethodBody.Code.Instrs
-
-        typeDefinition.With(
-            methods =
-                mkILMethodsFromArray (typeDefinition.Methods.AsArray() |> Array.filter (isTrigger >> not)),
-            nestedTypes =
-                mkILTypeDefsFromArray (Array.map removeTriggers (typeDefinition.NestedTypes.AsArray()))
-        )
-
-    /// Turns the static constructor of the unit's startup class into a method for the entry point to call.
-    let private exposeInitializer (types: ILTypeDef list) =
-        let hasInitializer (typeDefinition: ILTypeDef) =
-            typeDefinition.Name.StartsWith("<StartupCode$", StringComparison.Ordinal)
-            && not (typeDefinition.Methods.FindByName ".cctor").IsEmpty
-
-        let expose (method: ILMethodDef) =
-            if method.IsClassInitializer then
-                mkILNonGenericStaticMethod (
-                    InitializerName,
-                    ILMemberAccess.Assembly,
-                    [],
-                    mkILReturn ILType.Void,
-                    method.Body
-                )
-            else
-                method
-
-        match List.partition hasInitializer types with
-        | [ startupClass ], otherTypes ->
-            let startupType =
-                mkILNonGenericBoxedTy (mkILTyRef (ILScopeRef.Local, startupClass.Name))
-
-            let methods = startupClass.Methods.AsList() |> List.map expose |> mkILMethods
-
-            otherTypes @ [ startupClass.With(methods = methods) ],
-            Some(mkILNonGenericStaticMethSpecInTy (startupType, InitializerName, [], ILType.Void))
-        | _ -> types, None
 
     let private optimize (environment: BuildEnvironment) (state: BackEndState) kind implementation =
         let importMap = environment.Imports.GetImportMap()
@@ -231,7 +175,7 @@ module internal CodeGeneration =
                 if kind = LibraryFile then
                     namedTypes, None
                 else
-                    exposeInitializer (List.map removeTriggers namedTypes)
+                    UnitTypes.renameDataFields unitName namedTypes |> UnitTypes.exposeInitializer
 
             let (CheckedImplFile(anonRecdTypeInfo = usedAnonymousTypes)) = implementation
 

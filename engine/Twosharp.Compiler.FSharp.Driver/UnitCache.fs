@@ -2,6 +2,7 @@ namespace Twosharp.Compiler.FSharp.Driver
 
 /// Checks programs, and keeps the units of at most three checks for reuse.
 type internal UnitCache(environment: BuildEnvironment) =
+    let compilerCaches = CompilerCaches environment.Globals
     let mutable lastBuild: ProgramUnit[] = [||]
     let mutable lastCheck: ProgramUnit[] = [||]
 
@@ -33,6 +34,8 @@ type internal UnitCache(environment: BuildEnvironment) =
         let keptFlags = Array.mapi isKept units
 
         if Array.contains false keptFlags then
+            compilerCaches.Trim()
+
             if options.Extent.IsToCursor then
                 lastCursorCheck <- units
             else

@@ -91,7 +91,8 @@ type internal UnitCheck
         let staticFields =
             match Array.tryItem units.Count lastBuild with
             | Some built when
-                built.Node.Source.Kind = source.Kind
+                source.Kind = LibraryFile
+                && built.Node.Source.Kind = LibraryFile
                 && UnitSignature.haveSameHeaders built.Node.Headers headers
                 ->
                 built.Node.StaticFields
@@ -154,8 +155,9 @@ type internal UnitCheck
                |> List.exists (fun later -> Mentions.containsName names 0 later.Text)
 
         if
-            // Only nodes with the same headers share a table.
-            obj.ReferenceEquals(original.StaticFields, node.StaticFields)
+            UnitSignature.haveSameHeaders original.Headers node.Headers
+            && original.Source.Kind = node.Source.Kind
+            && (node.Source.Kind <> LibraryFile || original.StaticFields = node.StaticFields)
             && original.Source.Path = node.Source.Path
             && original.Source.IsGroup = node.Source.IsGroup
             && not (original.Unit.IsInDirectiveScope || node.Unit.IsInDirectiveScope)

@@ -153,6 +153,9 @@ module internal UnitSignature =
                         string arity
                     for parameter in value.Typars do
                         string parameter.IsFromError
+                    // Such a member can expose the private fields of its class, whose names may have a counter.
+                    if value.ShouldInline && value.IsMember && not value.Accessibility.IsPublic then
+                        string value.Stamp
                     yield! value.XmlDoc.UnprocessedLines
                 ]
 

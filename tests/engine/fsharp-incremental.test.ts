@@ -49,6 +49,7 @@ describe('an edit without new code', () => {
     ],
     ['a blank line in a string', 'printf "a\nb"', 'printf "a\n\nb"'],
     ['a comment that opens', 'printf "a"\n// \nprintf "b"\n// *)', 'printf "a"\n(* \nprintf "b"\n// *)'],
+    ['a nested comment that opens', '(* a\n*)\nprintf "b"\n// *)', '(* (* a\n*)\nprintf "b"\n// *)'],
     ['a line before __LINE__', 'printf "%s" __LINE__', '\nprintf "%s" __LINE__'],
     [
       'the alignment of the next line',
@@ -246,6 +247,15 @@ describe('an edit before other declarations', () => {
     ],
   ])('gives the result of a full build, with %s', async (_, before, after, ending) => {
     await runEdit(createScript(before, ending), createScript(after, ending));
+  });
+
+  test('keeps apart the data of two arrays that were compiled on the same line', async () => {
+    const ending = `// ${'-'.repeat(250)}\nlet b = [| 5; 6; 7; 8; 9; 0 |]\nprintf "%A" (a, b)`;
+    const result = await runEdit(
+      `let a = [| abs 1 |] ${ending}`,
+      `let a =\n    [| 1; 2; 3; 4; 5; 6 |] ${ending}`,
+    );
+    expect(result.output).toContain('4; 5; 6');
   });
 
   test('suggests and completes a name that was added before reused code', async () => {
