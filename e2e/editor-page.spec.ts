@@ -178,6 +178,37 @@ test('a wrapped line starts on its first row, however long its first word', asyn
     .toBeLessThan(10);
 });
 
+test('a long chain of members wraps between its names', async ({ page }) => {
+  const app = await openEditorPage(page, { isWrapping: true });
+  await app.openFile('a', `x = customer${'.Grandparent'.repeat(8)};`);
+  const names = getCodeEditor(page, page).lines.getByText('Grandparent', { exact: true });
+  await expect
+    .poll(() => names.evaluateAll((elements) => elements.map((element) => element.getClientRects().length)))
+    .toEqual(Array(8).fill(1));
+});
+
+test('above a keyboard, the signature card gives way to the completion list', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 300 });
+  const { app, editor } = await openFile(page, '');
+  await editor.type('(');
+  await expect.poll(() => app.getEvents('query')).toHaveLength(1);
+  const [{ queryId }] = await app.getEvents('query');
+  const signatures = [{ signature: 'int Max(int a)', summary: '', parameters: [] }];
+  await app.send({
+    type: 'queryResult',
+    queryId,
+    result: { signatures, activeSignature: 0, activeParameter: 0 },
+  });
+  await expect(page.getByRole('tooltip')).toBeVisible();
+
+  await editor.type('c');
+  await expect.poll(() => app.getEvents('query')).toHaveLength(2);
+  await answerCompletions(app, ['count']);
+  await expect(page.getByRole('tooltip')).toBeHidden();
+  await editor.pressKeys('Escape');
+  await expect(page.getByRole('tooltip')).toBeVisible();
+});
+
 test('markup in a value or a message stays text', async ({ page }) => {
   const { app, editor } = await openFile(page, 'x');
   const message = '<b>List<int></b>';

@@ -3,30 +3,44 @@ import type { Extension, StateEffect } from '@codemirror/state';
 import { Decoration, EditorView } from '@codemirror/view';
 
 import { visibleColumnCountField } from './annotations/visible-columns';
+import { findBreakOffsets } from './break-offsets';
 import { getIndentWidth } from './positions';
 
 const CONTINUATION_INDENT = 2;
 const MAX_HANGING_INDENT = 16;
+/** A longer line is data rather than code, and is left to the browser's wrapping. */
+const MAX_LINE_LENGTH = 1000;
 
-/** Indents the continuation rows of a wrapped line, so that the code's shape stays readable. */
-const hangingIndent = EditorView.decorations.of(({ state, viewport }) => {
+const breakMark = Decoration.mark({ class: 'break-after' });
+
+/** Indents the continuation rows of a wrapped line, and lets a long word wrap between its parts. */
+const lineLayout = EditorView.decorations.of(({ state, viewport }) => {
   const builder = new RangeSetBuilder<Decoration>();
   const columnCount = state.field(visibleColumnCountField, false) ?? Infinity;
   for (let offset = viewport.from; offset <= viewport.to;) {
-    const line = state.doc.lineAt(offset);
-    const indent = getIndentWidth(line.text, state.tabSize);
-    const style = `--hanging-indent: ${Math.min(indent + CONTINUATION_INDENT, MAX_HANGING_INDENT)}ch`;
-    // A first word that overflows would move to the next row, and leave only its indentation on the first.
-    const firstWordLength = /\S+/.exec(line.text)?.[0].length ?? 0;
-    const wordBreak = indent > 0 && indent + firstWordLength > columnCount ? '; word-break: break-all' : '';
-    builder.add(line.from, line.from, Decoration.line({ attributes: { style: style + wordBreak } }));
-    offset = line.to + 1;
+    const { from, to, text } = state.doc.lineAt(offset);
+    const indent = getIndentWidth(text, state.tabSize);
+    const hangingIndent = Math.min(
+      indent + CONTINUATION_INDENT,
+      MAX_HANGING_INDENT,
+      Math.floor(columnCount / 3),
+    );
+    const rowLength = columnCount - Math.max(indent, hangingIndent);
+    const breakOffsets = text.length > MAX_LINE_LENGTH ? [] : findBreakOffsets(text, rowLength);
+    builder.add(
+      from,
+      from,
+      Decoration.line({ attributes: { style: `--hanging-indent: ${hangingIndent}ch` } }),
+    );
+    for (const breakOffset of breakOffsets)
+      builder.add(from + breakOffset - 1, from + breakOffset, breakMark);
+    offset = to + 1;
   }
   return builder.finish();
 });
 
 const wrappingCompartment = new Compartment();
-const wrappedLines = [EditorView.lineWrapping, hangingIndent];
+const wrappedLines = [EditorView.lineWrapping, lineLayout];
 
 export const wrapping: Extension = wrappingCompartment.of([]);
 

@@ -1,7 +1,8 @@
+import { currentCompletions } from '@codemirror/autocomplete';
 import { Prec, StateEffect, StateField } from '@codemirror/state';
 import type { EditorState, Transaction } from '@codemirror/state';
-import { keymap, showTooltip, ViewPlugin } from '@codemirror/view';
-import type { EditorView, Tooltip, ViewUpdate } from '@codemirror/view';
+import { EditorView, keymap, showTooltip, ViewPlugin } from '@codemirror/view';
+import type { Tooltip, ViewUpdate } from '@codemirror/view';
 import type { LanguageResults } from '@twosharp/protocol/editor-page';
 
 import { getFileContext } from '../app-connection';
@@ -122,7 +123,13 @@ const requestSignatureHelp = ViewPlugin.define((view) => {
   };
 });
 
+/** Lets the style sheet hide the card while the completion list needs its space. */
+const completionClass = EditorView.editorAttributes.of(({ state }) =>
+  isShown(state) && currentCompletions(state).length > 0 ? { class: 'has-completions' } : null,
+);
+
 export const signatureHelp = [
+  completionClass,
   signatureTooltipField,
   requestSignatureHelp,
   Prec.high(keymap.of([{ key: 'Escape', run: hideSignatureHelp }])),

@@ -120,7 +120,7 @@ body .cm-editor {
 
 /* Above a keyboard both cards would need the same space, and the completion list is the more urgent. */
 @media (max-height: 480px) {
-  .cm-editor:has(.cm-tooltip-autocomplete) .signature-help {
+  .has-completions .signature-help {
     display: none;
   }
 }

@@ -135,6 +135,11 @@ body .cm-editor {
   }
 }
 
+/* A zero-width space that is not part of the text. */
+.break-after::after {
+  content: '\200b';
+}
+
 ::selection {
   background: var(--selectionBackground);
 }
