@@ -1,12 +1,11 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import { radius, type Tone, toneColors, useTheme } from '@/theme';
 
-import { fadeIn } from './animations';
 import { Button, IconButton } from './button';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { TransitionView } from './transition-view';
 import { useAnnouncement } from './use-announcement';
 
 const toneIcons: Record<Tone, IconName> = {
@@ -41,27 +40,30 @@ export function Banner({
   const { foreground, background } = toneColors[tone];
   useAnnouncement(title);
   return (
-    <Animated.View
+    <TransitionView
+      effect="fade"
       role="alert"
       testID={testID}
-      style={[styles.banner, fadeIn, { backgroundColor: useTheme().colors[background] }, style]}
+      style={[styles.banner, { backgroundColor: useTheme().colors[background] }, style]}
     >
-      <Icon name={icon} color={foreground} />
       <View style={styles.body}>
-        <View style={styles.texts}>
-          <Text variant="labelStrong" color={foreground}>
-            {title}
-          </Text>
-          {!!message && (
-            <Text variant="label" color="secondaryForeground">
-              {message}
+        <View style={styles.message}>
+          <Icon name={icon} color={foreground} />
+          <View style={styles.texts}>
+            <Text variant="labelStrong" color={foreground}>
+              {title}
             </Text>
-          )}
+            {!!message && (
+              <Text variant="label" color="secondaryForeground">
+                {message}
+              </Text>
+            )}
+          </View>
         </View>
         {action && <Button size="small" variant="primary" label={action.label} onPress={action.onPress} />}
       </View>
       {onDismiss && <IconButton label="Dismiss" icon="close" onPress={onDismiss} style={styles.dismiss} />}
-    </Animated.View>
+    </TransitionView>
   );
 }
 
@@ -74,7 +76,15 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: radius.card,
   },
-  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 170, paddingVertical: 7 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 10,
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 200, flexDirection: 'row', gap: 10, paddingVertical: 7 },
+  texts: { flex: 1, justifyContent: 'center' },
   dismiss: { marginHorizontal: -8 },
 });

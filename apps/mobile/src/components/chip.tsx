@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { createStyles, metrics, radius, type Tone, toneColors, useTheme } from '@/theme';
 
+import { playSelectionHaptic } from './haptics';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
@@ -13,11 +14,20 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   isCode?: boolean;
 }
 
-export function Chip({ label, icon, isSelected, isCode, style, ...props }: ChipProps) {
+export function Chip({ label, icon, isSelected, isCode, style, onPress, ...props }: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'primaryButtonForeground' : 'secondaryForeground';
   return (
-    <Touchable aria-label={label} aria-selected={isSelected} style={[styles.target, style]} {...props}>
+    <Touchable
+      aria-label={label}
+      aria-selected={isSelected}
+      style={[styles.target, style]}
+      onPress={(event) => {
+        playSelectionHaptic();
+        onPress?.(event);
+      }}
+      {...props}
+    >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
         {icon && <Icon name={icon} size={15} color={color} />}
         <Text variant={isCode ? 'codeSmall' : 'labelStrong'} color={color} numberOfLines={1}>

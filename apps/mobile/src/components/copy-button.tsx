@@ -3,6 +3,8 @@ import { useEffect, useState } from 'react';
 import { useServices } from '@/services/services';
 
 import { IconButton } from './button';
+import { useNotificationHaptic } from './haptics';
+import { useAnnouncement } from './use-announcement';
 
 const CONFIRMATION_MS = 1500;
 
@@ -17,6 +19,8 @@ export function CopyButton({
 }) {
   const { copyText } = useServices();
   const [isCopied, setIsCopied] = useState(false);
+  useNotificationHaptic(isCopied ? 'success' : null);
+  useAnnouncement(isCopied ? 'Copied' : null);
 
   useEffect(() => {
     if (!isCopied) return;

@@ -13,9 +13,10 @@ interface EmptyStateProps {
   icon?: IconName;
   /** Stacked buttons. */
   children?: ReactNode;
+  footer?: ReactNode;
 }
 
-export function EmptyState({ title, message, icon, children }: EmptyStateProps) {
+export function EmptyState({ title, message, icon, children, footer }: EmptyStateProps) {
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -34,6 +35,7 @@ export function EmptyState({ title, message, icon, children }: EmptyStateProps) 
         {message}
       </Text>
       {children && <View style={styles.actions}>{children}</View>}
+      {footer}
     </ScrollView>
   );
 }

@@ -2,6 +2,7 @@ import { Text as NativeText } from 'react-native';
 
 import { type ColorName, useTheme } from '@/theme';
 
+import { addBreakHints } from './break-hints';
 import { Text, type TextProps } from './text';
 
 const KEYWORDS =
@@ -24,9 +25,10 @@ const TOKEN_PATTERN = new RegExp(
 /** A short piece of C# or F# with approximate colours, for places outside the editor. */
 export function HighlightedCode({ code, ...props }: { code: string } & TextProps) {
   const { colors } = useTheme();
+  const text = props.selectable ? code : addBreakHints(code);
   return (
     <Text variant="code" color="syntaxLocal" {...props}>
-      {[...code.matchAll(TOKEN_PATTERN)].map(([token, ...groups], index) => {
+      {[...text.matchAll(TOKEN_PATTERN)].map(([token, ...groups], index) => {
         const color = TOKEN_RULES[groups.findIndex((group) => group !== undefined)]?.[1];
         return color ? (
           <NativeText key={index} style={{ color: colors[color] }}>

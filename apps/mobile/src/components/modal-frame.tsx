@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles } from '@/theme';
+import { createStyles, metrics } from '@/theme';
 
-import { fadeIn, slideIn } from './animations';
+import { useIsExiting } from './presence';
+import { TransitionView } from './transition-view';
 import { useBackButton } from './use-back-button';
 
 interface ModalFrameProps {
@@ -23,11 +23,16 @@ interface ModalFrameProps {
 export function ModalFrame({ label, alignment, onClose, style, testID, children }: ModalFrameProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
-  useBackButton(onClose);
+  const isExiting = useIsExiting();
+  useBackButton(onClose, !isExiting);
   return (
-    <View style={StyleSheet.absoluteFill} accessibilityViewIsModal onAccessibilityEscape={onClose}>
-      <Animated.View style={[styles.backdrop, fadeIn]}>
+    <View
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, isExiting && styles.exiting]}
+      accessibilityViewIsModal={!isExiting}
+      onAccessibilityEscape={onClose}
+    >
+      <TransitionView effect="fade" style={styles.backdrop}>
         <Pressable
           aria-hidden
           accessible={false}
@@ -35,17 +40,18 @@ export function ModalFrame({ label, alignment, onClose, style, testID, children 
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-      </Animated.View>
+      </TransitionView>
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardFrame}>
         <View style={[styles.frame, styles[alignment], { paddingTop: insets.top + 12 }]}>
-          <Animated.View
+          <TransitionView
+            effect="slide"
             role="dialog"
             aria-label={label}
             testID={testID}
-            style={[styles.card, style, isMotionReduced ? fadeIn : slideIn]}
+            style={[styles.card, style]}
           >
             {children}
-          </Animated.View>
+          </TransitionView>
         </View>
       </KeyboardAvoidingView>
     </View>
@@ -53,6 +59,7 @@ export function ModalFrame({ label, alignment, onClose, style, testID, children 
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  exiting: { pointerEvents: 'none' },
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdropColor },
   keyboardFrame: { flex: 1, pointerEvents: 'box-none' },
   frame: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
@@ -62,7 +69,7 @@ const useStyles = createStyles(({ colors }) => ({
     width: '100%',
     flexShrink: 1,
     overflow: 'hidden',
-    borderWidth: 0.5,
+    borderWidth: metrics.hairline,
     borderColor: colors.outlineColor,
     backgroundColor: colors.panelBackground,
   },

@@ -1,5 +1,7 @@
-import { createContext, Fragment, type ReactNode, use, useId, useLayoutEffect, useState } from 'react';
+import { createContext, type ReactNode, use, useId, useLayoutEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { Presence } from './presence';
 
 type SetLayer = (id: string, content: ReactNode) => void;
 
@@ -12,22 +14,22 @@ const SetLayerContext = createContext<SetLayer>(() => {
  * one controller at a time, and our sheets open dialogs, document pickers and share sheets.
  */
 export function OverlayHost({ children }: { children: ReactNode }) {
+  // A closed layer holds null until its exit animation ends.
   const [layers, setLayers] = useState<ReadonlyMap<string, ReactNode>>(new Map());
   const [setLayer] = useState<SetLayer>(() => (id: string, content: ReactNode) => {
-    setLayers((previousLayers) => {
-      const nextLayers = new Map(previousLayers);
-      if (content === null) nextLayers.delete(id);
-      else nextLayers.set(id, content);
-      return nextLayers;
-    });
+    setLayers((previousLayers) => new Map(previousLayers).set(id, content));
   });
+  const removeLayer = (id: string) =>
+    setLayers((previousLayers) => new Map([...previousLayers].filter(([otherId]) => otherId !== id)));
   return (
     <SetLayerContext value={setLayer}>
-      <View aria-hidden={layers.size > 0} collapsable={false} style={styles.content}>
+      <View aria-hidden={[...layers.values()].some(Boolean)} collapsable={false} style={styles.content}>
         {children}
       </View>
       {[...layers].map(([id, content]) => (
-        <Fragment key={id}>{content}</Fragment>
+        <Presence key={id} onExited={() => removeLayer(id)}>
+          {content}
+        </Presence>
       ))}
     </SetLayerContext>
   );

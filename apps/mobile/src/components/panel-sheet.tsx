@@ -4,8 +4,10 @@ import { createContext, type ReactNode, use, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import { createStyles, metrics, motion, radius } from '@/theme';
+import { createStyles, metrics, motion, radius, useIsWideWindow } from '@/theme';
 
+import { useIsExiting } from './presence';
+import { TransitionView } from './transition-view';
 import { useBackButton } from './use-back-button';
 
 const HANDLE_HEIGHT = 56;
@@ -31,10 +33,13 @@ interface PanelSheetProps {
 /** A half or full bottom sheet that leaves the screen behind it usable. It is open while it is mounted. */
 export function PanelSheet({ label, testID, onContainerHeightChange, style, ...props }: PanelSheetProps) {
   const [containerHeight, setContainerHeight] = useState(0);
+  const isExiting = useIsExiting();
   // The sheet stays mounted under a pushed screen, whose back button it must not take.
-  useBackButton(props.onClose, useIsFocused());
+  useBackButton(props.onClose, useIsFocused() && !isExiting);
   return (
-    <View
+    <TransitionView
+      effect="slide"
+      pointerEvents="box-none"
       role="region"
       aria-label={label}
       testID={testID}
@@ -45,7 +50,7 @@ export function PanelSheet({ label, testID, onContainerHeightChange, style, ...p
       }}
     >
       {containerHeight > 0 && <MeasuredSheet containerHeight={containerHeight} {...props} />}
-    </View>
+    </TransitionView>
   );
 }
 
@@ -64,7 +69,8 @@ function Handle() {
 
 /** The library's own background announces itself as a slider. */
 function Background({ style }: BottomSheetBackgroundProps) {
-  return <View style={[style, useStyles().background]} />;
+  const styles = useStyles();
+  return <View style={[style, styles.background, useIsWideWindow() && styles.wideBackground]} />;
 }
 
 function MeasuredSheet({
@@ -109,14 +115,15 @@ function MeasuredSheet({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  container: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
+  container: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
   background: {
     borderTopLeftRadius: radius.pane,
     borderTopRightRadius: radius.pane,
-    borderWidth: metrics.hairline,
+    borderTopWidth: metrics.hairline,
     borderColor: colors.outlineColor,
     backgroundColor: colors.panelBackground,
   },
+  wideBackground: { borderLeftWidth: metrics.hairline },
   handle: { height: HANDLE_HEIGHT, justifyContent: 'space-between' },
   grabber: {
     alignSelf: 'center',

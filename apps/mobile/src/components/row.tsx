@@ -3,6 +3,8 @@ import { StyleSheet, Switch, View } from 'react-native';
 
 import { metrics, useTheme } from '@/theme';
 
+import { addBreakHints } from './break-hints';
+import { playSelectionHaptic } from './haptics';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { IconTile } from './tile';
@@ -18,7 +20,7 @@ interface RowProps extends Omit<TouchableProps, 'children'> {
   value?: string;
   hasChevron?: boolean;
   isDestructive?: boolean;
-  /** Draws the title and subtitle as code. */
+  /** Draws the title as code. */
   isCode?: boolean;
   /** A trailing control. */
   children?: ReactNode;
@@ -46,10 +48,10 @@ export function Row({
           variant={isCode ? 'code' : 'body'}
           color={isDestructive ? 'errorForeground' : 'defaultForeground'}
         >
-          {title}
+          {isCode ? addBreakHints(title) : title}
         </Text>
         {subtitle && (
-          <Text variant={isCode ? 'codeSmall' : 'label'} color="tertiaryForeground">
+          <Text variant="label" color="tertiaryForeground">
             {subtitle}
           </Text>
         )}
@@ -113,7 +115,15 @@ export function RadioRow({
   ...props
 }: ToggleRowProps & { isSelected: boolean; onSelect: () => void }) {
   return (
-    <Row role="radio" aria-checked={isSelected} onPress={onSelect} {...props}>
+    <Row
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => {
+        playSelectionHaptic();
+        onSelect();
+      }}
+      {...props}
+    >
       <Icon
         name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
         size={24}

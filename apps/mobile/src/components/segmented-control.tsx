@@ -6,7 +6,7 @@ import { playSelectionHaptic } from './haptics';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-interface SegmentedControlProps<Value> {
+export interface SegmentedControlProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;

@@ -102,9 +102,15 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  narrowCard: { borderTopLeftRadius: radius.pane, borderTopRightRadius: radius.pane, borderBottomWidth: 0 },
+  narrowCard: {
+    borderTopLeftRadius: radius.pane,
+    borderTopRightRadius: radius.pane,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+    borderBottomWidth: 0,
+  },
   wideCard: { maxWidth: metrics.sheetWidth, maxHeight: 720, borderRadius: radius.pane },
-  fullHeight: { flex: 1 },
+  fullHeight: { flexGrow: 1, flexBasis: 0 },
   headerInset: { paddingTop: 10 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 11 },
   title: { flex: 1, textAlign: 'center' },

@@ -1,19 +1,46 @@
+import { useState } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import Animated, { type CSSTransitionProperties, useReducedMotion } from 'react-native-reanimated';
 
-import { createStyles } from '@/theme';
+import { createStyles, motion } from '@/theme';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+const TIMING = { transitionDuration: motion.pressMs, transitionTimingFunction: 'ease-out' } as const;
+const TRANSITIONS = {
+  fade: { ...TIMING, transitionProperty: ['opacity', 'transform'] },
+  fill: { ...TIMING, transitionProperty: 'backgroundColor' },
+} satisfies Record<string, CSSTransitionProperties>;
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** Controls fade and shrink while pressed; full-width rows fill. */
-  feedback?: 'fade' | 'fill';
+  feedback?: keyof typeof TRANSITIONS;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Touchable({ feedback = 'fade', style, ...props }: TouchableProps) {
+export function Touchable({ feedback = 'fade', style, onPressIn, onPressOut, ...props }: TouchableProps) {
   const styles = useStyles();
+  const canShrink = !useReducedMotion() && feedback === 'fade';
+  // Reanimated flattens `style`, so it cannot be Pressable's function of the pressed state.
+  const [isPressed, setIsPressed] = useState(false);
   return (
-    <Pressable
+    <AnimatedPressable
       role="button"
-      style={({ pressed }) => [style, pressed && styles[feedback], props.disabled && styles.disabled]}
+      style={[
+        style,
+        TRANSITIONS[feedback],
+        isPressed && styles[feedback],
+        isPressed && canShrink && styles.shrink,
+        props.disabled && styles.disabled,
+      ]}
+      onPressIn={(event) => {
+        setIsPressed(true);
+        onPressIn?.(event);
+      }}
+      onPressOut={(event) => {
+        setIsPressed(false);
+        onPressOut?.(event);
+      }}
       {...props}
     />
   );
@@ -25,7 +52,8 @@ export function TouchableOverlay(props: Omit<TouchableProps, 'children' | 'feedb
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  fade: { opacity: 0.7, transform: [{ scale: 0.98 }] },
+  fade: { opacity: 0.7 },
+  shrink: { transform: [{ scale: 0.98 }] },
   fill: { backgroundColor: colors.selectionBackground },
   overlay: { ...StyleSheet.absoluteFill, opacity: 0.5 },
   disabled: { opacity: 0.4 },

@@ -43,8 +43,10 @@ export const metrics = {
 } as const;
 
 export const motion = {
+  pressMs: 120,
   swapMs: 200,
   enterMs: 250,
+  exitMs: 150,
   ringMs: 1100,
   spring: { damping: 22, stiffness: 260, mass: 0.9, overshootClamping: true },
 } as const;

@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
-import Animated from 'react-native-reanimated';
 
-import { swapIn } from '@/components/animations';
 import { IconButton } from '@/components/button';
 import { PanelSheet } from '@/components/panel-sheet';
+import { Presence } from '@/components/presence';
 import { SheetHeader } from '@/components/sheet';
+import { TransitionView } from '@/components/transition-view';
 import { useWorkspaceStore } from '@/features/projects/workspace-store';
 import { useIsWideWindow } from '@/theme';
 
@@ -30,13 +30,12 @@ export function DocsPanel() {
   }, [isOpen]);
 
   const page = pages.at(-1);
-  if (!isOpen || !page) return null;
   const header = (
     <SheetHeader title="Docs" onClose={close} onBack={pages.length > 1 ? popPage : undefined}>
       {pages.length > 1 ? (
         <IconButton label="Close Docs" icon="close" variant="secondary" onPress={close} />
       ) : (
-        page.kind !== 'search' && (
+        page?.kind !== 'search' && (
           <IconButton
             label="Search the docs"
             icon="search"
@@ -48,19 +47,23 @@ export function DocsPanel() {
     </SheetHeader>
   );
   return (
-    <PanelSheet
-      label="Docs"
-      testID="docs-panel"
-      isFull={isFull}
-      onFullChange={setFull}
-      onClose={close}
-      header={header}
-      style={isWide && styles.wide}
-    >
-      <Animated.View key={JSON.stringify(page)} style={[styles.page, swapIn]}>
-        <PageContent page={page} language={language} />
-      </Animated.View>
-    </PanelSheet>
+    <Presence>
+      {isOpen && page && (
+        <PanelSheet
+          label="Docs"
+          testID="docs-panel"
+          isFull={isFull}
+          onFullChange={setFull}
+          onClose={close}
+          header={header}
+          style={isWide && styles.wide}
+        >
+          <TransitionView key={JSON.stringify(page)} effect="swap" style={styles.page}>
+            <PageContent page={page} language={language} />
+          </TransitionView>
+        </PanelSheet>
+      )}
+    </Presence>
   );
 }
 

@@ -1,10 +1,10 @@
 import type { Language } from '@twosharp/protocol';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { PanelScrollView } from '@/components/panel-scroll-view';
 import { Text } from '@/components/text';
+import { FailureBanner } from '@/features/projects/failure-banner';
 import { useProjectsStore } from '@/features/projects/projects-store';
 import { useAction } from '@/features/projects/use-action';
 import { metrics } from '@/theme';
@@ -36,7 +36,7 @@ export function GuidePage({ language, chapterIndex, onChapterSelect, onScriptCre
 
   return (
     <>
-      {failure && <Banner tone="error" {...failure} onDismiss={dismissFailure} style={styles.banner} />}
+      <FailureBanner failure={failure} onDismiss={dismissFailure} style={styles.banner} />
       <PanelScrollView>
         <Text role="heading" variant="cardTitle">
           {chapter.title}

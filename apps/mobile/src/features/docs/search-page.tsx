@@ -28,7 +28,7 @@ export function SearchPage({ language }: { language: Language }) {
         isLabelHidden
         isCode
         icon="search"
-        placeholder={language === 'csharp' ? 'Search, such as Math.Max' : 'Search, such as List.map'}
+        placeholder={language === 'csharp' ? 'Such as Math.Max' : 'Such as List.map'}
         value={query}
         onChangeText={setQuery}
         onFocus={() => setFull(true)}

@@ -5,6 +5,7 @@ import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { LoadingState } from '@/components/empty-state';
 import { PanelScrollView } from '@/components/panel-scroll-view';
+import { Presence } from '@/components/presence';
 import { Text } from '@/components/text';
 import { requestEngine } from '@/features/run/request-engine';
 import { useServices } from '@/services/services';
@@ -42,14 +43,16 @@ export function SymbolPage({ symbol }: { symbol: DocsSymbol }) {
       </View>
       {!!signature && <SignatureBox signature={signature} />}
       {isLoading && <LoadingState label="Loading the documentation" />}
-      {error && (
-        <Banner
-          tone="error"
-          title="The documentation didn’t load"
-          message={error.message}
-          action={{ label: 'Try again', onPress: retry }}
-        />
-      )}
+      <Presence>
+        {error && (
+          <Banner
+            tone="error"
+            title="The documentation didn’t load"
+            message={error.message}
+            action={{ label: 'Try again', onPress: retry }}
+          />
+        )}
+      </Presence>
       {!isLoading && !error && !page?.markdown && (
         <Text color="secondaryForeground">
           {symbol.summary ||

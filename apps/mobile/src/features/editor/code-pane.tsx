@@ -2,6 +2,7 @@ import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/banner';
+import { Presence } from '@/components/presence';
 import { useHasProgramView } from '@/features/program-view/program-view-store';
 import { StorageBanners } from '@/features/projects/storage-banners';
 import { useWorkspaceStore } from '@/features/projects/workspace-store';
@@ -27,7 +28,7 @@ export function CodePane({ editor }: { editor: EditorController }) {
   const isWatchMinimized = useIsWatchMinimized(editor);
   const watchSheetInset = useWatchSheetInset();
   const hasWatchStripContent = useHasWatchStripContent();
-  const { availableHeight, hasKeyboard, isCompact, isMinimal } = useKeyboardSpace();
+  const { availableHeight, hasKeyboard, isCompact, isLow, isMinimal } = useKeyboardSpace();
   const hasFocus = useStore(editor.store, (state) => state.hasFocus);
   const isEditing = useStore(editor.store, (state) => state.hasFocus || state.findRequest !== null);
   const notice = useStore(editor.store, (state) => state.notice);
@@ -38,7 +39,7 @@ export function CodePane({ editor }: { editor: EditorController }) {
 
   const hasWatchSheet = watchSheetInset > 0 && !isWatchMinimized;
   const hasWatchStrip = isWatchMinimized && hasWatchStripContent && !isMinimal;
-  const hasConsole = !hasWatchSheet && !hasWatchStrip && !(isMinimal && isEditing);
+  const hasConsole = !hasWatchSheet && !hasWatchStrip && !(isLow && isEditing);
   // Without a keyboard the row stays for undo and redo. Above one that another field opened, it would mislead.
   const hasKeyRow = hasTextFile && (hasFocus || !(hasKeyboard || hasWatchSheet));
 
@@ -49,14 +50,16 @@ export function CodePane({ editor }: { editor: EditorController }) {
       <CodeArea editor={editor} />
       {/* The banners scroll when they would push the key row under the keyboard. */}
       <ScrollView keyboardShouldPersistTaps="always" alwaysBounceVertical={false} style={styles.banners}>
-        {notice && (
-          <Banner
-            {...notice}
-            testID="editor-notice"
-            onDismiss={() => editor.showNotice(null)}
-            style={styles.banner}
-          />
-        )}
+        <Presence>
+          {notice && (
+            <Banner
+              {...notice}
+              testID="editor-notice"
+              onDismiss={() => editor.showNotice(null)}
+              style={styles.banner}
+            />
+          )}
+        </Presence>
         <StorageBanners style={styles.banner} />
         <RunBanner style={styles.banner} />
       </ScrollView>

@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { DocsPanel, WIDE_DOCS_WIDTH } from '@/features/docs/docs-panel';
 import { useDocsStore } from '@/features/docs/docs-store';
 import { useWorkspaceStore } from '@/features/projects/workspace-store';
+import { EntryMenu } from '@/features/watch/entry-menu';
 import { useIsWatchOpen } from '@/features/watch/use-is-watch-open';
 import { WatchPanel } from '@/features/watch/watch-panel';
 import { useWatchStore } from '@/features/watch/watch-store';
@@ -25,7 +26,7 @@ import { useKeyboardSpace } from './use-keyboard-space';
 
 const THREE_PANE_BREAKPOINT = 1100;
 const PANE_GAP = 10;
-const MIN_CODE_WIDTH = 440;
+const MIN_CODE_WIDTH = 340;
 
 /** The file sidebar and Watch take turns until the window has room for both. */
 function useFileSidebar() {
@@ -99,6 +100,7 @@ export function EditorLayout({ projectId }: { projectId: string }) {
         ]}
       />
       <EditorSheets editor={editor} />
+      <EntryMenu />
     </KeyboardAvoidingView>
   );
 }

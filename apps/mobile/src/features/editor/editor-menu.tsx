@@ -2,6 +2,7 @@ import { getPathLanguage } from '@twosharp/protocol';
 import type { Shortcut } from '@twosharp/protocol/editor-page';
 import { View } from 'react-native';
 
+import { Button } from '@/components/button';
 import { Group } from '@/components/group';
 import { Icon, type IconName } from '@/components/icon';
 import { Row, SwitchRow } from '@/components/row';
@@ -43,7 +44,31 @@ export function EditorMenu({ editor }: { editor: EditorController }) {
   };
 
   return (
-    <Sheet title="More" testID="editor-menu" onClose={editor.closeSheet}>
+    <Sheet
+      title="More"
+      testID="editor-menu"
+      onClose={editor.closeSheet}
+      footer={
+        <View style={styles.runButtons}>
+          <Button
+            label="Run again"
+            icon="refresh"
+            size="medium"
+            style={styles.runButton}
+            onPress={closeThen(() => runCommand(editor, 'run'))}
+          />
+          <Button
+            label="Stop"
+            aria-label="Stop program"
+            icon="stop"
+            size="medium"
+            style={styles.runButton}
+            disabled={!isRunning}
+            onPress={closeThen(stop)}
+          />
+        </View>
+      }
+    >
       <View style={styles.tiles}>
         {TILES.map(({ label, icon, command, needs }) => (
           <Touchable
@@ -67,6 +92,14 @@ export function EditorMenu({ editor }: { editor: EditorController }) {
           hasChevron
           onPress={() => runCommand(editor, 'showProblems')}
         />
+        {file && has.source && (
+          <Row
+            title="Values"
+            icon="eye-outline"
+            hasChevron
+            onPress={() => editor.openSheet({ type: 'values', path: file.path })}
+          />
+        )}
         <Row title="Docs and guide" icon="book-outline" hasChevron onPress={closeThen(openDocs)} />
         {file && has.text && (
           <Row
@@ -84,10 +117,6 @@ export function EditorMenu({ editor }: { editor: EditorController }) {
           onChange={(isOn) => void updateSettings({ wrapLines: isOn })}
         />
       </Group>
-      <Group>
-        <Row title="Run again" icon="refresh" onPress={closeThen(() => runCommand(editor, 'run'))} />
-        <Row title="Stop program" icon="stop" disabled={!isRunning} onPress={closeThen(stop)} />
-      </Group>
     </Sheet>
   );
 }
@@ -97,15 +126,16 @@ const useStyles = createStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
     flexBasis: '30%',
-    minHeight: 68,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 6,
-    padding: 6,
+    paddingHorizontal: 4,
+    paddingVertical: 12,
     borderRadius: radius.card,
     borderWidth: metrics.hairline,
     borderColor: colors.outlineColor,
     backgroundColor: colors.groupBackground,
   },
+  runButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  runButton: { flexGrow: 1 },
   tileLabel: { textAlign: 'center' },
 }));

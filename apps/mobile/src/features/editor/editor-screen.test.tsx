@@ -205,6 +205,16 @@ test('an empty Watch offers a top-level variable, which becomes an entry', async
   expect(screen.getByTestId('watch-entry')).toHaveTextContent(/^xint.*5/);
 });
 
+test('the Values sheet opens a value in Watch, as a tap on the value does', async () => {
+  setWindowSize(1180, 820);
+  await openEditor('canned');
+  fireEvent.press(screen.getByLabelText('More'));
+  fireEvent.press(screen.getByText('Values'));
+  fireEvent.press(screen.getByLabelText('Line 1: 5'));
+  await advanceTime(10);
+  expect(screen.getByTestId('watch-entry')).toHaveTextContent(/^xint.*5/);
+});
+
 test('typing above a keyboard shrinks the Watch sheet to a strip of values, until the code loses the focus', async () => {
   setKeyboardHeight(340);
   const { emit } = await openEditor('canned');

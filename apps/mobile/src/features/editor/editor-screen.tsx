@@ -1,17 +1,15 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
-import { Button } from '@/components/button';
-import { EmptyState, LoadingState } from '@/components/empty-state';
 import { Header, navigateBack, Screen } from '@/components/screen';
+import { UnopenedProject, useProjectStatus } from '@/features/projects/unopened-project';
 import { useWorkspaceStore } from '@/features/projects/workspace-store';
 import { useRunSession } from '@/features/run/use-run-session';
 
 import { EditorLayout } from './editor-layout';
 
 export function EditorScreen({ projectId }: { projectId: string }) {
-  const status = useWorkspaceStore((state) => (state.projectId === projectId ? state.status : 'loading'));
-  const openError = useWorkspaceStore((state) => state.openError);
+  const status = useProjectStatus(projectId);
   const openProject = useWorkspaceStore((state) => state.openProject);
 
   useFocusEffect(useCallback(() => void openProject(projectId), [openProject, projectId]));
@@ -27,17 +25,7 @@ export function EditorScreen({ projectId }: { projectId: string }) {
   return (
     <Screen testID="editor-screen">
       <Header title="Editor" onBack={navigateBack} />
-      {status === 'missing' ? (
-        <EmptyState icon="help-circle-outline" title="Project not found" message="It may have been deleted.">
-          <Button label="Go back" variant="primary" onPress={navigateBack} />
-        </EmptyState>
-      ) : status === 'failed' ? (
-        <EmptyState icon="alert-circle-outline" title="Couldn’t open this project" message={openError ?? ''}>
-          <Button label="Try again" variant="primary" onPress={() => void openProject(projectId)} />
-        </EmptyState>
-      ) : (
-        <LoadingState label="Opening project" />
-      )}
+      <UnopenedProject projectId={projectId} />
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import { LocationList } from './navigation/location-list';
 import { RenameSheet } from './navigation/rename-sheet';
 import { SearchSheet } from './navigation/search-sheet';
 import { ProblemsSheet } from './problems/problems-sheet';
+import { ValuesSheet } from './values-sheet';
 
 /** The page clamps a line number to the file's length. */
 const LAST_LINE = Number.MAX_SAFE_INTEGER;
@@ -34,6 +35,8 @@ export function EditorSheets({ editor }: { editor: EditorController }) {
       );
     case 'history':
       return <FileHistorySheet fileId={sheet.fileId} onClose={editor.closeSheet} />;
+    case 'values':
+      return <ValuesSheet path={sheet.path} onClose={editor.closeSheet} />;
     case 'problems':
       return <ProblemsSheet editor={editor} />;
     case 'goToLine':
@@ -42,7 +45,6 @@ export function EditorSheets({ editor }: { editor: EditorController }) {
       return <SearchSheet editor={editor} initialQuery={sheet.initialQuery} />;
     case 'rename':
       return <RenameSheet editor={editor} name={sheet.name} position={sheet.position} />;
-
     case 'references':
       return (
         <Sheet

@@ -8,6 +8,7 @@ import type { Tone } from '@/theme';
 export type EditorSheet =
   | { type: 'menu' | 'files' | 'newFile' | 'problems' | 'goToLine' }
   | { type: 'history'; fileId: string }
+  | { type: 'values'; path: string }
   | { type: 'search'; initialQuery: string }
   | { type: 'references'; name: string; references: Range[] }
   | { type: 'rename'; name: string; position: Position };

@@ -4,6 +4,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/icon';
 import { ProgressRing } from '@/components/progress-ring';
 import { Text } from '@/components/text';
+import { TransitionView } from '@/components/transition-view';
 import { getRunStatus, type RunStatus } from '@/features/run/run-state';
 import { useRunStore } from '@/features/run/run-store';
 import type { ColorName } from '@/theme';
@@ -34,15 +35,13 @@ export function RunStatusIndicator() {
   }, [label]);
 
   return (
-    <View
-      accessible
-      aria-label={`Program state: ${label}${isStale ? ', results are stale' : ''}`}
-      style={styles.row}
-    >
-      {icon ? <Icon name={icon} size={12} color={color} /> : <ProgressRing size={12} />}
-      <Text testID="run-state" variant="caption" color={color} maxFontSizeMultiplier={1.4}>
-        {label}
-      </Text>
+    <View accessible aria-label={`Program state: ${label}${isStale ? ', results are stale' : ''}`}>
+      <TransitionView key={status} effect="swap" style={styles.row}>
+        {icon ? <Icon name={icon} size={12} color={color} /> : <ProgressRing size={12} />}
+        <Text testID="run-state" variant="caption" color={color} maxFontSizeMultiplier={1.4}>
+          {label}
+        </Text>
+      </TransitionView>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type LayoutRectangle, ScrollView, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { playSelectionHaptic } from '@/components/haptics';
@@ -18,10 +18,11 @@ const SCROLL_MARGIN = 40;
 interface TabProps {
   fileId: string;
   canClose: boolean;
-  onActiveLayout: (x: number) => void;
+  maxWidth: number | undefined;
+  onActiveLayout: (layout: LayoutRectangle) => void;
 }
 
-function Tab({ fileId, canClose, onActiveLayout }: TabProps) {
+function Tab({ fileId, canClose, maxWidth, onActiveLayout }: TabProps) {
   const styles = useStyles();
   const path = useWorkspaceStore(({ files }) => files.find(({ id }) => id === fileId)?.path ?? '');
   const isActive = useWorkspaceStore((state) => state.activeFileId === fileId);
@@ -32,7 +33,10 @@ function Tab({ fileId, canClose, onActiveLayout }: TabProps) {
   const hasCloseButton = isActive && canClose;
   return (
     // The close button changes a tab's width, so a tab that becomes active always reports its layout.
-    <View onLayout={({ nativeEvent }) => isActive && onActiveLayout(nativeEvent.layout.x)} style={styles.tab}>
+    <View
+      onLayout={({ nativeEvent }) => isActive && onActiveLayout(nativeEvent.layout)}
+      style={[styles.tab, { maxWidth }]}
+    >
       <View style={[styles.chip, isActive && styles.activeChip]} />
       <Touchable
         role="tab"
@@ -69,12 +73,13 @@ export function TabStrip() {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const fileIds = useWorkspaceStore(useShallow(({ tabs }) => tabs.map(({ fileId }) => fileId)));
-  const [activeTabX, setActiveTabX] = useState(0);
+  const [activeTab, setActiveTab] = useState({ x: 0, width: 0 });
   const [stripWidth, setStripWidth] = useState(0);
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({ x: Math.max(0, activeTabX - SCROLL_MARGIN), animated: false });
-  }, [activeTabX, stripWidth]);
+    const margin = Math.min(SCROLL_MARGIN, stripWidth - activeTab.width);
+    scrollRef.current?.scrollTo({ x: Math.max(0, activeTab.x - margin), animated: false });
+  }, [activeTab, stripWidth]);
 
   return (
     <ScrollView
@@ -88,14 +93,20 @@ export function TabStrip() {
       contentContainerStyle={styles.strip}
     >
       {fileIds.map((fileId) => (
-        <Tab key={fileId} fileId={fileId} canClose={fileIds.length > 1} onActiveLayout={setActiveTabX} />
+        <Tab
+          key={fileId}
+          fileId={fileId}
+          canClose={fileIds.length > 1}
+          maxWidth={stripWidth > 0 ? stripWidth : undefined}
+          onActiveLayout={setActiveTab}
+        />
       ))}
     </ScrollView>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  strip: { gap: 6, paddingHorizontal: 2 },
+  strip: { gap: 6 },
   tab: { height: metrics.touchTarget, flexDirection: 'row' },
   chip: {
     position: 'absolute',
@@ -108,6 +119,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   activeChip: { backgroundColor: colors.primaryButtonBackground },
   label: {
+    flexShrink: 1,
     minWidth: metrics.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
@@ -115,6 +127,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: 12,
   },
   labelBeforeClose: { paddingRight: 0, marginRight: -12 },
-  name: { maxWidth: 160 },
+  name: { flexShrink: 1, maxWidth: 160 },
   close: { width: metrics.touchTarget, alignItems: 'flex-end', justifyContent: 'center', paddingRight: 10 },
 }));

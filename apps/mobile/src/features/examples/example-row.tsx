@@ -15,17 +15,18 @@ const TILE_SIZE = 44;
 interface ExampleRowProps {
   example: Example;
   isOpening: boolean;
-  hasSeparator: boolean;
+  hasSeparator?: boolean;
   onPress: () => void;
+  testID?: string;
 }
 
-export function ExampleRow({ example, isOpening, hasSeparator, onPress }: ExampleRowProps) {
+export function ExampleRow({ example, isOpening, hasSeparator, onPress, testID }: ExampleRowProps) {
   const styles = useStyles();
-  const { name, title, description, language, thumbnailUri } = example;
+  const { title, description, language, thumbnailUri } = example;
   return (
     <Touchable
       feedback="fill"
-      testID={`example-${name}`}
+      testID={testID}
       aria-label={`${title}, ${LANGUAGE_NAMES[language]}. ${description}`}
       aria-busy={isOpening}
       accessibilityHint="Opens your own copy in the editor"

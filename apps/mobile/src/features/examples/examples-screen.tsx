@@ -2,21 +2,19 @@ import { type Language, languageSchema } from '@twosharp/protocol/program';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Banner } from '@/components/banner';
 import { Chip } from '@/components/chip';
 import { Header, Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { LANGUAGE_NAMES } from '@/components/tile';
 import { GuideLink } from '@/features/docs/guide-link';
+import { FailureBanner } from '@/features/projects/failure-banner';
 import { useHomeBottomInset } from '@/features/projects/home/home-layout-metrics';
 import { createStyles, metrics } from '@/theme';
 
-import { type Example, EXAMPLE_CATEGORIES, type ExampleCategory } from './example';
+import { EXAMPLES } from './bundled-examples';
+import { EXAMPLE_CATEGORIES, type ExampleCategory } from './example';
 import { ExampleRow } from './example-row';
-import bundledExamples from './generated/examples.json';
 import { useOpenExample } from './use-open-example';
-
-const EXAMPLES = bundledExamples as Example[];
 
 export function ExamplesScreen() {
   const styles = useStyles();
@@ -59,10 +57,9 @@ export function ExamplesScreen() {
             <Chip key={title} label={title} isSelected={category === id} onPress={() => setCategory(id)} />
           ))}
         </ScrollView>
-        {failure && lastExample && (
-          <Banner
-            tone="error"
-            {...failure}
+        {lastExample && (
+          <FailureBanner
+            failure={failure}
             action={{ label: 'Try again', onPress: () => openExample(lastExample) }}
             onDismiss={dismissFailure}
             style={styles.banner}
@@ -90,6 +87,7 @@ export function ExamplesScreen() {
                 <ExampleRow
                   key={example.name}
                   example={example}
+                  testID={`example-${example.name}`}
                   isOpening={isBusy && example === lastExample}
                   hasSeparator={index < examples.length - 1}
                   onPress={() => openExample(example)}

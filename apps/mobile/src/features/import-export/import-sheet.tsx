@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
+import { useNotificationHaptic } from '@/components/haptics';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { formatCount } from '@/features/projects/format';
@@ -31,6 +32,7 @@ function StepSheet({ step }: { step: ImportStep }) {
   const startImport = useImportStore((state) => state.startImport);
   const closeImport = useImportStore((state) => state.closeImport);
   const [destinationId, setDestinationId] = useState<string | null>(null);
+  useNotificationHaptic(step.type === 'result' ? 'success' : step.type === 'failure' ? 'error' : null);
 
   const renderSheet = (content: ReactNode, footer?: ReactNode, isList = false) => (
     <Sheet title="Import" testID="import-sheet" onClose={closeImport} footer={footer} isScrollable={!isList}>

@@ -111,7 +111,7 @@ export function ClashChoices({ step, onCancel }: { step: StepOf<'resolveClash'>;
       <View style={styles.question}>
         <Text role="heading" variant="headline">{`${clash.existingPath} already exists`}</Text>
         <Text variant="detail" color="secondaryForeground">
-          {`“${projectName}” has a file with this name. If you replace it, the old version stays in the file’s history.`}
+          {`“${projectName}” has a file with this name. Keep both to import the new one as ${clash.copyPath}. If you replace it, the old version stays in the file’s history.`}
         </Text>
       </View>
       {remainingCount > 0 && (
@@ -123,15 +123,12 @@ export function ClashChoices({ step, onCancel }: { step: StepOf<'resolveClash'>;
           />
         </Group>
       )}
-      <Group>
-        <Row
-          title="Keep both"
-          subtitle={`Import as ${clash.copyPath}`}
-          icon="copy-outline"
+      <View style={styles.buttons}>
+        <Button
+          label="Keep both"
+          variant="primary"
           onPress={() => answer({ choice: 'keepBoth', isForAll })}
         />
-      </Group>
-      <View style={styles.buttons}>
         <Button
           label="Replace"
           variant="destructive"
@@ -182,6 +179,6 @@ const styles = StyleSheet.create({
   radioRow: { paddingHorizontal: 4 },
   destinationHeading: { marginTop: 20, paddingHorizontal: 2 },
   question: { gap: 6, paddingHorizontal: 4 },
-  buttons: { gap: 8, marginTop: -12 },
+  buttons: { gap: 8 },
   warning: { paddingHorizontal: 14, paddingVertical: 12 },
 });

@@ -4,10 +4,12 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/button';
+import { useNotificationHaptic } from '@/components/haptics';
 import { Icon } from '@/components/icon';
 import { ModalFrame } from '@/components/modal-frame';
 import { Overlay } from '@/components/overlay';
 import { Text } from '@/components/text';
+import { useAnnouncement } from '@/components/use-announcement';
 import { useProjectsStore } from '@/features/projects/projects-store';
 import { metrics, radius } from '@/theme';
 
@@ -36,6 +38,9 @@ function PermissionCard({ projectId, permission }: PermissionRequest) {
   const projectName = useProjectsStore((state) => state.projects.find(({ id }) => id === projectId)?.name);
   const { name, icon, action, reason } = permissionTexts[permission];
   const [acceptsAnswer, setAcceptsAnswer] = useState(false);
+  const question = `“${projectName ?? 'This program'}” wants to ${action}`;
+  useAnnouncement(question);
+  useNotificationHaptic('warning');
 
   useEffect(() => {
     void KeyboardController.dismiss();
@@ -62,7 +67,7 @@ function PermissionCard({ projectId, permission }: PermissionRequest) {
             {name}
           </Text>
         </View>
-        <Text variant="headline">{`“${projectName ?? 'This program'}” wants to ${action}`}</Text>
+        <Text variant="headline">{question}</Text>
         <Text variant="detail" color="secondaryForeground" style={styles.reason}>
           {reason}
         </Text>

@@ -1,5 +1,6 @@
 import { Banner } from '@/components/banner';
 import { Group } from '@/components/group';
+import { Presence } from '@/components/presence';
 import { Row, SwitchRow } from '@/components/row';
 import { useProjectsStore } from '@/features/projects/projects-store';
 import { useServices } from '@/services/services';
@@ -40,9 +41,11 @@ export function PermissionSettings({ projectId }: { projectId?: string }) {
         ))}
         <Row title="System settings" icon="settings-outline" hasChevron onPress={openSystemSettings} />
       </Group>
-      {saveError !== null && (
-        <Banner tone="error" title="Couldn’t save the permissions" message={saveError} />
-      )}
+      <Presence>
+        {saveError !== null && (
+          <Banner tone="error" title="Couldn’t save the permissions" message={saveError} />
+        )}
+      </Presence>
     </>
   );
 }

@@ -58,7 +58,7 @@ function ConsoleOrStatus({ onClose }: { onClose: () => void }) {
   const run = useRunStore((state) => state.run);
   const hasOutput = useConsoleStore((state) => state.lines.length > 0 || state.inputKind !== null);
 
-  if (!hasSession) return <LoadingState label="Opening…" />;
+  if (!hasSession) return <LoadingState label="Opening project" />;
   if (!hasRun && firstError && status === 'error') {
     const message = `${firstError.path}, line ${firstError.line}\n${firstError.message}`;
     return (
@@ -68,8 +68,8 @@ function ConsoleOrStatus({ onClose }: { onClose: () => void }) {
     );
   }
   if (!hasRun && (status === 'starting' || status === 'building'))
-    return <LoadingState label={status === 'starting' ? 'Starting the compiler…' : 'Building…'} />;
-  if (!hasOutput && status === 'running' && !hasReturned) return <LoadingState label="Running…" />;
+    return <LoadingState label={status === 'starting' ? 'Starting the compiler' : 'Building'} />;
+  if (!hasOutput && status === 'running' && !hasReturned) return <LoadingState label="Running" />;
 
   const runButton = <Button label={hasRun ? 'Run again' : 'Run'} icon="play" size="medium" onPress={run} />;
   if (hasOutput) {
@@ -116,5 +116,5 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  banner: { width: '100%', maxWidth: metrics.sheetWidth },
+  banner: { width: '100%', maxWidth: metrics.sheetWidth, boxShadow: `0 6px 24px ${colors.backdropColor}` },
 }));

@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import type { Edge } from 'react-native-safe-area-context';
 
-import { Button } from '@/components/button';
-import { EmptyState, LoadingState } from '@/components/empty-state';
 import { Icon } from '@/components/icon';
 import { Screen } from '@/components/screen';
 import { Touchable } from '@/components/touchable';
+import { UnopenedProject, useProjectStatus } from '@/features/projects/unopened-project';
 import { useWorkspaceStore } from '@/features/projects/workspace-store';
 import { useRunSession } from '@/features/run/use-run-session';
 import { createStyles, metrics, radius } from '@/theme';
@@ -24,8 +23,7 @@ const SCREEN_OPTIONS = { animation: 'fade', gestureEnabled: false } as const;
 export function PlayScreen({ projectId }: { projectId: string }) {
   const styles = useStyles();
   const openProject = useWorkspaceStore((state) => state.openProject);
-  const status = useWorkspaceStore((state) => (state.projectId === projectId ? state.status : 'loading'));
-  const openError = useWorkspaceStore((state) => state.openError);
+  const status = useProjectStatus(projectId);
   useRunSession(projectId);
 
   useEffect(() => {
@@ -43,19 +41,7 @@ export function PlayScreen({ projectId }: { projectId: string }) {
       <Stack.Screen options={SCREEN_OPTIONS} />
       <Screen testID="run-screen" edges={ALL_EDGES}>
         <View style={styles.fill}>
-          {status === 'ready' ? (
-            <PlayContent onClose={close} />
-          ) : status === 'missing' || status === 'failed' ? (
-            <EmptyState
-              icon="alert-circle-outline"
-              title="This project can’t be opened"
-              message={openError ?? 'It may have been deleted.'}
-            >
-              <Button label="Back to projects" onPress={() => router.dismissTo('/')} />
-            </EmptyState>
-          ) : (
-            <LoadingState label="Opening…" />
-          )}
+          {status === 'ready' ? <PlayContent onClose={close} /> : <UnopenedProject projectId={projectId} />}
           <Touchable aria-label="Close" testID="run-close" style={styles.closeButton} onPress={close}>
             <Icon name="close" size={22} />
           </Touchable>

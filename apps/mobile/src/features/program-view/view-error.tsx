@@ -36,4 +36,11 @@ export class ViewErrorBoundary extends Component<ViewErrorBoundaryProps, ViewErr
   }
 }
 
-const styles = StyleSheet.create({ banner: { margin: metrics.floatingInset } });
+const styles = StyleSheet.create({
+  banner: {
+    width: '92%',
+    maxWidth: metrics.sheetWidth,
+    alignSelf: 'center',
+    marginVertical: metrics.floatingInset,
+  },
+});

@@ -1,6 +1,8 @@
+import { getPathLanguage } from '@twosharp/protocol';
 import { Image, ScrollView, View } from 'react-native';
 
 import { EmptyState } from '@/components/empty-state';
+import { HighlightedCode } from '@/components/highlighted-code';
 import { Text } from '@/components/text';
 import { createStyles, radius } from '@/theme';
 
@@ -45,7 +47,8 @@ export function FilePreview({ file, currentText }: FilePreviewProps) {
   const [changeStart, changeEnd] = getChangedRange(lines, currentLines);
   const currentLineSet = new Set(currentLines);
   const start = changeEnd <= MAX_LINE_COUNT ? 0 : Math.max(0, changeStart - 10);
-  const shownLines = lines.slice(start, start + MAX_LINE_COUNT);
+  const shownLines = lines.slice(start, start + MAX_LINE_COUNT).map((line) => line.slice(0, MAX_LINE_LENGTH));
+  const isSource = !!getPathLanguage(file.path);
   return (
     <View testID="file-preview" style={styles.box}>
       <ScrollView horizontal contentContainerStyle={styles.lines}>
@@ -54,9 +57,13 @@ export function FilePreview({ file, currentText }: FilePreviewProps) {
             <Text variant="codeSmall" color="tertiaryForeground" style={styles.lineNumber}>
               {start + index + 1}
             </Text>
-            <Text variant="codeSmall" selectable>
-              {line.slice(0, MAX_LINE_LENGTH)}
-            </Text>
+            {isSource ? (
+              <HighlightedCode code={line} variant="codeSmall" selectable />
+            ) : (
+              <Text variant="codeSmall" selectable>
+                {line}
+              </Text>
+            )}
           </View>
         ))}
       </ScrollView>

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 
-import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
 
+import { FailureBanner } from './failure-banner';
 import { useAction } from './use-action';
 
 interface NameSheetProps {
@@ -66,7 +66,7 @@ export function NameSheet({
       testID={testID}
       footer={<Button label={submitLabel} variant="primary" isBusy={isBusy} onPress={submit} />}
     >
-      {failure && <Banner tone="error" {...failure} />}
+      <FailureBanner failure={failure} />
       <TextField
         label="Name"
         // A sheet receives new props one commit late, which would move the cursor of a controlled native field.

@@ -1,6 +1,7 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Banner } from '@/components/banner';
+import { Presence } from '@/components/presence';
 
 import { useStorageStore } from './storage/storage-store';
 import { useWorkspaceStore } from './workspace-store';
@@ -20,26 +21,30 @@ export function StorageBanners({ style }: { style?: StyleProp<ViewStyle> }) {
   ];
   return (
     <>
-      {saveError !== null && (
-        <Banner
-          testID="save-error"
-          tone="error"
-          title="Your changes aren’t saved"
-          message={`${saveError} They’re kept while Twosharp stays open.`}
-          action={{ label: 'Try again', onPress: () => void save() }}
-          style={style}
-        />
-      )}
-      {notices.length > 0 && (
-        <Banner
-          testID="damage-notice"
-          tone="warning"
-          title="Damaged data was set aside"
-          message={lines.join('\n')}
-          onDismiss={dismissNotices}
-          style={style}
-        />
-      )}
+      <Presence>
+        {saveError !== null && (
+          <Banner
+            testID="save-error"
+            tone="error"
+            title="Your changes aren’t saved"
+            message={`${saveError} They’re kept while Twosharp stays open.`}
+            action={{ label: 'Try again', onPress: () => void save() }}
+            style={style}
+          />
+        )}
+      </Presence>
+      <Presence>
+        {notices.length > 0 && (
+          <Banner
+            testID="damage-notice"
+            tone="warning"
+            title="Damaged data was set aside"
+            message={lines.join('\n')}
+            onDismiss={dismissNotices}
+            style={style}
+          />
+        )}
+      </Presence>
     </>
   );
 }

@@ -2,6 +2,9 @@ import type { MessageOf } from '@twosharp/protocol';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Banner, type BannerProps } from '@/components/banner';
+import { useNotificationHaptic } from '@/components/haptics';
+import { Presence } from '@/components/presence';
+import { getBaseName } from '@/features/projects/model/paths';
 
 import { type RunStoreState, useRunStore } from './run-store';
 
@@ -16,7 +19,8 @@ const ENGINE_ADVICE: Record<MessageOf<'engineUnavailable'>['reason'], string> = 
 
 function getBanner(state: RunStoreState, showsCrash: boolean): BannerProps | null {
   const { engineFailure, runState, runFault, run, rerun, stop } = state;
-  const location = runFault?.line ? `${runFault.path}, line ${runFault.line}` : undefined;
+  const location =
+    runFault?.path && runFault.line ? `${getBaseName(runFault.path)}, line ${runFault.line}` : undefined;
   if (engineFailure) {
     return {
       tone: 'error',
@@ -68,5 +72,6 @@ export function RunBanner({ showsCrash = false, style }: RunBannerProps) {
     useRunStore((state) => state),
     showsCrash,
   );
-  return banner && <Banner testID="run-banner" style={style} {...banner} />;
+  useNotificationHaptic(banner?.tone === 'warning' ? 'warning' : null);
+  return <Presence>{banner && <Banner testID="run-banner" style={style} {...banner} />}</Presence>;
 }

@@ -1,5 +1,6 @@
 import { Text as NativeText, View } from 'react-native';
 
+import { addBreakHints } from '@/components/break-hints';
 import { Text } from '@/components/text';
 import { type ColorName, createStyles, metrics, useTheme } from '@/theme';
 
@@ -47,7 +48,7 @@ export function CodeSample({ fontSize, isWrapped }: { fontSize: number; isWrappe
         >
           {tokens.map(([text, color], tokenIndex) => (
             <NativeText key={tokenIndex} style={{ color: colors[color] }}>
-              {text}
+              {addBreakHints(text)}
             </NativeText>
           ))}
         </Text>

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/banner';
 import { Group } from '@/components/group';
+import { Presence } from '@/components/presence';
 import { ProgressRing } from '@/components/progress-ring';
 import { Row, SwitchRow } from '@/components/row';
 import { Header, Screen } from '@/components/screen';
@@ -13,6 +14,7 @@ import { Stepper } from '@/components/stepper';
 import { useImportStore } from '@/features/import-export/import-store';
 import { shareBackup } from '@/features/import-export/backup-actions';
 import { PermissionSettings } from '@/features/permissions/permission-settings';
+import { FailureBanner } from '@/features/projects/failure-banner';
 import { useHomeBottomInset } from '@/features/projects/home/home-layout-metrics';
 import { useProjectsStore } from '@/features/projects/projects-store';
 import { useAction } from '@/features/projects/use-action';
@@ -39,15 +41,17 @@ export function SettingsScreen() {
   return (
     <Screen testID="settings-screen">
       <Header title="Settings" />
-      {settings.saveError !== null && (
-        <Banner
-          tone="error"
-          title="Your settings aren’t saved"
-          message={settings.saveError}
-          action={{ label: 'Try again', onPress: () => update({}) }}
-          style={styles.banner}
-        />
-      )}
+      <Presence>
+        {settings.saveError !== null && (
+          <Banner
+            tone="error"
+            title="Your settings aren’t saved"
+            message={settings.saveError}
+            action={{ label: 'Try again', onPress: () => update({}) }}
+            style={styles.banner}
+          />
+        )}
+      </Presence>
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
         <Group heading="Appearance">
           <SegmentedControl
@@ -153,7 +157,7 @@ function BackupSettings() {
         </Row>
         <Row title="Restore a backup" icon="download-outline" onPress={() => startImport()} />
       </Group>
-      {failure && <Banner tone="error" {...failure} onDismiss={dismissFailure} />}
+      <FailureBanner failure={failure} onDismiss={dismissFailure} />
     </>
   );
 }

@@ -1,14 +1,11 @@
-import { useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { ActionSheet, type SheetAction } from '@/components/action-sheet';
 import { IconButton } from '@/components/button';
 import { Card } from '@/components/card';
 import { Separator } from '@/components/group';
 import { HighlightedCode } from '@/components/highlighted-code';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
-import { useServices } from '@/services/services';
 
 import { flattenTree } from './tree/changed-paths';
 import { NodeRow } from './tree/node-row';
@@ -17,26 +14,11 @@ import { useWatchStore, type WatchEntry } from './watch-store';
 
 export function EntryCard({ entry, onLayout }: { entry: WatchEntry; onLayout: ViewProps['onLayout'] }) {
   const { entryId, expression, name } = entry;
-  const { copyText } = useServices();
   const result = useWatchStore((state) => state.results[entryId]);
   const putEntry = useWatchStore((state) => state.putEntry);
-  const removeEntry = useWatchStore((state) => state.removeEntry);
   const setExpanded = useWatchStore((state) => state.setExpanded);
   const update = useWatchStore((state) => state.update);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const root = result?.node;
-
-  const actions: SheetAction[] = [
-    { label: 'Evaluate again', icon: 'refresh', onPress: () => putEntry(entry) },
-    { label: 'Edit', icon: 'pencil', onPress: () => update({ draft: { expression, entryId } }) },
-    {
-      label: 'Copy value',
-      icon: 'copy-outline',
-      disabled: !root,
-      onPress: () => void copyText(root?.text ?? ''),
-    },
-    { label: 'Remove', icon: 'trash-outline', isDestructive: true, onPress: () => removeEntry(entryId) },
-  ];
 
   return (
     <Card testID="watch-entry" onLayout={onLayout}>
@@ -63,7 +45,7 @@ export function EntryCard({ entry, onLayout }: { entry: WatchEntry; onLayout: Vi
           label={`Actions for ${name ?? expression}`}
           icon="ellipsis-horizontal"
           iconSize={18}
-          onPress={() => setIsMenuOpen(true)}
+          onPress={() => update({ menuEntryId: entryId })}
         />
       </View>
       <Separator />
@@ -76,7 +58,7 @@ export function EntryCard({ entry, onLayout }: { entry: WatchEntry; onLayout: Vi
         {!!result?.error && (
           <View role="alert" style={[styles.message, styles.error]}>
             <Icon name="alert-circle" size={17} color="errorForeground" />
-            <Text variant="label" color="errorForeground" style={styles.expression}>
+            <Text variant="label" color="errorForeground" style={styles.errorText}>
               {result.error}
             </Text>
           </View>
@@ -93,18 +75,16 @@ export function EntryCard({ entry, onLayout }: { entry: WatchEntry; onLayout: Vi
           ))}
       </View>
       {root?.preview && <ValuePreview preview={root.preview} />}
-      {isMenuOpen && (
-        <ActionSheet title={name ?? expression} actions={actions} onClose={() => setIsMenuOpen(false)} />
-      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: 14 },
-  expression: { flex: 1 },
+  expression: { flex: 1, minWidth: 0, marginVertical: 8 },
   typeName: { maxWidth: '35%', marginLeft: 8 },
   body: { paddingVertical: 3 },
   message: { paddingHorizontal: 14, paddingVertical: 7 },
   error: { flexDirection: 'row', gap: 6 },
+  errorText: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { type ScrollView, StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/banner';
 import { PanelScrollView } from '@/components/panel-scroll-view';
+import { Presence } from '@/components/presence';
 
 import { EntryCard } from './entry-card';
 import { ProgramCard } from './program-card';
@@ -40,14 +41,16 @@ export function WatchEntries() {
         onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
         contentContainerStyle={styles.content}
       >
-        {!!saveError && (
-          <Banner
-            tone="error"
-            title="The entries aren’t saved"
-            message={saveError}
-            action={{ label: 'Try again', onPress: saveEntries }}
-          />
-        )}
+        <Presence>
+          {!!saveError && (
+            <Banner
+              tone="error"
+              title="The entries aren’t saved"
+              message={saveError}
+              action={{ label: 'Try again', onPress: saveEntries }}
+            />
+          )}
+        </Presence>
         {inspectedLine && <RecordedValuesCard {...inspectedLine} />}
         <ProgramCard visibleHeight={visibleHeight} hasEntries={entries.length > 0} />
         {entries.map((entry) => (

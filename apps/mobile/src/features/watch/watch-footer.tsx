@@ -5,14 +5,20 @@ import { createStyles, metrics } from '@/theme';
 
 import { ExpressionField } from './expression-field';
 import { useCallFormStore } from './form/call-form-store';
+import { useWatchSheetInset } from './use-watch-sheet-inset';
 import { MAX_ENTRY_COUNT, useWatchStore } from './watch-store';
+
+/** A lower half sheet leaves its room to the values, and offers the two forms when it is expanded. */
+const MIN_HEIGHT_FOR_BUTTONS = 320;
 
 export function WatchFooter() {
   const styles = useStyles();
-  const { entries, draft, putEntry, update } = useWatchStore((state) => state);
+  const { entries, draft, isFull, putEntry, update } = useWatchStore((state) => state);
   const openForm = useCallFormStore((state) => state.open);
   const editedEntry = entries.find(({ entryId }) => entryId === draft.entryId);
   const isAtLimit = entries.length >= MAX_ENTRY_COUNT && !editedEntry;
+  const sheetHeight = useWatchSheetInset();
+  const isCramped = !isFull && sheetHeight > 0 && sheetHeight < MIN_HEIGHT_FOR_BUTTONS;
   const expression = draft.expression.trim();
 
   function submit(): void {
@@ -52,22 +58,24 @@ export function WatchFooter() {
             onPress={() => update({ draft: { expression: '' } })}
           />
         ) : (
-          <>
-            <Button
-              size="small"
-              label="New instance"
-              style={styles.button}
-              disabled={isAtLimit}
-              onPress={() => openForm('instance')}
-            />
-            <Button
-              size="small"
-              label="Call method"
-              style={styles.button}
-              disabled={isAtLimit}
-              onPress={() => openForm('methodCall')}
-            />
-          </>
+          !isCramped && (
+            <>
+              <Button
+                size="small"
+                label="New instance"
+                style={styles.button}
+                disabled={isAtLimit}
+                onPress={() => openForm('instance')}
+              />
+              <Button
+                size="small"
+                label="Call method"
+                style={styles.button}
+                disabled={isAtLimit}
+                onPress={() => openForm('methodCall')}
+              />
+            </>
+          )
         )}
       </View>
     </View>

@@ -1,8 +1,10 @@
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { IconButton } from '@/components/button';
 import { PanelSheet } from '@/components/panel-sheet';
+import { Presence } from '@/components/presence';
 import { SheetHeader } from '@/components/sheet';
+import { TransitionView } from '@/components/transition-view';
 import { createStyles, metrics, radius, useIsWideWindow } from '@/theme';
 
 import { CallForm } from './form/call-form';
@@ -26,7 +28,6 @@ export function WatchPanel() {
   const update = useWatchStore((state) => state.update);
   const formKind = useCallFormStore((state) => state.kind);
   const goBack = useCallFormStore((state) => state.goBack);
-  if (!isOpen) return null;
 
   const close = () => setOpen(false);
   const header = (
@@ -45,34 +46,52 @@ export function WatchPanel() {
       )}
     </SheetHeader>
   );
-  const content = formKind ? <CallForm kind={formKind} /> : <WatchEntries />;
+  const content = (
+    <TransitionView key={formKind} effect="swap" style={styles.content}>
+      {formKind ? <CallForm kind={formKind} /> : <WatchEntries />}
+    </TransitionView>
+  );
 
-  return isWide ? (
-    <View
-      role="region"
-      aria-label="Watch"
-      testID="watch-panel"
-      style={[styles.pane, { width: windowWidth < NARROW_PANE_BREAKPOINT ? NARROW_PANE_WIDTH : PANE_WIDTH }]}
-    >
-      {header}
-      {content}
-    </View>
-  ) : (
-    <PanelSheet
-      label="Watch"
-      testID="watch-panel"
-      isFull={isFull}
-      onFullChange={(isSheetFull) => update({ isFull: isSheetFull })}
-      onContainerHeightChange={(containerHeight) => update({ containerHeight })}
-      onClose={close}
-      header={header}
-    >
-      {content}
-    </PanelSheet>
+  if (isWide) {
+    return (
+      isOpen && (
+        <TransitionView
+          effect="fade"
+          role="region"
+          aria-label="Watch"
+          testID="watch-panel"
+          style={[
+            styles.pane,
+            { width: windowWidth < NARROW_PANE_BREAKPOINT ? NARROW_PANE_WIDTH : PANE_WIDTH },
+          ]}
+        >
+          {header}
+          {content}
+        </TransitionView>
+      )
+    );
+  }
+  return (
+    <Presence>
+      {isOpen && (
+        <PanelSheet
+          label="Watch"
+          testID="watch-panel"
+          isFull={isFull}
+          onFullChange={(isSheetFull) => update({ isFull: isSheetFull })}
+          onContainerHeightChange={(containerHeight) => update({ containerHeight })}
+          onClose={close}
+          header={header}
+        >
+          {content}
+        </PanelSheet>
+      )}
+    </Presence>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  content: { flex: 1 },
   pane: {
     margin: 10,
     paddingVertical: 6,

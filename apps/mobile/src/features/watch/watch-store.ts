@@ -52,6 +52,8 @@ export interface WatchState {
   inspectedLine: Pick<InlineValue, 'path' | 'line'> | null;
   /** The new entry that the list has yet to scroll to. */
   revealedEntryId: string | null;
+  /** The entry whose menu is open. */
+  menuEntryId: string | null;
   /** The text of the expression field, and the entry that it will replace. */
   draft: { expression: string; entryId?: string };
   /** Null leaves the choice to the window's size: see `useIsWatchOpen`. */
@@ -69,7 +71,10 @@ export interface WatchState {
   saveEntries: () => void;
   update: (
     changes: Partial<
-      Pick<WatchState, 'inspectedLine' | 'revealedEntryId' | 'draft' | 'isFull' | 'containerHeight'>
+      Pick<
+        WatchState,
+        'inspectedLine' | 'revealedEntryId' | 'menuEntryId' | 'draft' | 'isFull' | 'containerHeight'
+      >
     >,
   ) => void;
 }
@@ -80,6 +85,7 @@ const EMPTY_PROJECT_STATE = {
   saveError: null,
   inspectedLine: null,
   revealedEntryId: null,
+  menuEntryId: null,
   draft: { expression: '' },
 };
 

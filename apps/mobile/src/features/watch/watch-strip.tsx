@@ -87,7 +87,6 @@ function EntrySummary({
 
 const useStyles = createStyles(({ colors }) => ({
   strip: {
-    minHeight: metrics.touchTarget,
     flexDirection: 'row',
     marginHorizontal: metrics.floatingInset,
     marginVertical: 4,
@@ -105,7 +104,7 @@ const useStyles = createStyles(({ colors }) => ({
     transform: [{ scale: VIEW_SCALE }],
     transformOrigin: 'top left',
   },
-  entries: { flex: 1, justifyContent: 'center', paddingHorizontal: 12 },
+  entries: { flex: 1, minHeight: metrics.touchTarget, justifyContent: 'center', paddingHorizontal: 12 },
   marks: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingRight: 12 },
   floatingMarks: { position: 'absolute', top: 6, right: 0 },
 }));

@@ -49,6 +49,7 @@ export function KeyRow({ editor, language }: { editor: EditorController; languag
           />
         ))}
       </ScrollView>
+      <View style={styles.divider} />
       <CursorPad onMove={(action) => pressKey({ type: 'runAction', action })} />
     </FloatingSurface>
   );

@@ -15,10 +15,17 @@ function FileBrowser({ editor }: { editor: EditorController }) {
         <Button
           label="New file"
           icon="add"
+          style={styles.action}
           size="small"
           onPress={() => editor.openSheet({ type: 'newFile' })}
         />
-        <Button label="Project" icon="options-outline" size="small" onPress={editor.openProjectScreen} />
+        <Button
+          label="Project"
+          icon="options-outline"
+          style={styles.action}
+          size="small"
+          onPress={editor.openProjectScreen}
+        />
       </View>
     </>
   );
@@ -44,10 +51,11 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    columnGap: 6,
     paddingHorizontal: metrics.floatingInset,
     paddingBottom: 8,
   },
+  action: { flexGrow: 1 },
 });
 
 const useStyles = createStyles(({ colors }) => ({

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Text } from '@/components/text';
+import { TransitionView } from '@/components/transition-view';
 import { useServices } from '@/services/services';
 import { createStyles, metrics, radius } from '@/theme';
 
@@ -14,7 +15,7 @@ export function DialogRenderer({ node }: Pick<RendererProps<'dialog' | 'actionSh
   const sendEvent = useTapEvent(node.id);
   const { title, message, buttons } = node.properties;
   return (
-    <View style={styles.backdrop}>
+    <TransitionView effect="fade" style={styles.backdrop}>
       <View role="alertdialog" aria-label={title} style={styles.card}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <View style={styles.texts}>
@@ -38,7 +39,7 @@ export function DialogRenderer({ node }: Pick<RendererProps<'dialog' | 'actionSh
           ))}
         </ScrollView>
       </View>
-    </View>
+    </TransitionView>
   );
 }
 

@@ -49,7 +49,7 @@ export function ProgressBarRenderer({ node }: RendererProps<'progressBar'>) {
     <View
       accessible
       role="progressbar"
-      aria-label={node.style.accessibilityLabel}
+      aria-label={node.style.accessibilityLabel ?? 'Progress'}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(progress * 100)}

@@ -34,7 +34,7 @@ export function SliderRenderer({ node }: RendererProps<'slider' | 'nativeSlider'
 
   return (
     <Slider
-      label={node.style.accessibilityLabel ?? ''}
+      label={node.style.accessibilityLabel ?? 'Value'}
       value={fraction}
       isDisabled={isDisabled}
       onChange={sendFraction}

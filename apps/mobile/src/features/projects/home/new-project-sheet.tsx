@@ -1,10 +1,10 @@
 import type { Language } from '@twosharp/protocol';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Group } from '@/components/group';
-import { Row } from '@/components/row';
-import { SegmentedControl } from '@/components/segmented-control';
+import { SegmentedControl, type SegmentedControlProps } from '@/components/segmented-control';
+import { Text } from '@/components/text';
 import { LANGUAGE_OPTIONS } from '@/components/tile';
 
 import { createNameAllocator, getProjectNameError } from '../model/names';
@@ -24,6 +24,19 @@ const KIND_DESCRIPTIONS: Record<ProjectKind, string> = {
     'A project has several files and a standard project file, so it also opens in Visual Studio, Rider and VS Code.',
 };
 
+const LABEL_WIDTH = 84;
+
+/** The segments move under the label when large text leaves no room beside it. */
+function ChoiceRow<Value extends string>(props: SegmentedControlProps<Value>) {
+  const minWidth = LABEL_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <View style={styles.row}>
+      <Text style={[styles.label, { minWidth }]}>{props.label}</Text>
+      <SegmentedControl {...props} style={styles.segments} />
+    </View>
+  );
+}
+
 export function NewProjectSheet({ onClose }: { onClose: () => void }) {
   const projects = useProjectsStore((state) => state.projects);
   const createProject = useProjectsStore((state) => state.createProject);
@@ -42,30 +55,15 @@ export function NewProjectSheet({ onClose }: { onClose: () => void }) {
       onClose={onClose}
     >
       <Group footer={KIND_DESCRIPTIONS[kind]} separatorInset={14}>
-        <Row title="Language" style={styles.row}>
-          <SegmentedControl
-            label="Language"
-            options={LANGUAGE_OPTIONS}
-            value={language}
-            onChange={setLanguage}
-            style={styles.segments}
-          />
-        </Row>
-        <Row title="Kind" style={styles.row}>
-          <SegmentedControl
-            label="Kind"
-            options={KIND_OPTIONS}
-            value={kind}
-            onChange={setKind}
-            style={styles.segments}
-          />
-        </Row>
+        <ChoiceRow label="Language" options={LANGUAGE_OPTIONS} value={language} onChange={setLanguage} />
+        <ChoiceRow label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />
       </Group>
     </NameSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 60, paddingRight: 8 },
-  segments: { width: '60%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8, padding: 8 },
+  label: { flexGrow: 1, paddingLeft: 6 },
+  segments: { flexGrow: 2, flexBasis: 168 },
 });

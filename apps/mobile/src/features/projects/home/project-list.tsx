@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/banner';
 import { Button, IconButton } from '@/components/button';
 import { EmptyState, LoadingState } from '@/components/empty-state';
 import { Separator } from '@/components/group';
@@ -13,6 +12,7 @@ import { TextField } from '@/components/text-field';
 import { useImportStore } from '@/features/import-export/import-store';
 import { metrics } from '@/theme';
 
+import { FailureBanner } from '../failure-banner';
 import { getComparisonKey } from '../model/paths';
 import { useProjectsStore } from '../projects-store';
 import { StorageBanners } from '../storage-banners';
@@ -119,7 +119,7 @@ export function ProjectList({ isSidebar, selectedProjectId }: ProjectListProps) 
         ListHeaderComponent={
           <View style={styles.listHeader}>
             {selectedProjectId === undefined && <StorageBanners />}
-            {failure && <Banner tone="error" {...failure} onDismiss={dismissFailure} />}
+            <FailureBanner failure={failure} onDismiss={dismissFailure} />
             {projects.length > 0 && (
               <TextField
                 label="Search projects"

@@ -10,6 +10,7 @@ import { Touchable } from '@/components/touchable';
 import { createStyles, metrics } from '@/theme';
 
 import { formatAge } from '../format';
+import { getBaseName } from '../model/paths';
 import type { ProjectRecord } from '../model/project';
 import { showProject } from '../navigation';
 import type { HomeDialog } from './home-state';
@@ -75,7 +76,7 @@ export function ProjectRow({ project, now, isSelected, isSidebar, onShowDialog }
             </Text>
             <View style={styles.details}>
               <Text variant="codeSmall" color="tertiaryForeground" numberOfLines={1} style={styles.path}>
-                {project.entryPath || project.projectFileName}
+                {getBaseName(project.entryPath) || project.projectFileName}
               </Text>
               <Text variant="caption" color="tertiaryForeground" numberOfLines={1}>
                 {age}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import { BottomFade } from '@/components/bottom-fade';
 import { IconButton } from '@/components/button';
 import { FloatingSurface } from '@/components/floating-surface';
 import { playSelectionHaptic } from '@/components/haptics';
@@ -17,6 +18,9 @@ const TABS = [
   { path: '/examples', label: 'Examples', icon: 'shapes' },
   { path: '/settings', label: 'Settings', icon: 'settings' },
 ] as const;
+
+/** How far content shows behind the capsule before it has faded out. */
+const FADE_OVERLAP = 16;
 
 interface TabBarProps {
   path: string;
@@ -39,46 +43,52 @@ export function TabBar({ path, isCompact }: TabBarProps) {
   }
 
   return (
-    <View style={[styles.bar, { bottom }, isCompact && styles.compactBar]}>
-      <FloatingSurface role="tablist" style={[styles.capsule, isCompact && styles.compactCapsule]}>
-        {TABS.map((tab) => {
-          const isSelected = tab === selectedTab;
-          const color = isSelected ? 'defaultForeground' : 'tertiaryForeground';
-          return (
-            <Touchable
-              key={tab.path}
-              role="tab"
-              aria-label={tab.label}
-              aria-selected={isSelected}
-              onPress={() => selectTab(tab.path)}
-              style={[styles.tab, isSelected && styles.selectedTab]}
-            >
-              <Icon
-                name={isSelected ? tab.icon : `${tab.icon}-outline`}
-                size={isCompact ? 19 : 22}
-                color={color}
-              />
-              <Text
-                variant="micro"
-                color={color}
-                numberOfLines={1}
-                maxFontSizeMultiplier={isCompact ? 1 : 1.2}
-              >
-                {tab.label}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </FloatingSurface>
-      <IconButton
-        label="New project"
-        testID="new-project"
-        icon="add"
-        variant="primary"
-        size={isCompact ? 52 : TAB_BAR_HEIGHT}
-        onPress={() => showDialog({ type: 'new' })}
+    <>
+      <BottomFade
+        solidHeight={bottom + TAB_BAR_HEIGHT - FADE_OVERLAP}
+        color={isCompact ? 'panelBackground' : 'windowBackground'}
       />
-    </View>
+      <View style={[styles.bar, { bottom }, isCompact && styles.compactBar]}>
+        <FloatingSurface role="tablist" style={[styles.capsule, isCompact && styles.compactCapsule]}>
+          {TABS.map((tab) => {
+            const isSelected = tab === selectedTab;
+            const color = isSelected ? 'defaultForeground' : 'tertiaryForeground';
+            return (
+              <Touchable
+                key={tab.path}
+                role="tab"
+                aria-label={tab.label}
+                aria-selected={isSelected}
+                onPress={() => selectTab(tab.path)}
+                style={[styles.tab, isSelected && styles.selectedTab]}
+              >
+                <Icon
+                  name={isSelected ? tab.icon : `${tab.icon}-outline`}
+                  size={isCompact ? 19 : 22}
+                  color={color}
+                />
+                <Text
+                  variant="micro"
+                  color={color}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={isCompact ? 1 : 1.2}
+                >
+                  {tab.label}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </FloatingSurface>
+        <IconButton
+          label="New project"
+          testID="new-project"
+          icon="add"
+          variant="primary"
+          size={isCompact ? 52 : TAB_BAR_HEIGHT}
+          onPress={() => showDialog({ type: 'new' })}
+        />
+      </View>
+    </>
   );
 }
 

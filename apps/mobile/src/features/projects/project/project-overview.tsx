@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { Banner } from '@/components/banner';
+import { BottomFade } from '@/components/bottom-fade';
 import { Button, IconButton } from '@/components/button';
 import { Header, navigateBack } from '@/components/screen';
 import { Text } from '@/components/text';
@@ -14,6 +14,7 @@ import { shareProject } from '@/features/import-export/share';
 import { useServices } from '@/services/services';
 import { metrics, useIsWideWindow } from '@/theme';
 
+import { FailureBanner } from '../failure-banner';
 import { formatCount } from '../format';
 import { useTabBarOffset } from '../home/home-layout-metrics';
 import { getFileType } from '../model/paths';
@@ -103,44 +104,47 @@ export function ProjectOverview({ project }: { project: OpenProject }) {
         />
       </Header>
       <StorageBanners style={styles.banner} />
-      {failure && <Banner tone="error" {...failure} onDismiss={dismissFailure} style={styles.banner} />}
-      <FlatList
-        data={rows}
-        keyExtractor={({ path }) => path}
-        renderItem={({ item, index }) => (
-          <FileRow
-            row={item}
-            tag={getTag(item)}
-            isFirst={index === 0}
-            onPress={openRow}
-            onShowMenu={({ path }) => setDialog({ type: 'menu', path })}
-          />
-        )}
-        ListHeaderComponent={
-          <>
-            <ProjectProblems />
-            <Text role="heading" variant="labelStrong" color="tertiaryForeground" style={styles.heading}>
-              Files
-            </Text>
-          </>
-        }
-        ListFooterComponent={
-          <View style={styles.sections}>
-            <FileCardFooter
-              isFirst={rows.length === 0}
-              actions={[
-                ...(rows.length < allRows.length ? [showAllAction] : []),
-                { label: 'Add file', icon: 'add', onPress: () => setDialog({ type: 'new', path: '' }) },
-                { label: 'Import files', icon: 'download-outline', onPress: () => startImport(project.id) },
-              ]}
+      <FailureBanner failure={failure} onDismiss={dismissFailure} style={styles.banner} />
+      <View style={styles.list}>
+        <FlatList
+          data={rows}
+          keyExtractor={({ path }) => path}
+          renderItem={({ item, index }) => (
+            <FileRow
+              row={item}
+              tag={getTag(item)}
+              isFirst={index === 0}
+              onPress={openRow}
+              onShowMenu={({ path }) => setDialog({ type: 'menu', path })}
             />
-            <ProjectSettings project={project} />
-          </View>
-        }
-        initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={7}
-        contentContainerStyle={styles.content}
-      />
+          )}
+          ListHeaderComponent={
+            <>
+              <ProjectProblems />
+              <Text role="heading" variant="labelStrong" color="tertiaryForeground" style={styles.heading}>
+                Files
+              </Text>
+            </>
+          }
+          ListFooterComponent={
+            <View style={styles.sections}>
+              <FileCardFooter
+                isFirst={rows.length === 0}
+                actions={[
+                  ...(rows.length < allRows.length ? [showAllAction] : []),
+                  { label: 'Add file', icon: 'add', onPress: () => setDialog({ type: 'new', path: '' }) },
+                  { label: 'Import files', icon: 'download-outline', onPress: () => startImport(project.id) },
+                ]}
+              />
+              <ProjectSettings project={project} />
+            </View>
+          }
+          initialNumToRender={INITIAL_ROW_COUNT}
+          windowSize={7}
+          contentContainerStyle={styles.content}
+        />
+        <BottomFade solidHeight={0} />
+      </View>
       <View style={[styles.footer, { paddingBottom }]}>
         <Button
           label="Open editor"
@@ -158,9 +162,10 @@ export function ProjectOverview({ project }: { project: OpenProject }) {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: metrics.pageMargin },
+  list: { flex: 1 },
+  content: { padding: metrics.pageMargin, paddingBottom: 28 },
   banner: { marginHorizontal: metrics.pageMargin, marginTop: 8 },
   heading: { paddingHorizontal: metrics.pageMargin, paddingBottom: 8 },
   sections: { gap: 24 },
-  footer: { paddingHorizontal: metrics.pageMargin, paddingTop: 8 },
+  footer: { paddingHorizontal: metrics.pageMargin },
 });

@@ -1,4 +1,5 @@
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { useState } from 'react';
+import { type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { IconButton } from '@/components/button';
 import { Chip, Pill } from '@/components/chip';
@@ -11,6 +12,9 @@ import { ConsoleInput } from './console-input';
 import { getConsoleText } from './console-lines';
 import { ConsoleOutput } from './console-output';
 import { useConsoleStore } from './console-store';
+
+/** A narrower toolbar has room only for the icon of Clear input. It grows with the system's text size. */
+const MIN_WIDTH_FOR_LABEL = 360;
 
 interface ConsoleViewProps {
   /** Adds a button that hides the console. */
@@ -27,10 +31,13 @@ export function ConsoleView({ onClose, resize, onOutputHeightChange, style }: Co
   const { lines, inputKind, hasRecordedInput, clear } = useConsoleStore((state) => state);
   const isStale = useRunStore((state) => state.isStale);
   const rerun = useRunStore((state) => state.rerun);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(windowWidth);
+  const clearInput = () => rerun({ clearInput: true });
   const isEmpty = lines.length === 0;
   return (
     <View testID="console" style={[styles.console, style]}>
-      <View style={styles.toolbar}>
+      <View style={styles.toolbar} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <View style={styles.title}>
           <Text
             role="heading"
@@ -43,7 +50,12 @@ export function ConsoleView({ onClose, resize, onOutputHeightChange, style }: Co
           </Text>
           {isStale && <Pill label="stale" tone="warning" />}
         </View>
-        {hasRecordedInput && <Chip label="Clear input" onPress={() => rerun({ clearInput: true })} />}
+        {hasRecordedInput &&
+          (width >= MIN_WIDTH_FOR_LABEL * fontScale ? (
+            <Chip label="Clear input" onPress={clearInput} />
+          ) : (
+            <IconButton label="Clear input" icon="backspace-outline" iconSize={20} onPress={clearInput} />
+          ))}
         <CopyButton label="Copy console" getText={() => getConsoleText(lines)} disabled={isEmpty} />
         <IconButton
           label="Clear console"
@@ -71,6 +83,6 @@ export function ConsoleView({ onClose, resize, onOutputHeightChange, style }: Co
 const useStyles = createStyles(({ colors }) => ({
   console: { flex: 1, backgroundColor: colors.editorBackground },
   toolbar: { flexDirection: 'row', alignItems: 'center', paddingLeft: 14, paddingRight: 2 },
-  title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8, overflow: 'hidden' },
+  title: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   heading: { flexShrink: 1 },
 }));

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { Button } from '@/components/button';
 import { HighlightedCode } from '@/components/highlighted-code';
 import { PanelScrollView } from '@/components/panel-scroll-view';
@@ -22,13 +20,12 @@ const EXAMPLE_ARGUMENTS: Partial<Record<string, string>> = {
 };
 
 export function ArgumentsStep({ kind, target, callable }: Pick<Call, 'kind' | 'target' | 'callable'>) {
-  const { argumentTexts, typeArgumentTexts, instanceName, update, close } = useCallFormStore(
+  const { argumentTexts, typeArgumentTexts, instanceName, wasSubmitted, update, close } = useCallFormStore(
     (state) => state,
   );
   const language = useWorkspaceStore((state) => state.project?.language ?? 'csharp');
   const entries = useWatchStore((state) => state.entries);
   const putEntry = useWatchStore((state) => state.putEntry);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
 
   const call = { kind, target, callable, argumentTexts, typeArgumentTexts };
   const missingNames = findMissingNames(call);
@@ -44,7 +41,7 @@ export function ArgumentsStep({ kind, target, callable }: Pick<Call, 'kind' | 't
     wasSubmitted && missingNames.includes(fieldName) ? message : null;
 
   function submit(): void {
-    setWasSubmitted(true);
+    update({ wasSubmitted: true });
     if (missingNames.length > 0 || nameError) return;
     putEntry({ kind, name, expression: formatCall(call, language) });
     close();

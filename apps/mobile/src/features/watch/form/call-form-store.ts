@@ -11,7 +11,10 @@ export const FORM_TITLES: Record<Call['kind'], string> = {
   methodCall: 'Call method',
 };
 
-type FormFields = Pick<Call, 'argumentTexts' | 'typeArgumentTexts'> & { instanceName: string };
+type FormFields = Pick<Call, 'argumentTexts' | 'typeArgumentTexts'> & {
+  instanceName: string;
+  wasSubmitted: boolean;
+};
 
 /** The form has three steps: a target, one of its callables, and the arguments. It is closed while `kind` is null. */
 export interface CallFormState extends FormFields {
@@ -33,6 +36,7 @@ const CLOSED_FORM = {
   argumentTexts: {},
   typeArgumentTexts: {},
   instanceName: '',
+  wasSubmitted: false,
 };
 
 export const [useCallFormStore] = defineStore<CallFormState>((services) => (set, get) => {
@@ -63,7 +67,12 @@ export const [useCallFormStore] = defineStore<CallFormState>((services) => (set,
     goBack() {
       const { target, callable } = get();
       if (!target) set(CLOSED_FORM);
-      else set({ callable: null, target: callable && !getOnlyCallable(target) ? target : null });
+      else
+        set({
+          callable: null,
+          wasSubmitted: false,
+          target: callable && !getOnlyCallable(target) ? target : null,
+        });
     },
     close: () => set(CLOSED_FORM),
   };

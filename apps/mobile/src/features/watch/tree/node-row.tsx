@@ -39,10 +39,12 @@ export function NodeRow({ node, depth, isChanged, onExpandedChange }: NodeRowPro
   const isExpanded = node.children !== undefined;
   const text = getDisplayText(node);
   const label = `${node.isPrivate ? 'private ' : ''}${[node.name, text].filter(Boolean).join(' = ')}${isChanged ? ', changed' : ''}`;
-  const indent = { paddingLeft: 10 + Math.min(depth, MAX_INDENTED_DEPTH) * INDENT };
+  const indent = { paddingLeft: 9 + Math.min(depth, MAX_INDENTED_DEPTH) * INDENT };
+  // A lone value lines up with its expression.
+  const hasDisclosure = depth > 0 || node.isExpandable || node.kind === 'pending';
   const content = (
     <>
-      <View style={styles.disclosure}>
+      <View style={hasDisclosure && styles.disclosure}>
         {node.kind === 'pending' && <ProgressRing />}
         {node.isExpandable && (
           <Icon name={isExpanded ? 'chevron-down' : 'chevron-forward'} size={14} color="tertiaryForeground" />
