@@ -30,7 +30,12 @@ export default defineConfig({
       grep: /acceptance \d+:/,
       use: { viewport: { width: 1180, height: 820 } },
     },
-    { name: 'screenshots', testMatch: 'screenshots/*.spec.ts', timeout: 300_000 },
+    // With reduced motion, a panel jumps to its position instead of springing there.
+    {
+      name: 'screenshots',
+      testMatch: 'screenshots/*.spec.ts',
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
   ],
   webServer: externalBaseUrl
     ? undefined

@@ -21,6 +21,8 @@ test('a sample of the guide opens as a running script', async ({ page }) => {
   const docs = await openDocs(page);
   await docs.getByRole('button', { name: /^Values and variables/ }).click();
   await docs.getByRole('button', { name: 'Open as script' }).first().click();
+  await expect(docs).toHaveCount(0);
+  await expect(page.getByRole('heading', { name: 'Values and variables' })).toBeVisible();
   await getEditor(page).expectValue(3, '5.4');
 });
 

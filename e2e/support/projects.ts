@@ -1,11 +1,9 @@
 import type { Page } from '@playwright/test';
-import { require as requireTypeScript } from 'tsx/cjs/api';
 
 import type { DraftOptions } from '../../apps/mobile/src/features/projects/model/drafts';
 import { expect } from './app';
+import { requireAppModule } from './app-module';
 
-// The app's modules are CommonJS, whose named exports Playwright's loader cannot import.
-const requireAppModule = (path: string) => requireTypeScript(`../../apps/mobile/${path}.ts`, import.meta.url);
 const { createDraft, instantiateDraft, toFileDraft } = requireAppModule('src/features/projects/model/drafts');
 const { DocumentStore } = requireAppModule('src/features/projects/storage/document-store');
 const { ProjectRepository } = requireAppModule('src/features/projects/storage/project-repository');

@@ -57,7 +57,7 @@ export function createFakeEngine(mode: FakeEngineMode): FakeEngine {
   let isRunning = false;
 
   function replyToCompile({ buildId = 'fake', files, run }: RequestOf<'compile'>): void {
-    const path = files[0]?.path ?? '';
+    const { path = '', content = '' } = files[0] ?? {};
     if (engine.mode === 'refusing') {
       const diagnostic = {
         path,
@@ -70,7 +70,9 @@ export function createFakeEngine(mode: FakeEngineMode): FakeEngine {
       engine.emit({ type: 'built', buildId, diagnostics: [diagnostic], inlineValues: [], assemblyRef: null });
       return;
     }
-    const inlineValues = [{ path, line: 1, text: '5', watchExpression: 'x' }];
+    const inlineValues = [
+      { path, line: 1, text: '5', watchExpression: /^(?:var|let) (\w+)/.exec(content)?.[1] },
+    ];
     engine.emit({ type: 'built', buildId, diagnostics: [], inlineValues, assemblyRef: buildId });
     if (run === false) return;
     if (isRunning) engine.emit({ type: 'runState', state: 'stopped', error: null });

@@ -4,8 +4,8 @@ import { registerApp } from '@/register-app';
 import type { Services } from '@/services/services';
 
 import { createDevCoreServices } from './core-services';
-import { createDemoFileStore } from './demo-file-store';
-import { DEMO_STATES } from './demo-states';
+import { launchDemoState } from './demo/launch';
+import { DEMO_STATES } from './demo/states';
 import { createDevDeviceServices } from './device-services';
 import { createDevEngineServices } from './engine-services';
 import { createFakeEngine, fakeEngineModeSchema } from './fake-engine';
@@ -14,7 +14,9 @@ import { setTextScale } from './text-scale';
 
 const query = new URLSearchParams(location.search);
 
-function createServices(engineMode = fakeEngineModeSchema.safeParse(query.get('engine')).data): Services {
+/** Any `engine` that is not a mode of the fake selects the real engine. */
+function createServices(engine: string | null): Services {
+  const engineMode = fakeEngineModeSchema.safeParse(engine).data;
   return {
     ...createDevCoreServices(),
     ...(engineMode ? { engine: createFakeEngine(engineMode) } : createDevEngineServices()),
@@ -23,25 +25,24 @@ function createServices(engineMode = fakeEngineModeSchema.safeParse(query.get('e
   };
 }
 
-async function launchDemoState(name: string): Promise<void> {
+function showStateLinks(): void {
+  const links = Object.keys(DEMO_STATES).map((name) => `<li><a href="/?state=${name}">${name}</a></li>`);
+  document.body.style.overflow = 'auto';
+  document.body.innerHTML = `<ul style="columns: 14em; font: 16px/2 sans-serif">${links.join('')}</ul>`;
+}
+
+async function showState(name: string): Promise<void> {
   const state = DEMO_STATES[name];
-  if (!state) {
-    const links = Object.keys(DEMO_STATES).map((other) => `<li><a href="/?state=${other}">${other}</a></li>`);
-    document.body.innerHTML = `<ul style="columns: 12em; font: 16px/2 sans-serif">${links.join('')}</ul>`;
-    return;
-  }
+  if (!state) return showStateLinks();
   // The router reads the address when its module loads, so another route needs a new page load.
   if (location.pathname !== state.route) return location.replace(state.route + location.search);
-  const services = {
-    ...createServices(state.engine ?? 'canned'),
-    fileStore: await createDemoFileStore(state),
-  };
-  await state.prepare?.(services);
-  registerApp(services);
+  await launchDemoState(state, createServices(state.engine ?? 'canned'));
+  // Tests wait for this attribute.
+  document.documentElement.dataset.state = name;
 }
 
 if (query.has('textScale')) setTextScale(Number(query.get('textScale')));
 
 const stateName = query.get('state');
-if (stateName === null) registerApp(createServices());
-else void launchDemoState(stateName);
+if (stateName === null) registerApp(createServices(query.get('engine')));
+else void showState(stateName);

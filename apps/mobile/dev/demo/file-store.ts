@@ -1,0 +1,55 @@
+import { DocumentStore } from '@/features/projects/storage/document-store';
+import {
+  getManifestPath,
+  getProjectDirectory,
+  getRecordPath,
+  PROJECTS_DIRECTORY,
+} from '@/features/projects/storage/layout';
+import { ProjectRepository } from '@/features/projects/storage/project-repository';
+import type { FileStore } from '@/services/file-services';
+
+import { createMemoryFileStore } from '../file-store';
+import { createDemoProjects, type DemoProjectOptions } from './projects';
+
+export interface DemoStorageOptions extends DemoProjectOptions {
+  isEmpty?: boolean;
+  /** A fault of a single project affects `shop`. */
+  fault?: 'pendingList' | 'failedList' | 'diskFull' | 'damagedProject' | 'newerProject' | 'pendingProject';
+}
+
+const SHOP_DIRECTORY = getProjectDirectory('shop');
+
+const neverResolve = () => new Promise<never>(() => undefined);
+
+/** Resolves to an in-memory file store that holds the demo projects. */
+export async function createDemoFileStore(options: DemoStorageOptions): Promise<FileStore> {
+  const store = createMemoryFileStore();
+  if (!options.isEmpty)
+    await new ProjectRepository(new DocumentStore(store), console.warn).create(createDemoProjects(options));
+
+  const overwrite = (path: string, text: string) =>
+    store.write(path, new TextEncoder().encode(text)).then(() => store);
+  const replaceProjectList = (getList: () => Promise<string[]>): FileStore => ({
+    ...store,
+    list: (path) => (path === PROJECTS_DIRECTORY ? getList() : store.list(path)),
+  });
+  switch (options.fault) {
+    case undefined:
+      return store;
+    case 'pendingList':
+      return replaceProjectList(neverResolve);
+    case 'failedList':
+      return replaceProjectList(() => Promise.reject(new Error('Input/output error')));
+    case 'diskFull':
+      return { ...store, write: () => Promise.reject(new Error('No space left on device')) };
+    case 'damagedProject':
+      return overwrite(getRecordPath(SHOP_DIRECTORY), '{"version":');
+    case 'newerProject':
+      return overwrite(getManifestPath(SHOP_DIRECTORY), '{"version":99,"data":{}}');
+    case 'pendingProject':
+      return {
+        ...store,
+        read: (path) => (path === getManifestPath(SHOP_DIRECTORY) ? neverResolve() : store.read(path)),
+      };
+  }
+}

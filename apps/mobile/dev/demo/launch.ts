@@ -1,0 +1,26 @@
+import { setProjectGuarded } from '@/features/run/launch-guard';
+import { getSettingsStore } from '@/features/settings/settings-store';
+import { getWatchStore } from '@/features/watch/watch-store';
+import { registerApp } from '@/register-app';
+import type { Services } from '@/services/services';
+
+import { setTextScale } from '../text-scale';
+import { createDemoFileServices } from './file-services';
+import { createDemoFileStore } from './file-store';
+import type { DemoState } from './state';
+
+/** Starts the app in `state`. Resolves when the state is on screen. */
+export async function launchDemoState(state: DemoState, baseServices: Services): Promise<void> {
+  const services = {
+    ...baseServices,
+    fileStore: await createDemoFileStore(state),
+    ...createDemoFileServices(state),
+    ...state.services,
+  };
+  if (state.textScale) setTextScale(state.textScale);
+  if (state.settings) await getSettingsStore(services).getState().updateSettings(state.settings);
+  if (state.isGuarded) await setProjectGuarded(services, 'script', true);
+  if (state.isWatchOpen) getWatchStore(services).getState().setOpen(true);
+  registerApp(services);
+  for (const runStep of state.steps) await runStep();
+}

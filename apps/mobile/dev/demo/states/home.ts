@@ -1,0 +1,56 @@
+import type { DemoStates } from '../state';
+import { fill, press, scrollTo, waitFor } from '../steps';
+
+const openMenu = press(/^Actions for An inventory/);
+
+/** The three tabs of Home, and their sheets. */
+export const HOME_STATES = {
+  home: { route: '/', steps: [waitFor('Shop')] },
+  'home-empty': { route: '/', isEmpty: true, steps: [waitFor('No projects yet')] },
+  'home-loading': { route: '/', fault: 'pendingList', steps: [waitFor('Loading projects')] },
+  'home-failed': { route: '/', fault: 'failedList', steps: [waitFor('Try again')] },
+  'home-damaged': { route: '/', fault: 'damagedProject', steps: [waitFor('Damaged data was set aside')] },
+  'home-disk-full': {
+    route: '/',
+    fault: 'diskFull',
+    steps: [openMenu, press(/Duplicate$/), waitFor('Dismiss')],
+  },
+  'home-no-matches': { route: '/', steps: [fill('Search projects', 'tetris'), waitFor('No matches')] },
+  'home-menu': { route: '/', steps: [openMenu, waitFor('Duplicate')] },
+  'home-rename': {
+    route: '/',
+    hasKeyboard: true,
+    steps: [openMenu, press(/Rename$/), waitFor('Rename project')],
+  },
+  'home-delete': { route: '/', steps: [openMenu, press(/Delete$/), waitFor('Cancel')] },
+
+  'new-project': { route: '/', steps: [press('New project'), waitFor('Create')] },
+  'new-project-error': {
+    route: '/',
+    hasKeyboard: true,
+    steps: [press('New project'), fill('Name', 'Shop'), waitFor(/already/)],
+  },
+
+  examples: { route: '/examples', steps: [waitFor('Counter')] },
+  'examples-games': { route: '/examples', steps: [press('Games'), waitFor(/^Games, /)] },
+  'examples-disk-full': {
+    route: '/examples',
+    fault: 'diskFull',
+    steps: [press('Language basics'), press('Only F#'), press(/^Unions/), waitFor('Try again')],
+  },
+
+  settings: { route: '/settings', steps: [waitFor('Appearance')] },
+  'settings-large-font': { route: '/settings', settings: { fontSize: 28 }, steps: [waitFor('28')] },
+  'settings-disk-full': {
+    route: '/settings',
+    fault: 'diskFull',
+    steps: [press('Auto-run'), waitFor('Try again')],
+  },
+  'settings-about': { route: '/settings', steps: [scrollTo('Licences')] },
+  'settings-licences': { route: '/settings', steps: [press(/Licences/), waitFor('Close Licences')] },
+  'settings-licence': {
+    route: '/settings',
+    steps: [press(/Licences/), press(/^\.NET runtime/), waitFor('Previous page')],
+  },
+  privacy: { route: '/privacy', steps: [waitFor('Back')] },
+} satisfies DemoStates;
