@@ -31,6 +31,8 @@ const pressItem = (index: number) => fireEvent.press(screen.getByText(ITEMS[inde
 const browserInput: typeof nativeInput = {
   turnSwitchOn: () => fireEvent(screen.getByLabelText('Size'), 'valueChange', true),
   dragSlider: (value) => fireEvent(screen.getByLabelText('Size'), 'valueChange', value),
+  selectAction: (title) => fireEvent.press(screen.getByText(title)),
+  cancelActionSheet: () => fireEvent.press(screen.getByRole('button', { name: 'Close Size' })),
   selectSegment: pressItem,
   selectPickerItem: pressItem,
   selectMenuItem: pressItem,
@@ -41,7 +43,7 @@ const browserInput: typeof nativeInput = {
 describe.each([
   ['the native adapter', nativeControls, nativeInput],
   ['the stand-in', browserControls, browserInput],
-])('%s', (_, { Switch, Slider, SegmentedControl, Picker, Menu, DateTimePicker }, input) => {
+])('%s', (_, { Switch, Slider, SegmentedControl, Picker, Menu, DateTimePicker, ActionSheet }, input) => {
   test('a switch reports its new state', () => {
     renderControl(<Switch {...props} value={false} />);
     input.turnSwitchOn();
@@ -91,6 +93,20 @@ describe.each([
     input.selectMenuItem(1);
 
     expect(onChange.mock.calls).toEqual([[1]]);
+  });
+
+  test('an action sheet reports an index', () => {
+    renderControl(<ActionSheet title="Size" actions={ITEMS} onSelect={onChange} />);
+    input.selectAction('Large');
+
+    expect(onChange.mock.calls).toEqual([[2]]);
+  });
+
+  test('a cancelled action sheet reports null', () => {
+    renderControl(<ActionSheet title="Size" actions={ITEMS} onSelect={onChange} />);
+    input.cancelActionSheet();
+
+    expect(onChange.mock.calls).toEqual([[null]]);
   });
 
   test('a date picker reports the local day, with the time of day that it had', () => {

@@ -4,7 +4,7 @@ import { playedHaptics } from '../native-modules/haptics';
 import '../native-modules/healthkit';
 import '../native-modules/linking';
 import '../native-modules/sensors';
-import { sharedTexts } from '../native-modules/text-sharing';
+import { sharedTexts } from '../native-modules/system-sheets';
 
 import { createNativeDeviceServices } from '@/services/device-services-native';
 

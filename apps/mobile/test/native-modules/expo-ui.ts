@@ -2,6 +2,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { defineExpoModule, isAndroid } from './registry';
+import { pressActionSheetOption } from './system-sheets';
 
 class ObservableState extends globalThis.expo.SharedObject {
   setValue() {}
@@ -18,6 +19,8 @@ function sendEvent(viewName: string, eventName: string, nativeEvent = {}, index 
 }
 
 const swiftUiInput = {
+  selectAction: pressActionSheetOption,
+  cancelActionSheet: () => pressActionSheetOption('Cancel'),
   turnSwitchOn: () => sendEvent('ToggleView', 'onIsOnChange', { isOn: true }),
   dragSlider: (value: number) => sendEvent('SliderView', 'onValueChanged', { value }),
   selectSegment: (index: number) => sendEvent('PickerView', 'onSelectionChange', { selection: index }),
@@ -31,6 +34,9 @@ const swiftUiInput = {
 const selectDropdownItem = (index: number) => sendEvent('DropdownMenuItemView', 'onItemPressed', {}, index);
 
 const composeInput = {
+  /** The sheet's own window dispatches touches, so its host's `pointerEvents` does not apply as in `fireEvent`. */
+  selectAction: (title: string) => act(() => screen.UNSAFE_getByProps({ title }).props.onPress()),
+  cancelActionSheet: () => sendEvent('ModalBottomSheetView', 'onDismissRequest'),
   turnSwitchOn: () => sendEvent('SwitchView', 'onCheckedChange', { value: true }),
   dragSlider: (value: number) => sendEvent('SliderView', 'onValueChange', { value }),
   selectSegment: (index: number) => sendEvent('SegmentedButtonView', 'onButtonPressed', {}, index),

@@ -139,7 +139,9 @@ export function getFilePathError(
   const previousExtension = previousPath === undefined ? null : getExtension(previousPath).toLowerCase();
   if (previousExtension === getExtension(path).toLowerCase()) return null;
   if (previousPath !== undefined && (getFileType(previousPath) === 'image' || isUnusedFile(previousPath))) {
-    return `Keep the extension ${previousExtension}.`;
+    return previousExtension
+      ? `Keep the extension ${previousExtension}.`
+      : 'Keep this name without an extension.';
   }
   if (isUsableIn(path, project) && getFileType(path) !== 'image') return null;
   return `End the name with ${getSourceExtension(project)}, .txt, .csv, .json, .xml or .md.`;
