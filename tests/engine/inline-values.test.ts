@@ -40,6 +40,13 @@ it("keeps a loop's last value and count visible when its values are long", async
   expect((await engine.run(createCSharpScript(source))).getInlineText(1)).toMatch(/… "x+… \(50×\)$/);
 });
 
+it("drops the type name, not the member, when a loop's enum values are too long", async () => {
+  const source = 'foreach (var day in Enum.GetValues<DayOfWeek>()) { }';
+  expect((await engine.run(createCSharpScript(source))).getInlineText(1)).toBe(
+    'day = Sunday, Monday, Tuesday … Saturday (7×)',
+  );
+});
+
 it.each([
   ['C#', createCSharpScript('var top = 1;\n{ var local = 2; }')],
   ['F#', createFSharpScript('let top = 1\ndo (let local = 2 in ignore local)')],

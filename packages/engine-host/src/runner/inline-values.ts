@@ -28,12 +28,18 @@ function truncateText(text: string, maxLength: number): string {
   return text.length <= maxLength ? text : `${text.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
 }
 
+/** The type name of an enum or an object goes first, since it is the same in all of a site's values. */
+function shortenValue(value: string, maxLength: number): string {
+  if (value.length <= maxLength) return value;
+  return truncateText(value.replace(/^[A-Z]\w*(\.(?=[A-Z]\w*$)| (?=\{))/, ''), maxLength);
+}
+
 function formatSite(site: SiteValues, leadingCount: number, valueLength: number): string {
   const { firstValues, lastValue } = site;
   const prefix = site.kind === 'return' ? '→ ' : site.label && `${site.label} = `;
   const shownValues = lastValue === undefined ? firstValues : firstValues.slice(0, leadingCount);
-  const ending = lastValue === undefined ? '' : ` … ${truncateText(lastValue, valueLength)} (${site.count}×)`;
-  return prefix + shownValues.map((value) => truncateText(value, valueLength)).join(', ') + ending;
+  const ending = lastValue === undefined ? '' : ` … ${shortenValue(lastValue, valueLength)} (${site.count}×)`;
+  return prefix + shownValues.map((value) => shortenValue(value, valueLength)).join(', ') + ending;
 }
 
 function formatLine(sites: SiteValues[], valueLength: number): string {
