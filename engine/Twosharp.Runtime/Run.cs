@@ -185,6 +185,8 @@ public sealed partial class Run
             );
             return;
         }
+        // The replay discards what this run has written.
+        Output.Flush();
         Journal.Rewind();
         Start(request, Journal);
     }
