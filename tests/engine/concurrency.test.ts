@@ -125,6 +125,11 @@ describe('C#', () => {
       for (var i = 0; i < 3; i++) Console.Write(queue.Take());`,
       '012',
     ],
+    [
+      'a sleeping method that its static constructor calls too',
+      'Intro.Show();\nclass Intro { static Intro() => Show(); public static void Show() { Thread.Sleep(1); Console.Write("x"); } }',
+      'xx',
+    ],
     ['a sleep after an await', 'await Task.Delay(1); Thread.Sleep(1); Console.Write("done");', 'done'],
     [
       'a producer and a consumer',

@@ -31,6 +31,13 @@ internal sealed class SuspensionInserter(MethodCode code, RuntimeReferences runt
     )
     {
         var points = new SuspensionPoints(bodies);
+        // A static constructor can run between a permit and its callee, and must not use that permit.
+        foreach (var (code, calls) in points.BlockingCalls)
+        foreach (var call in calls)
+            code.InsertBefore(
+                call,
+                runtime.CreateCall(typeof(Suspension), nameof(Suspension.RevokePermit), runtime.Types.Void)
+            );
         foreach (var code in bodies)
         {
             if (points.GetCalls(code.Method) is not { } calls)

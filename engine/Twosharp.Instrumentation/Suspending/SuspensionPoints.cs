@@ -20,15 +20,28 @@ public sealed class SuspensionPoints
         {
             previousCount = callsByMethod.Count;
             foreach (var code in bodies)
-                if (code.Calls.Exists(MaySuspend) && HasSavableFrame(code))
+                if (code.Calls.Exists(MaySuspend))
                     AddCalls(code);
         }
     }
 
+    /// <summary>The calls that may wait, but at which their method cannot be suspended.</summary>
+    internal Dictionary<MethodCode, List<Instruction>> BlockingCalls { get; } = [];
+
     /// <summary>Whether an instrumented <paramref name="method"/> accepts a permit from its caller.</summary>
     public static bool IsResumable(MethodDefinition method) =>
         method.Body?.Instructions
-            is [_, { Operand: MethodReference { DeclaringType.Name: nameof(Suspension) } }, ..];
+            is [
+                _,
+                {
+                    Operand: MethodReference
+                    {
+                        Name: nameof(Suspension.TakePermit),
+                        DeclaringType.Name: nameof(Suspension)
+                    }
+                },
+                ..,
+            ];
 
     /// <summary>The struct in which C# passes captured variables to a local function.</summary>
     internal static bool IsClosureAddress(TypeReference type) =>
@@ -46,8 +59,11 @@ public sealed class SuspensionPoints
 
     private void AddCalls(MethodCode code)
     {
-        if (code.Calls.FindAll(call => MaySuspend(call) && CanRepeat(code, call)) is [_, ..] calls)
-            callsByMethod[code.Method] = calls;
+        var calls = code.Calls.FindAll(MaySuspend);
+        var points = HasSavableFrame(code) ? calls.FindAll(call => CanRepeat(code, call)) : [];
+        if (points.Count > 0)
+            callsByMethod[code.Method] = points;
+        BlockingCalls[code] = calls.FindAll(call => !points.Contains(call));
     }
 
     private bool MaySuspend(Instruction call) =>
