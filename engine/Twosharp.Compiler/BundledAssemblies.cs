@@ -65,7 +65,7 @@ public static class BundledAssemblies
         var pending = new Stack<string>(references.Select(FindAssemblyName).OfType<string>());
         while (pending.TryPop(out var name))
         {
-            if (!IsFrameworkPart(name) || !Names.Value.Contains(name) || !resolved.Add(name))
+            if (!IsFrameworkPart(name) || !resolved.Add(name))
                 continue;
             foreach (var dependency in GetDependencies(name))
                 pending.Push(dependency);
@@ -76,7 +76,8 @@ public static class BundledAssemblies
     private static bool IsFrameworkPart(string name) =>
         name.StartsWith("Twosharp.", StringComparison.Ordinal) || name == "Jitter2";
 
-    private static string[] GetDependencies(string name)
+    /// <summary>Returns the bundled assemblies that the one called <paramref name="name"/> references.</summary>
+    public static string[] GetDependencies(string name)
     {
         if (DependenciesByName.TryGetValue(name, out var dependencies))
             return dependencies;
@@ -84,9 +85,11 @@ public static class BundledAssemblies
         using var image = new PEReader(File.OpenRead(GetPath(name)));
         var metadata = image.GetMetadataReader();
         return DependenciesByName[name] = [
-            .. metadata.AssemblyReferences.Select(handle =>
-                metadata.GetString(metadata.GetAssemblyReference(handle).Name)
-            ),
+            .. metadata
+                .AssemblyReferences.Select(handle =>
+                    metadata.GetString(metadata.GetAssemblyReference(handle).Name)
+                )
+                .Where(Names.Value.Contains),
         ];
     }
 }

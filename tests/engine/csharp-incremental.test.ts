@@ -67,6 +67,7 @@ test.each([
   ['a field initializer', 'partial', 'rate = 12', 'rate = Sum(1)'],
   ['a top-level function', 'partial', '+ sizes.Length', '- sizes[1]'],
   ['a new top-level variable', 'partial', 'sizes[1] =', 'var extra = 1L;\nsizes[1] ='],
+  ['a new tuple with names', 'partial', 'sizes[1] =', 'var pair = (Low: 1, High: 2);\nsizes[1] ='],
   ['an error in a method', 'partial', 'count * rate', 'count * missing'],
   ['the type of a variable that a function uses', 'partial', 'new int[3]', 'new long[3]'],
   ['a constant', 'partial', 'Bonus = 7', 'Bonus = 8'],
@@ -123,6 +124,20 @@ test('an error in the edited member is reported before a full build', async () =
   ]);
 });
 
+test('a name is ambiguous with a type of an assembly that the program did not use', async () => {
+  const createProject = (expression: string) => ({
+    files: {
+      'Program.cs': `using App;\nConsole.Write(${expression});`,
+      'Parallel.cs': 'namespace App;\nclass Parallel { }',
+    },
+  });
+  await engine.build(createProject('1'));
+
+  const { errors } = await expectResultOfFullBuild(createProject('new Parallel()'), 'partial');
+
+  expect(errors).toMatchObject([{ code: 'CS0104' }]);
+});
+
 test('a comment that moves a caller line number changes the output', async () => {
   const script =
     'int GetLine([System.Runtime.CompilerServices.CallerLineNumber] int line = 0) => line;\nConsole.Write(GetLine());';
@@ -170,6 +185,10 @@ const BODIES = {
   'spans and pointers': `ReadOnlySpan<char> text = "abcd"; var array = new int[count];
     unsafe { fixed (int* start = array) start[1] = text[count]; } return array[1];`,
   'an assembly that was not referenced': 'return System.Numerics.BigInteger.Pow(count, 50);',
+  'a dynamic call': 'dynamic text = item; return text.Length;',
+  'a query expression':
+    'foreach (var twice in from size in new[] { count } select size * 2) return twice; return 0;',
+  'an extension method of another assembly': 'return new[] { count }.AsParallel().Max();',
   'an exception': 'var zero = count - 3;\nreturn count / zero;',
 };
 

@@ -21,15 +21,7 @@ internal static class EarlyErrors
         if (members.Sum(GetBoundLength) > program.Length * MaxCheckedShare)
             return [];
 
-        var errors = members
-            .GroupBy(member => member.SyntaxTree)
-            .SelectMany(group =>
-                program
-                    .Compilation.GetSemanticModel(group.Key)
-                    .GetDiagnostics(TextSpan.FromBounds(group.First().SpanStart, group.Last().Span.End))
-            )
-            .Where(diagnostic => diagnostic.Severity == DiagnosticSeverity.Error)
-            .ToList();
+        var errors = MemberErrors.Find(program.Compilation, members);
         return ScriptLayouts.ChooseFallback(program, errors) is null
             ? DiagnosticConverter.Convert(program, errors)
             : [];
@@ -46,15 +38,7 @@ internal static class EarlyErrors
 
         var change = EditedText.FindChange(previousContent, document.CompiledContent);
         var span = new TextSpan(change.Span.Start, change.NewLength);
-        static bool IsContainer(SyntaxNode node) =>
-            node
-                is CompilationUnitSyntax
-                    or BaseNamespaceDeclarationSyntax
-                    or TypeDeclarationSyntax { Members: [_, ..] };
-        return document
-            .Trees.SelectMany(tree => tree.GetRoot().DescendantNodes(span, IsContainer))
-            .OfType<MemberDeclarationSyntax>()
-            .Where(member => !IsContainer(member) && member.Span.IntersectsWith(span));
+        return document.Trees.SelectMany(tree => MemberErrors.FindMembers(tree, span));
     }
 
     /// <summary>All top-level code is bound together.</summary>

@@ -26,6 +26,7 @@ internal sealed class Baseline(CSharpProgram program, EditableProgram output, Li
 
     private readonly LiteralPatcher literals = new();
     private readonly Dictionary<string, IncrementalParser> stubParsers = [];
+    private readonly StubReferences stubReferences = new();
     private INamedTypeSymbol? scriptClass = program.Compilation.ScriptClass;
     private int spliceCount;
     private bool isUsable =
@@ -95,7 +96,7 @@ internal sealed class Baseline(CSharpProgram program, EditableProgram output, Li
         if (plan is not { OldUnit: var oldUnit, NewUnit: var newUnit } || spliceCount == MaxSpliceCount)
             return null;
 
-        var compilation = StubCompilation.Create(edited, newUnit, stubParsers);
+        var compilation = StubCompilation.Create(edited, newUnit, stubParsers, stubReferences);
         var newScriptClass = newUnit.Kind is BuildUnitKind.TopLevelCode or BuildUnitKind.Types
             ? compilation.ScriptClass
             : null;

@@ -94,17 +94,9 @@ internal sealed class ChangedTypes(CSharpProgram oldProgram, CSharpProgram newPr
             Declarations.GetNamespaceName(part)
         );
 
-    private static bool MentionsAny(SyntaxNode node, IEnumerable<string> names) =>
-        names.Any(name =>
-            Declarations.Mentions(
-                node.SyntaxTree.GetText().ToString().AsSpan(node.SpanStart, node.Span.Length),
-                name
-            )
-        );
-
     private static bool DerivesFromAny(MemberDeclarationSyntax part, IEnumerable<string> typeNames) =>
         part.DescendantNodes(node => node is TypeDeclarationSyntax)
-            .Any(node => node is BaseListSyntax && MentionsAny(node, typeNames));
+            .Any(node => node is BaseListSyntax && Declarations.MentionsAny(node, typeNames));
 
     /// <summary>Inline values are gathered by line, so a type must not share one.</summary>
     private static bool CanRebuild(CSharpProgram program, BuildUnit unit) =>
@@ -141,7 +133,7 @@ internal sealed class ChangedTypes(CSharpProgram oldProgram, CSharpProgram newPr
             return null;
 
         var memberNames = removedNames.Union(addedNames).ToList();
-        names.UnionWith(FindNames(part => MentionsAny(part, memberNames)));
+        names.UnionWith(FindNames(part => Declarations.MentionsAny(part, memberNames)));
         AddDerivedTypes(names);
         return names;
     }

@@ -8,6 +8,17 @@ internal static class Declarations
     /// <summary>The class that holds a regular program's top-level statements.</summary>
     public const string TopLevelClassName = "Program";
 
+    /// <summary>The compiler calls members of these names for code that does not mention them.</summary>
+    public static readonly HashSet<string> ImplicitlyUsedNames =
+    [
+        .. """
+            Main Add Deconstruct Dispose DisposeAsync GetPinnableReference Length Count Slice ToString
+            GetEnumerator GetAsyncEnumerator MoveNext MoveNextAsync Current GetAwaiter GetResult IsCompleted
+            Select SelectMany Where Join GroupJoin GroupBy Cast OrderBy OrderByDescending ThenBy ThenByDescending
+            AppendLiteral AppendFormatted
+            """.Split(' ', '\n'),
+    ];
+
     /// <summary>Returns a tree's top-level members, and those of its namespaces.</summary>
     public static IEnumerable<MemberDeclarationSyntax> GetAll(SyntaxTree tree) =>
         GetAll(tree.GetCompilationUnitRoot().Members);
@@ -58,6 +69,14 @@ internal static class Declarations
         }
         return false;
     }
+
+    public static bool MentionsAny(SyntaxNode node, IEnumerable<string> names) =>
+        names.Any(name =>
+            Declarations.Mentions(
+                node.SyntaxTree.GetText().ToString().AsSpan(node.SpanStart, node.Span.Length),
+                name
+            )
+        );
 
     private static bool IsNamePart(ReadOnlySpan<char> text, int index) =>
         index >= 0 && index < text.Length && SyntaxFacts.IsIdentifierPartCharacter(text[index]);

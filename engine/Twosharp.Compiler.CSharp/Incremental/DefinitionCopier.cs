@@ -1,6 +1,7 @@
 using Mono.Cecil;
 using Mono.Cecil.Cil;
 using Mono.Collections.Generic;
+using TupleElementNamesAttribute = System.Runtime.CompilerServices.TupleElementNamesAttribute;
 
 namespace Twosharp.Compiler.CSharp.Incremental;
 
@@ -232,11 +233,26 @@ internal sealed class DefinitionCopier(ReferenceMapper mapper, TypeReference pla
             copy.CustomAttributes.Clear();
         if (source.HasCustomAttributes)
             foreach (var attribute in source.CustomAttributes)
-                copy.CustomAttributes.Add(
-                    new CustomAttribute(mapper.Map(attribute.Constructor), attribute.GetBlob())
-                );
+                copy.CustomAttributes.Add(CopyAttribute(attribute));
         return copy;
     }
+
+    /// <summary>An attribute that is copied as a blob has no arguments, and instrumentation reads those of tuple names.</summary>
+    private CustomAttribute CopyAttribute(CustomAttribute source) =>
+        source.AttributeType.Name == nameof(TupleElementNamesAttribute)
+            ? new CustomAttribute(mapper.Map(source.Constructor))
+            {
+                ConstructorArguments = { CopyArgument(source.ConstructorArguments[0]) },
+            }
+            : new CustomAttribute(mapper.Map(source.Constructor), source.GetBlob());
+
+    private CustomAttributeArgument CopyArgument(CustomAttributeArgument source) =>
+        new(
+            mapper.Map(source.Type),
+            source.Value is CustomAttributeArgument[] items
+                ? Array.ConvertAll(items, CopyArgument)
+                : source.Value
+        );
 
     private void MoveBody(MethodDefinition source, MethodDefinition target)
     {

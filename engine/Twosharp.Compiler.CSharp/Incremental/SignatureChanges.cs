@@ -5,17 +5,6 @@ namespace Twosharp.Compiler.CSharp.Incremental;
 /// <summary>Finds the names through which other types can notice that an edit changed declarations.</summary>
 internal static class SignatureChanges
 {
-    /// <summary>The compiler calls members of these names for code that does not mention them.</summary>
-    private static readonly HashSet<string> ImplicitlyUsedNames =
-    [
-        .. """
-            Main Add Deconstruct Dispose DisposeAsync GetPinnableReference Length Count Slice ToString
-            GetEnumerator GetAsyncEnumerator MoveNext MoveNextAsync Current GetAwaiter GetResult IsCompleted
-            Select SelectMany Where Join GroupJoin GroupBy Cast OrderBy OrderByDescending ThenBy ThenByDescending
-            AppendLiteral AppendFormatted
-            """.Split(' ', '\n'),
-    ];
-
     /// <summary>
     /// Returns the names of the signatures that <paramref name="types"/> have and <paramref name="otherTypes"/>
     /// lack, or null when one of them can matter to code that does not mention it.
@@ -47,7 +36,9 @@ internal static class SignatureChanges
             names.AddRange(memberNames);
             return true;
         }
-        return types.All(TryAddNames) && !names.Exists(ImplicitlyUsedNames.Contains) ? names : null;
+        return types.All(TryAddNames) && !names.Exists(Declarations.ImplicitlyUsedNames.Contains)
+            ? names
+            : null;
     }
 
     private static bool Mentions(CSharpProgram program, string name) =>

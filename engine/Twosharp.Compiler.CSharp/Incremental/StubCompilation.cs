@@ -27,7 +27,8 @@ internal sealed class StubCompilation
     public static CSharpCompilation Create(
         CSharpProgram program,
         BuildUnit unit,
-        Dictionary<string, IncrementalParser> parsers
+        Dictionary<string, IncrementalParser> parsers,
+        StubReferences references
     )
     {
         var texts = new StubCompilation(program, unit).FindNeededTexts();
@@ -64,7 +65,7 @@ internal sealed class StubCompilation
             || (unit.Kind == BuildUnitKind.Types && unit.Members.Any(CompilationFactory.DeclaresMain))
                 ? original.Options
                 : original.Options.WithOutputKind(OutputKind.DynamicallyLinkedLibrary);
-        return original.RemoveAllSyntaxTrees().WithOptions(options).AddSyntaxTrees(trees);
+        return references.GetEmptyCompilation(original, trees).WithOptions(options).AddSyntaxTrees(trees);
     }
 
     private static IEnumerable<string> GetNames(MemberDeclarationSyntax member) =>

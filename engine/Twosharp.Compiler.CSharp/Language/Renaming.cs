@@ -1,3 +1,5 @@
+using Twosharp.Compiler.CSharp.Building;
+using Twosharp.Compiler.CSharp.Incremental;
 using Twosharp.Compiler.CSharp.Sources;
 
 namespace Twosharp.Compiler.CSharp.Language;
@@ -49,7 +51,8 @@ internal static class Renaming
             FindConflict(
                 program,
                 loader.LoadForFile(ApplyEdits(request, program, edits), request.Path),
-                edits
+                edits,
+                [token.ValueText, .. Declarations.GetSpellings(parsed.ValueText)]
             )
                 is { } conflict
             ? Refuse($"\"{newName}\" can't be used here. {conflict}")
@@ -86,11 +89,16 @@ internal static class Renaming
         return request with { Files = [.. request.Files.Select(Edit)] };
     }
 
-    private static string? FindConflict(CSharpProgram original, CSharpProgram renamed, List<TextEdit> edits)
+    private static string? FindConflict(
+        CSharpProgram original,
+        CSharpProgram renamed,
+        List<TextEdit> edits,
+        string[] names
+    )
     {
-        if (GetErrors(renamed) is { Count: > 0 } errors)
+        if (GetErrors(renamed, names) is { Count: > 0 } errors)
         {
-            var knownErrors = GetErrors(original).Select(GetErrorKey).ToHashSet();
+            var knownErrors = GetErrors(original, names).Select(GetErrorKey).ToHashSet();
             if (errors.Find(error => !knownErrors.Contains(GetErrorKey(error))) is { } newError)
                 return $"It would cause an error on line {newError.Line} of {newError.Path}: {newError.Message}";
         }
@@ -112,8 +120,16 @@ internal static class Renaming
     private static (string, int, string) GetErrorKey(SourceDiagnostic error) =>
         (error.Path, error.Line, error.Code);
 
-    private static List<SourceDiagnostic> GetErrors(CSharpProgram program) =>
-        Building
-            .DiagnosticConverter.Convert(program, program.Compilation.GetDiagnostics())
-            .FindAll(diagnostic => diagnostic.IsError);
+    /// <summary>Returns at least the errors that can depend on what <paramref name="names"/> mean.</summary>
+    private static List<SourceDiagnostic> GetErrors(CSharpProgram program, string[] names)
+    {
+        var compilation = program.Compilation;
+        var members = compilation
+            .SyntaxTrees.SelectMany(tree => MemberErrors.FindMembers(tree, tree.GetRoot().FullSpan))
+            .Where(member => Declarations.MentionsAny(member, names));
+        var diagnostics = names.Any(Declarations.ImplicitlyUsedNames.Contains)
+            ? compilation.GetDiagnostics()
+            : [.. compilation.GetDeclarationDiagnostics(), .. MemberErrors.Find(compilation, members)];
+        return DiagnosticConverter.Convert(program, diagnostics).FindAll(diagnostic => diagnostic.IsError);
+    }
 }

@@ -11,6 +11,9 @@ internal sealed class EditedText(string content) : SourceText(ConstantChecksum)
 {
     private static readonly ImmutableArray<byte> ConstantChecksum = [.. new byte[20]];
 
+    /// <summary>The part to parse again, when the text itself has not changed.</summary>
+    public TextSpan? ReparsedSpan { get; init; }
+
     public override Encoding Encoding => Encoding.UTF8;
 
     public override int Length => content.Length;
@@ -38,7 +41,11 @@ internal sealed class EditedText(string content) : SourceText(ConstantChecksum)
     }
 
     public override IReadOnlyList<TextChangeRange> GetChangeRanges(SourceText oldText) =>
-        [FindChange(oldText.ToString(), content)];
+        [
+            ReparsedSpan is { } span
+                ? new TextChangeRange(span, span.Length)
+                : FindChange(oldText.ToString(), content),
+        ];
 
     public override void CopyTo(int sourceIndex, char[] destination, int destinationIndex, int count) =>
         content.CopyTo(sourceIndex, destination, destinationIndex, count);

@@ -1,3 +1,4 @@
+using System.Reflection.Metadata;
 using System.Runtime.InteropServices;
 
 namespace Twosharp.Compiler.CSharp.Sources;
@@ -5,7 +6,7 @@ namespace Twosharp.Compiler.CSharp.Sources;
 /// <summary>Reads each bundled assembly once, so that all compilations share its symbols.</summary>
 internal static class MetadataReferences
 {
-    private const string RuntimeAssemblyName = "Twosharp.Runtime";
+    public const string RuntimeAssemblyName = "Twosharp.Runtime";
 
     private static readonly Dictionary<string, PortableExecutableReference> ReferencesByName = [];
 
@@ -14,8 +15,8 @@ internal static class MetadataReferences
         [
             .. BundledAssemblies
                 .StandardLibraryNames.Append(RuntimeAssemblyName)
-                .Select(Get)
-                .Where(DefinesTypes),
+                .Where(name => GetReader(name).TypeDefinitions.Count > 1)
+                .Select(Get),
         ]
     );
 
@@ -26,15 +27,18 @@ internal static class MetadataReferences
     {
         if (!ReferencesByName.TryGetValue(assemblyName, out var reference))
             ReferencesByName[assemblyName] = reference = Create(
-                File.ReadAllBytes(BundledAssemblies.GetPath(assemblyName))
+                File.ReadAllBytes(BundledAssemblies.GetPath(assemblyName)),
+                assemblyName
             );
         return reference;
     }
 
-    public static PortableExecutableReference Create(byte[] image) =>
-        MetadataReference.CreateFromImage(ImmutableCollectionsMarshal.AsImmutableArray(image));
+    public static PortableExecutableReference Create(byte[] image, string? displayName = null) =>
+        MetadataReference.CreateFromImage(
+            ImmutableCollectionsMarshal.AsImmutableArray(image),
+            filePath: displayName
+        );
 
-    private static bool DefinesTypes(PortableExecutableReference reference) =>
-        ((AssemblyMetadata)reference.GetMetadata()).GetModules()[0].GetMetadataReader().TypeDefinitions.Count
-        > 1;
+    public static MetadataReader GetReader(string assemblyName) =>
+        ((AssemblyMetadata)Get(assemblyName).GetMetadata()).GetModules()[0].GetMetadataReader();
 }
