@@ -164,8 +164,9 @@ internal abstract class ValueWriter(ProgramLanguage language, int maxLength)
                 break;
             default:
                 var namedType = GetNamedType(type);
+                // Inside another value, a function's signature would read as part of that value.
                 Text.Append(
-                    namedType.Name.StartsWith("FSharpFunc`", StringComparison.Ordinal)
+                    ancestors.Count > 1 && namedType.Name.StartsWith("FSharpFunc`", StringComparison.Ordinal)
                         ? "<fun>"
                         : TypeNames.Format(namedType, language)
                 );
