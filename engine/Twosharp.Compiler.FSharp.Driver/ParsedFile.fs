@@ -1,5 +1,6 @@
 namespace Twosharp.Compiler.FSharp.Driver
 
+open System
 open FSharp.Compiler.CodeAnalysis
 open FSharp.Compiler.Diagnostics
 open FSharp.Compiler.Syntax
@@ -67,7 +68,8 @@ type ParsedFile =
     member file.HasLexerDirectives =
         file.HasConditionalCode
         || not file.Trivia.WarnDirectives.IsEmpty
-        || Mentions.containsAny [ "#line"; "\n# " ] ("\n" + file.Text)
+        || file.Text.StartsWith("# ", StringComparison.Ordinal)
+        || Mentions.containsAny [ "#line"; "\n# " ] file.Text
 
     member file.GetParseResults() =
         FSharpParseFileResults([||], file.Tree, file.HasErrors, [||])

@@ -9,11 +9,11 @@ public sealed record InstrumentedProgram(byte[] Assembly, ProgramManifest Manife
     /// <summary>Returns the bytes that the runner loads: the PE image, then the manifest.</summary>
     public byte[] ToPayload() => Manifest.AppendTo(Assembly);
 
-    /// <summary>Adds the assembly that this one references, which was instrumented with the preceding site indexes.</summary>
-    public InstrumentedProgram WithLibrary(InstrumentedProgram library) =>
+    /// <summary>Adds the assemblies that this one references, which were instrumented with the preceding site indexes.</summary>
+    public InstrumentedProgram WithLibraries(byte[][] payloads) =>
         this with
         {
-            Manifest = Manifest with { LibraryPayload = library.ToPayload() },
+            Manifest = Manifest with { LibraryPayloads = payloads },
         };
 
     /// <summary>

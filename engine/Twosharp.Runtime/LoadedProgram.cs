@@ -98,11 +98,11 @@ internal sealed class LoadedProgram
     private LoadedImage? FindImage(Assembly assembly) => Images.Find(image => image.Assembly == assembly);
 
     /// <summary>Returns whether every image was reused. One that is new makes those that depend on it new too.</summary>
-    private bool AddImages(byte[] payload, List<LoadedImage> previousImages)
+    private bool AddImages(byte[] payload, List<LoadedImage> previousImages, bool hasSameDependencies = true)
     {
         var manifest = ProgramManifest.Read(payload);
-        var hasSameDependencies =
-            manifest.LibraryPayload is [] || AddImages(manifest.LibraryPayload, previousImages);
+        foreach (var library in manifest.LibraryPayloads)
+            hasSameDependencies = AddImages(library, previousImages, hasSameDependencies);
         var isReused =
             hasSameDependencies
             && Images.Count < previousImages.Count

@@ -35,8 +35,8 @@ public sealed record ProgramManifest(
 
     public LiteralField[] Literals { get; init; } = [];
 
-    /// <summary>The payload of an assembly that holds the program's earlier code. Its sites precede this one's.</summary>
-    public byte[] LibraryPayload { get; init; } = [];
+    /// <summary>The payloads of the assemblies with the program's earlier code, in order. Their sites precede this one's.</summary>
+    public byte[][] LibraryPayloads { get; init; } = [];
 
     /// <summary>Returns <paramref name="assembly"/>, this manifest, and the length of the assembly.</summary>
     public byte[] AppendTo(byte[] assembly)
@@ -62,7 +62,9 @@ public sealed record ProgramManifest(
             writer.Write(literal.FieldToken);
             WriteStructs<char>(writer, literal.Value);
         }
-        WriteStructs<byte>(writer, LibraryPayload);
+        writer.Write(LibraryPayloads.Length);
+        foreach (var payload in LibraryPayloads)
+            WriteStructs<byte>(writer, payload);
         writer.Write(assembly.Length);
         return ((MemoryStream)writer.BaseStream).ToArray();
     }
@@ -84,7 +86,7 @@ public sealed record ProgramManifest(
         {
             StaticFieldTokens = reader.ReadBoolean() ? ReadStructs<int>(reader) : null,
             Literals = ReadObjects(reader, reader => new LiteralField(reader.ReadInt32(), ReadText(reader))),
-            LibraryPayload = ReadStructs<byte>(reader),
+            LibraryPayloads = ReadObjects(reader, ReadStructs<byte>),
         };
     }
 

@@ -1,6 +1,7 @@
 namespace Twosharp.Compiler.FSharp.Building
 
 open System.Collections.Generic
+open System.Runtime.CompilerServices
 open Twosharp.Compiler
 open Twosharp.Compiler.FSharp.Driver
 open Twosharp.Compiler.Protocol
@@ -38,6 +39,13 @@ type InstrumentedAssembly =
         Editable: EditableProgram
     }
 
+/// Serializing unchanged libraries for each build would soon cause a full garbage collection.
+module private LibraryPayloads =
+    let private payloads = ConditionalWeakTable<InstrumentedProgram, byte[]>()
+
+    let get (library: InstrumentedProgram) =
+        payloads.GetValue(library, _.ToPayload())
+
 type ProgramOutput =
     {
         Assemblies: InstrumentedAssembly list
@@ -53,9 +61,10 @@ type ProgramOutput =
 
     /// Returns the program for the runner, after `change` has been applied to each assembly.
     member output.Combine(change: InstrumentedProgram -> InstrumentedProgram) =
-        output.Assemblies
-        |> List.map (fun assembly -> change assembly.Editable.Program)
-        |> List.reduce (fun library dependent -> dependent.WithLibrary library)
+        let programs =
+            [| for assembly in output.Assemblies -> change assembly.Editable.Program |]
+
+        (Array.last programs).WithLibraries(Array.map LibraryPayloads.get programs[.. programs.Length - 2])
 
 module ProgramInstrumenter =
     /// The IL holds the indexes of its recording sites. This many unused ones precede an assembly's, so that it
