@@ -138,6 +138,23 @@ test('a name is ambiguous with a type of an assembly that the program did not us
   expect(errors).toMatchObject([{ code: 'CS0104' }]);
 });
 
+test('a collection builder that becomes private is an error where it is used unnamed', async () => {
+  const createProject = (access: string) => ({
+    files: {
+      'Program.cs': 'Bag bag = [1, 2];',
+      'Bag.cs': `[System.Runtime.CompilerServices.CollectionBuilder(typeof(Maker), "Make")]
+        class Bag : List<int> { }
+        class Maker { ${access} static Bag Make(ReadOnlySpan<int> items) => new(); }`,
+      'Notes.cs': CSHARP_CLASSES.files['Notes.cs'],
+    },
+  });
+  await engine.build(createProject('public'));
+
+  const { errors } = await engine.build(createProject('private'));
+
+  expect(errors).toMatchObject([{ path: 'Program.cs', code: 'CS9187' }]);
+});
+
 test('a comment that moves a caller line number changes the output', async () => {
   const script =
     'int GetLine([System.Runtime.CompilerServices.CallerLineNumber] int line = 0) => line;\nConsole.Write(GetLine());';

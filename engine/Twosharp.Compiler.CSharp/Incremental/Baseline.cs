@@ -11,7 +11,7 @@ internal sealed class Baseline(CSharpProgram program, EditableProgram output, Li
 
     /// <summary>
     /// Caller information puts line numbers and source text into the IL, a type that is found by reflection alone
-    /// can be among those left behind by a splice, and the members of an async method builder are used unnamed.
+    /// can be among those left behind by a splice, and the members of a builder type are used without their names.
     /// </summary>
     private static readonly string[] UnsupportedWords =
     [
@@ -19,6 +19,7 @@ internal sealed class Baseline(CSharpProgram program, EditableProgram output, Li
         "CallerArgumentExpression",
         "GetTypes(",
         "AsyncMethodBuilder",
+        "CollectionBuilder",
     ];
 
     /// <summary>These warnings about a <c>Main</c> method depend on the other candidates for the entry point.</summary>

@@ -52,7 +52,8 @@ internal sealed class PartialBuild(
                 program.GetCompiledSources()
             );
         }
-        catch (SpliceException)
+        // Cecil throws ArgumentException when kept code refers to a member that the splice removed.
+        catch (Exception exception) when (exception is SpliceException or ArgumentException)
         {
             return false;
         }
