@@ -19,7 +19,14 @@ let private needsOneAssembly =
     Mentions.containsAny
         [
             // Instrumentation must see every caller of a method that suspends its thread.
-            "Thread.Sleep"
+            "Thread."
+            "Thread("
+            "Thread "
+            ".Join()"
+            "Wait"
+            ".Result"
+            "GetResult"
+            "BlockingCollection"
             "KeyAvailable"
             // It must also see every tail call to a delegate that reflection creates.
             "CreateDelegate"

@@ -1,6 +1,7 @@
 namespace Twosharp.Compiler.FSharp.Driver
 
 open System
+open System.Collections.Concurrent
 open System.Reflection
 open FSharp.Compiler
 open FSharp.Compiler.AbstractIL.IL
@@ -34,10 +35,9 @@ type internal GeneratedUnit =
 
     member unit.Types = unit.Code |> Option.fold (fun _ code -> code.ilTypeDefs) []
 
-/// Holds the generator's table of the fields of a unit's values. In a `LibraryFile` their names have a counter, so
+/// The generator's table of the fields of a unit's values. In a `LibraryFile` their names have a counter, so
 /// versions of the file name them alike only if they share the table.
-type internal StaticFieldTable() =
-    member val Table: obj = null with get, set
+type internal StaticFieldTable = ConcurrentDictionary<ILMethodRef, ILFieldSpec>
 
 /// Optimizes one checked unit and generates its IL.
 module internal CodeGeneration =
@@ -56,18 +56,18 @@ module internal CodeGeneration =
         let tableField =
             stateField.FieldType.GetField("intraAssemblyInfo@", anyInstanceMember)
 
-        let createTable =
-            tableField.FieldType.GetMethod(
-                "Create",
-                BindingFlags.Static ||| BindingFlags.Public ||| BindingFlags.NonPublic
+        let table =
+            Activator.CreateInstance(
+                tableField.FieldType,
+                anyInstanceMember,
+                null,
+                [| box staticFields |],
+                null
             )
-
-        if isNull staticFields.Table then
-            staticFields.Table <- createTable.Invoke(null, null)
 
         let fork = copyObject generator
         let state = copyObject (stateField.GetValue generator)
-        tableField.SetValue(state, staticFields.Table)
+        tableField.SetValue(state, table)
         stateField.SetValue(fork, state)
         fork :?> IlxAssemblyGenerator
 
@@ -114,7 +114,7 @@ module internal CodeGeneration =
     let generate
         (environment: BuildEnvironment)
         (state: BackEndState)
-        staticFields
+        (staticFields: StaticFieldTable)
         kind
         unitName
         (tree: ParsedInput)
@@ -146,7 +146,8 @@ module internal CodeGeneration =
                         file.Contents
                     )
 
-            let generator = forkGenerator staticFields state.Generator
+            let ownFields = StaticFieldTable staticFields
+            let generator = forkGenerator ownFields state.Generator
             let options = createOptions environment kind unitName
 
             let wasDamaged = environment.IsDamaged
@@ -159,6 +160,14 @@ module internal CodeGeneration =
                     unit.Attributes.assemblyAttrs,
                     unit.Attributes.netModuleAttrs
                 )
+
+            // The generator also enters a field for a constant, in a class that does not exist.
+            for KeyValue(getter, field) in ownFields do
+                if
+                    code.ilTypeDefs
+                    |> List.exists (fun owner -> owner.Name = field.DeclaringTypeRef.Name)
+                then
+                    staticFields[getter] <- field
 
             generator.AddIncrementalLocalAssemblyFragment((kind = LastFile), unitName, files)
 

@@ -77,6 +77,12 @@ describe('an edit to a literal', () => {
     ['a converted operand', 'let x = int (byte 200)', '200', '300'],
     ['the bound of a range', 'for i in 1 .. 4 do printf "%d" i', '1', '2'],
     ['an item of an array', '[| 1; 2; 3 |]', '3', '4'],
+    [
+      'an item of a parameter array',
+      'type M =\n    static member Sum([<System.ParamArray>] items: int[]) = Array.sum items\nM.Sum(1, 2, 3, 4, 5, 6, 7)',
+      '7',
+      '4',
+    ],
     ['a constant', '[<Literal>]\nlet Limit = 3\nprintfn "%d" Limit', '3', '4'],
     ['an inline function', 'let inline grow x = x + 3\ngrow 1', '3', '4'],
     ['a pattern', 'match abs 3 with\n| 5 -> "five"\n| _ -> "other"', '5', '3'],
@@ -155,6 +161,21 @@ describe('an edit after other declarations', () => {
     ['code after the entry point', `[<EntryPoint>]\nlet main _ = 0 // ${'-'.repeat(420)}`, 'let late = 1'],
   ])('means what the whole file means, with %s', async (_, start, ending) => {
     await runEdit(`${start}\n${FILLER}`, `${start}\n${FILLER}${ending}\n`);
+  });
+
+  test('suspends a thread that waits inside an earlier function', async () => {
+    const start = [
+      'open System.Threading',
+      'let play (name: string) (own: AutoResetEvent) (other: AutoResetEvent) =',
+      '    for _ in 1 .. 2 do',
+      '        own.WaitOne() |> ignore',
+      '        printf "%s" name',
+      '        other.Set() |> ignore',
+      `${FILLER}let ping, pong = new AutoResetEvent(true), new AutoResetEvent(false)`,
+      'Thread(fun () -> play "a" ping pong).Start()',
+      'play "b" pong ping',
+    ].join('\n');
+    expect((await runEdit(start, `${start}\nprintf "!"`)).output).toBe('abab!');
   });
 
   test("keeps a declaration that shadows one of the module's namespace", async () => {
@@ -289,6 +310,13 @@ describe('an edit before other declarations', () => {
     });
     const [closureName] = (await engine.run(createProject('let mutable count = 1'))).output.split(' ');
     expect((await engine.run(createProject('\nlet mutable count = abs 8'))).output).toBe(`${closureName} 9`);
+  });
+
+  test('turns a constant of an earlier file into a computed value', async () => {
+    const createProject = (value: string) => ({
+      files: { 'A.fs': `module A\nlet width = ${value}`, 'B.fs': 'printf "%d" A.width' },
+    });
+    expect((await runEdit(createProject('40'), createProject('max 40 50'))).output).toBe('50');
   });
 
   test('keeps the values of later lines while the edited code gains many of its own', async () => {

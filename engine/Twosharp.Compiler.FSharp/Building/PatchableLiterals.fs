@@ -77,6 +77,8 @@ module PatchableLiterals =
     /// `path` lists the ancestors of a literal, innermost first.
     let rec private isLoadedAsWritten findSymbol (path: SyntaxNode list) =
         match path with
+        // More than five constants for a parameter array are compiled into a data block.
+        | SyntaxNode.SynExpr(SynExpr.Tuple(exprs = items)) :: _ when items.Length > 5 -> false
         | SyntaxNode.SynExpr(SynExpr.Paren _ | SynExpr.Typed _ | SynExpr.Tuple _ | SynExpr.Sequential _) :: outer ->
             isLoadedAsWritten findSymbol outer
         // A shift masks its constant count.

@@ -61,6 +61,7 @@ const ALTERNATIVES: [string, string][] = [
   ['let describe count =', 'let string (value: int) = "?"\nlet describe  count ='],
   ['-> "some"', '-> sprintf "%d" count'],
   ['    let weight =', '    printfn "%s" item.Name\n    let weight ='],
+  ['let rate = ', 'let rate  = max 1.25 '],
   ['(label 4)', '(label spare.Sum)'],
   ['let tally =', 'printfn "%s" (string 1)\nlet tally ='],
 ];
