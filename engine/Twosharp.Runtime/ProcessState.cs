@@ -1,4 +1,5 @@
 using System.Globalization;
+using System.Reflection;
 using System.Text.RegularExpressions;
 
 namespace Twosharp.Runtime;
@@ -47,6 +48,12 @@ internal static class ProcessState
             File.WriteAllBytes(path, content);
         }
     }
+
+    /// <summary>Replaces <c>Async.DefaultCancellationToken</c>. Cancelling it would run the handlers of earlier runs.</summary>
+    public static void ResetFSharpCancellation() =>
+        Type.GetType("Microsoft.FSharp.Control.AsyncPrimitives, FSharp.Core")!
+            .GetProperty("defaultCancellationTokenSource", BindingFlags.NonPublic | BindingFlags.Static)!
+            .SetValue(null, new CancellationTokenSource());
 
     public static bool IsDefaultRegexTimeout(Exception exception) =>
         exception is RegexMatchTimeoutException { MatchTimeout.TotalMilliseconds: Guard.TimeLimitMs };

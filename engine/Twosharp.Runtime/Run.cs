@@ -155,6 +155,8 @@ public sealed partial class Run
         ProgramRun.Current = run.services;
         Recorder.Histories = run.InlineValues.Histories;
         RandomShim.SeedSharedGenerators(request.Seed, run.Language);
+        if (run.Language == ProgramLanguage.FSharp)
+            ProcessState.ResetFSharpCancellation();
         Assembly.SetEntryAssembly(run.ProgramAssembly);
         Console.SetOut(new ConsoleWriter(run.Output, isError: false));
         Console.SetError(new ConsoleWriter(run.Output, isError: true));

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { createCSharpScript, createSharedEngine } from './support';
+import { createCSharpScript, createFSharpScript, createSharedEngine } from './support';
 
 const engine = createSharedEngine();
 const runCSharp = (source: string) => engine.run(createCSharpScript(source));
@@ -31,6 +31,28 @@ describe('each run', () => {
       var timer = new Timer(_ => Console.Write("timer"), null, 1, 1);
       Task.Run(async () => { while (true) { await Task.Yield(); Console.Write("task"); } });`);
     expect((await runCSharp('await Task.Delay(50); Console.Write("alone");')).output).toBe('alone');
+  });
+
+  it('has only its own first-chance exception handlers, which see no request for input', async () => {
+    const script =
+      createCSharpScript(`AppDomain.CurrentDomain.FirstChanceException += (_, _) => Console.Write("seen ");
+      try { throw new Exception(); } catch { }
+      Console.Write(Console.ReadLine());`);
+    await engine.run(
+      createCSharpScript('AppDomain.CurrentDomain.FirstChanceException += (_, _) => Console.Write("old");'),
+    );
+    expect((await engine.run({ ...script, projectId: 'first-chance' }, ['text'])).output).toBe('seen text');
+  });
+
+  it('has its own default cancellation token in F#', async () => {
+    const script = `async {
+  use! registration = Async.OnCancel(fun () -> printf "cancelled")
+  do! Async.Sleep 100000 } |> Async.StartImmediate
+`;
+    await engine.run(createFSharpScript(script));
+    expect((await engine.run(createFSharpScript(`${script}Async.CancelDefaultToken()`))).output).toBe(
+      'cancelled',
+    );
   });
 
   it('is announced as stopped, then running', async () => {

@@ -117,14 +117,30 @@ public sealed class SuspensionPoints
             && call.Offset < (handler.HandlerEnd?.Offset ?? int.MaxValue)
         );
 
-    /// <summary>A string's handler is a ref struct. It is unused from its last method to its next constructor.</summary>
-    private static bool IsInInterpolatedString(MethodCode code, Instruction call) =>
-        code
-            .Calls.Find(next =>
-                next.Offset > call.Offset && IsStringHandler(((MethodReference)next.Operand).DeclaringType)
+    /// <summary>
+    /// A string's handler is a ref struct, which cannot be saved. It is in use while it has been constructed and
+    /// not yet turned into its result. Strings nest, so the open handlers are counted.
+    /// </summary>
+    private static bool IsInInterpolatedString(MethodCode code, Instruction call)
+    {
+        var callees = code
+            .Calls.Where(other => other.Offset < call.Offset)
+            .Select(other => (MethodReference)other.Operand)
+            .ToList();
+        var constructedCount = callees.Count(callee =>
+            callee.Name == ".ctor" && IsStringHandler(callee.DeclaringType)
+        );
+        var finishedCount = callees.Count(callee =>
+            callee.Name == "ToStringAndClear"
+            || (
+                !callee.IsDefinition
+                && callee.Parameters.Any(parameter =>
+                    IsStringHandler(parameter.ParameterType.GetElementType())
+                )
             )
-            ?.Operand
-            is MethodReference { Name: not ".ctor" };
+        );
+        return constructedCount != finishedCount;
+    }
 
     private static bool IsStringHandler(TypeReference type) =>
         type.Name.EndsWith("InterpolatedStringHandler", StringComparison.Ordinal);

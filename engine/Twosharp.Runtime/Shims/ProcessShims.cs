@@ -2,6 +2,7 @@ using System.Collections;
 using System.Diagnostics;
 using System.Reflection;
 using System.Runtime.CompilerServices;
+using System.Runtime.ExceptionServices;
 
 namespace Twosharp.Runtime.Shims;
 
@@ -82,6 +83,39 @@ public static class AppDomainShim
     public static void AddUnhandledException(AppDomain domain, UnhandledExceptionEventHandler handler) =>
         Run.Current.UnhandledException += exception =>
             handler(domain, new UnhandledExceptionEventArgs(exception, isTerminating: true));
+
+    public static void AddFirstChanceException(
+        AppDomain domain,
+        EventHandler<FirstChanceExceptionEventArgs> handler
+    ) => Run.Current.GetState<FirstChanceSubscription>().Handlers += handler;
+
+    public static void RemoveFirstChanceException(
+        AppDomain domain,
+        EventHandler<FirstChanceExceptionEventArgs> handler
+    ) => Run.Current.GetState<FirstChanceSubscription>().Handlers -= handler;
+
+    private sealed class FirstChanceSubscription : IDisposable
+    {
+        public FirstChanceSubscription() => AppDomain.CurrentDomain.FirstChanceException += Forward;
+
+        public EventHandler<FirstChanceExceptionEventArgs>? Handlers { get; set; }
+
+        public void Dispose() => AppDomain.CurrentDomain.FirstChanceException -= Forward;
+
+        private void Forward(object? sender, FirstChanceExceptionEventArgs arguments)
+        {
+            if (Guard.IsInterrupted() || arguments.Exception is RunInterruptedException)
+                return;
+            try
+            {
+                Handlers?.Invoke(sender, arguments);
+            }
+            catch (RunInterruptedException)
+            {
+                // An exception from this event ends the runtime. The program's next guard throws it again.
+            }
+        }
+    }
 }
 
 /// <summary>A failed assertion would otherwise end the runtime.</summary>
