@@ -33,6 +33,7 @@ let private needsOneAssembly =
             // Reflection and quotations can tell that the program, and a module's class, are in several assemblies.
             "Assembl"
             ".Module"
+            ".Source"
             "Type.GetType"
             "FullName"
             "DeclaringType"

@@ -23,23 +23,36 @@ module internal ParseWindow =
             | _ -> None
         | ParsedInput.SigFile _ -> None
 
+    let private hasNoCode (file: ParsedFile) line =
+        let text = file.GetLine(line).TrimStart()
+        text = "" || text.StartsWith("//", StringComparison.Ordinal)
+
+    /// Whether `text` is unchanged through the start of the first token of `first`, which sets the offside line.
+    let private keepsOffsideLine (file: ParsedFile) (text: string) (first: SynModuleDecl) =
+        seq { first.Range.StartLine .. first.Range.EndLine }
+        |> Seq.tryFind (hasNoCode file >> not)
+        |> Option.exists (fun line ->
+            let offset = file.LineOffsets[line - 1]
+
+            file.Text[offset] <> ' '
+            && text.AsSpan().StartsWith(file.Text.AsSpan(0, offset + 1), StringComparison.Ordinal))
+
     /// Whether only empty lines and line comments separate `declaration`, which starts its line, from `previous`.
     let private isBoundary (file: ParsedFile) (previous: SynModuleDecl) (declaration: SynModuleDecl) =
-        let hasNoCode line =
-            let text = file.GetLine(line).TrimStart()
-            text = "" || text.StartsWith("//", StringComparison.Ordinal)
-
         (declaration.IsLet || declaration.IsTypes || declaration.IsExpr)
         && not previous.IsAttributes
         && declaration.Range.StartColumn = 0
         && declaration.Range.StartLine > previous.Range.EndLine
-        && List.forall hasNoCode [ previous.Range.EndLine + 1 .. declaration.Range.StartLine - 1 ]
+        && List.forall (hasNoCode file) [ previous.Range.EndLine + 1 .. declaration.Range.StartLine - 1 ]
 
     /// Returns the window for the edit from `file`, which has no diagnostics, to `text`. It starts with an
     /// unchanged declaration. With `omitsEnd`, which requires an unchanged line count, it also ends with one.
     let tryCreate (file: ParsedFile) (text: string) omitsEnd =
         match tryGetRoot file.Tree with
-        | Some(declarations, rootRange) when declarations[0].Range.StartColumn = 0 ->
+        | Some(declarations, rootRange) when
+            declarations[0].Range.StartColumn = 0
+            && keepsOffsideLine file text declarations[0]
+            ->
             let getLineOffset line = file.GetOffset(Position.mkPos line 0)
             let getLineBefore index = declarations[index - 1].Range.EndLine
 

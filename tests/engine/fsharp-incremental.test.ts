@@ -341,4 +341,9 @@ describe('an edit between other declarations', () => {
   ])('is parsed as in the whole file when it %s', async (_, line) => {
     await runEdit(createScript('let c = 3'), createScript(line));
   });
+
+  test('is parsed as in the whole file when it indents the first one', async () => {
+    const source = createScript('let c = 3\nlet d = 4\nlet e = 5');
+    await runEdit(source, ` ${source}`);
+  });
 });
