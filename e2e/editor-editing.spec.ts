@@ -85,6 +85,23 @@ test('find and replace', async ({ page }) => {
   await expect(page.getByTestId('match-count')).toHaveText('Invalid');
 });
 
+test('find scrolls to the current match', async ({ page }) => {
+  await openSeededProject(
+    page,
+    { files: { 'Main.csx': `${'x\n'.repeat(60)}cat`.repeat(3) } },
+    '?engine=canned',
+  );
+  const editor = getEditor(page);
+  await editor.expectValue(1, '5');
+  const match = editor.frame.locator('.cm-searchMatch-selected');
+  await editor.pressKeys('ControlOrMeta+f');
+  await page.getByLabel('Find', { exact: true }).fill('cat');
+  await expect(match).toBeInViewport({ ratio: 1 });
+  await page.getByRole('button', { name: 'Next match' }).click();
+  await expect(page.getByTestId('match-count')).toHaveText('2 of 3');
+  await expect(match).toBeInViewport({ ratio: 1 });
+});
+
 test('project search and go to line move the cursor', async ({ page }) => {
   const { editor } = await openEditor(page, { 'Program.cs': 'a', 'Other.cs': 'b\nthe needle\nc' });
   await editor.chooseMenuItem('Search project');

@@ -6,7 +6,7 @@ open Twosharp.UI
 // Try: use Colors.Pink or Colors.Teal.
 let accent = Colors.Orange
 
-let display = Label("0", FontSize = 46)
+let display = Label("0", FontSize = 40)
 display.TextAlignment <- Alignment.End
 
 // The digits of the number being typed.

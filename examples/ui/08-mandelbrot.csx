@@ -28,6 +28,7 @@ Color GetColor(double x, double y)
 var canvas = new Canvas(1, 1);
 canvas.CornerRadius = 18;
 canvas.Grow = 1;
+canvas.AccessibilityLabel = "Zoom in";
 double left, top, span;
 
 void Draw(double x, double y)

@@ -79,7 +79,8 @@ const reportMatches = ViewPlugin.define((view) => {
 export const searching = [
   // The find bar is the app's. CodeMirror highlights matches only while a panel is open, so it gets an empty one.
   search({
-    createPanel: () => ({ dom: createElement('div', '') }),
+    // A hidden panel at the bottom would count the whole page as covered, and matches would scroll out of view.
+    createPanel: () => ({ dom: createElement('div', ''), top: true }),
     scrollToMatch: (range) => EditorView.scrollIntoView(range, { y: 'center' }),
   }),
   reportMatches,

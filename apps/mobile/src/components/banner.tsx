@@ -47,7 +47,7 @@ export function Banner({
       style={[styles.banner, { backgroundColor: useTheme().colors[background] }, style]}
     >
       <View style={styles.body}>
-        <View style={styles.message}>
+        <View style={[styles.message, !message && styles.titleOnly]}>
           <Icon name={icon} color={foreground} />
           <View style={styles.texts}>
             <Text variant="labelStrong" color={foreground}>
@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
     columnGap: 10,
   },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 200, flexDirection: 'row', gap: 10, paddingVertical: 7 },
+  titleOnly: { flexBasis: 150, paddingVertical: 12 },
   texts: { flex: 1, justifyContent: 'center' },
-  dismiss: { marginHorizontal: -8 },
+  dismiss: { alignSelf: 'flex-start', marginHorizontal: -8 },
 });

@@ -3,5 +3,5 @@
  * that can be copied must not have them.
  */
 export function addBreakHints(code: string): string {
-  return code.replace(/[.(<](?![\d)])/g, '$&\u200b');
+  return code.replace(/[.(<](?![\d)"])/g, '$&\u200b');
 }

@@ -94,6 +94,8 @@ function MeasuredSheet({
         snapPoints={[halfHeight, containerHeight]}
         animatedPosition={position}
         animationConfigs={motion.spring}
+        // The library ignores a change of `index` during its own entry animation.
+        animateOnMount={false}
         enableDynamicSizing={false}
         enablePanDownToClose
         enableOverDrag={false}

@@ -148,7 +148,7 @@ export function FindBar({ editor, request }: { editor: EditorController; request
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: 2, paddingRight: 8, paddingVertical: 3 },
-  replaceRow: { gap: 6, paddingHorizontal: 12, paddingLeft: 12 },
+  replaceRow: { gap: 6, paddingLeft: 12, paddingRight: 12 },
   field: { flex: 1 },
   count: { paddingRight: 10 },
   flags: { gap: 6, paddingHorizontal: 12 },

@@ -5,7 +5,11 @@ import { Text } from '@/components/text';
 import { metrics } from '@/theme';
 
 export function ControlText({ children }: { children: string }) {
-  return children === '' ? null : <Text style={styles.text}>{children}</Text>;
+  return children === '' ? null : (
+    <Text numberOfLines={2} style={styles.text}>
+      {children}
+    </Text>
+  );
 }
 
 /** A control with its text before it. */

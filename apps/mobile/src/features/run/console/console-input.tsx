@@ -25,7 +25,7 @@ export function ConsoleInput({ kind }: { kind: 'line' | 'key' }) {
       isCode
       // A program may ask for a name in any script.
       keyboardType="default"
-      placeholder={kind === 'key' ? 'Press a key' : 'Type a line'}
+      placeholder={kind === 'key' ? 'Key' : 'Type a line'}
       value={text}
       onChangeText={kind === 'key' ? submit : setText}
       onSubmitEditing={() => submit(text)}

@@ -1,7 +1,7 @@
 import { Button } from '@/components/button';
-import { HighlightedCode } from '@/components/highlighted-code';
 import { PanelScrollView } from '@/components/panel-scroll-view';
 import { TextField } from '@/components/text-field';
+import { SignatureBox } from '@/features/docs/code-box';
 import { useWorkspaceStore } from '@/features/projects/workspace-store';
 
 import { ExpressionField } from '../expression-field';
@@ -49,7 +49,7 @@ export function ArgumentsStep({ kind, target, callable }: Pick<Call, 'kind' | 't
 
   return (
     <PanelScrollView>
-      <HighlightedCode code={callable.signature} />
+      <SignatureBox signature={callable.signature} />
       {[...target.typeParameters, ...callable.typeParameters].map((typeParameter) => (
         <ExpressionField
           key={typeParameter}
