@@ -3,8 +3,9 @@ import type { EngineFiles } from '../platform';
 /** The page and the worker script both lie at the root of the engine directory. */
 const getUrl = (path: string) => new URL(path, location.href).href;
 
-async function fetchFile(path: string): Promise<Response> {
-  const response = await fetch(getUrl(path));
+export async function fetchFile(path: string): Promise<Response> {
+  // The files are local. Snapshots would fill Chromium's HTTP cache, which then fails requests that share an entry.
+  const response = await fetch(getUrl(path), { cache: 'no-store' });
   if (!response.ok) throw new Error(`Reading the engine file ${path} failed with status ${response.status}.`);
   return response;
 }

@@ -1,5 +1,5 @@
 import type { HostPlatform } from '../platform';
-import { browserFiles } from './browser-files';
+import { browserFiles, fetchFile } from './browser-files';
 
 /** One module for all workers, so that WebKit generates and optimizes its machine code once. */
 let runtimeModule: Promise<WebAssembly.Module> | undefined;
@@ -24,7 +24,7 @@ export const browserPlatform: HostPlatform = {
       reportFailure(event.message || 'The worker script failed to load.');
     };
 
-    runtimeModule ??= WebAssembly.compileStreaming(fetch(browserFiles.getUrl('runtime/dotnet.native.wasm')));
+    runtimeModule ??= WebAssembly.compileStreaming(fetchFile('runtime/dotnet.native.wasm'));
     runtimeModule
       .then((module) => worker.postMessage(module))
       .catch((error) => {
