@@ -40,5 +40,11 @@ export function getSpanStyle({ source, foreground, background }: ConsoleSpan, co
   }
   const colorName =
     foreground === undefined ? source && SOURCE_COLORS[source] : CONSOLE_COLORS[foreground]?.[1];
-  return { color: colors[colorName ?? 'defaultForeground'] };
+  // Colour alone must not tell standard error from standard output.
+  const textDecorationLine = source === 'error' ? 'underline' : 'none';
+  return {
+    color: colors[colorName ?? 'defaultForeground'],
+    textDecorationLine,
+    textDecorationStyle: 'dotted',
+  };
 }
