@@ -1,3 +1,4 @@
+import type { HapticKind } from '@twosharp/protocol/devices';
 import {
   impactAsync,
   ImpactFeedbackStyle,
@@ -7,26 +8,34 @@ import {
 } from 'expo-haptics';
 import { useEffect } from 'react';
 
-const NOTIFICATION_TYPES = {
-  success: NotificationFeedbackType.Success,
-  warning: NotificationFeedbackType.Warning,
-  error: NotificationFeedbackType.Error,
+const hapticPlayers: Record<HapticKind, () => Promise<void>> = {
+  selection: selectionAsync,
+  light: () => impactAsync(ImpactFeedbackStyle.Light),
+  medium: () => impactAsync(ImpactFeedbackStyle.Medium),
+  heavy: () => impactAsync(ImpactFeedbackStyle.Heavy),
+  success: () => notificationAsync(NotificationFeedbackType.Success),
+  warning: () => notificationAsync(NotificationFeedbackType.Warning),
+  error: () => notificationAsync(NotificationFeedbackType.Error),
 };
 
-// Haptics are decoration, so a device that cannot play them is not an error.
+// The app's own haptics are decoration, so a device that cannot play them is not an error.
 const ignoreFailure = (): void => undefined;
 
+export function playHaptic(kind: HapticKind): Promise<void> {
+  return hapticPlayers[kind]();
+}
+
 export function playSelectionHaptic(): void {
-  selectionAsync().catch(ignoreFailure);
+  playHaptic('selection').catch(ignoreFailure);
 }
 
 export function playImpactHaptic(): void {
-  impactAsync(ImpactFeedbackStyle.Medium).catch(ignoreFailure);
+  playHaptic('medium').catch(ignoreFailure);
 }
 
 /** Plays a haptic when `type` appears or changes. */
-export function useNotificationHaptic(type: keyof typeof NOTIFICATION_TYPES | null): void {
+export function useNotificationHaptic(type: 'success' | 'warning' | 'error' | null): void {
   useEffect(() => {
-    if (type) notificationAsync(NOTIFICATION_TYPES[type]).catch(ignoreFailure);
+    if (type) playHaptic(type).catch(ignoreFailure);
   }, [type]);
 }
