@@ -52,6 +52,23 @@ for (const reducedMotion of ['no-preference', 'reduce'] as const) {
   });
 }
 
+test('the Watch pane fades out', async ({ page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await launchDemoState(page, 'watch');
+  const getAnimations = await recordAnimations(page, '[data-testid=watch-panel]');
+  await page.getByRole('button', { name: 'Close Watch' }).click();
+  await expect(page.getByTestId('watch-panel')).toHaveCount(0);
+  expect(await getAnimations()).toContain('150 ms to opacity 0');
+});
+
+test('a program’s answered dialog fades out', async ({ page }) => {
+  await launchDemoState(page, 'run-dialog');
+  const getAnimations = await recordAnimations(page, ':has(> [role=alertdialog])');
+  await page.getByRole('button', { name: 'Keep' }).click();
+  await expect(page.getByText('Delete it?')).toHaveCount(0);
+  expect(await getAnimations()).toContain('150 ms to opacity 0');
+});
+
 test('a dismissed banner fades out', async ({ page }) => {
   await launchDemoState(page, 'home-damaged');
   const getAnimations = await recordAnimations(page, '[role=alert]');

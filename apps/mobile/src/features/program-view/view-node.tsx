@@ -7,7 +7,6 @@ import { ButtonRenderer } from './renderers/button';
 import { CanvasRenderer } from './renderers/canvas';
 import { EntryRenderer } from './renderers/entry';
 import { ImageRenderer, LabelRenderer, ProgressBarRenderer, SceneRenderer } from './renderers/display';
-import { ActionSheetRenderer, DialogRenderer } from './renderers/dialog';
 import { ContentRenderer, GridRenderer, ScrollRenderer, StackRenderer } from './renderers/layouts';
 import { ListRenderer } from './renderers/list';
 import { DateTimePickerRenderer, MenuRenderer, NativeSelectionRenderer } from './renderers/native-controls';
@@ -23,7 +22,6 @@ import { getLayoutStyle, isFillingWidth } from './view-layout';
 const renderers: { [Type in ViewType]: ComponentType<RendererProps<Type>> } = {
   window: WindowRenderer,
   page: PageRenderer,
-  dialog: DialogRenderer,
   content: ContentRenderer,
   scroll: ScrollRenderer,
   stack: StackRenderer,
@@ -46,11 +44,12 @@ const renderers: { [Type in ViewType]: ComponentType<RendererProps<Type>> } = {
   datePicker: DateTimePickerRenderer,
   timePicker: DateTimePickerRenderer,
   menu: MenuRenderer,
-  actionSheet: ActionSheetRenderer,
   canvas: CanvasRenderer,
-  // A canvas draws its own layers; one anywhere else has nothing to draw on.
-  canvasLayer: () => null,
   scene: SceneRenderer,
+  // A canvas draws its own layers, and a window its own dialogs. Anywhere else they have nothing to draw on.
+  canvasLayer: () => null,
+  dialog: () => null,
+  actionSheet: () => null,
 };
 
 /** The renderers that apply the background, corners and padding themselves. */

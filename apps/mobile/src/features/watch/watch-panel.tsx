@@ -1,8 +1,9 @@
+import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { IconButton } from '@/components/button';
 import { PanelSheet } from '@/components/panel-sheet';
-import { Presence } from '@/components/presence';
+import { Presence, useIsExiting } from '@/components/presence';
 import { SheetHeader } from '@/components/sheet';
 import { TransitionView } from '@/components/transition-view';
 import { createStyles, metrics, radius, useIsWideWindow } from '@/theme';
@@ -20,7 +21,6 @@ const NARROW_PANE_BREAKPOINT = 790;
 /** Watch: a pane at the end of its parent's row in a wide window, and a sheet over its parent in a narrow one. */
 export function WatchPanel() {
   const styles = useStyles();
-  const windowWidth = useWindowDimensions().width;
   const isWide = useIsWideWindow();
   const isOpen = useIsWatchOpen();
   const isFull = useWatchStore((state) => state.isFull);
@@ -54,21 +54,14 @@ export function WatchPanel() {
 
   if (isWide) {
     return (
-      isOpen && (
-        <TransitionView
-          effect="fade"
-          role="region"
-          aria-label="Watch"
-          testID="watch-panel"
-          style={[
-            styles.pane,
-            { width: windowWidth < NARROW_PANE_BREAKPOINT ? NARROW_PANE_WIDTH : PANE_WIDTH },
-          ]}
-        >
-          {header}
-          {content}
-        </TransitionView>
-      )
+      <Presence>
+        {isOpen && (
+          <WatchPane>
+            {header}
+            {content}
+          </WatchPane>
+        )}
+      </Presence>
     );
   }
   return (
@@ -90,6 +83,23 @@ export function WatchPanel() {
   );
 }
 
+function WatchPane({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const width = useWindowDimensions().width < NARROW_PANE_BREAKPOINT ? NARROW_PANE_WIDTH : PANE_WIDTH;
+  const isExiting = useIsExiting();
+  return (
+    <TransitionView
+      effect="fade"
+      role="region"
+      aria-label="Watch"
+      testID="watch-panel"
+      style={[styles.pane, { width }, isExiting && styles.exitingPane]}
+    >
+      {children}
+    </TransitionView>
+  );
+}
+
 const useStyles = createStyles(({ colors }) => ({
   content: { flex: 1 },
   pane: {
@@ -101,4 +111,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.panelBackground,
     overflow: 'hidden',
   },
+  // Leaving the row at once lets the code take its final width in one layout.
+  exitingPane: { position: 'absolute', top: 0, right: 0, bottom: 0 },
 }));

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
+import { useIsExiting } from '@/components/presence';
 import { Text } from '@/components/text';
 import { TransitionView } from '@/components/transition-view';
 import { useServices } from '@/services/services';
@@ -44,15 +45,18 @@ export function DialogRenderer({ node }: Pick<RendererProps<'dialog' | 'actionSh
 }
 
 /** The system's sheet when a tap asked for it, and a dialog otherwise. The last button cancels. */
-export function ActionSheetRenderer({ node }: RendererProps<'actionSheet'>) {
+export function ActionSheetRenderer({ node }: Pick<RendererProps<'actionSheet'>, 'node'>) {
   const { ActionSheet } = useServices().nativeControls;
   const sendEvent = useTapEvent(node.id);
   const isLive = useViewSource((source) => source.isLive);
   const consumeUserActivation = useViewSource((source) => source.consumeUserActivation);
   const treeVersion = useViewSource((source) => source.treeVersion);
+  const isExiting = useIsExiting();
   const [tappedTreeVersion] = useState(() => (consumeUserActivation() ? treeVersion : null));
   const { title, buttons } = node.properties;
   if (tappedTreeVersion !== treeVersion || !isLive) return <DialogRenderer node={node} />;
+  // The system animates its own sheet.
+  if (isExiting) return null;
   return (
     <ActionSheet
       title={title}

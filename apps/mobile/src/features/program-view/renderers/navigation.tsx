@@ -3,11 +3,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/shallow';
 
 import { IconButton } from '@/components/button';
+import { Presence } from '@/components/presence';
 import { Text } from '@/components/text';
 import { metrics } from '@/theme';
 
 import { useSurfaceStyle } from '../view-colors';
 import { ContentInsetsContext, type RendererProps, useTapEvent, useViewSource } from '../view-context';
+import { ActionSheetRenderer, DialogRenderer } from './dialog';
 
 const MAX_CONTENT_WIDTH = 560;
 
@@ -21,6 +23,9 @@ export function WindowRenderer({ node, renderChild }: RendererProps<'window'>) {
     useShallow(({ tree }) => node.childIds.filter((id) => tree?.nodes.get(id)?.type === 'page')),
   );
   const dialogId = node.childIds.filter((id) => !pageIds.includes(id)).at(-1);
+  const dialog = useViewSource(({ tree }) =>
+    dialogId === undefined ? undefined : tree?.nodes.get(dialogId),
+  );
   const goBack = () => sendEvent('back');
   return (
     <View style={styles.window}>
@@ -33,7 +38,14 @@ export function WindowRenderer({ node, renderChild }: RendererProps<'window'>) {
           <GoBackContext value={index > 0 ? goBack : null}>{renderChild(id, 'content')}</GoBackContext>
         </View>
       ))}
-      {dialogId !== undefined && <View style={StyleSheet.absoluteFill}>{renderChild(dialogId, 'cell')}</View>}
+      {/* A dialog gets its node as a prop, because it animates out after it has left the tree. */}
+      <Presence>
+        {dialog?.type === 'actionSheet' ? (
+          <ActionSheetRenderer key={dialog.id} node={dialog} />
+        ) : (
+          dialog?.type === 'dialog' && <DialogRenderer key={dialog.id} node={dialog} />
+        )}
+      </Presence>
     </View>
   );
 }
