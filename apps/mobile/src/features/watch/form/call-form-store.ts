@@ -12,6 +12,8 @@ export const FORM_TITLES: Record<Call['kind'], string> = {
 };
 
 type FormFields = Pick<Call, 'argumentTexts' | 'typeArgumentTexts'> & {
+  /** Narrows the current step's list. */
+  filter: string;
   instanceName: string;
   wasSubmitted: boolean;
 };
@@ -35,6 +37,7 @@ const CLOSED_FORM = {
   callable: null,
   argumentTexts: {},
   typeArgumentTexts: {},
+  filter: '',
   instanceName: '',
   wasSubmitted: false,
 };
@@ -58,6 +61,7 @@ export const [useCallFormStore] = defineStore<CallFormState>((services) => (set,
       const usedNames = watchStore.getState().entries.map(({ name }) => name);
       set({
         target,
+        filter: '',
         callable: getOnlyCallable(target),
         instanceName: suggestInstanceName(target.name, usedNames),
       });
@@ -70,6 +74,7 @@ export const [useCallFormStore] = defineStore<CallFormState>((services) => (set,
       else
         set({
           callable: null,
+          filter: '',
           wasSubmitted: false,
           target: callable && !getOnlyCallable(target) ? target : null,
         });

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { Banner } from '@/components/banner';
 import { EmptyState, LoadingState } from '@/components/empty-state';
 import { Group } from '@/components/group';
@@ -87,12 +85,13 @@ interface Choice {
 }
 
 function ChoiceList({ heading, choices }: { heading: string; choices: Choice[] }) {
-  const [filter, setFilter] = useState('');
+  const update = useCallFormStore((state) => state.update);
+  const filter = useCallFormStore((state) => state.filter);
   const matches = choices.filter(({ title }) => title.toLowerCase().includes(filter.trim().toLowerCase()));
   const hiddenCount = matches.length - MAX_ROW_COUNT;
   return (
     <PanelScrollView>
-      {choices.length > MAX_UNFILTERED_COUNT && (
+      {(choices.length > MAX_UNFILTERED_COUNT || filter !== '') && (
         <TextField
           label="Filter"
           isLabelHidden
@@ -100,7 +99,7 @@ function ChoiceList({ heading, choices }: { heading: string; choices: Choice[] }
           icon="search"
           placeholder="Filter"
           value={filter}
-          onChangeText={setFilter}
+          onChangeText={(text) => update({ filter: text })}
           error={matches.length === 0 ? 'Nothing has this name.' : null}
         />
       )}
