@@ -2,39 +2,47 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '@/services/services';
 
-import { IconButton } from './button';
+import { Button, IconButton } from './button';
 import { useNotificationHaptic } from './haptics';
 import { useAnnouncement } from './use-announcement';
 
 const CONFIRMATION_MS = 1500;
+const OUTCOME_LABELS = { success: 'Copied', error: 'Not copied' } as const;
 
-export function CopyButton({
-  label,
-  getText,
-  disabled,
-}: {
+interface CopyButtonProps {
   label: string;
   getText: () => string;
   disabled?: boolean;
-}) {
+}
+
+/** Confirms a copy briefly. A refusal stays until a copy succeeds. */
+export function CopyButton({ label, getText, disabled }: CopyButtonProps) {
   const { copyText } = useServices();
-  const [isCopied, setIsCopied] = useState(false);
-  useNotificationHaptic(isCopied ? 'success' : null);
-  useAnnouncement(isCopied ? 'Copied' : null);
+  const [outcome, setOutcome] = useState<keyof typeof OUTCOME_LABELS | null>(null);
+  const outcomeLabel = outcome && OUTCOME_LABELS[outcome];
+  useNotificationHaptic(outcome);
+  useAnnouncement(outcomeLabel);
 
   useEffect(() => {
-    if (!isCopied) return;
-    const timer = setTimeout(() => setIsCopied(false), CONFIRMATION_MS);
+    if (outcome !== 'success') return;
+    const timer = setTimeout(() => setOutcome(null), CONFIRMATION_MS);
     return () => clearTimeout(timer);
-  }, [isCopied]);
+  }, [outcome]);
 
+  function copy(): void {
+    setOutcome(null);
+    void copyText(getText()).then((isCopied) => setOutcome(isCopied ? 'success' : 'error'));
+  }
+
+  if (outcome === 'error' && !disabled)
+    return <Button size="small" variant="destructive" label={OUTCOME_LABELS.error} onPress={copy} />;
   return (
     <IconButton
-      label={isCopied ? 'Copied' : label}
-      icon={isCopied ? 'checkmark' : 'copy-outline'}
+      label={outcome === 'success' ? OUTCOME_LABELS.success : label}
+      icon={outcome === 'success' ? 'checkmark' : 'copy-outline'}
       iconSize={18}
       disabled={disabled}
-      onPress={() => void copyText(getText()).then(setIsCopied)}
+      onPress={copy}
     />
   );
 }

@@ -124,7 +124,7 @@ describe('engine replies', () => {
     await editor.emit({ type: 'shortcut', shortcut: 'goToDefinition', selectedText: '' });
     await advanceTime(10);
     expect(editor.getLastCommand('queryResult')).toMatchObject({ queryId: 7, result: null });
-    expect(screen.getByText('The compiler didn’t answer. Try again.')).toBeOnTheScreen();
+    expect(screen.getByText('The compiler didn’t answer')).toBeOnTheScreen();
   });
 
   test('with auto-run off, nothing runs until Run is pressed', async () => {

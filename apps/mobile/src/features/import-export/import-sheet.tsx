@@ -99,7 +99,7 @@ function StepSheet({ step }: { step: ImportStep }) {
           message={`${step.message} Nothing was imported.`}
         />,
         <Button
-          label="Choose another file"
+          label={step.isRejection ? 'Choose another file' : 'Try again'}
           variant="primary"
           onPress={() => startImport(step.destinationId)}
         />,

@@ -38,6 +38,13 @@ export type ImportStep =
   | Question
   | ResultStep
   | { type: 'reading' | 'storing'; progress: number }
-  | { type: 'failure'; title: string; message: string; destinationId?: string };
+  | {
+      type: 'failure';
+      title: string;
+      message: string;
+      /** The files were at fault, and not the device. */
+      isRejection: boolean;
+      destinationId?: string;
+    };
 
 export type StepOf<Type extends ImportStep['type']> = Extract<ImportStep, { type: Type }>;

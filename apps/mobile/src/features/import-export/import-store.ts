@@ -188,8 +188,9 @@ export const [useImportStore, getImportStore] = defineStore<ImportState>((servic
       showStep(files?.length ? await importFiles(files) : null);
     } catch (error) {
       if (importNumber !== importCount) return;
-      const title = error instanceof ImportError ? error.title : 'The import failed';
-      set({ step: { type: 'failure', title, message: getErrorMessage(error), destinationId } });
+      const isRejection = error instanceof ImportError;
+      const title = isRejection ? error.title : 'The import failed';
+      set({ step: { type: 'failure', title, message: getErrorMessage(error), isRejection, destinationId } });
     }
   }
 

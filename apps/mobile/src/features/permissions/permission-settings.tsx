@@ -12,7 +12,7 @@ import { isSameRequest, usePermissionsStore } from './permissions-store';
 export function PermissionSettings({ projectId }: { projectId?: string }) {
   const { openSystemSettings } = useServices();
   const projects = useProjectsStore((state) => state.projects);
-  const { decisions, decide, saveError } = usePermissionsStore((state) => state);
+  const { decisions, decide, saveError, saveDecisions } = usePermissionsStore((state) => state);
 
   const rows = projects
     .filter(({ id }) => projectId === undefined || id === projectId)
@@ -43,7 +43,12 @@ export function PermissionSettings({ projectId }: { projectId?: string }) {
       </Group>
       <Presence>
         {saveError !== null && (
-          <Banner tone="error" title="Couldn’t save the permissions" message={saveError} />
+          <Banner
+            tone="error"
+            title="The permissions aren’t saved"
+            message={saveError}
+            action={{ label: 'Try again', onPress: () => void saveDecisions() }}
+          />
         )}
       </Presence>
     </>

@@ -34,6 +34,7 @@ export interface PermissionsState {
   requestPermission: (projectId: string, permission: Permission) => Promise<boolean>;
   /** Records a decision, and answers any request for it. Never rejects: see `saveError`. */
   decide: (decision: Decision) => Promise<void>;
+  saveDecisions: () => Promise<void>;
   /** Refuses the unanswered requests without recording a decision. */
   cancelRequests: () => void;
   setSheetProject: (projectId: string | null) => void;
@@ -106,6 +107,7 @@ export const [usePermissionsStore, getPermissionsStore] = defineStore<Permission
         });
         await saveDecisions();
       },
+      saveDecisions,
       cancelRequests: () => set({ requests: [] }),
       setSheetProject: (sheetProjectId) => set({ sheetProjectId }),
     };

@@ -59,6 +59,8 @@ function ConsoleOrStatus({ onClose }: { onClose: () => void }) {
   const hasOutput = useConsoleStore((state) => state.lines.length > 0 || state.inputKind !== null);
 
   if (!hasSession) return <LoadingState label="Opening project" />;
+  // The banner above says why nothing runs.
+  if (status === 'unavailable' && !hasOutput) return null;
   if (!hasRun && firstError && status === 'error') {
     const message = `${firstError.path}, line ${firstError.line}\n${firstError.message}`;
     return (
@@ -86,7 +88,7 @@ function ConsoleOrStatus({ onClose }: { onClose: () => void }) {
       title="Nothing to show yet"
       message="Write to the console, or show a view with App.Show, and it will appear here."
     >
-      {status !== 'unavailable' && runButton}
+      {runButton}
     </EmptyState>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { Button } from '@/components/button';
 import { EmptyState, LoadingState } from '@/components/empty-state';
@@ -6,6 +6,7 @@ import { Group } from '@/components/group';
 import { Row } from '@/components/row';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
+import { useAsyncResult } from '@/state/use-async-result';
 
 import { getErrorMessage } from './error-message';
 import { FilePreview } from './file-preview';
@@ -26,16 +27,16 @@ function describeVersion({ content, encoding }: SourceFile): string {
 export function FileHistorySheet({ fileId, onClose }: { fileId: string; onClose: () => void }) {
   const repository = useStorageStore((state) => state.repository);
   const { projectId, files, save, applyEdit } = useWorkspaceStore((state) => state);
-  const [versions, setVersions] = useState<FileVersion[] | null>(null);
-  const [error, setError] = useState<string | null>(null);
   const [selected, setSelected] = useState<FileVersion | null>(null);
   const file = files.find(({ id }) => id === fileId);
-
-  useEffect(() => {
-    void save()
-      .then(() => repository.readHistory(projectId ?? '', fileId))
-      .then(setVersions, (cause: unknown) => setError(getErrorMessage(cause)));
-  }, [repository, save, projectId, fileId]);
+  const {
+    value: versions,
+    error,
+    retry,
+  } = useAsyncResult(fileId, async () => {
+    await save();
+    return repository.readHistory(projectId ?? '', fileId);
+  });
 
   if (!file) return null;
 
@@ -45,8 +46,17 @@ export function FileHistorySheet({ fileId, onClose }: { fileId: string; onClose:
   }
 
   function renderList() {
-    if (error)
-      return <EmptyState icon="alert-circle-outline" title="The history couldn’t be read" message={error} />;
+    if (error) {
+      return (
+        <EmptyState
+          icon="alert-circle-outline"
+          title="The history couldn’t be read"
+          message={getErrorMessage(error)}
+        >
+          <Button label="Try again" variant="primary" onPress={retry} />
+        </EmptyState>
+      );
+    }
     if (!versions) return <LoadingState label="Loading history" />;
     if (versions.length === 0) {
       return (

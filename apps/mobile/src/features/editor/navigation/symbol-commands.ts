@@ -6,7 +6,7 @@ import type { EditorController } from '../editor-controller';
 
 type CodeSymbol = NonNullable<MessageOf<'symbol'>['symbol']>;
 
-const ENGINE_FAILURE = 'The compiler didn’t answer. Try again.';
+const ENGINE_FAILURE = 'The compiler didn’t answer';
 /** A lookup that is quicker than this shows no progress, which would only flicker. */
 const PROGRESS_DELAY_MS = 500;
 
@@ -34,7 +34,11 @@ async function lookUpSymbol(
     if (symbol) await handleSymbol(symbol, position);
     else editor.showNotice({ tone: 'neutral', title: 'There’s no name here that the compiler knows.' });
   } catch {
-    editor.showNotice({ tone: 'error', title: ENGINE_FAILURE });
+    editor.showNotice({
+      tone: 'error',
+      title: ENGINE_FAILURE,
+      action: { label: 'Try again', onPress: () => void lookUpSymbol(editor, position, handleSymbol) },
+    });
   }
 }
 
@@ -76,7 +80,7 @@ export async function renameSymbol(
     ...position,
     newName,
   }).catch(() => null);
-  if (!reply || reply.error) return reply?.error ?? ENGINE_FAILURE;
+  if (!reply || reply.error) return reply?.error ?? `${ENGINE_FAILURE}. Try again.`;
   // Closing the sheet cancels the rename. While it is open, the text cannot have changed.
   if (editor.store.getState().sheet !== sheet) return null;
 
