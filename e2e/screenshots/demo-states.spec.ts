@@ -4,6 +4,7 @@ import { captureScreenshots } from '../support/screenshots';
 
 for (const [name, state] of Object.entries(DEMO_STATES)) {
   test(`state ${name}`, async ({ page }) => {
+    if (state.layout === 'wide') await page.setViewportSize({ width: 1180, height: 820 });
     await launchDemoState(page, name);
     await captureScreenshots(page, name, state);
   });

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { DemoState } from '../../apps/mobile/dev/demo/state';
 import { findAccessibilityFaults } from './accessibility';
 
 /** `keyboardHeight` is that of a typical on-screen keyboard in such a window. */
@@ -9,6 +10,8 @@ const WINDOW_SIZES = [
   { width: 700, height: 900, keyboardHeight: 340 },
   { width: 1180, height: 820, keyboardHeight: 320 },
 ];
+
+const WIDE_WINDOW_WIDTH = 600;
 
 /** A resize or a theme change reaches sheets and embedded pages through several rounds of layout and messages. */
 const SETTLING_FRAME_COUNT = 6;
@@ -23,10 +26,15 @@ function waitUntilSettled(page: Page) {
  * Saves the current state as `screenshots/<name>/<width>-<scheme>.png`, at each width, dark and light, and checks
  * its accessibility there. `SCREENSHOT_WIDTHS=390,1180` selects widths.
  */
-export async function captureScreenshots(page: Page, name: string, { hasKeyboard = false } = {}) {
+export async function captureScreenshots(
+  page: Page,
+  name: string,
+  { hasKeyboard, layout }: Pick<DemoState, 'hasKeyboard' | 'layout'> = {},
+) {
   const selectedWidths = process.env.SCREENSHOT_WIDTHS?.split(',').map(Number);
   for (const { width, height, keyboardHeight } of WINDOW_SIZES) {
     if (selectedWidths && !selectedWidths.includes(width)) continue;
+    if (layout && layout !== (width < WIDE_WINDOW_WIDTH ? 'narrow' : 'wide')) continue;
     await page.setViewportSize({ width, height: hasKeyboard ? height - keyboardHeight : height });
     await waitUntilSettled(page);
     expect.soft(await findAccessibilityFaults(page), `at width ${width}`).toEqual([]);

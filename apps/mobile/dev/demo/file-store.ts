@@ -1,5 +1,6 @@
 import { DocumentStore } from '@/features/projects/storage/document-store';
 import {
+  getHistoryDirectory,
   getManifestPath,
   getProjectDirectory,
   getRecordPath,
@@ -14,12 +15,24 @@ import { createDemoProjects, type DemoProjectOptions } from './projects';
 export interface DemoStorageOptions extends DemoProjectOptions {
   isEmpty?: boolean;
   /** A fault of a single project affects `shop`. */
-  fault?: 'pendingList' | 'failedList' | 'diskFull' | 'damagedProject' | 'newerProject' | 'pendingProject';
+  fault?:
+    | 'pendingList'
+    | 'failedList'
+    | 'pendingHistory'
+    | 'failedHistory'
+    | 'pendingWrite'
+    | 'diskFull'
+    | 'damagedProject'
+    | 'newerProject'
+    | 'pendingProject';
 }
 
 const SHOP_DIRECTORY = getProjectDirectory('shop');
 
 const neverResolve = () => new Promise<never>(() => undefined);
+const failToRead = () => Promise.reject(new Error('Input/output error'));
+const isProjectList = (path: string) => path === PROJECTS_DIRECTORY;
+const isHistory = (path: string) => path.startsWith(getHistoryDirectory(SHOP_DIRECTORY, ''));
 
 /** Resolves to an in-memory file store that holds the demo projects. */
 export async function createDemoFileStore(options: DemoStorageOptions): Promise<FileStore> {
@@ -29,17 +42,26 @@ export async function createDemoFileStore(options: DemoStorageOptions): Promise<
 
   const overwrite = (path: string, text: string) =>
     store.write(path, new TextEncoder().encode(text)).then(() => store);
-  const replaceProjectList = (getList: () => Promise<string[]>): FileStore => ({
+  const replaceList = (
+    isAffected: (path: string) => boolean,
+    getList: () => Promise<string[]>,
+  ): FileStore => ({
     ...store,
-    list: (path) => (path === PROJECTS_DIRECTORY ? getList() : store.list(path)),
+    list: (path) => (isAffected(path) ? getList() : store.list(path)),
   });
   switch (options.fault) {
     case undefined:
       return store;
     case 'pendingList':
-      return replaceProjectList(neverResolve);
+      return replaceList(isProjectList, neverResolve);
     case 'failedList':
-      return replaceProjectList(() => Promise.reject(new Error('Input/output error')));
+      return replaceList(isProjectList, failToRead);
+    case 'pendingHistory':
+      return replaceList(isHistory, neverResolve);
+    case 'failedHistory':
+      return replaceList(isHistory, failToRead);
+    case 'pendingWrite':
+      return { ...store, write: neverResolve };
     case 'diskFull':
       return { ...store, write: () => Promise.reject(new Error('No space left on device')) };
     case 'damagedProject':

@@ -50,6 +50,16 @@ Planet[] planets =
 Console.WriteLine("Ready");
 `;
 
+/** Its variables hold an unfinished task, a property that throws and a lazy sequence. */
+export const SPECIAL_VALUES_SCRIPT = `class Order {
+  public int[] Prices = [];
+  public int Highest => Prices.Max();
+  public IEnumerable<int> Doubled => Prices.Select(price => price * 2);
+}
+var order = new Order();
+var download = new TaskCompletionSource<string>().Task;
+`;
+
 export const GUESSING_SCRIPT = `Console.ForegroundColor = ConsoleColor.Green;
 Console.WriteLine("Guess my number");
 Console.ResetColor();
@@ -100,3 +110,9 @@ App.Show(new VerticalStackLayout(
     new Button("Share", async () => await Share.TextAsync("Hello")) { Style = ButtonStyle.Secondary },
     new Button("Crash", () => throw new InvalidOperationException("The list is empty.")) { Style = ButtonStyle.Plain })));
 `);
+
+export const CRASHING_GAME_SCRIPT = `#r "Twosharp.Game2D"
+new Twosharp.Game2D.Scene().Show();
+await Task.Delay(500);
+throw new InvalidOperationException("The level is missing.");
+`;

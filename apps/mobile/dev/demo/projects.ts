@@ -11,9 +11,11 @@ export interface DemoProjectOptions {
   script?: string;
   /** The name of a bundled example, which replaces the project `script`. */
   example?: string;
+  /** Further files of the project `shop`, by path. */
+  shopFiles?: Record<string, string>;
 }
 
-/** `files` holds text by path, and base64 for a `.jpg` path. */
+/** `files` holds text by path, and base64 for a `.jpg` or `.resx` path. */
 function createProject(
   id: string,
   name: string,
@@ -21,7 +23,7 @@ function createProject(
   files: Record<string, string>,
 ): StoredProject {
   const drafts = Object.entries(files).map(([path, content]) =>
-    toFileDraft({ path, content, encoding: path.endsWith('.jpg') ? 'base64' : undefined }),
+    toFileDraft({ path, content, encoding: /\.(jpg|resx)$/.test(path) ? 'base64' : undefined }),
   );
   const time = Date.now() - ageMs;
   const times = { createdAt: time, updatedAt: time, lastOpenedAt: time };
@@ -49,6 +51,7 @@ export function createDemoProjects(options: DemoProjectOptions): StoredProject[]
       'Program.cs': 'var total = new Cart(5).Total;\n\nConsole.WriteLine(total);\n',
       'Models/Cart.cs': 'record Cart(decimal Total);\n',
       'logo.jpg': thumbnailUri.slice(thumbnailUri.indexOf(',') + 1),
+      ...options.shopFiles,
     }),
     createProject('parser', 'Parser', 5 * HOUR_MS, {
       'Tokens.fs': '',

@@ -9,6 +9,14 @@ const POLL_INTERVAL_MS = 30;
 const TIMEOUT_MS = 60_000;
 const CONTROL_SELECTOR = 'button, input, [role=button], [role=radio], [role=tab]';
 
+const SWIPE_EVENTS = [
+  ['pointerdown', 0],
+  ['pointermove', 20],
+  ['pointermove', 60],
+  ['pointermove', 120],
+  ['pointerup', 120],
+] as const;
+
 const sleep = () => new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
 
 /** Returns the matches in the app and in the editor page that a user can reach. */
@@ -68,8 +76,25 @@ export function press(name: Name): DemoStep {
   return async () => (await findByName(CONTROL_SELECTOR, name)).click();
 }
 
+/** Drags a row to the left, which reveals its actions. */
+export function swipeLeft(name: Name): DemoStep {
+  return async () => {
+    const element = await findByName(CONTROL_SELECTOR, name);
+    const { right, top, height } = element.getBoundingClientRect();
+    for (const [type, distance] of SWIPE_EVENTS) {
+      const position = { clientX: right - 1 - distance, clientY: top + height / 2 };
+      // Pointer 1 is the mouse, the only one that a gesture handler can capture without real input.
+      const pointer = { pointerId: 1, pointerType: 'mouse', buttons: 1, bubbles: true };
+      element.dispatchEvent(new PointerEvent(type, { ...pointer, ...position }));
+      await sleep();
+    }
+  };
+}
+
 export function scrollTo(name: Name): DemoStep {
-  return async () => (await findByName('#root *', name)).scrollIntoView();
+  // By default, the browser also scrolls clipped ancestors, such as a half sheet's frame, which a user cannot.
+  const options = { block: 'start', container: 'nearest' } as const;
+  return async () => (await findByName('#root *', name)).scrollIntoView(options);
 }
 
 export function fill(label: Name, text: string): DemoStep {

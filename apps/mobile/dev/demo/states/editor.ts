@@ -1,4 +1,4 @@
-import { GUESSING_SCRIPT } from '../programs';
+import { PENDING_PAGE_VIEW } from '../failing-services';
 import type { DemoStates } from '../state';
 import { fill, press, pressShortcut, tapToken, typeCode, waitFor } from '../steps';
 
@@ -14,6 +14,7 @@ const chooseMenuItem = (name: RegExp) => [press('More'), press(name)];
 // In a wide window, the Files button toggles the sidebar instead.
 const openFiles = [waitForCode, pressShortcut('p')];
 const startRename = [waitForValues, tapToken('Cart'), ...chooseMenuItem(/Rename symbol/)];
+const lookUpSymbol = [waitForCode, ...chooseMenuItem(/Go to definition/)];
 const openHistory = [waitForValues, typeCode(4, '// Edited'), ...chooseMenuItem(/File history/)];
 
 export const EDITOR_STATES = {
@@ -21,10 +22,16 @@ export const EDITOR_STATES = {
   'editor-fsharp': { ...REAL, route: '/editor/fsharp', steps: [waitForValues] },
   'editor-empty': { route, engine: 'starting', script: '', hasKeyboard: true, steps: [waitFor('Code')] },
   'editor-loading': { ...SHOP, fault: 'pendingProject', steps: [waitFor(/^Opening/)] },
+  'editor-page-loading': { route, services: PENDING_PAGE_VIEW, steps: [waitFor('Opening the editor')] },
   'editor-failed': { ...SHOP, fault: 'newerProject', steps: [waitFor('Try again')] },
   'editor-missing': { route: '/editor/deleted', steps: [waitFor('Project not found')] },
   'editor-building': { route, engine: 'silent', steps: [waitForCode, waitFor('Building')] },
   'editor-errors': { ...REAL, script: FAULTY_SCRIPT, steps: [waitFor(/^Add using/)] },
+  'editor-warnings': {
+    ...REAL,
+    script: 'void Greet()\n{\n    int unused;\n}\n',
+    steps: [waitFor('Problems: 1 warning')],
+  },
   'editor-crashed': {
     ...REAL,
     script: 'int Divide(int a, int b)\n{\n    return a / b;\n}\n\nDivide(1, 0);\n',
@@ -36,6 +43,15 @@ export const EDITOR_STATES = {
     engine: 'pausing',
     hasKeyboard: true,
     steps: [typeCode(4, ''), waitFor('Paused')],
+  },
+  'editor-no-time-limit': {
+    ...REAL,
+    script: 'while (true) { }\n',
+    steps: [press('Run without time limit'), waitFor('Running without a time limit')],
+  },
+  'editor-stopped': {
+    ...REAL,
+    steps: [waitForValues, press('More'), press('Stop program'), waitFor('Stopped')],
   },
   'editor-unavailable': { route, engine: 'unavailable', steps: [waitForCode, waitFor('Try again')] },
   'editor-suspended': { route, isGuarded: true, steps: [waitForCode, waitFor('Not running yet')] },
@@ -53,6 +69,11 @@ export const EDITOR_STATES = {
   },
   'editor-long-names': { route: '/editor/long-names', steps: [waitForValues] },
   'editor-image': { ...SHOP, steps: [...openFiles, press('Open logo.jpg'), waitFor('Close logo.jpg')] },
+  'editor-no-preview': {
+    ...SHOP,
+    shopFiles: { 'Strings.resx': 'AAAA' },
+    steps: [...openFiles, press('Open Strings.resx'), waitFor('No preview')],
+  },
   'editor-no-files': {
     route: '/project/shop',
     steps: [
@@ -88,9 +109,26 @@ export const EDITOR_STATES = {
       waitFor('Replace all'),
     ],
   },
+  'editor-find-invalid': {
+    route,
+    hasKeyboard: true,
+    steps: [
+      waitForValues,
+      press('Find and replace'),
+      press('Replace and options'),
+      press('Regular expression'),
+      fill('Find', '(year'),
+      waitFor('Invalid'),
+    ],
+  },
 
   'editor-menu': { route, steps: [waitForValues, press('More'), waitFor('Run again')] },
   'editor-values': { ...REAL, steps: [waitForValues, ...chooseMenuItem(/Values/), waitFor(/^Line 1: /)] },
+  'editor-no-values': {
+    route,
+    engine: 'silent',
+    steps: [waitForCode, ...chooseMenuItem(/Values/), waitFor('No values')],
+  },
   'editor-problems': {
     ...REAL,
     script: FAULTY_SCRIPT,
@@ -120,6 +158,11 @@ export const EDITOR_STATES = {
     hasKeyboard: true,
     steps: [...chooseMenuItem(/Search project/), waitFor('Search every file')],
   },
+  'editor-search-no-matches': {
+    ...SHOP,
+    hasKeyboard: true,
+    steps: [...chooseMenuItem(/Search project/), fill('Search text', 'tetris'), waitFor('No matches')],
+  },
   'editor-go-to-line': {
     route,
     hasKeyboard: true,
@@ -131,6 +174,12 @@ export const EDITOR_STATES = {
       waitFor(/^Enter a number/),
     ],
   },
+  'editor-lookup-waiting': {
+    route,
+    engine: 'silent',
+    steps: [...lookUpSymbol, waitFor(/^Waiting for the compiler/)],
+  },
+  'editor-lookup-failed': { route, steps: [...lookUpSymbol, waitFor('Try again')] },
   'editor-references': {
     ...REAL,
     ...SHOP,
@@ -155,28 +204,6 @@ export const EDITOR_STATES = {
   'editor-history-version': {
     route,
     steps: [...openHistory, press(/\d lines/), waitFor('Restore this version')],
-  },
-
-  'console-input': {
-    ...REAL,
-    script: GUESSING_SCRIPT,
-    steps: [
-      fill('Console input', '12'),
-      press('Send input'),
-      waitFor('Clear input'),
-      waitFor('Console input'),
-    ],
-  },
-  'console-keys': {
-    ...REAL,
-    script: 'Console.WriteLine("Steer!");\nConsole.ReadKey();\n',
-    steps: [waitFor('Console input')],
-  },
-  'console-expanded': { route, steps: [waitForValues, press('Expand console'), waitFor('Shrink console')] },
-  'console-collapsed': {
-    ...REAL,
-    script: GUESSING_SCRIPT,
-    steps: [waitFor('Console input'), press('Hide console'), waitFor('needs input')],
   },
 
   'app-error': {

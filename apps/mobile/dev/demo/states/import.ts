@@ -19,6 +19,9 @@ const ARCHIVE = {
   ),
 };
 
+const chooseShop = [waitFor('Add to'), press(/Shop/), press('Import')];
+const startRestore = [press(/Back up all/), press(/Restore a backup/)];
+
 function createImportState(pickedFiles: DemoState['pickedFiles'], ...steps: DemoStep[]): DemoState {
   return { route: '/', pickedFiles, steps: [waitFor('Shop'), press('Import'), ...steps] };
 }
@@ -26,13 +29,21 @@ function createImportState(pickedFiles: DemoState['pickedFiles'], ...steps: Demo
 export const IMPORT_STATES = {
   'import-reading': createImportState({ 'Program.cs': null }, waitFor('Reading files')),
   'import-destination': createImportState(SOURCE_FILES, waitFor('Add to')),
-  'import-clash': createImportState(
-    SOURCE_FILES,
-    waitFor('Add to'),
-    press(/Shop/),
-    press('Import'),
-    waitFor('Keep both'),
-  ),
+  'import-clash': createImportState(SOURCE_FILES, ...chooseShop, waitFor('Keep both')),
+  'import-several-clashes': {
+    ...createImportState(SOURCE_FILES, ...chooseShop, waitFor(/^Do the same/)),
+    shopFiles: { 'prices.csv': 'tea,2' },
+  },
+  'import-added': createImportState(SOURCE_FILES, ...chooseShop, press('Keep both'), waitFor('Imported')),
+  'import-saving': {
+    ...createImportState(ARCHIVE, press(/App\.csproj/), waitFor('Saving')),
+    fault: 'pendingWrite',
+  },
+  'import-disk-full': {
+    ...createImportState(ARCHIVE, press(/App\.csproj/), waitFor('The import failed')),
+    fault: 'diskFull',
+  },
+  'import-damaged-zip': createImportState({ 'shop.zip': 'Not a zip' }, waitFor('Choose another file')),
   'import-unsupported': createImportState({ 'Report.pdf': '' }, waitFor('Unsupported file type')),
   'import-too-large': createImportState({ 'Tables.cs': new Uint8Array(3_000_000) }, waitFor(/2 MB/)),
   'import-folder': createImportState(PROJECT_FILE, waitFor('Choose folder')),
@@ -45,6 +56,10 @@ export const IMPORT_STATES = {
   'import-result': createImportState(ARCHIVE, press(/App\.csproj/), waitFor('Skipped')),
   'import-restore': {
     route: '/settings',
-    steps: [press(/Back up all/), press(/Restore a backup/), waitFor('Restore')],
+    steps: [...startRestore, waitFor('Restore')],
+  },
+  'import-restored': {
+    route: '/settings',
+    steps: [...startRestore, press('Restore'), waitFor('Backup restored')],
   },
 } satisfies DemoStates;

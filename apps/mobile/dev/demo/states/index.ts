@@ -1,4 +1,5 @@
 import type { DemoStates } from '../state';
+import { CONSOLE_STATES } from './console';
 import { DOCS_STATES } from './docs';
 import { EDITOR_STATES } from './editor';
 import { HOME_STATES } from './home';
@@ -12,6 +13,7 @@ const BASE_STATES = {
   ...PROJECT_STATES,
   ...IMPORT_STATES,
   ...EDITOR_STATES,
+  ...CONSOLE_STATES,
   ...WATCH_STATES,
   ...DOCS_STATES,
   ...RUN_STATES,

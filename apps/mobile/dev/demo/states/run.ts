@@ -1,21 +1,13 @@
-import { useEffect } from 'react';
-
-import type { PageViewProps } from '@/services/core-services';
-
-import { addFrameworks, CONTROLS_SCRIPT, GUESSING_SCRIPT } from '../programs';
+import { createReportingPageView, PENDING_PAGE_VIEW, TERMINATING_PAGE_VIEW } from '../failing-services';
+import { addFrameworks, CONTROLS_SCRIPT, CRASHING_GAME_SCRIPT, GUESSING_SCRIPT } from '../programs';
 import type { DemoStates } from '../state';
 import { press, waitFor } from '../steps';
 
 const route = '/run/script';
 const REAL = { route, engine: 'real' } as const;
 const CONTROLS = { ...REAL, script: CONTROLS_SCRIPT };
+const SCENE = { ...REAL, example: 'first-sprite' };
 const HEALTH = { ...REAL, example: 'step-counter' };
-
-/** A page that reports, as the scene page does, that the device has no WebGL. */
-function FailingPageView({ onMessage }: PageViewProps) {
-  useEffect(() => onMessage('noGraphics'), [onMessage]);
-  return null;
-}
 
 const denyPermission = [press('Don’t allow'), press(/^Show console/)];
 
@@ -23,6 +15,12 @@ const denyPermission = [press('Don’t allow'), press(/^Show console/)];
 export const RUN_STATES = {
   run: { route, steps: [waitFor('Run again')] },
   'run-empty': { ...REAL, script: 'var answer = 42;', steps: [waitFor('Run again')] },
+  'run-loading': { route: '/run/shop', fault: 'pendingProject', steps: [waitFor('Opening project')] },
+  'run-failed': { route: '/run/shop', fault: 'newerProject', steps: [waitFor('Try again')] },
+  'run-starting': { route, engine: 'starting', steps: [waitFor('Starting the compiler')] },
+  'run-running': { ...REAL, script: 'await Task.Delay(-1);', steps: [waitFor('Running')] },
+  'run-paused': { route, engine: 'pausing', steps: [waitFor('Run without time limit')] },
+  'run-unavailable': { route, engine: 'unavailable', steps: [waitFor('Try again')] },
   'run-building': { route, engine: 'silent', steps: [waitFor(/^Building/)] },
   'run-error': { route, engine: 'refusing', steps: [waitFor('Back to the code')] },
   'run-crashed': { route: '/run/long-names', engine: 'crashing', steps: [waitFor(/^DivideByZero/)] },
@@ -42,11 +40,34 @@ export const RUN_STATES = {
     ),
     steps: [waitFor('This view can’t be shown')],
   },
-  'run-scene-failed': {
+  'run-pushed-page': {
     ...REAL,
-    example: 'first-sprite',
-    services: { PageView: FailingPageView },
+    script: addFrameworks(
+      'App.Show(new Label());\nApp.Push(new ListView<string>([], name => new Label(name)) { EmptyText = "No notes yet" });',
+    ),
+    steps: [waitFor('No notes yet')],
+  },
+  'run-scene-loading': { ...SCENE, services: PENDING_PAGE_VIEW, steps: [waitFor('Waiting for the scene')] },
+  'run-scene-stopped': {
+    ...REAL,
+    script: CRASHING_GAME_SCRIPT,
+    services: PENDING_PAGE_VIEW,
+    steps: [waitFor('The game has stopped')],
+  },
+  'run-scene-no-graphics': {
+    ...SCENE,
+    services: createReportingPageView('noGraphics'),
     steps: [waitFor('Try again')],
+  },
+  'run-scene-invalid': {
+    ...SCENE,
+    services: createReportingPageView('invalidFrame'),
+    steps: [waitFor('Try again')],
+  },
+  'run-scene-out-of-memory': {
+    ...SCENE,
+    services: TERMINATING_PAGE_VIEW,
+    steps: [waitFor('The scene keeps closing')],
   },
 
   'permission-motion': { ...REAL, example: 'spirit-level', steps: [waitFor('Allow')] },
@@ -56,5 +77,10 @@ export const RUN_STATES = {
   'permission-settings': {
     ...HEALTH,
     steps: [...denyPermission, press('Open Settings'), waitFor('System settings')],
+  },
+  'permission-disk-full': {
+    ...HEALTH,
+    fault: 'diskFull',
+    steps: [...denyPermission, press('Open Settings'), waitFor('The permissions aren’t saved')],
   },
 } satisfies DemoStates;

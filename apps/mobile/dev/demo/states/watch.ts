@@ -1,16 +1,21 @@
-import { BANK_SCRIPT } from '../programs';
+import { BANK_SCRIPT, CONTROLS_SCRIPT, SPECIAL_VALUES_SCRIPT } from '../programs';
 import type { DemoStates } from '../state';
 import { fill, press, scrollTo, typeCode, waitFor } from '../steps';
 
 const route = '/editor/script';
-const BANK = { route, engine: 'real', script: BANK_SCRIPT, isWatchOpen: true } as const;
+const REAL = { route, engine: 'real', isWatchOpen: true } as const;
+const BANK = { ...REAL, script: BANK_SCRIPT };
+
+/** As many as Watch holds. */
+const MAX_EXPRESSIONS = Array.from({ length: 100 }, (_, index) => `years + ${index}`);
 
 const waitForValues = waitFor(/^Value: /);
 const addEntries = (...expressions: string[]) => [
   waitForValues,
   ...expressions.flatMap((expression) => [fill('Watch expression', expression), press('Add expression')]),
 ];
-const chooseMethod = [waitForValues, press('Call method'), press(/^account/), press(/^decimal Deposit/)];
+const chooseTarget = (name: RegExp) => [waitForValues, press('Call method'), press(name)];
+const chooseMethod = [...chooseTarget(/^account/), press(/^decimal Deposit/)];
 
 export const WATCH_STATES = {
   watch: { route, steps: [press('Value: 5'), waitFor('int')] },
@@ -30,6 +35,34 @@ export const WATCH_STATES = {
   'watch-previews': {
     ...BANK,
     steps: [...addEntries('rain', 'planets'), waitFor('Planet[]'), scrollTo('Actions for rain')],
+  },
+  'watch-pictures': {
+    ...REAL,
+    script: CONTROLS_SCRIPT,
+    watchExpressions: ['bitmap', 'Color.FromHsl(200, 0.7, 0.5)'],
+    steps: [waitFor('Preview'), waitFor(/^Colour /), scrollTo('Actions for bitmap')],
+  },
+  'watch-special-values': {
+    ...REAL,
+    script: SPECIAL_VALUES_SCRIPT,
+    watchExpressions: ['download', 'order'],
+    steps: [waitFor('Waiting…'), press(/^Highest/), waitFor(/no elements/), scrollTo('Actions for download')],
+  },
+  'watch-disk-full': {
+    route,
+    isWatchOpen: true,
+    fault: 'diskFull',
+    steps: [...addEntries('years'), scrollTo('The entries aren’t saved')],
+  },
+  'watch-limit': {
+    route,
+    isWatchOpen: true,
+    watchExpressions: MAX_EXPRESSIONS,
+    steps: [waitFor(/^Watch holds/)],
+  },
+  'watch-editing': {
+    route,
+    steps: [press('Value: 5'), press(/^Actions for /), press(/Edit$/), waitFor('Cancel editing')],
   },
   'watch-long-names': {
     route,
@@ -51,6 +84,22 @@ export const WATCH_STATES = {
     ...BANK,
     steps: [waitForValues, press('New instance'), press(/^Accountclass/), waitFor('Create instance')],
   },
+  'watch-methods': { ...BANK, steps: [...chooseTarget(/^account/), waitFor('Choose a method')] },
+  'watch-methods-no-matches': {
+    ...REAL,
+    steps: [...chooseTarget(/^squares/), fill('Filter', 'zzzz'), waitFor('Nothing has this name.')],
+  },
+  'watch-form-loading': {
+    route,
+    engine: 'silent',
+    isWatchOpen: true,
+    steps: [waitFor('1000m'), press('Call method'), waitFor('Waiting for the program')],
+  },
+  'watch-form-empty': {
+    ...REAL,
+    script: 'Console.WriteLine("Ready");',
+    steps: [waitFor('Ready'), press('Call method'), waitFor('Nothing to call yet')],
+  },
   'watch-arguments-error': { ...BANK, steps: [...chooseMethod, press('Call'), waitFor(/^Enter a value/)] },
   'watch-form-failed': {
     route,
@@ -65,4 +114,10 @@ export const WATCH_STATES = {
     steps: [waitFor('Restart the program'), waitFor('Add')],
   },
   'watch-typing': { route, hasKeyboard: true, steps: [press('Value: 5'), waitFor('int'), typeCode(4, '')] },
+  'watch-typing-view': {
+    ...REAL,
+    script: CONTROLS_SCRIPT,
+    hasKeyboard: true,
+    steps: [waitFor('Copies'), typeCode(7, '')],
+  },
 } satisfies DemoStates;
