@@ -28,3 +28,19 @@ test('the menu of a Watch entry stays open when Watch turns from a sheet into a 
   await page.getByRole('button', { name: 'Remove' }).click();
   await expect(page.getByTestId('watch-entry')).toHaveCount(0);
 });
+
+test('a program that plays full screen stays there when the phone rotates', async ({ page }) => {
+  await launchDemoState(page, 'watch-view');
+  await page.getByRole('button', { name: 'Play' }).click();
+  const addButton = page.getByTestId('run-screen').getByRole('button', { name: 'Add' });
+  await expect(addButton).toBeVisible();
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(page.getByTestId('watch-panel')).toHaveCSS('width', '320px');
+  await expect(addButton).toBeVisible();
+
+  await page.getByTestId('run-close').click();
+  await expect(
+    page.getByTestId('program-card').getByRole('button', { name: 'Add', exact: true }),
+  ).toBeAttached();
+});

@@ -22,7 +22,7 @@ export interface ProgramViewState {
   isLive: boolean;
   /** Why the current run's view was refused. */
   error: string | null;
-  /** The mounted `ProgramView`s, oldest first. Only the newest one draws. */
+  /** The focused screen's `ProgramView`s, oldest first. Only the newest one draws. */
   hostIds: readonly string[];
   /** Returns a function that removes the host. */
   addHost: (hostId: string) => () => void;

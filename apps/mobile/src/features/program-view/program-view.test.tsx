@@ -11,6 +11,8 @@ import { BUSY_RUN_TIMEOUT_MS, RETURNED_RUN_TIMEOUT_MS } from './program-view-sto
 import { arrangeGridRows } from './renderers/grid-rows';
 import { ViewPreview } from './view-preview';
 
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+
 const createPatch = (type: string, properties: object, sequence = 0) =>
   JSON.stringify({ rootId: 1, views: [{ id: 1, type, sequence, style: {}, properties, childIds: [] }] });
 const createButtonPatch = (text: string) =>

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useId, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
@@ -10,12 +11,17 @@ import { type ContentInsets, ContentInsetsContext, NO_INSETS, ViewSourceContext 
 import { ViewError, ViewErrorBoundary } from './view-error';
 import { renderViewNode } from './view-node';
 
-/** The running program's view. It fills its parent. While the Run screen shows one, Watch's stays empty. */
+/** The running program's view. It fills its parent. It stays empty while its screen is covered. */
 export function ProgramView({ contentInsets = NO_INSETS }: { contentInsets?: ContentInsets }) {
   const styles = useStyles();
   const store = getProgramViewStore(useServices());
   const hostId = useId();
-  useLayoutEffect(() => store.getState().addHost(hostId), [store, hostId]);
+  // A covered screen may mount a view too, as the Editor's Watch does when the device rotates.
+  const isFocused = useIsFocused();
+  useLayoutEffect(
+    () => (isFocused ? store.getState().addHost(hostId) : undefined),
+    [isFocused, store, hostId],
+  );
 
   const isNewestHost = useProgramViewStore((state) => state.hostIds.at(-1) === hostId);
   const rootId = useProgramViewStore((state) => state.tree?.rootId);
