@@ -4,6 +4,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { expect, test } from './support/app';
 import { getEditor } from './support/editor';
+import { playProject } from './support/play';
 import { pickFiles, seedProjects } from './support/projects';
 
 // Import and export work without the engine.
@@ -82,20 +83,41 @@ test('a picked project file leads to picking its directory', async ({ page }, te
   await expect(page.getByTestId('file-row')).toHaveText([/Models/, /Player\.cs/]);
 });
 
+function openFromAnotherApp(page: Page, name: string, content: string) {
+  return page.evaluate(
+    (file) => {
+      const dataTransfer = new DataTransfer();
+      dataTransfer.items.add(new File([file.content], file.name));
+      window.dispatchEvent(new DragEvent('drop', { dataTransfer }));
+    },
+    { name, content },
+  );
+}
+
 test('a file opened from another app becomes a script', async ({ page }) => {
   await page.goto(`/${QUERY}`);
   await expect(page.getByText('No projects yet')).toBeVisible();
 
-  await page.evaluate(() => {
-    const dataTransfer = new DataTransfer();
-    dataTransfer.items.add(new File(['let answer = 42'], 'Ответ.FSX'));
-    window.dispatchEvent(new DragEvent('drop', { dataTransfer }));
-  });
+  await openFromAnotherApp(page, 'Ответ.FSX', 'let answer = 42');
   await expect(getSheet(page).getByRole('radio', { name: 'New F# script' })).toBeChecked();
   await pressButton(page, 'Import');
   await pressButton(page, 'Open');
 
   await getEditor(page).expectText('let answer = 42');
+});
+
+test('the Run screen resumes after a file from another app was opened above it', async ({ page }) => {
+  await playProject(page, { files: { 'Main.csx': '' } }, '?engine=canned');
+  const runAgainButton = page.getByTestId('run-screen').getByRole('button', { name: 'Run again' });
+  await expect(runAgainButton).toBeVisible();
+
+  await openFromAnotherApp(page, 'Other.csx', 'var other = 1;');
+  await pressButton(page, 'Import');
+  await pressButton(page, 'Open');
+  await getEditor(page).expectText('var other = 1;');
+  await pressButton(page, 'Back');
+
+  await expect(runAgainButton).toBeVisible();
 });
 
 test('a backup made in Settings is restored by Import', async ({ page }) => {

@@ -7,8 +7,11 @@ import type { Edge } from 'react-native-safe-area-context';
 import { Icon } from '@/components/icon';
 import { Screen } from '@/components/screen';
 import { Touchable } from '@/components/touchable';
-import { UnopenedProject, useProjectStatus } from '@/features/projects/unopened-project';
-import { useWorkspaceStore } from '@/features/projects/workspace-store';
+import {
+  UnopenedProject,
+  useOpenProjectOnFocus,
+  useProjectStatus,
+} from '@/features/projects/unopened-project';
 import { useRunSession } from '@/features/run/use-run-session';
 import { createStyles, metrics, radius } from '@/theme';
 
@@ -22,14 +25,10 @@ const SCREEN_OPTIONS = { animation: 'fade', gestureEnabled: false } as const;
 /** The running program, full screen. It shares the editor's run, so opening it restarts nothing. */
 export function PlayScreen({ projectId }: { projectId: string }) {
   const styles = useStyles();
-  const openProject = useWorkspaceStore((state) => state.openProject);
   const status = useProjectStatus(projectId);
+  useOpenProjectOnFocus(projectId);
   useRunSession(projectId);
-
-  useEffect(() => {
-    void KeyboardController.dismiss();
-    void openProject(projectId);
-  }, [openProject, projectId]);
+  useEffect(() => void KeyboardController.dismiss(), []);
 
   function close(): void {
     if (router.canGoBack()) router.back();

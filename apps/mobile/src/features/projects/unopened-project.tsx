@@ -1,9 +1,16 @@
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 
 import { Button } from '@/components/button';
 import { EmptyState, LoadingState } from '@/components/empty-state';
 
 import { useWorkspaceStore } from './workspace-store';
+
+/** Opens the project whenever the calling screen gains the focus, because a screen above may have opened another. */
+export function useOpenProjectOnFocus(projectId: string): void {
+  const openProject = useWorkspaceStore((state) => state.openProject);
+  useFocusEffect(useCallback(() => void openProject(projectId), [openProject, projectId]));
+}
 
 export function useProjectStatus(projectId: string) {
   return useWorkspaceStore((state) => (state.projectId === projectId ? state.status : 'loading'));

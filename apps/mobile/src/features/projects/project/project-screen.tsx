@@ -1,23 +1,21 @@
-import { Redirect, useFocusEffect, useIsFocused } from 'expo-router';
-import { useCallback } from 'react';
+import { Redirect, useIsFocused } from 'expo-router';
 
 import { Header, navigateBack, Screen } from '@/components/screen';
 import { useIsWideWindow } from '@/theme';
 
 import { useProjectsStore } from '../projects-store';
-import { UnopenedProject, useProjectStatus } from '../unopened-project';
+import { UnopenedProject, useOpenProjectOnFocus, useProjectStatus } from '../unopened-project';
 import { useWorkspaceStore } from '../workspace-store';
 import { ProjectOverview } from './project-overview';
 
 export function ProjectScreen({ projectId }: { projectId: string }) {
-  const openProject = useWorkspaceStore((state) => state.openProject);
   const status = useProjectStatus(projectId);
   const project = useWorkspaceStore((state) => state.project);
   const name = useProjectsStore((state) => state.projects.find(({ id }) => id === projectId)?.name);
   const isFocused = useIsFocused();
   const isWide = useIsWideWindow();
 
-  useFocusEffect(useCallback(() => void openProject(projectId), [openProject, projectId]));
+  useOpenProjectOnFocus(projectId);
 
   if (status === 'missing' && isFocused) return <Redirect href="/" />;
   return (
