@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react';
+import { memo, useLayoutEffect, useRef } from 'react';
 import { type NativeScrollEvent, Text as NativeText, ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -53,6 +53,13 @@ export function ConsoleOutput({ onHeightChange }: { onHeightChange?: (contentHei
   const action = useConsoleStore((state) => state.action);
   const scrollRef = useRef<ScrollView>(null);
   const scrollState = useRef({ isFollowing: true, offset: 0 });
+  const lineCountRef = useRef(0);
+
+  // Removing lines lowers the offset too, which must not count as a scroll upwards.
+  useLayoutEffect(() => {
+    if (lines.length < lineCountRef.current) scrollState.current.offset = 0;
+    lineCountRef.current = lines.length;
+  }, [lines.length]);
 
   function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
     const isAtEnd = contentSize.height - contentOffset.y - layoutMeasurement.height < FOLLOW_DISTANCE;
