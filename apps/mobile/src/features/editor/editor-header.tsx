@@ -18,7 +18,7 @@ export function EditorHeader({ editor }: { editor: EditorController }) {
   const isWatchOpen = useIsWatchOpen();
   const setWatchOpen = useWatchStore((state) => state.setOpen);
   const run = useRunStore((state) => state.run);
-  const needsRun = useRunStore((state) => state.isStale || state.runState === 'idle');
+  const runIfOutdated = useRunStore((state) => state.runIfOutdated);
 
   function toggleWatch() {
     if (!isWide) editor.runAction('blur');
@@ -27,7 +27,7 @@ export function EditorHeader({ editor }: { editor: EditorController }) {
 
   function play() {
     playImpactHaptic();
-    if (!isAutoRunOn && needsRun) run();
+    if (!isAutoRunOn) runIfOutdated();
     editor.openRoute(`/run/${editor.projectId}`);
   }
 

@@ -32,7 +32,7 @@ export function PlayContent({ onClose }: { onClose: () => void }) {
         <ProgramView contentInsets={CONTROL_INSETS} />
         <PlayConsole>{isStale && <Pill label="stale" tone="warning" />}</PlayConsole>
         <View style={styles.floatingBanner}>
-          <RunBanner showsCrash style={styles.banner} />
+          <RunBanner isFullScreen style={styles.banner} />
         </View>
       </>
     );
@@ -42,7 +42,7 @@ export function PlayContent({ onClose }: { onClose: () => void }) {
       <Text role="heading" variant="screenTitle" numberOfLines={1} style={styles.title}>
         {projectName}
       </Text>
-      <RunBanner showsCrash />
+      <RunBanner isFullScreen />
       <ConsoleOrStatus onClose={onClose} />
     </View>
   );

@@ -4,6 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { Banner, type BannerProps } from '@/components/banner';
 import { useNotificationHaptic } from '@/components/haptics';
 import { Presence } from '@/components/presence';
+import { useHasProgramView } from '@/features/program-view/program-view-store';
 import { getBaseName } from '@/features/projects/model/paths';
 
 import { type RunStoreState, useRunStore } from './run-store';
@@ -17,7 +18,7 @@ const ENGINE_ADVICE: Record<MessageOf<'engineUnavailable'>['reason'], string> = 
     'The compiler didn’t start. Close other apps, then try again. You can still edit, import and export.',
 };
 
-function getBanner(state: RunStoreState, showsCrash: boolean): BannerProps | null {
+function getBanner(state: RunStoreState, isFullScreen: boolean, hasView: boolean): BannerProps | null {
   const { engineFailure, runState, runFault, run, rerun, stop } = state;
   const location =
     runFault?.path && runFault.line ? `${getBaseName(runFault.path)}, line ${runFault.line}` : undefined;
@@ -41,7 +42,7 @@ function getBanner(state: RunStoreState, showsCrash: boolean): BannerProps | nul
     const action = { label: 'Run without time limit', onPress: () => rerun({ withoutTimeLimit: true }) };
     return { tone: 'warning', icon: 'pause-circle', title: runFault.message, message: location, action };
   }
-  if (runState === 'crashed' && runFault && (showsCrash || !location)) {
+  if (runState === 'crashed' && runFault && (isFullScreen || !location)) {
     return {
       tone: 'error',
       title: runFault.message,
@@ -49,7 +50,8 @@ function getBanner(state: RunStoreState, showsCrash: boolean): BannerProps | nul
       action: { label: 'Run again', onPress: () => rerun() },
     };
   }
-  if (state.isTimeLimitOff && state.exitCode === null) {
+  // A view's handlers run after the entry point returns. Full screen, the banner would cover that view for good.
+  if (state.isTimeLimitOff && (state.exitCode === null || (hasView && !isFullScreen))) {
     return {
       tone: 'neutral',
       icon: 'infinite',
@@ -61,16 +63,17 @@ function getBanner(state: RunStoreState, showsCrash: boolean): BannerProps | nul
 }
 
 interface RunBannerProps {
-  /** The editor shows a crash that has a line as a bubble instead. */
-  showsCrash?: boolean;
+  /** On the Run screen, which has no bubble for a crash. */
+  isFullScreen?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Reports a pause, a crash or an engine that cannot run, with one action. */
-export function RunBanner({ showsCrash = false, style }: RunBannerProps) {
+export function RunBanner({ isFullScreen = false, style }: RunBannerProps) {
   const banner = getBanner(
     useRunStore((state) => state),
-    showsCrash,
+    isFullScreen,
+    useHasProgramView(),
   );
   useNotificationHaptic(banner?.tone === 'warning' ? 'warning' : null);
   return <Presence>{banner && <Banner testID="run-banner" style={style} {...banner} />}</Presence>;

@@ -53,7 +53,8 @@ export type RunStatus =
 export function getRunStatus(session: RunSession): RunStatus {
   if (session.engineFailure) return 'unavailable';
   if (session.isBuilding) return session.isCompilerStarting ? 'starting' : 'building';
-  if (session.runState === 'crashed' || session.diagnostics.some(({ severity }) => severity === 'error'))
-    return 'error';
+  if (session.diagnostics.some(({ severity }) => severity === 'error')) return 'error';
+  // A stale crash belongs to code that has changed since.
+  if (session.runState === 'crashed') return session.isStale ? 'stopped' : 'error';
   return session.runState;
 }

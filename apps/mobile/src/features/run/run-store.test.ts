@@ -56,6 +56,24 @@ it('compiles once, 400 ms after the last of several edits', async () => {
   expect(getCompiles().map(({ files }) => files[0].content)).toEqual(['', 'ab']);
 });
 
+it('runs an edit that still waits for the debounce, and leaves a current run alone', async () => {
+  const { edit, getRun, getCompiles } = await startProject();
+  getRun().runIfOutdated();
+  edit('new');
+  getRun().runIfOutdated();
+  expect(getCompiles()).toMatchObject([{}, { files: [{ content: 'new' }], run: true }]);
+});
+
+it('with auto-run off, stops reporting a crash once the code has changed', async () => {
+  const { engine, services, edit, getRun } = await startProject();
+  await getSettingsStore(services).getState().updateSettings({ autoRun: false });
+  engine.emit({ type: 'runState', state: 'crashed', error: 'Exception' });
+  expect(getRunStatus(getRun())).toBe('error');
+  edit('fixed');
+  await jest.advanceTimersByTimeAsync(500);
+  expect(getRunStatus(getRun())).toBe('stopped');
+});
+
 it('keeps the previous program, marked stale, after a failed build', async () => {
   const { engine, edit, getRun } = await startProject();
   engine.mode = 'refusing';

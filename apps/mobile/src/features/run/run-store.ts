@@ -15,6 +15,8 @@ export interface RunStoreState extends RunSession {
   buildNow: () => void;
   /** Builds and runs, whatever the auto-run setting. */
   run: () => void;
+  /** Runs unless the latest run is of the code as it is now. */
+  runIfOutdated: () => void;
   rerun: (options?: RerunOptions) => void;
   stop: () => void;
   /** From now until the next run, nothing that the program produced is stored. */
@@ -221,6 +223,9 @@ export const [useRunStore, getRunStore] = defineStore<RunStoreState>((services) 
       else startBuild();
     },
     run,
+    runIfOutdated() {
+      if (getSessionProgram() !== runningBuild?.program) run();
+    },
     rerun,
     stop() {
       cancelBuild();
