@@ -24,6 +24,10 @@ test('a sample of the guide opens as a running script', async ({ page }) => {
   await expect(docs).toHaveCount(0);
   await expect(page.getByRole('heading', { name: 'Values and variables' })).toBeVisible();
   await getEditor(page).expectValue(3, '5.4');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('heading', { name: 'Values and variables' })).toHaveCount(0);
+  await getEditor(page).expectRunState('Running');
 });
 
 test('a learner goes from Examples through the guide to a script, and back to the chapter', async ({

@@ -83,7 +83,7 @@ function PageContent({ page, language }: { page: DocsPage; language: Language })
           onChapterSelect={(chapterIndex) => pushPage({ kind: 'guide', chapterIndex })}
           onScriptCreate={(projectId) => {
             close();
-            router.replace(`/editor/${projectId}`);
+            router.push(`/editor/${projectId}`);
           }}
         />
       );
