@@ -248,3 +248,20 @@ test('a 2 MB file can be edited, and each keystroke sends only itself', async ({
   expect(await app.getSavedText('a')).toBe(`${text}x;`);
   expect(JSON.stringify(await app.getEvents('changed')).length).toBeLessThan(400);
 });
+
+test('a new line in a file that is indented with tabs gets tabs', async ({ page }) => {
+  const { app } = await openFile(page, 'class A {\n\tvoid B() {\n\t}\n}', { line: 2, column: 12 });
+  await page.keyboard.press('Enter');
+  await page.keyboard.type('x');
+  await expect.poll(() => app.getSavedText('a')).toBe('class A {\n\tvoid B() {\n\t\tx\n\t}\n}');
+});
+
+test('with wrapping, tabs indent as far as spaces do', async ({ page }) => {
+  const app = await openEditorPage(page, { isWrapping: true });
+  const createLines = (unit: string) => [1, 2, 3].map((depth) => `${unit.repeat(depth)}var`);
+  await app.openFile('a', [...createLines('\t'), ...createLines('    ')].join('\n'));
+  const keywords = page.locator('.syntax-keyword');
+  await expect(keywords).toHaveCount(6);
+  const offsets = await keywords.evaluateAll((spans) => spans.map((span) => span.getBoundingClientRect().x));
+  expect(offsets.slice(0, 3)).toEqual(offsets.slice(3).map((offset) => expect.closeTo(offset, 0)));
+});

@@ -1,6 +1,6 @@
 import { closeBrackets, closeBracketsKeymap } from '@codemirror/autocomplete';
 import { defaultKeymap, history, historyKeymap, indentWithTab } from '@codemirror/commands';
-import { bracketMatching, indentOnInput, indentUnit, syntaxHighlighting } from '@codemirror/language';
+import { bracketMatching, indentOnInput, syntaxHighlighting } from '@codemirror/language';
 import type { Extension } from '@codemirror/state';
 import {
   EditorView,
@@ -49,7 +49,6 @@ const textEditing = [
   highlightActiveLineGutter(),
   highlightSpecialChars(),
   history({ minDepth: 500 }),
-  indentUnit.of('    '),
   wrapping,
   searching,
   shortcuts,

@@ -1,10 +1,12 @@
 import { isolateHistory, redoDepth, undoDepth } from '@codemirror/commands';
+import { indentUnit } from '@codemirror/language';
 import { Annotation, ChangeSet, EditorState } from '@codemirror/state';
 import type { Extension, Text, Transaction, TransactionSpec } from '@codemirror/state';
 import type { EditorCommand, FileEdit, TextChange } from '@twosharp/protocol/editor-page';
 
 import { fileContextFacet } from './app-connection';
 import type { AppConnection } from './app-connection';
+import { detectIndentUnit } from './indent-unit';
 import { liveEdit } from './input/number-dragging';
 import { toCursor, toOffset, toOffsets } from './positions';
 
@@ -60,7 +62,7 @@ export class FileSession {
     this.loadId = loadId;
     const state = EditorState.create({
       doc: text,
-      extensions: [fileContextFacet.of({ fileId, app }), extensions],
+      extensions: [fileContextFacet.of({ fileId, app }), indentUnit.of(detectIndentUnit(text)), extensions],
     });
     this.state = state.update({ selection: { anchor: toOffset(state.doc, cursor) } }).state;
   }

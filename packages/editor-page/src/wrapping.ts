@@ -20,11 +20,11 @@ const lineLayout = EditorView.decorations.of(({ state, viewport }) => {
   for (let offset = viewport.from; offset <= viewport.to;) {
     const { from, to, text } = state.doc.lineAt(offset);
     const indent = getIndentWidth(text, state.tabSize);
-    const hangingIndent = Math.min(
-      indent + CONTINUATION_INDENT,
-      MAX_HANGING_INDENT,
-      Math.floor(columnCount / 3),
-    );
+    // Tab stops count from the end of the hanging indent, so a line with tabs needs one of whole stops.
+    const step = text.includes('\t') ? state.tabSize : 1;
+    const maxIndent = Math.min(MAX_HANGING_INDENT, columnCount / 3);
+    const hangingIndent =
+      step * Math.min(Math.ceil((indent + CONTINUATION_INDENT) / step), Math.floor(maxIndent / step));
     const rowLength = columnCount - Math.max(indent, hangingIndent);
     const breakOffsets = text.length > MAX_LINE_LENGTH ? [] : findBreakOffsets(text, rowLength);
     builder.add(
