@@ -3,6 +3,7 @@ namespace Twosharp.Runtime;
 /// <summary>The values of one line are shown in this order.</summary>
 public enum SiteKind : byte
 {
+    /// <summary>An input of its line: a parameter, or a variable of an F# match rule.</summary>
     Parameter,
     Variable,
     Expression,

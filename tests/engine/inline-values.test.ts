@@ -24,7 +24,7 @@ it('puts values on the right lines of a file with CRLF line ends', async () => {
   const result = await engine.run(createFSharpScript('let a = 1\r\n\r\nlet f x =\r\n    x + 1\r\nf a\r\n'));
   expect(result.inlineValues.map(({ line, text }) => [line, text])).toEqual([
     [1, '1'],
-    [3, '1'],
+    [3, 'x = 1'],
     [4, '2'],
     [5, '2'],
   ]);

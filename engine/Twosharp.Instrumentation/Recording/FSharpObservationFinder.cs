@@ -105,8 +105,9 @@ internal sealed class FSharpObservationFinder(MethodCode methodCode) : Observati
         )
             (store, type) = (store.Previous, cell.GenericArguments[0]);
         var isTopLevel = lineText.StartsWith("let ", StringComparison.Ordinal);
+        var isMatchRule = lineText.TrimStart().StartsWith("| ", StringComparison.Ordinal);
         Observations.Add(
-            new Observation(SiteKind.Variable, name, type, location, store)
+            new Observation(isMatchRule ? SiteKind.Parameter : SiteKind.Variable, name, type, location, store)
             {
                 WatchExpression = isTopLevel ? name : null,
             }

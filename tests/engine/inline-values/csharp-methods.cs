@@ -9,7 +9,7 @@ class Program
         return value; // => → 1, "two"
     }
 
-    static IEnumerable<int> GetSquares(int count) // => 3
+    static IEnumerable<int> GetSquares(int count) // => count = 3
     {
         for (var i = 0; i < count; i++) // => i = 0, 1, 2
             yield return i * i; // => → 0, 1, 4
@@ -68,7 +68,7 @@ class Account
 
     public string[] Tags;
 
-    public Account(string owner) // => "Ada"
+    public Account(string owner) // => owner = "Ada"
     {
         Owner = owner; // => "Ada"
     }

@@ -14,7 +14,7 @@ let rec factorial n product = // => n = 5, 4, 3, 2, 1; product = 1, 5, 20, 60, 1
     else factorial (n - 1) (product * n)
 factorial 5 1 // => 120
 
-let describe count = // => 2
+let describe count = // => count = 2
     let size = // => "many"
         if count > 1 then
             "many"
@@ -29,7 +29,7 @@ let classify pair =
     match pair with
     | 0, _ -> "zero" // =>
     | a, b when a > b && b > 0 -> "descending" // => a = 2, b = 1 → "descending"
-    | c, _ when (c < 0) -> // => -1
+    | c, _ when (c < 0) -> // => c = -1
         "negative"
     | _ -> "other"
 List.map classify [ 2, 1; -1, 0; 1, 2 ] // => ["descending"; "negative"; "other"]
@@ -55,9 +55,9 @@ let evens = // => [2; 4]
 let scores = [| 1; 2 |] // => [|1; 2|]
 scores[0] <- 5 // => 5
 
-type Counter(start: int) = // => 1
+type Counter(start: int) = // => start = 1
     let mutable count = start // => 1
-    member _.Add step = // => 2
+    member _.Add step = // => step = 2
         count <- count + step // => 3
 let counter = Counter 1 // => Counter { count = 1 }
 counter.Add 2
@@ -95,3 +95,12 @@ let agent = MailboxProcessor<AsyncReplyChannel<int>>.Start(fun inbox ->
         return! loop () }
     loop ())
 agent.PostAndReply id // => 1
+
+// A tail call has no result to show, so a lone input keeps its name.
+let greet name = sprintf "Hi %s" name // => name = "Ann"
+greet "Ann" // => "Hi Ann"
+let report count =
+    match count with
+    | Some n -> sprintf "got %d" (n * 2) // => n = 4
+    | None -> "nothing" // =>
+report (Some 4) // => "got 8"

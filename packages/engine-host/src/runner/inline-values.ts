@@ -51,7 +51,10 @@ function formatLine(sites: SiteValues[], valueLength: number): string {
 }
 
 function composeTexts(sites: SiteValues[]): Pick<InlineValue, 'text' | 'detail'> {
-  const onlyValue = sites.length === 1 && sites[0]?.count === 1 ? sites[0].firstValues[0] : undefined;
+  const [first] = sites;
+  // A value without a label reads as the line's result, which a parameter is not.
+  const isBare = sites.length === 1 && first?.count === 1 && first.kind !== 'parameter';
+  const onlyValue = isBare ? first.firstValues[0] : undefined;
   if (onlyValue !== undefined) {
     const text = truncateText(onlyValue, MAX_TEXT_LENGTH);
     return text === onlyValue ? { text } : { text, detail: onlyValue };
