@@ -54,6 +54,21 @@ describe('the value tree', () => {
     ]);
   });
 
+  test('shows the numbers and texts of a framework object without a tap', async () => {
+    const source = `#r "Twosharp.Game2D"
+      class Hero() : Twosharp.Game2D.LabelNode("Ada") { public int Lives => 3; }
+      var hero = new Hero { X = 5 };`;
+    expect((await engine.run(createCSharpScript(source))).errors).toEqual([]);
+    await watch.add('hero');
+    expect((await watch.expand('hero')).children).toEqual(
+      expect.arrayContaining([
+        expect.objectContaining({ name: 'X', text: '5', isExpandable: false }),
+        expect.objectContaining({ name: 'Text', text: '"Ada"' }),
+        expect.objectContaining({ name: 'Lives', kind: 'deferred' }),
+      ]),
+    );
+  });
+
   test('reports a throwing getter on its row', async () => {
     await watch.add('counter');
     expect(await watch.expand('counter', 'Broken')).toMatchObject({

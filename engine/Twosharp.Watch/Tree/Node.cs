@@ -17,8 +17,15 @@ internal sealed record TextNode(string Name, string Kind, string Text) : Node(Na
 
 internal sealed record ErrorNode(string Name, Exception Error) : Node(Name);
 
-/// <summary>A property, whose getter runs only once the row is expanded.</summary>
-internal sealed record PropertyNode(string Name, object Owner, MethodInfo Getter) : Node(Name);
+/// <summary>A property, whose getter runs only once the row is expanded, unless it is plain data.</summary>
+internal sealed record PropertyNode(string Name, object Owner, MethodInfo Getter) : Node(Name)
+{
+    /// <summary>The bundled frameworks' getters of structs and strings only read, so they show as fields do.</summary>
+    public bool IsPlainData =>
+        (Getter.ReturnType.IsValueType || Getter.ReturnType == typeof(string))
+        && Getter.Module.Assembly.FullName!.StartsWith("Twosharp.", StringComparison.Ordinal)
+        && !Run.IsProgramAssembly(Getter.Module.Assembly);
+}
 
 /// <summary>Items of a collection that are read only once the row is expanded.</summary>
 internal sealed record RangeNode(string Name, object Collection, int Start, int Count) : Node(Name);

@@ -109,8 +109,9 @@ internal sealed class TreeWriter(
 
     private Func<IEnumerable<Node>>? WriteProperty(PropertyNode property, string path, bool isExpanded)
     {
-        Func<IEnumerable<Node>> listNothing = () => [];
-        if (!isExpanded)
+        // A deferred row stays expandable after it ran, so that the user can collapse it.
+        Func<IEnumerable<Node>>? listNothing = property.IsPlainData ? null : () => [];
+        if (!isExpanded && !property.IsPlainData)
         {
             cache.ForgetProperty(path);
             return WriteSummary("deferred", "", listNothing);
