@@ -3,18 +3,16 @@ import { View } from 'react-native';
 import { createStyles, metrics, radius, type Tone, toneColors, useTheme } from '@/theme';
 
 import { playSelectionHaptic } from './haptics';
-import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 
 interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
-  icon?: IconName;
   isSelected?: boolean;
   isCode?: boolean;
 }
 
-export function Chip({ label, icon, isSelected, isCode, style, onPress, ...props }: ChipProps) {
+export function Chip({ label, isSelected, isCode, style, onPress, ...props }: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'primaryButtonForeground' : 'secondaryForeground';
   return (
@@ -29,7 +27,6 @@ export function Chip({ label, icon, isSelected, isCode, style, onPress, ...props
       {...props}
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
-        {icon && <Icon name={icon} size={15} color={color} />}
         <Text variant={isCode ? 'codeSmall' : 'labelStrong'} color={color} numberOfLines={1}>
           {label}
         </Text>
@@ -57,7 +54,6 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 5,
     paddingHorizontal: 12,
     borderRadius: radius.capsule,
     backgroundColor: colors.controlBackground,
