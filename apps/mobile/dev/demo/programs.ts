@@ -60,6 +60,19 @@ var order = new Order();
 var download = new TaskCompletionSource<string>().Task;
 `;
 
+export const LIVE_VALUES_SCRIPT = `var wave = Enumerable.Range(0, 5000).Select(n => Math.Sin(n / 20.0)).ToArray();
+var tick = 0;
+while (true) { tick++; await Task.Delay(50); }
+`;
+
+export const GENERIC_SCRIPT = `class Box<T> {
+  public T Item;
+  public Box() { }
+  public Box(T item) => Item = item;
+}
+var count = 1;
+`;
+
 export const GUESSING_SCRIPT = `Console.ForegroundColor = ConsoleColor.Green;
 Console.WriteLine("Guess my number");
 Console.ResetColor();
@@ -115,4 +128,9 @@ export const CRASHING_GAME_SCRIPT = `#r "Twosharp.Game2D"
 new Twosharp.Game2D.Scene().Show();
 await Task.Delay(500);
 throw new InvalidOperationException("The level is missing.");
+`;
+
+export const ACTION_SHEET_SCRIPT = `#r "Twosharp.NativeUI"
+Twosharp.UI.App.Show(new Twosharp.UI.Label("Notes"));
+await Twosharp.NativeUI.ActionSheet.ShowAsync("Sort the notes", "By name", "By date");
 `;

@@ -1,7 +1,7 @@
 import { REFUSING_CLIPBOARD } from '../failing-services';
 import { GUESSING_SCRIPT } from '../programs';
 import type { DemoStates } from '../state';
-import { fill, press, waitFor } from '../steps';
+import { fill, press, typeCode, waitFor } from '../steps';
 
 const route = '/editor/script';
 const REAL = { route, engine: 'real' } as const;
@@ -30,6 +30,10 @@ export const CONSOLE_STATES = {
     ...REAL,
     script: GUESSING_SCRIPT,
     steps: [waitFor('Console input'), press('Hide console'), waitFor('needs input')],
+  },
+  'console-collapsed-stale': {
+    ...REAL,
+    steps: [waitForValues, press('Hide console'), typeCode(4, '?'), waitFor('stale')],
   },
   'console-empty': {
     route,

@@ -1,4 +1,5 @@
 import { PENDING_PAGE_VIEW } from '../failing-services';
+import { addFrameworks } from '../programs';
 import type { DemoStates } from '../state';
 import { fill, press, pressShortcut, tapToken, typeCode, waitFor } from '../steps';
 
@@ -48,6 +49,12 @@ export const EDITOR_STATES = {
     ...REAL,
     script: 'while (true) { }\n',
     steps: [press('Run without time limit'), waitFor('Running without a time limit')],
+  },
+  'editor-view-no-time-limit': {
+    ...REAL,
+    script: addFrameworks('App.Show(new Button("Spin", () => { while (true) { } }));'),
+    isWatchOpen: true,
+    steps: [press('Spin'), press('Run without time limit'), waitFor('Running without a time limit')],
   },
   'editor-stopped': {
     ...REAL,
@@ -139,6 +146,11 @@ export const EDITOR_STATES = {
     steps: [waitForValues, ...chooseMenuItem(/Problems/), waitFor('No problems')],
   },
   'editor-files': { route: '/editor/long-names', steps: [...openFiles, waitFor('Close Files')] },
+  'editor-files-errors': {
+    ...SHOP,
+    engine: 'refusing',
+    steps: [waitFor('Error'), ...openFiles, waitFor('Close Files')],
+  },
   'editor-new-file': {
     route,
     hasKeyboard: true,

@@ -1,3 +1,5 @@
+import { MAX_PROJECT_FILE_COUNT } from '../../../src/features/projects/model/limits';
+
 import { FAILING_SHARE_SHEET } from '../failing-services';
 import type { DemoStates } from '../state';
 import { fill, press, scrollTo, waitFor } from '../steps';
@@ -6,14 +8,15 @@ const route = '/project/shop';
 const openMenu = press('Actions for Models/Cart.cs');
 const openMove = [openMenu, press(/Move$/)];
 const openHistory = [openMenu, press(/History$/)];
-const MANY_FILES = Object.fromEntries(Array.from({ length: 24 }, (_, index) => [`Step${index + 1}.cs`, '']));
+const createFiles = (count: number) =>
+  Object.fromEntries(Array.from({ length: count }, (_, index) => [`Step${index + 1}.cs`, '']));
 
 export const PROJECT_STATES = {
   project: { route, steps: [waitFor('Open editor')] },
   'project-loading': { route, fault: 'pendingProject', steps: [waitFor(/^Opening/)] },
   'project-failed': { route, fault: 'newerProject', steps: [waitFor('Try again')] },
   'project-script': { route: '/project/script', steps: [scrollTo(/^Each one is an #r line/)] },
-  'project-many-files': { route, shopFiles: MANY_FILES, steps: [scrollTo(/^Show \d+ more$/)] },
+  'project-many-files': { route, shopFiles: createFiles(24), steps: [scrollTo(/^Show \d+ more$/)] },
   'project-export-failed': {
     route,
     services: FAILING_SHARE_SHEET,
@@ -30,6 +33,12 @@ export const PROJECT_STATES = {
     route,
     hasKeyboard: true,
     steps: [press('Add file'), fill('Name', 'program'), waitFor(/exists/)],
+  },
+  'project-file-limit': {
+    route,
+    hasKeyboard: true,
+    shopFiles: createFiles(MAX_PROJECT_FILE_COUNT - 3),
+    steps: [press('Add file'), fill('Name', 'Extra'), waitFor(/^A project can hold/)],
   },
   'project-file-menu': { route, steps: [openMenu, waitFor('Export file')] },
   'project-rename': { route, hasKeyboard: true, steps: [openMenu, press(/Rename$/), waitFor('Rename file')] },

@@ -1,7 +1,13 @@
 import { createReportingPageView, PENDING_PAGE_VIEW, TERMINATING_PAGE_VIEW } from '../failing-services';
-import { addFrameworks, CONTROLS_SCRIPT, CRASHING_GAME_SCRIPT, GUESSING_SCRIPT } from '../programs';
+import {
+  ACTION_SHEET_SCRIPT,
+  addFrameworks,
+  CONTROLS_SCRIPT,
+  CRASHING_GAME_SCRIPT,
+  GUESSING_SCRIPT,
+} from '../programs';
 import type { DemoStates } from '../state';
-import { press, waitFor } from '../steps';
+import { press, typeCode, waitFor } from '../steps';
 
 const route = '/run/script';
 const REAL = { route, engine: 'real' } as const;
@@ -39,6 +45,12 @@ export const RUN_STATES = {
       'View view = new Label();\nfor (var depth = 0; depth < 60; depth++) view = new Card(view);\nApp.Show(view);',
     ),
     steps: [waitFor('This view can’t be shown')],
+  },
+  'run-action-sheet': { ...REAL, script: ACTION_SHEET_SCRIPT, steps: [waitFor('By date')] },
+  'run-stale': {
+    ...CONTROLS,
+    route: '/editor/script',
+    steps: [waitFor(/^Value: /), typeCode(7, '?'), waitFor('Error'), press('Play'), waitFor('Close')],
   },
   'run-pushed-page': {
     ...REAL,

@@ -1,4 +1,11 @@
-import { BANK_SCRIPT, CONTROLS_SCRIPT, SPECIAL_VALUES_SCRIPT } from '../programs';
+import { PENDING_PAGE_VIEW } from '../failing-services';
+import {
+  BANK_SCRIPT,
+  CONTROLS_SCRIPT,
+  GENERIC_SCRIPT,
+  LIVE_VALUES_SCRIPT,
+  SPECIAL_VALUES_SCRIPT,
+} from '../programs';
 import type { DemoStates } from '../state';
 import { fill, press, scrollTo, typeCode, waitFor } from '../steps';
 
@@ -15,6 +22,7 @@ const addEntries = (...expressions: string[]) => [
   ...expressions.flatMap((expression) => [fill('Watch expression', expression), press('Add expression')]),
 ];
 const chooseTarget = (name: RegExp) => [waitForValues, press('Call method'), press(name)];
+const chooseGenericType = [waitForValues, press('New instance'), press(/^Box/)];
 const chooseMethod = [...chooseTarget(/^account/), press(/^decimal Deposit/)];
 
 export const WATCH_STATES = {
@@ -47,6 +55,24 @@ export const WATCH_STATES = {
     script: SPECIAL_VALUES_SCRIPT,
     watchExpressions: ['download', 'order'],
     steps: [waitFor('Waiting…'), press(/^Highest/), waitFor(/no elements/), scrollTo('Actions for download')],
+  },
+  'watch-live-values': {
+    ...REAL,
+    script: LIVE_VALUES_SCRIPT,
+    watchExpressions: ['tick', 'wave'],
+    steps: [waitFor(/, changed$/), waitFor(/^The first \d+ items$/), scrollTo('Actions for tick')],
+  },
+  'watch-game-object': {
+    ...REAL,
+    example: 'first-sprite',
+    services: PENDING_PAGE_VIEW,
+    watchExpressions: ['rocket'],
+    steps: [press(/^SpriteNode/), waitFor('X = 180'), scrollTo('Actions for rocket')],
+  },
+  'watch-suggestions': {
+    ...BANK,
+    hasKeyboard: true,
+    steps: [waitForValues, fill('Watch expression', 'account.'), waitFor('Deposit')],
   },
   'watch-disk-full': {
     route,
@@ -100,6 +126,20 @@ export const WATCH_STATES = {
     script: 'Console.WriteLine("Ready");',
     steps: [waitFor('Ready'), press('Call method'), waitFor('Nothing to call yet')],
   },
+  'watch-constructors': {
+    ...REAL,
+    script: GENERIC_SCRIPT,
+    steps: [...chooseGenericType, waitFor('Choose a constructor')],
+  },
+  'watch-type-argument-error': {
+    ...REAL,
+    script: GENERIC_SCRIPT,
+    steps: [...chooseGenericType, press(/T item/), press('Create instance'), waitFor('Enter a type.')],
+  },
+  'watch-call-result': {
+    ...BANK,
+    steps: [...chooseMethod, fill(/^amount/, '30m'), press('Call'), waitFor(/^Call .* again$/)],
+  },
   'watch-arguments-error': { ...BANK, steps: [...chooseMethod, press('Call'), waitFor(/^Enter a value/)] },
   'watch-form-failed': {
     route,
@@ -119,5 +159,11 @@ export const WATCH_STATES = {
     script: CONTROLS_SCRIPT,
     hasKeyboard: true,
     steps: [waitFor('Copies'), typeCode(7, '')],
+  },
+  'watch-typing-stale': {
+    ...BANK,
+    hasKeyboard: true,
+    watchExpressions: ['account', 'rain'],
+    steps: [waitFor('Account'), typeCode(13, '?'), waitFor('stale')],
   },
 } satisfies DemoStates;
