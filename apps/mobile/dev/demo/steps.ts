@@ -91,10 +91,14 @@ export function swipeLeft(name: Name): DemoStep {
   };
 }
 
+/** `scrollIntoView` would also scroll clipped ancestors, such as a half sheet's frame, which a user cannot. */
 export function scrollTo(name: Name): DemoStep {
-  // By default, the browser also scrolls clipped ancestors, such as a half sheet's frame, which a user cannot.
-  const options = { block: 'start', container: 'nearest' } as const;
-  return async () => (await findByName('#root *', name)).scrollIntoView(options);
+  return async () => {
+    const element = await findByName('#root *', name);
+    let list = element.parentElement;
+    while (list && getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+    list?.scrollBy(0, element.getBoundingClientRect().top - list.getBoundingClientRect().top);
+  };
 }
 
 export function fill(label: Name, text: string): DemoStep {

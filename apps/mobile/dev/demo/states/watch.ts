@@ -1,4 +1,3 @@
-import { PENDING_PAGE_VIEW } from '../failing-services';
 import {
   BANK_SCRIPT,
   CONTROLS_SCRIPT,
@@ -65,7 +64,6 @@ export const WATCH_STATES = {
   'watch-game-object': {
     ...REAL,
     example: 'first-sprite',
-    services: PENDING_PAGE_VIEW,
     watchExpressions: ['rocket'],
     steps: [press(/^SpriteNode/), waitFor('X = 180'), scrollTo('Actions for rocket')],
   },
@@ -164,6 +162,6 @@ export const WATCH_STATES = {
     ...BANK,
     hasKeyboard: true,
     watchExpressions: ['account', 'rain'],
-    steps: [waitFor('Account'), typeCode(13, '?'), waitFor('stale')],
+    steps: [waitFor('int[]'), typeCode(13, '?'), waitFor('stale')],
   },
 } satisfies DemoStates;

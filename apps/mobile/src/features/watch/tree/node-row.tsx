@@ -51,7 +51,7 @@ export function NodeRow({ node, depth, isChanged, onExpandedChange }: NodeRowPro
         )}
       </View>
       {node.preview?.kind === 'color' && <ColorSwatch color={node.preview.color} />}
-      <Text variant="code" numberOfLines={isExpanded ? 1 : 4} style={styles.text}>
+      <Text variant="code" numberOfLines={node.children?.length ? 1 : 4} style={styles.text}>
         <Text variant="code" color={node.kind === 'range' ? 'secondaryForeground' : 'syntaxProperty'}>
           {node.name}
         </Text>
