@@ -70,7 +70,7 @@ type internal ModuleOutline(file: ParsedFile, input: ParsedImplFileInput, root: 
                 join previous index
                 previous <- previous - 1
 
-            for name in Declarations.getNames declaration do
+            for name in List.map Declarations.removeAccessorPrefix (Declarations.getNames declaration) do
                 if not (firstIndexByName.TryAdd(name, index)) then
                     join firstIndexByName[name] index
 

@@ -1,5 +1,6 @@
 module internal Twosharp.Compiler.FSharp.Driver.Declarations
 
+open System
 open FSharp.Compiler.Syntax
 open FSharp.Compiler.Text
 
@@ -17,6 +18,16 @@ let private getPatternNames (pattern: SynPat) =
 
 let private getComponentNames (SynComponentInfo(longId = name)) =
     name |> List.tryLast |> Option.map _.idText |> Option.toList
+
+/// A value compiles to a property, whose accessors clash with functions of their names.
+let removeAccessorPrefix (name: string) =
+    if
+        name.StartsWith("get_", StringComparison.Ordinal)
+        || name.StartsWith("set_", StringComparison.Ordinal)
+    then
+        name.Substring 4
+    else
+        name
 
 /// Returns the names that `declaration` defines or extends in its module.
 let getNames declaration =

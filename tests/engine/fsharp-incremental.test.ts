@@ -163,6 +163,11 @@ describe('an edit after other declarations', () => {
     await runEdit(`${start}\n${FILLER}`, `${start}\n${FILLER}${ending}\n`);
   });
 
+  test("reports a function named like an earlier value's accessor as a duplicate", async () => {
+    const { errors } = await engine.build(createFSharpScript(`let p = [ 1 ]\n${FILLER}let get_p () = [ 2 ]`));
+    expect(errors).toMatchObject([{ code: 'FS0037' }]);
+  });
+
   test('suspends a thread that waits inside an earlier function', async () => {
     const start = [
       'open System.Threading',
