@@ -39,6 +39,15 @@ internal sealed class CallRedirector(RuntimeReferences runtime)
                 Refuse(code.GetStatement(instruction), OutsideAssemblyCode, OutsideAssemblies.RefusalMessage);
             else if (type.Namespace == "System.Runtime.InteropServices.JavaScript")
                 Refuse(code.GetStatement(instruction), JavaScriptCode, JavaScriptMessage);
+            else if (ProcessChanges.IsIrreversible(type.Name, callee.Name, callee.Parameters.Count))
+                code.InsertBefore(
+                    instruction,
+                    runtime.CreateCall(
+                        typeof(ProcessChanges),
+                        nameof(ProcessChanges.ReportChange),
+                        runtime.Types.Void
+                    )
+                );
             else if (UsesNetwork(type))
                 code.InsertBefore(
                     instruction,

@@ -26,6 +26,14 @@ describe('each run', () => {
     expect(result.output).toBe('1 1.5  Gray False False /project');
   });
 
+  it('starts without the irreversible changes that the previous run made to the process', async () => {
+    const result = await runCSharp(`new Mutex(true, "single-instance", out var isNew);
+      Console.Write($"{isNew} {AppContext.TryGetSwitch("feature", out _)}");
+      AppContext.SetSwitch("feature", true);`);
+    await engine.resume({ type: 'rerun' });
+    expect(result.output).toBe('True False');
+  });
+
   it("ends the previous run's timers and tasks", async () => {
     await runCSharp(`
       var timer = new Timer(_ => Console.Write("timer"), null, 1, 1);

@@ -8,9 +8,10 @@ export const FIELD_SEPARATOR = '\0';
 /** A line of input travels with its line end, and the end of the input as no text. */
 export const encodeInputLine = (line: string | null) => (line === null ? '' : `${line}\n`);
 
-export type RunnerEvent =
+type RunnerEvent =
   | EngineMessage
   | { type: 'heartbeat'; remainingMs: number }
+  | { type: 'processChanged' }
   | { type: 'sliceEnded'; delayMs: number | undefined };
 
 /** Splits `text` into `count` fields. The last one keeps any further separators. */
@@ -90,6 +91,7 @@ export function decodeRunnerEvent(event: string, buildId: string): RunnerEvent {
       return { type, buildId, inlineValues: composeInlineValues(sites) };
     }
     case 'consoleCleared':
+    case 'processChanged':
       return { type };
     case 'inputRequested':
       return { type, kind: body === 'line' ? 'line' : 'key', ...(body === 'poll' && { isPolling: true }) };

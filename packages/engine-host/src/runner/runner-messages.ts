@@ -29,6 +29,8 @@ export type RunnerOutput =
   | { type: 'busy'; runId: number; remainingMs: number; heapSize: number }
   | { type: 'idle'; runId: number; heapSize: number }
   | { type: 'message'; runId: number; message: EngineMessage }
+  /** A program has changed the process in a way that the next run would notice. */
+  | { type: 'processChanged' }
   | { type: 'reply'; callId: number; reply: ServiceReply }
   | { type: 'failure'; callId: number; error: string };
 

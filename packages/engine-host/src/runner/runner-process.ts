@@ -23,7 +23,7 @@ const SUSPENSION_THRESHOLD_MS = 1000;
 
 export type RunnerFailure = { cause: 'silent' | 'outOfMemory' } | { cause: 'died'; error: Error };
 
-export interface RunnerProcessListener {
+interface RunnerProcessListener {
   onMessage(runId: number, message: EngineMessage): void;
   /** The program has been computing or sleeping for a while, and receives no messages meanwhile. */
   onHeartbeat(): void;
@@ -52,6 +52,7 @@ export class RunnerProcess {
   private lastCallId = 0;
   private watchdog: ReturnType<typeof setTimeout> | undefined;
   private isRetired = false;
+  private isProcessChanged = false;
 
   constructor(
     platform: HostPlatform,
@@ -63,10 +64,10 @@ export class RunnerProcess {
     });
   }
 
-  get hasGrown(): boolean {
-    return (
-      this.heapSize > (this.runCount >= LATE_RECYCLE.runCount ? LATE_RECYCLE.heapSize : RECYCLE_HEAP_SIZE)
-    );
+  /** Whether the next run needs another worker. */
+  get needsReplacement(): boolean {
+    const maxHeapSize = this.runCount >= LATE_RECYCLE.runCount ? LATE_RECYCLE.heapSize : RECYCLE_HEAP_SIZE;
+    return this.isProcessChanged || this.heapSize > maxHeapSize;
   }
 
   send(input: RunnerInput): void {
@@ -118,6 +119,9 @@ export class RunnerProcess {
         this.pendingCalls.delete(output.callId);
         return output.type === 'reply' ? call?.resolve(output.reply) : call?.reject(new Error(output.error));
       }
+      case 'processChanged':
+        this.isProcessChanged = true;
+        return;
       case 'busy':
       case 'idle':
         return this.updateStatus(output);

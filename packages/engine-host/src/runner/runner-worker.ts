@@ -29,6 +29,7 @@ export async function runRunnerWorker(scope: WorkerScope<RunnerInput, RunnerOutp
       const event = decodeRunnerEvent(text, buildId);
       if (event.type === 'heartbeat') reportBusy(event.remainingMs);
       else if (event.type === 'sliceEnded') scheduleSlice(event.delayMs);
+      else if (event.type === 'processChanged') scope.postMessage(event);
       else scope.postMessage({ type: 'message', runId, message: event });
     },
   });

@@ -20,7 +20,7 @@ interface ActiveRun {
   state: RunState;
 }
 
-/** Runs each build in the current runner worker, or in the spare when the current one is busy or has grown. */
+/** Runs each build in the current runner worker, or in the spare when the current one is busy or needs replacement. */
 export class WorkerRunController implements RunController {
   private current: RunnerProcess | undefined;
   private spare: RunnerProcess | undefined;
@@ -55,7 +55,7 @@ export class WorkerRunController implements RunController {
     this.run = { start, state: 'running' };
     this.options.emit({ type: 'runState', state: 'running', error: null, buildId });
 
-    if (this.current?.hasGrown) this.retireCurrent();
+    if (this.current?.needsReplacement) this.retireCurrent();
     this.sendStart(start);
   }
 
@@ -164,7 +164,7 @@ export class WorkerRunController implements RunController {
     }
     if (message.type === 'inputRequested') this.recordedInput.isPaused = message.isPolling === true;
     this.options.emit(message);
-    if (this.current?.hasGrown) this.ensureSpare();
+    if (this.current?.needsReplacement) this.ensureSpare();
   }
 
   private handleFailure(process: RunnerProcess, failure: RunnerFailure): void {
