@@ -1,6 +1,8 @@
 using Mono.Cecil;
 using Mono.Cecil.Cil;
 using Twosharp.Instrumentation.Recording;
+using Twosharp.Instrumentation.Suspending;
+using Twosharp.Runtime;
 using Twosharp.Runtime.Shims;
 
 namespace Twosharp.Instrumentation;

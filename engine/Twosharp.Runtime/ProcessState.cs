@@ -21,6 +21,7 @@ internal static class ProcessState
         AppContext.SetData("APP_CONTEXT_BASE_DIRECTORY", WorkingDirectory + "/");
         // A regular expression that backtracks without end has no guards in it.
         AppContext.SetData("REGEX_DEFAULT_MATCH_TIMEOUT", TimeSpan.FromMilliseconds(Guard.TimeLimitMs));
+        AppDomain.CurrentDomain.AssemblyLoad += OutsideAssemblies.RefuseLoad;
     }
 
     /// <summary>Restores the state of a new process whose working directory holds <paramref name="dataFiles"/>.</summary>

@@ -1,5 +1,6 @@
 using System.Reflection;
 using System.Runtime.Loader;
+using Twosharp.Hosting;
 
 namespace Twosharp.Runtime;
 
@@ -7,7 +8,7 @@ namespace Twosharp.Runtime;
 internal sealed class ProgramLoadContext(LoadedImage[] dependencies) : AssemblyLoadContext
 {
     public Assembly LoadPayload(byte[] payload) =>
-        LoadFromStream(new MemoryStream(payload, 0, ProgramManifest.GetAssemblyLength(payload)));
+        AssemblyLoader.Load(this, new MemoryStream(payload, 0, ProgramManifest.GetAssemblyLength(payload)));
 
     protected override Assembly? Load(AssemblyName assemblyName) =>
         Array.Find(dependencies, image => image.Name == assemblyName.Name)?.Assembly;

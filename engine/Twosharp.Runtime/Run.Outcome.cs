@@ -70,9 +70,20 @@ public sealed partial class Run
         }
     }
 
+    /// <summary>Ends the runtime without unwinding the stack. The crash has no line, because only unwinding yields IL offsets.</summary>
+    internal void CrashAndExit(string error)
+    {
+        // The next run must not reach this worker before the news of its end.
+        Shims.ProcessChanges.ReportChange();
+        if (!hasEnded)
+            End("crashed", error, []);
+        Environment.Exit(1);
+    }
+
     private void Crash(Exception exception)
     {
-        // These wrappers say nothing that their inner exception does not.
+        var frames = Program.GetUserFrames(exception);
+        // These wrappers add nothing to their inner exception, except a line when library code threw that one.
         while (
             exception
                 is TypeInitializationException
@@ -80,8 +91,11 @@ public sealed partial class Run
                     or System.Reflection.TargetInvocationException
             && exception.InnerException is { } inner
         )
+        {
             exception = inner;
-        var frames = Program.GetUserFrames(exception);
+            if (Program.GetUserFrames(inner) is [_, ..] innerFrames)
+                frames = innerFrames;
+        }
         if (HasTimeLimit && exception is TimeoutException && ProcessState.IsDefaultRegexTimeout(exception))
         {
             End("paused", Guard.PausedMessage, frames);
@@ -97,7 +111,9 @@ public sealed partial class Run
             InvokeIsolated(() => UnhandledException?.DynamicInvoke(exception), timeLimit);
         });
         var error =
-            exception is OutOfMemoryException ? OutOfMemoryMessage : $"{exception.GetType().Name}: {message}";
+            exception is OutOfMemoryException ? OutOfMemoryMessage
+            : OutsideAssemblies.IsFailedLoad(exception) ? OutsideAssemblies.RefusalMessage
+            : $"{exception.GetType().Name}: {message}";
         End("crashed", Formatting.ValueFormatter.Truncate(error, MaximumErrorLength), frames);
     }
 

@@ -65,7 +65,9 @@ public static partial class Bridge
     }
 
     private static Assembly? LoadAssembly(AssemblyLoadContext context, AssemblyName name) =>
-        ReadAssembly(name.Name ?? "") is { } image ? context.LoadFromStream(new MemoryStream(image)) : null;
+        ReadAssembly(name.Name ?? "") is { } image
+            ? AssemblyLoader.Load(context, new MemoryStream(image))
+            : null;
 
     [JSImport("readAssembly", ModuleName)]
     private static partial byte[]? ReadAssembly(string name);

@@ -109,17 +109,38 @@ it.each([
 it.each([
   'System.Reflection.Assembly.LoadFrom("Other.dll");',
   'System.Reflection.Assembly.Load(new byte[1]);',
+  'Func<string, object> load = System.Reflection.Assembly.LoadFile;',
   'System.Runtime.Loader.AssemblyLoadContext.Default.LoadFromStream(Stream.Null);',
 ])('loading an outside assembly with %s is refused', async (source) => {
   const { errors } = await runCSharp(`var x = 1;\n${source}`);
   expect(errors).toMatchObject([{ line: 2, message: expect.stringContaining('outside assemblies') }]);
 });
 
-it('refuses to load an outside assembly through reflection', async () => {
-  const { runState } = await runCSharp(
-    'var load = typeof(System.Reflection.Assembly).GetMethod("Load", [typeof(byte[])]);\nload.Invoke(null, [new byte[1]]);',
-  );
-  expect(runState).toMatchObject({ line: 2, error: expect.stringContaining('outside assemblies') });
+describe('an outside assembly that is loaded indirectly', () => {
+  const WRITE_ASSEMBLY = `using System.Linq.Expressions; using System.Reflection; using System.Reflection.Emit;
+    var builder = new PersistedAssemblyBuilder(new AssemblyName("Other"), typeof(object).Assembly);
+    builder.DefineDynamicModule("Other");
+    builder.Save("Other.dll");
+    var load = typeof(Assembly).GetMethod("LoadFile");`;
+
+  it.each([
+    'Assembly.Load((dynamic)File.ReadAllBytes("Other.dll"))',
+    'load.CreateDelegate<Func<string, Assembly>>()("/project/Other.dll")',
+    'Expression.Lambda<Action>(Expression.Call(load, Expression.Constant("/project/Other.dll"))).Compile()()',
+  ])('with %s ends the run at once', async (call) => {
+    const result = await runCSharp(`${WRITE_ASSEMBLY}\ntry { ${call}; } finally { Console.Write("after"); }`);
+    expect(result).toMatchObject({
+      output: '',
+      runState: { state: 'crashed', error: expect.stringContaining('outside assemblies') },
+    });
+  });
+
+  it('from an invalid image is reported in the same words', async () => {
+    const { runState } = await runCSharp(
+      'var load = typeof(System.Reflection.Assembly).GetMethod("Load", [typeof(byte[])]);\nload.Invoke(null, [new byte[1]]);',
+    );
+    expect(runState).toMatchObject({ line: 2, error: expect.stringContaining('outside assemblies') });
+  });
 });
 
 it('computes MD5, which the WebAssembly runtime lacks', async () => {

@@ -23,14 +23,13 @@ export function createNodePlatform(engineDirectory = ENGINE_DIRECTORY): HostPlat
         isTerminated = true;
         void worker.terminate();
       };
-      const reportError = (error: Error) => {
-        if (isTerminated) return;
-        terminate();
-        listener.onError(error);
-      };
+      let failure: Error | undefined;
       worker.on('message', (message) => isTerminated || listener.onMessage(message as never));
-      worker.on('error', reportError);
-      worker.on('exit', (exitCode) => reportError(new Error(`The worker exited with code ${exitCode}.`)));
+      // `error` can overtake the worker's last messages. `exit` follows them.
+      worker.on('error', (error: Error) => (failure = error));
+      worker.on('exit', (exitCode) => {
+        if (!isTerminated) listener.onError(failure ?? new Error(`The worker exited with code ${exitCode}.`));
+      });
       return { postMessage: (message, transfer) => worker.postMessage(message, transfer), terminate };
     },
   };
