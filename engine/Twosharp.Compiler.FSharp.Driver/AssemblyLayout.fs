@@ -2,6 +2,7 @@
 module internal Twosharp.Compiler.FSharp.Driver.AssemblyLayout
 
 open FSharp.Compiler.AbstractIL.IL
+open Twosharp.Instrumentation
 
 /// Below this many characters, writing unchanged code again costs less than another assembly.
 [<Literal>]
@@ -15,22 +16,25 @@ let private FileAssemblyLength = 6000
 [<Literal>]
 let private MaximumEditBoundaryCount = 6
 
-let private needsOneAssembly =
+/// Instrumentation sees one assembly at a time, which is too little after some library calls.
+let rec private needsWholeInstrumentation (typeDefinition: ILTypeDef) =
+    let isSuchCall instruction =
+        match instruction with
+        | I_call(_, callee, _)
+        | I_callvirt(_, callee, _) ->
+            Instrumenter.NeedsWholeProgram(callee.MethodRef.DeclaringTypeRef.Name, callee.Name)
+        | _ -> false
+
+    let hasSuchCall (method: ILMethodDef) =
+        method.Code |> Option.exists (fun code -> Array.exists isSuchCall code.Instrs)
+
+    Array.exists hasSuchCall (typeDefinition.Methods.AsArray())
+    || Array.exists needsWholeInstrumentation (typeDefinition.NestedTypes.AsArray())
+
+/// Reflection and quotations can tell that the program, and a module's class, are in several assemblies.
+let private mayNoticeDivision =
     Mentions.containsAny
         [
-            // Instrumentation must see every caller of a method that suspends its thread.
-            "Thread."
-            "Thread("
-            "Thread "
-            ".Join()"
-            "Wait"
-            ".Result"
-            "GetResult"
-            "BlockingCollection"
-            "KeyAvailable"
-            // It must also see every tail call to a delegate that reflection creates.
-            "CreateDelegate"
-            // Reflection and quotations can tell that the program, and a module's class, are in several assemblies.
             "Assembl"
             ".Module"
             ".Source"
@@ -48,8 +52,8 @@ let private needsOneAssembly =
             "Linq.Expressions"
         ]
 
-/// `texts` are those of `units` that have not been in a divided program before.
-let private canDivide (units: ProgramUnit[]) (texts: string list) =
+/// `newUnits` are those of `units` that have not been in a divided program before.
+let private canDivide (units: ProgramUnit[]) (newUnits: ProgramUnit list) =
     let rec containsEnum (typeDefinition: ILTypeDef) =
         typeDefinition.IsEnum
         || Array.exists containsEnum (typeDefinition.NestedTypes.AsArray())
@@ -67,10 +71,14 @@ let private canDivide (units: ProgramUnit[]) (texts: string list) =
     let getAttributeLists (text: string) =
         [ for rest in Array.tail (text.Split "[<") -> Array.head (rest.Split ">]") ]
 
-    not (
-        texts
-        |> List.exists (fun text -> needsOneAssembly text || List.exists mayNameType (getAttributeLists text))
-    )
+    let needsOneAssembly (unit: ProgramUnit) =
+        let text = unit.Node.Source.Text
+
+        mayNoticeDivision text
+        || List.exists mayNameType (getAttributeLists text)
+        || List.exists needsWholeInstrumentation unit.Node.Generated.Value.Types
+
+    not (List.exists needsOneAssembly newUnits)
 
 /// Returns the units of each assembly. `previous` holds the code of each assembly of the last build.
 let divideProgram (previous: GeneratedUnit list list) (units: ProgramUnit[]) =
@@ -134,16 +142,13 @@ let divideProgram (previous: GeneratedUnit list list) (units: ProgramUnit[]) =
                 List.ofArray units[start .. finish - 1]
         ]
 
-    let newTexts =
-        [
-            for index in
-                (if previous.Length > 1 then
-                     changedIndexes
-                 else
-                     [ 0 .. units.Length - 1 ]) -> units[index].Node.Source.Text
-        ]
+    let newUnits =
+        if previous.Length > 1 then
+            [ for index in changedIndexes -> units[index] ]
+        else
+            List.ofArray units
 
-    if assemblies.Length = 1 || canDivide units newTexts then
+    if assemblies.Length = 1 || canDivide units newUnits then
         assemblies
     else
         [ List.ofArray units ]

@@ -19,13 +19,19 @@ internal sealed class CallRedirector(RuntimeReferences runtime)
 
     public List<InstrumentationError> Errors { get; } = [];
 
+    public HashSet<Instruction> RepeatableWaits { get; } = [];
+
+    /// <summary>Whether a call of this library method changes how other methods are instrumented.</summary>
+    public static bool AffectsOtherMethods(string typeName, string methodName) =>
+        CreatesDelegate(methodName) || SuspensionPoints.IsRepeatableWait(typeName, methodName);
+
     public void RedirectCalls(MethodCode code)
     {
         foreach (var instruction in code.Calls)
         {
             var callee = (MethodReference)instruction.Operand;
             var type = callee.DeclaringType.GetElementType();
-            createsDelegates |= callee.Name == nameof(Delegate.CreateDelegate);
+            createsDelegates |= CreatesDelegate(callee.Name);
             if (
                 callee.Name == "Invoke"
                 && Operands.IsTailCall(instruction)
@@ -67,6 +73,8 @@ internal sealed class CallRedirector(RuntimeReferences runtime)
             prefix.OpCode = OpCodes.Nop;
         delegateTailPrefixes.Clear();
     }
+
+    private static bool CreatesDelegate(string methodName) => methodName == nameof(Delegate.CreateDelegate);
 
     private static bool LoadsOutsideAssembly(TypeReference type, MethodReference callee) =>
         OutsideAssemblies.IsLoader(
@@ -121,6 +129,8 @@ internal sealed class CallRedirector(RuntimeReferences runtime)
                 return;
         }
         instruction.Operand = CreateShimReference(callee, runtime.GetType(shimType));
+        if (SuspensionPoints.IsRepeatableWait(callee.DeclaringType.GetElementType().FullName, callee.Name))
+            RepeatableWaits.Add(instruction);
     }
 
     /// <summary>A shim has the signature of its original, with the instance as the first parameter.</summary>

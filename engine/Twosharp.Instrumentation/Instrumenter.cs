@@ -15,6 +15,10 @@ public static class Instrumenter
             new Dictionary<string, string>()
         );
 
+    /// <summary>Whether a program that calls this library method must be instrumented as one module.</summary>
+    public static bool NeedsWholeProgram(string typeName, string methodName) =>
+        CallRedirector.AffectsOtherMethods(typeName, methodName);
+
     public static ModuleDefinition ReadModule(byte[] assembly, byte[]? portablePdb)
     {
         var parameters = new ReaderParameters { AssemblyResolver = ReferenceResolver.Instance };

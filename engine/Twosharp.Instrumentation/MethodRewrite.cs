@@ -40,7 +40,7 @@ public sealed class MethodRewrite
             ConversionRedirector.RedirectConversions(body, runtime);
             calls.RedirectCalls(body);
         }
-        SuspensionInserter.InsertSuspensions(bodies, manifest.EntryPoint, runtime);
+        SuspensionInserter.InsertSuspensions(bodies, calls.RepeatableWaits, manifest.EntryPoint, runtime);
         foreach (var body in bodies)
             body.ApplyInsertions();
         Errors = calls.Errors;

@@ -26,11 +26,12 @@ internal sealed class SuspensionInserter(MethodCode code, RuntimeReferences runt
     /// <summary>Call after all other insertions, because their locals must be saved too.</summary>
     public static void InsertSuspensions(
         List<MethodCode> bodies,
+        HashSet<Instruction> waits,
         MethodDefinition? entryPoint,
         RuntimeReferences runtime
     )
     {
-        var points = new SuspensionPoints(bodies);
+        var points = new SuspensionPoints(bodies, waits);
         // A static constructor can run between a permit and its callee, and must not use that permit.
         foreach (var (code, calls) in points.BlockingCalls)
         foreach (var call in calls)

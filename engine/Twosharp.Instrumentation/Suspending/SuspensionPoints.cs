@@ -2,7 +2,6 @@ using Mono.Cecil;
 using Mono.Cecil.Cil;
 using Twosharp.Instrumentation.Recording;
 using Twosharp.Runtime;
-using Twosharp.Runtime.Shims;
 
 namespace Twosharp.Instrumentation.Suspending;
 
@@ -13,9 +12,12 @@ namespace Twosharp.Instrumentation.Suspending;
 public sealed class SuspensionPoints
 {
     private readonly Dictionary<MethodDefinition, List<Instruction>> callsByMethod = [];
+    private readonly HashSet<Instruction> waits;
 
-    internal SuspensionPoints(List<MethodCode> bodies)
+    /// <param name="waits">The redirected calls of methods for which <see cref="IsRepeatableWait"/> holds.</param>
+    internal SuspensionPoints(List<MethodCode> bodies, HashSet<Instruction> waits)
     {
+        this.waits = waits;
         for (var previousCount = -1; previousCount != callsByMethod.Count; )
         {
             previousCount = callsByMethod.Count;
@@ -42,6 +44,19 @@ public sealed class SuspensionPoints
                 },
                 ..,
             ];
+
+    /// <summary>The shims of these library methods wait once, and can be called again after a suspension without repeating an effect.</summary>
+    /// <param name="typeName">With its namespace and without type arguments.</param>
+    internal static bool IsRepeatableWait(string typeName, string methodName) =>
+        methodName switch
+        {
+            "Wait" or "WaitAll" or "WaitAny" or "WaitOne" or "SignalAndWait" => true,
+            "Sleep" or "Join" or "Yield" or "SpinWait" => typeName == "System.Threading.Thread",
+            "Add" or "Take" => typeName == "System.Collections.Concurrent.BlockingCollection`1",
+            "get_KeyAvailable" => typeName == "System.Console",
+            "get_Result" => typeName == "System.Threading.Tasks.Task`1",
+            _ => false,
+        };
 
     /// <summary>The struct in which C# passes captured variables to a local function.</summary>
     internal static bool IsClosureAddress(TypeReference type) =>
@@ -72,23 +87,11 @@ public sealed class SuspensionPoints
             call.Operand is MethodDefinition callee
                 ? (callsByMethod.ContainsKey(callee) || IsResumable(callee))
                     && (call.OpCode.Code == Code.Call || !callee.IsVirtual || callee.IsFinal)
-                : IsRepeatableWait((MethodReference)call.Operand)
+                : waits.Contains(call)
         );
 
-    /// <summary>These shims wait once, and can be called again after a suspension without repeating an effect.</summary>
-    private static bool IsRepeatableWait(MethodReference callee) =>
-        callee.DeclaringType.Namespace == "Twosharp.Runtime.Shims"
-        && callee.DeclaringType.Name switch
-        {
-            nameof(ThreadShim) => callee.Name is "Sleep" or "Join" or "Yield" or "SpinWait",
-            nameof(ConsoleShim) => callee.Name == nameof(ConsoleShim.GetKeyAvailable),
-            "TaskShim`1" => true,
-            "BlockingCollectionShim`1" => callee.Name is "Add" or "Take",
-            _ => callee.Name is "Wait" or "WaitAll" or "WaitAny" or "WaitOne",
-        };
-
     private static bool HasSavableFrame(MethodCode code) =>
-        code.Method is { IsConstructor: false, HasGenericParameters: false } method
+        code.Method is { IsConstructor: false, IsSynchronized: false, HasGenericParameters: false } method
         && method.DeclaringType is { HasGenericParameters: false, IsValueType: false }
         && method.Body.Variables.All(local =>
             RecordableTypes.CanBeBoxed(local.VariableType) || IsStringHandler(local.VariableType)
