@@ -71,6 +71,8 @@ internal sealed class MethodCode
         foreach (var instruction in Instructions)
             if (instruction.Operand is MethodReference)
                 Calls.Add(instruction);
+            else if (instruction.OpCode.Code is Code.Ldsfld or Code.Ldsflda or Code.Stsfld)
+                StaticFieldAccesses.Add(instruction);
             else if (GetEarliestTarget(instruction)?.Offset <= instruction.Offset)
                 BackwardBranches.Add(instruction);
     }
@@ -82,6 +84,7 @@ internal sealed class MethodCode
 
     /// <summary>The instructions whose operand is a method.</summary>
     public List<Instruction> Calls { get; } = [];
+    public List<Instruction> StaticFieldAccesses { get; } = [];
     public StackAnalysis Stack => field ??= new StackAnalysis(this);
 
     /// <summary>Runs once on entry: a branch to the first instruction skips it.</summary>

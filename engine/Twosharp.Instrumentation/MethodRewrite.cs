@@ -36,6 +36,7 @@ public sealed class MethodRewrite
         foreach (var body in bodies)
         {
             GuardInserter.InsertGuards(body, runtime);
+            ThreadStaticInserter.InsertSwitches(body, runtime);
             recorders.InsertRecorders(body);
             ConversionRedirector.RedirectConversions(body, runtime);
             calls.RedirectCalls(body);

@@ -44,7 +44,7 @@ internal static class ShimTable
 
     /// <summary>Whether the type is one of the structs that have instance shims. A type reference does not always say.</summary>
     public static bool IsStruct(TypeReference type) =>
-        type.Name.Contains("Awaiter") || type.Name == "ValueTask`1";
+        type.Name.Contains("Awaiter") || type.Name is "ValueTask`1" or "SpinWait";
 
     private static bool IsLibraryType(TypeReference type) =>
         type.Scope.Name is "netstandard" or "mscorlib" or "FSharp.Core"

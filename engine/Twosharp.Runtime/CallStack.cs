@@ -1,4 +1,6 @@
 using System.Diagnostics;
+using System.Reflection;
+using Twosharp.Runtime.Scheduling;
 
 namespace Twosharp.Runtime;
 
@@ -18,6 +20,23 @@ internal static class CallStack
                 depth += step;
         return CaptureFrames(Math.Max(0, depth - SampleSize));
     }
+
+    /// <summary>
+    /// Whether the current work item is in a static constructor, the factory of a <see cref="Lazy{T}"/> or a
+    /// synchronized method. The runtime takes their locks, so no shim sees them.
+    /// </summary>
+    public static bool HoldsImplicitLock() =>
+        CaptureInnermostFrames()
+            .Select(frame => frame.GetMethod())
+            .OfType<MethodBase>()
+            .TakeWhile(method =>
+                method.DeclaringType != typeof(EventLoop) || method.Name == nameof(EventLoop.Sleep)
+            )
+            .Any(method =>
+                method.Name == ConstructorInfo.TypeConstructorName
+                || method.DeclaringType?.Name == typeof(Lazy<>).Name
+                || method.MethodImplementationFlags.HasFlag(MethodImplAttributes.Synchronized)
+            );
 
     private static StackFrame[] CaptureFrames(int skipCount)
     {

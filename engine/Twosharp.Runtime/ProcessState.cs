@@ -29,7 +29,6 @@ internal static class ProcessState
     {
         CultureInfo.DefaultThreadCurrentCulture = InitialCulture;
         CultureInfo.DefaultThreadCurrentUICulture = InitialUICulture;
-        Thread.CurrentThread.Name = null;
         Environment.ExitCode = 0;
 
         Directory.SetCurrentDirectory("/");

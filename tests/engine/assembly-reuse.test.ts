@@ -85,6 +85,18 @@ test.each([
   expect(await runWithLiterals(createProgram, NUMBERS)).toEqual(['hi', 'hi', 'hi', 'hi']);
 });
 
+test('a pooled array and an entered monitor do not reach the next run', async () => {
+  const createProgram = (literal: string) =>
+    createCSharpScript(`var size = ${literal};
+      var boxes = System.Buffers.ArrayPool<Box>.Shared.Rent(1);
+      Console.Write($"{boxes[0] is null} {Monitor.IsEntered(typeof(Box))}");
+      boxes[0] = new Box();
+      System.Buffers.ArrayPool<Box>.Shared.Return(boxes);
+      Monitor.Enter(typeof(Box));
+      class Box { }`);
+  expect(await runWithLiterals(createProgram, NUMBERS)).toEqual(NUMBERS.map(() => 'True False'));
+});
+
 test('a module initializer sees its edited literal', async () => {
   const createProgram = (literal: string) =>
     createCSharpScript(`Console.Write(Setup.Size);

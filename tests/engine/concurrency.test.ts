@@ -140,6 +140,103 @@ describe('C#', () => {
       '3',
     ],
     [
+      'threads with their own thread-static and thread-local values',
+      `var local = new ThreadLocal<int>(() => 10, trackAllValues: true);
+      void Count() { for (var i = 0; i < 2; i++) { Console.Write($"{++Counter<int>.Value}:{++local.Value} "); Thread.Sleep(20); } }
+      var (thread, task) = (new Thread(Count), Task.Run(Count));
+      thread.Start();
+      Count();
+      thread.Join();
+      task.Wait();
+      Console.Write(local.Values.Sum());
+      class Counter<T> { [ThreadStatic] public static T Value; }`,
+      '1:11 1:11 1:11 2:12 2:12 2:12 36',
+    ],
+    [
+      'threads that report their identity, priority and state',
+      `Thread.CurrentThread.Priority = ThreadPriority.Highest;
+      var worker = Task.Run(() => Thread.CurrentThread).Result;
+      Console.Write($"{Environment.CurrentManagedThreadId} {worker.ManagedThreadId} {worker.IsThreadPoolThread} {worker.ThreadState}");`,
+      '1 2 True Background',
+    ],
+    [
+      'threads that are interrupted in a sleep and on a monitor',
+      `var gate = new object();
+      void Sleep() { try { Thread.Sleep(Timeout.Infinite); } catch (ThreadInterruptedException) { Console.Write("a "); } }
+      void Wait() { try { lock (gate) Monitor.Wait(gate); } catch (ThreadInterruptedException) { Console.Write("b "); } }
+      foreach (var thread in new Thread[] { new(Sleep), new(Wait) })
+      {
+          thread.Start();
+          Thread.Sleep(1);
+          Console.Write($"{thread.ThreadState} ");
+          thread.Interrupt();
+          thread.Join();
+      }`,
+      'WaitSleepJoin a WaitSleepJoin b ',
+    ],
+    [
+      'as many sleeping threads as a semaphore admits',
+      `var (semaphore, counts) = (new SemaphoreSlim(2), new List<int>());
+      void Work() { semaphore.Wait(); Thread.Sleep(20); counts.Add(2 - semaphore.CurrentCount); semaphore.Release(); }
+      await Task.WhenAll(Task.Run(Work), Task.Run(Work), Task.Run(Work));
+      Console.Write(counts.Max());`,
+      '2',
+    ],
+    [
+      'a Main that sleeps with the only permit, which a blocking task needs',
+      `var semaphore = new SemaphoreSlim(1);
+      var task = Task.Run(async () => { await Task.Yield(); semaphore.Wait(); Console.Write("task"); });
+      semaphore.Wait();
+      Thread.Sleep(20);
+      Console.Write("main ");
+      semaphore.Release();
+      Task.WaitAll(task, task);`,
+      'main task',
+    ],
+    [
+      'threads that meet at a barrier',
+      `var barrier = new Barrier(2, finished => Console.Write(finished.CurrentPhaseNumber));
+      void Work() { for (var i = 0; i < 3; i++) { Console.Write("."); barrier.SignalAndWait(); } }
+      new Thread(Work).Start();
+      Work();`,
+      '..0..1..2',
+    ],
+    [
+      'a thread that is given a culture before it starts',
+      `var thread = new Thread(() => Console.Write(1.5)) { CurrentCulture = new("de-DE") };
+      thread.Start();
+      thread.Join();
+      Console.Write($" {1.5}");`,
+      '1,5 1.5',
+    ],
+    [
+      'a sleep under the lock of a Lazy, a static constructor, a synchronized method or TryEnter',
+      `var (lazy, gate) = (new Lazy<int>(Shared.Increment), new Lock());
+      int TryIncrement() { gate.TryEnter(1000); try { return Shared.Increment(); } finally { gate.Exit(); } }
+      foreach (var read in new Func<int>[] { () => lazy.Value, () => Singleton.Value, Shared.IncrementAlone, TryIncrement })
+          Console.Write(string.Concat(await Task.WhenAll(Task.Run(read), Task.Run(read))));
+      class Singleton { public static int Value; static Singleton() => Value = Shared.Increment(); }
+      class Shared
+      {
+          static int count;
+          public static int Increment() { var read = count; Thread.Sleep(1); return count = read + 1; }
+          [System.Runtime.CompilerServices.MethodImpl(System.Runtime.CompilerServices.MethodImplOptions.Synchronized)]
+          public static int IncrementAlone() => Increment();
+      }`,
+      '11223456',
+    ],
+    [
+      'a spin that ends when a task has run',
+      `var (spinner, task) = (new SpinWait(), Task.Run(() => Console.Write("ran")));
+      while (!task.IsCompleted) spinner.SpinOnce();`,
+      'ran',
+    ],
+    [
+      'PLINQ with a degree of parallelism',
+      'Console.Write(Enumerable.Range(1, 5).AsParallel().AsOrdered().WithDegreeOfParallelism(2).Select(x => x * x).Last());',
+      '25',
+    ],
+    [
       'Parallel and PLINQ',
       `var total = 0;
       Parallel.For(0, 10, i => Interlocked.Add(ref total, i));

@@ -21,15 +21,23 @@ internal sealed class EventLoop(Run run, Journal journal)
 
     private static readonly ExecutionContext DefaultContext = ExecutionContext.Capture()!;
 
+    /// <summary>A type or an interned string outlives the run, and so would the state of its monitor.</summary>
+    private readonly HashSet<object> abandonedMonitors = new(ReferenceEqualityComparer.Instance);
+
     public TimerSchedule Timers { get; } = new();
 
     public List<SuspendedThread> SuspendedThreads { get; } = [];
+
+    /// <summary>The threads whose current or next wait throws <see cref="ThreadInterruptedException"/>.</summary>
+    public HashSet<Thread?> InterruptedThreads { get; } = [];
 
     /// <summary>The number of work items that have started on an empty stack. Messages arrive only between them.</summary>
     public long TurnCount { get; private set; }
 
     /// <summary>Null between work items.</summary>
     public LogicalThread? CurrentThread { get; private set; }
+
+    private bool HasOtherWork => RuntimeQueues.WorkItems.Count > 0 || SuspendedThreads.Count > 0;
 
     /// <summary>Runs work until none is ready or the slice is over.</summary>
     public void RunSlice()
@@ -46,6 +54,9 @@ internal sealed class EventLoop(Run run, Journal journal)
     {
         Timers.Clear();
         SuspendedThreads.Clear();
+        foreach (var target in abandonedMonitors)
+            while (Monitor.IsEntered(target))
+                Monitor.Exit(target);
     }
 
     /// <summary>Returns the delay until work is ready, or null when the program waits only for events.</summary>
@@ -63,14 +74,14 @@ internal sealed class EventLoop(Run run, Journal journal)
     /// <summary>Runs <paramref name="action"/> as a work item. An exception in it crashes the program.</summary>
     public void Execute(Action action) => ExecuteWorkItem(action);
 
-    /// <param name="work">An <see cref="Action"/>, a timer or an item from the thread pool's queue.</param>
+    /// <param name="work">An <see cref="Action"/> for the main thread, a timer or an item from the thread pool's queue.</param>
     private void ExecuteWorkItem(object work)
     {
         var context = ExecutionContext.Capture() ?? DefaultContext;
         var synchronizationContext = SynchronizationContext.Current;
         if (CurrentThread is null)
             TurnCount++;
-        var thread = CurrentThread = new LogicalThread(CurrentThread);
+        var thread = CurrentThread = new LogicalThread(CurrentThread, isMain: work is Action);
         ExecutionContext.Restore(DefaultContext);
         SynchronizationContext.SetSynchronizationContext(null);
         run.RestartTimeLimit();
@@ -87,6 +98,7 @@ internal sealed class EventLoop(Run run, Journal journal)
             failure = exception;
             Suspension.RevokePermit();
         }
+        thread.CollectEnteredMonitors(abandonedMonitors);
         CurrentThread = thread.Below;
         ExecutionContext.Restore(context);
         SynchronizationContext.SetSynchronizationContext(synchronizationContext);
@@ -99,15 +111,16 @@ internal sealed class EventLoop(Run run, Journal journal)
             run.HandleInterruption(interruption);
     }
 
-    public void Sleep(long durationMs)
+    /// <param name="isInterrupted">Ends the sleep early.</param>
+    public void Sleep(long durationMs, Func<bool> isInterrupted)
     {
-        if (Suspension.TryWait(() => false, durationMs))
+        if (Suspension.TryWait(isInterrupted, durationMs))
             return;
         var thread = CurrentThread!;
-        if (!thread.IsInCriticalSection)
+        if (!thread.IsInCriticalSection && !(HasOtherWork && CallStack.HoldsImplicitLock()))
         {
             // Only the lowest thread starts others: each would hold up every sleeper below it until it returned.
-            WaitUntil(() => false, durationMs, includesQueuedWork: thread.Below is null || durationMs < 0);
+            WaitUntil(isInterrupted, durationMs, includesQueuedWork: thread.Below is null || durationMs < 0);
             return;
         }
         var endTime = Timers.Now + durationMs;

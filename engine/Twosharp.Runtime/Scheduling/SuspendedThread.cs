@@ -11,6 +11,8 @@ internal sealed class SuspendedThread(EventLoop loop, Wait wait) : INotifyComple
 
     public Wait Wait => wait;
 
+    public Thread? Thread => origin.Thread;
+
     /// <summary>The variables of the thread's methods, with those of its first method on top.</summary>
     public Stack<object?> Values { get; } = new();
 
@@ -32,7 +34,7 @@ internal sealed class SuspendedThread(EventLoop loop, Wait wait) : INotifyComple
 
     public void ContinueOn(LogicalThread thread)
     {
-        thread.Thread = origin.Thread;
+        thread.Continue(origin);
         if (executionContext is not null)
             ExecutionContext.Restore(executionContext);
         SynchronizationContext.SetSynchronizationContext(synchronizationContext);

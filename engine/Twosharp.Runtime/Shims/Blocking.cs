@@ -12,11 +12,31 @@ internal static class Blocking
     )
     {
         ArgumentOutOfRangeException.ThrowIfLessThan(timeoutMs, Timeout.Infinite, "millisecondsTimeout");
-        Run.Current.Loop.WaitUntil(() => condition() || cancellationToken.IsCancellationRequested, timeoutMs);
+        var isInterrupted = CreateInterruptCheck();
+        Run.Current.Loop.WaitUntil(
+            () => condition() || cancellationToken.IsCancellationRequested || isInterrupted(),
+            timeoutMs
+        );
         if (condition())
             return true;
+        ThrowIfInterrupted();
         cancellationToken.ThrowIfCancellationRequested();
         return false;
+    }
+
+    /// <summary>Returns a condition that holds once <see cref="Thread.Interrupt"/> has been called for the calling thread.</summary>
+    public static Func<bool> CreateInterruptCheck()
+    {
+        var loop = Run.Current.Loop;
+        var caller = loop.CurrentThread!;
+        return () => loop.InterruptedThreads.Count > 0 && loop.InterruptedThreads.Contains(caller.Thread);
+    }
+
+    public static void ThrowIfInterrupted()
+    {
+        var loop = Run.Current.Loop;
+        if (loop.InterruptedThreads.Remove(loop.CurrentThread!.Thread))
+            throw new ThreadInterruptedException();
     }
 
     public static int ToMilliseconds(this TimeSpan timeout) =>

@@ -20,17 +20,18 @@ public static class MonitorShim
         Monitor.Enter(target, ref isTaken);
     }
 
-    public static bool TryEnter(object target)
-    {
-        if (CurrentThread.IsLockedBelow(target))
-            return false;
-        Enter(target);
-        return true;
-    }
+    public static bool TryEnter(object target) => TryAcquire(target) && Monitor.TryEnter(target);
 
     public static bool TryEnter(object target, int timeoutMs) => TryEnter(target);
 
     public static bool TryEnter(object target, TimeSpan timeout) => TryEnter(target);
+
+    public static void TryEnter(object target, ref bool isTaken) => isTaken = TryEnter(target);
+
+    public static void TryEnter(object target, int timeoutMs, ref bool isTaken) => isTaken = TryEnter(target);
+
+    public static void TryEnter(object target, TimeSpan timeout, ref bool isTaken) =>
+        isTaken = TryEnter(target);
 
     public static bool Wait(object target) => Wait(target, Timeout.Infinite);
 
@@ -38,8 +39,14 @@ public static class MonitorShim
 
     public static bool Wait(object target, int timeoutMs)
     {
+        ArgumentOutOfRangeException.ThrowIfLessThan(timeoutMs, Timeout.Infinite, "millisecondsTimeout");
         var waiter = Suspension.IsResuming() ? (Waiter)Suspension.RestoreValue()! : BeginWait(target);
-        Blocking.WaitUntil(() => !waiter.Queue.Contains(waiter) && !Monitor.IsEntered(target), timeoutMs);
+        var isInterrupted = Blocking.CreateInterruptCheck();
+        // An interrupted thread enters the monitor again before it throws.
+        Run.Current.Loop.WaitUntil(
+            () => (!waiter.Queue.Contains(waiter) || isInterrupted()) && !Monitor.IsEntered(target),
+            timeoutMs
+        );
         if (Suspension.IsSuspending())
         {
             Suspension.SaveValue(waiter);
@@ -47,7 +54,9 @@ public static class MonitorShim
         }
         for (var count = 0; count < waiter.EntryCount; count++)
             Enter(target);
-        return !waiter.Queue.Remove(waiter);
+        var wasPulsed = !waiter.Queue.Remove(waiter);
+        Blocking.ThrowIfInterrupted();
+        return wasPulsed;
     }
 
     /// <summary>Wakes the newest waiter, because of blocked ones only the top of the stack can continue.</summary>
@@ -61,11 +70,19 @@ public static class MonitorShim
 
     internal static void Acquire(object target)
     {
+        if (!TryAcquire(target))
+            Blocking.WaitUntil(() => false);
+    }
+
+    /// <summary>A holder further down the stack cannot continue before the caller returns, so a timeout would not help.</summary>
+    internal static bool TryAcquire(object target)
+    {
         ArgumentNullException.ThrowIfNull(target, "obj");
         var thread = CurrentThread;
         if (thread.IsLockedBelow(target))
-            Blocking.WaitUntil(() => false);
+            return false;
         thread.AddLock(target);
+        return true;
     }
 
     private static Waiter BeginWait(object target)
@@ -116,6 +133,24 @@ public static class ReaderWriterLockSlimShim
         MonitorShim.Acquire(target);
         target.EnterWriteLock();
     }
+
+    public static bool TryEnterReadLock(ReaderWriterLockSlim target, int timeoutMs) =>
+        MonitorShim.TryAcquire(target) && target.TryEnterReadLock(timeoutMs);
+
+    public static bool TryEnterReadLock(ReaderWriterLockSlim target, TimeSpan timeout) =>
+        MonitorShim.TryAcquire(target) && target.TryEnterReadLock(timeout);
+
+    public static bool TryEnterUpgradeableReadLock(ReaderWriterLockSlim target, int timeoutMs) =>
+        MonitorShim.TryAcquire(target) && target.TryEnterUpgradeableReadLock(timeoutMs);
+
+    public static bool TryEnterUpgradeableReadLock(ReaderWriterLockSlim target, TimeSpan timeout) =>
+        MonitorShim.TryAcquire(target) && target.TryEnterUpgradeableReadLock(timeout);
+
+    public static bool TryEnterWriteLock(ReaderWriterLockSlim target, int timeoutMs) =>
+        MonitorShim.TryAcquire(target) && target.TryEnterWriteLock(timeoutMs);
+
+    public static bool TryEnterWriteLock(ReaderWriterLockSlim target, TimeSpan timeout) =>
+        MonitorShim.TryAcquire(target) && target.TryEnterWriteLock(timeout);
 }
 
 #pragma warning disable CS9216 // The lock is only tracked as an object, never entered as a monitor.
@@ -126,6 +161,12 @@ public static class LockShim
         MonitorShim.Acquire(target);
         target.Enter();
     }
+
+    public static bool TryEnter(Lock target) => MonitorShim.TryAcquire(target) && target.TryEnter();
+
+    public static bool TryEnter(Lock target, int timeoutMs) => TryEnter(target);
+
+    public static bool TryEnter(Lock target, TimeSpan timeout) => TryEnter(target);
 
     public static Lock.Scope EnterScope(Lock target)
     {

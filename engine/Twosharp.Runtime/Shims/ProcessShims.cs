@@ -27,7 +27,8 @@ public static class EnvironmentShim
 
     public static int GetTickCount() => (int)GetTickCount64();
 
-    public static int GetCurrentManagedThreadId() => ThreadShim.GetCurrentThread().ManagedThreadId;
+    public static int GetCurrentManagedThreadId() =>
+        ThreadShim.GetManagedThreadId(ThreadShim.GetCurrentThread());
 
     public static void SetEnvironmentVariable(string name, string? value)
     {

@@ -1,3 +1,5 @@
+using System.Runtime.CompilerServices;
+
 namespace Twosharp.Runtime.Shims;
 
 public static class SemaphoreSlimShim
@@ -19,7 +21,8 @@ public static class SemaphoreSlimShim
     {
         if (!Blocking.WaitUntil(() => semaphore.CurrentCount > 0, timeoutMs, token))
             return false;
-        Permits.Take();
+        if (semaphore.CurrentCount == 1)
+            Permits.Take();
         return semaphore.WaitAsync(0, CancellationToken.None).Result;
     }
 
@@ -84,7 +87,7 @@ public static class WaitHandleShim
     public static bool WaitOne(WaitHandle handle, int timeoutMs)
     {
         var isAcquired = WaitAny([handle], timeoutMs) == 0;
-        if (isAcquired && handle is Mutex or Semaphore)
+        if (isAcquired && (handle is Mutex || (handle is Semaphore && !IsSignaled(handle))))
             Permits.Take();
         return isAcquired;
     }
@@ -140,18 +143,33 @@ public static class SemaphoreShim
 
 public static class BarrierShim
 {
+    /// <summary>The upper half of a barrier's private counts is the number of participants that have arrived.</summary>
+    private const int OneArrival = 1 << 16;
+
     public static void SignalAndWait(Barrier barrier)
     {
-        if (barrier.ParticipantsRemaining > 1)
-            Guard.Interrupt(
-                InterruptionKind.Crashed,
-                "A barrier needs threads that run at the same time, and Twosharp runs them one at a time."
-            );
-        barrier.SignalAndWait();
+        var phase = Suspension.IsResuming() ? (long)Suspension.RestoreValue()! : Signal(barrier);
+        Blocking.WaitUntil(() => barrier.CurrentPhaseNumber != phase);
+        if (Suspension.IsSuspending())
+            Suspension.SaveValue(phase);
     }
+
+    /// <summary>Returns the phase in which the caller has arrived. Only the last to arrive can signal without blocking.</summary>
+    private static long Signal(Barrier barrier)
+    {
+        var phase = barrier.CurrentPhaseNumber;
+        if (barrier.ParticipantsRemaining > 1)
+            GetCounts(barrier) += OneArrival;
+        else
+            barrier.SignalAndWait();
+        return phase;
+    }
+
+    [UnsafeAccessor(UnsafeAccessorKind.Field, Name = "_currentTotalCount")]
+    private static extern ref int GetCounts(Barrier barrier);
 }
 
-/// <summary>A thread that holds a permit does not start others while it sleeps: they would wait for it forever.</summary>
+/// <summary>A thread that holds the last permit does not start others while it sleeps: they would wait for it forever.</summary>
 internal static class Permits
 {
     public static void Take() => Run.Current.Loop.CurrentThread!.PermitCount++;

@@ -12,14 +12,16 @@ public static class ThreadShim
     {
         var run = Run.Current;
         var states = run.GetState<ThreadStates>();
-        if (!states.TryAdd(thread, ThreadState.Running))
+        if (GetLifeState(thread) != ThreadState.Unstarted)
             throw new ThreadStateException("Thread is running or terminated; it cannot restart.");
+        states[thread] = ThreadState.Running;
         var start = RuntimeQueues.GetThreadStart(thread);
         var foregroundCount = thread.IsBackground ? 0 : 1;
         run.ForegroundThreadCount += foregroundCount;
         ThreadPool.QueueUserWorkItem(_ =>
         {
             run.Loop.CurrentThread!.Thread = thread;
+            run.GetState<StartActions>().GetValueOrDefault(thread)?.Invoke();
             Suspension.Invoke(Suspension.FindTarget(start), CallStart, EndThread);
         });
 
@@ -41,7 +43,7 @@ public static class ThreadShim
     public static bool Join(Thread thread, TimeSpan timeout) => Join(thread, timeout.ToMilliseconds());
 
     public static bool Join(Thread thread, int timeoutMs) =>
-        GetThreadState(thread) == ThreadState.Unstarted
+        GetLifeState(thread) == ThreadState.Unstarted
             ? throw new ThreadStateException("Thread has not been started.")
             : Blocking.WaitUntil(() => !GetIsAlive(thread), timeoutMs);
 
@@ -50,7 +52,8 @@ public static class ThreadShim
     public static void Sleep(int durationMs)
     {
         ArgumentOutOfRangeException.ThrowIfLessThan(durationMs, Timeout.Infinite, "millisecondsTimeout");
-        Run.Current.Loop.Sleep(durationMs);
+        Run.Current.Loop.Sleep(durationMs, Blocking.CreateInterruptCheck());
+        Blocking.ThrowIfInterrupted();
     }
 
     /// <summary>A desktop makes about 25,000 iterations in a millisecond, while its other threads run.</summary>
@@ -62,21 +65,50 @@ public static class ThreadShim
         return true;
     }
 
-    public static Thread GetCurrentThread() => Run.Current.Loop.CurrentThread?.Thread ?? Thread.CurrentThread;
+    public static Thread GetCurrentThread() => ThreadIdentities.CurrentThread;
 
-    public static bool GetIsAlive(Thread thread) => GetThreadState(thread) == ThreadState.Running;
+    public static int GetManagedThreadId(Thread thread) => ThreadIdentities.GetId(thread);
 
-    public static ThreadState GetThreadState(Thread thread) =>
-        thread == Thread.CurrentThread
-            ? ThreadState.Running
-            : Run.Current.GetState<ThreadStates>().GetValueOrDefault(thread, ThreadState.Unstarted);
+    public static bool GetIsThreadPoolThread(Thread thread) => ThreadIdentities.IsPoolThread(thread);
+
+    public static bool GetIsAlive(Thread thread) => GetLifeState(thread) == ThreadState.Running;
+
+    public static ThreadState GetThreadState(Thread thread)
+    {
+        var state = ThreadIdentities.IsWaiting(thread) ? ThreadState.WaitSleepJoin : GetLifeState(thread);
+        return thread.IsBackground && state != ThreadState.Stopped ? state | ThreadState.Background : state;
+    }
+
+    public static void Interrupt(Thread thread) => Run.Current.Loop.InterruptedThreads.Add(thread);
 
     public static CultureInfo GetCurrentCulture(Thread thread) => CultureInfo.CurrentCulture;
 
     public static void SetCurrentCulture(Thread thread, CultureInfo culture) =>
-        CultureInfo.CurrentCulture = culture;
+        RunOnThread(thread, () => CultureInfo.CurrentCulture = culture);
+
+    public static CultureInfo GetCurrentUICulture(Thread thread) => CultureInfo.CurrentUICulture;
+
+    public static void SetCurrentUICulture(Thread thread, CultureInfo culture) =>
+        RunOnThread(thread, () => CultureInfo.CurrentUICulture = culture);
+
+    /// <param name="thread">The current thread, or one that runs <paramref name="action"/> when it starts.</param>
+    private static void RunOnThread(Thread thread, Action action)
+    {
+        var startActions = Run.Current.GetState<StartActions>();
+        if (thread == GetCurrentThread())
+            action();
+        else
+            startActions[thread] = startActions.GetValueOrDefault(thread) + action;
+    }
+
+    private static ThreadState GetLifeState(Thread thread) =>
+        Run.Current.GetState<ThreadStates>().TryGetValue(thread, out var state) ? state
+        : thread == ThreadIdentities.MainThread || GetIsThreadPoolThread(thread) ? ThreadState.Running
+        : ThreadState.Unstarted;
 
     private sealed class ThreadStates : Dictionary<Thread, ThreadState>;
+
+    private sealed class StartActions : Dictionary<Thread, Action>;
 }
 
 public static class ThreadPoolShim
@@ -94,6 +126,12 @@ public static class ThreadPoolShim
 
 public static class SpinWaitShim
 {
+    public static void SpinOnce(ref SpinWait spinner)
+    {
+        spinner.SpinOnce(sleep1Threshold: Timeout.Infinite);
+        ThreadShim.Yield();
+    }
+
     public static void SpinUntil(Func<bool> condition) => Blocking.WaitUntil(condition);
 
     public static bool SpinUntil(Func<bool> condition, int timeoutMs) =>
@@ -101,4 +139,13 @@ public static class SpinWaitShim
 
     public static bool SpinUntil(Func<bool> condition, TimeSpan timeout) =>
         SpinUntil(condition, timeout.ToMilliseconds());
+}
+
+public static class ParallelEnumerableShim
+{
+    /// <summary>The partitions of some operators wait for each other inside the library, so a query keeps to one.</summary>
+    public static ParallelQuery<T> WithDegreeOfParallelism<T>(
+        ParallelQuery<T> source,
+        int degreeOfParallelism
+    ) => source.WithDegreeOfParallelism(Math.Min(degreeOfParallelism, 1));
 }
