@@ -38,7 +38,7 @@ public sealed partial class Run
     public ProgramLanguage Language => Program.Manifest.Language;
     public Assembly ProgramAssembly => Program.Assembly;
 
-    /// <summary>An F# project may have its earlier files in an assembly that precedes <see cref="ProgramAssembly"/>.</summary>
+    /// <summary>A C# program is one assembly. An F# program is a chain of them that ends with <see cref="ProgramAssembly"/>.</summary>
     public IReadOnlyList<Assembly> ProgramAssemblies => Program.Images.ConvertAll(image => image.Assembly);
 
     /// <summary>The object whose fields are a C# script's top-level variables, or null for other programs.</summary>

@@ -65,7 +65,7 @@ internal sealed class SymbolFinder(CSharpProgram program)
             yield return linked.OriginalDefinition;
     }
 
-    public SemanticModel GetModel(SyntaxTree tree) =>
+    private SemanticModel GetModel(SyntaxTree tree) =>
         modelsByTree.TryGetValue(tree, out var model)
             ? model
             : modelsByTree[tree] = program.Compilation.GetSemanticModel(tree);

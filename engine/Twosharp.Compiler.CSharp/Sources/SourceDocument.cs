@@ -16,8 +16,6 @@ internal sealed class SourceDocument(string path, string content, IReadOnlyList<
 
     public string Content => content;
 
-    public IReadOnlyList<Insertion> Insertions => insertions;
-
     public string CompiledContent => field ??= Insertion.Apply(content, insertions);
 
     /// <summary>One tree, or for a script the tree of its top-level code followed by that of its types.</summary>

@@ -24,7 +24,6 @@ public sealed record CompilerOptions
 /// <summary>Everything that determines a build.</summary>
 public record ProgramRequest
 {
-    public string ProjectId { get; set; } = "";
     public string LangVersion { get; set; } = "latest";
     public ProgramFile[] Files { get; set; } = [];
     public string[] References { get; set; } = [];

@@ -19,7 +19,7 @@ internal static class SourceText
         "function",
     ];
 
-    public static int IndexOfWord(string text, string word, int startIndex = 0)
+    private static int IndexOfWord(string text, string word, int startIndex = 0)
     {
         for (
             var index = text.IndexOf(word, startIndex, StringComparison.Ordinal);

@@ -32,6 +32,7 @@ public static class ValueFormatter
         }
     }
 
+    /// <summary><c>inline-values.ts</c> cuts the lines that it composes from these texts in the same way.</summary>
     internal static string Truncate(string text, int maxLength)
     {
         if (text.Length <= maxLength)

@@ -6,7 +6,7 @@ namespace Twosharp.Runtime.InlineValues;
 /// <summary>The first values, the last value and the number of values that one site has recorded.</summary>
 public sealed class SiteHistory(RecordingSite site, ProgramLanguage language)
 {
-    public const int FirstValueCount = 5;
+    private const int FirstValueCount = 5;
 
     /// <summary>Formatting is the main cost of recording, so only a site's first value has its full length.</summary>
     private const int FirstValueLength = 240;

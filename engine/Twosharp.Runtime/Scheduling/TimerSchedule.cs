@@ -81,7 +81,7 @@ internal sealed class TimerSchedule
         alarmsByTimer.Clear();
     }
 
-    public void AdoptTimers()
+    private void AdoptTimers()
     {
         if (RuntimeQueues.TakeChangedTimers() is not { } timers)
             return;

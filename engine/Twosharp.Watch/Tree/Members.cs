@@ -49,7 +49,7 @@ internal static class Members
     }
 
     /// <summary>Lists every field of the user's types, and the public fields of a library's.</summary>
-    public static IEnumerable<ValueNode> ListFields(object value)
+    private static IEnumerable<ValueNode> ListFields(object value)
     {
         var publicFields = value
             .GetType()

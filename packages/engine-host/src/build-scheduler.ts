@@ -28,7 +28,7 @@ function createFailureDiagnostic(request: BuildRequest, error: unknown): Diagnos
   return { path, line: 1, column: 1, severity: 'error', code: 'TWO900', message: `${advice} (${cause})` };
 }
 
-export interface BuildSchedulerOptions {
+interface BuildSchedulerOptions {
   compilers: Record<Language, CompilerClient>;
   runController: RunController;
   reporter: BuildReporter;

@@ -181,7 +181,7 @@ export interface SceneInput {
   direction?: [number, number, number];
 }
 
-export interface SceneTick {
+interface SceneTick {
   id: number;
   /** The revision of the last frame applied, or 0 to ask for a full frame. */
   revision: number;

@@ -14,7 +14,7 @@ const WARM_UP_FILES: Record<Language, { path: string; content: string }> = {
   fsharp: { path: 'WarmUp.fsx', content: 'let sum = 1 + 2\nprintfn "%d" sum' },
 };
 
-export interface CompilerClientOptions {
+interface CompilerClientOptions {
   platform: HostPlatform;
   language: Language;
   emit: (message: EngineMessage) => void;

@@ -3,7 +3,7 @@ import { DOCUMENTATION_LINK_PREFIX } from '@twosharp/protocol';
 
 import { getOverloadKey, isTypeId } from './documentation-files';
 
-export interface RenderedDocumentation {
+interface RenderedDocumentation {
   /** Plain text. */
   summary: string;
   markdown: string;

@@ -24,6 +24,7 @@ export interface SiteValues {
   lastValue?: string;
 }
 
+/** Cuts text that is composed here. The runner cuts each single value in the same way: see `ValueFormatter`. */
 function truncateText(text: string, maxLength: number): string {
   return text.length <= maxLength ? text : `${text.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
 }

@@ -15,7 +15,7 @@ export interface ServiceReply {
 }
 
 /** A .NET runtime that hosts one `IWorkerService`. */
-export interface ServiceRuntime {
+interface ServiceRuntime {
   /** Enters .NET synchronously. Rejects with the text of an exception that the service did not catch. */
   call(method: string, json: string, payload?: Uint8Array): Promise<ServiceReply>;
   /** The size of the WebAssembly memory in bytes. It never shrinks. */
@@ -26,7 +26,7 @@ export interface ServiceRuntime {
   takeSnapshot(): Promise<Snapshot>;
 }
 
-export interface BootOptions {
+interface BootOptions {
   /** Receives each `WorkerEvents.Emit` synchronously. */
   onEvent: (json: string) => void;
   environmentVariables?: Record<string, string>;

@@ -2,7 +2,7 @@ import { getAssemblyPath, type EngineManifest } from '../engine-manifest';
 import type { EngineFiles } from '../platform';
 
 /** The `[JSImport]` functions of `Twosharp.Worker.Bridge`. */
-export interface BridgeImports {
+interface BridgeImports {
   readAssembly(name: string): Uint8Array | null;
   emitEvent(json: string): void;
   completeCall(callId: number, json: string, payload: Uint8Array<ArrayBuffer> | null): void;
@@ -10,7 +10,7 @@ export interface BridgeImports {
 }
 
 /** The `[JSExport]` functions of `Twosharp.Worker.Bridge`. */
-export interface BridgeExports {
+interface BridgeExports {
   BindImports(): void;
   CreateService(typeName: string): void;
   BeginCall(callId: number, method: string, json: string, payload: Uint8Array): void;

@@ -1,7 +1,7 @@
 import type { ProgramFile } from '@twosharp/protocol';
 
 /** `content` stands between a prefix and a suffix of the file's previous content. */
-export type FileDelta = ProgramFile & { prefixLength: number; suffixLength: number };
+type FileDelta = ProgramFile & { prefixLength: number; suffixLength: number };
 
 /** The delta consists of whole lines, so that it never splits a surrogate pair. */
 export function createFileDelta({ path, content }: ProgramFile, previous: string): FileDelta {

@@ -3,7 +3,7 @@ import type { RuntimeSettings } from './dotnet-runtime';
 
 export const REFERENCES_DIRECTORY = '/references';
 
-export interface RoleSettings extends RuntimeSettings {
+interface RoleSettings extends RuntimeSettings {
   /** The assembly-qualified name of the role's `IWorkerService`. */
   serviceTypeName: string;
 }

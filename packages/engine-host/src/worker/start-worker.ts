@@ -3,7 +3,7 @@ import { runRunnerWorker } from '../runner/runner-worker';
 import { runCompilerWorker } from './compiler-worker';
 
 /** The message port of a web worker or of a Node worker thread. */
-export interface WorkerPort {
+interface WorkerPort {
   postMessage(message: unknown, transfer: ArrayBuffer[]): void;
   addMessageListener(listener: (message: unknown) => void): void;
 }
