@@ -36,11 +36,12 @@ public sealed class MethodRewrite
         foreach (var body in bodies)
         {
             GuardInserter.InsertGuards(body, runtime);
+            ThreadStaticInserter.InsertSwitches(body, runtime);
             recorders.InsertRecorders(body);
             ConversionRedirector.RedirectConversions(body, runtime);
             calls.RedirectCalls(body);
         }
-        SuspensionInserter.InsertSuspensions(bodies, manifest.EntryPoint, runtime);
+        SuspensionInserter.InsertSuspensions(bodies, calls.RepeatableWaits, manifest.EntryPoint, runtime);
         foreach (var body in bodies)
             body.ApplyInsertions();
         Errors = calls.Errors;
