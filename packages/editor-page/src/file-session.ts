@@ -54,7 +54,7 @@ export class FileSession {
   private log: { doc: Text; changes: ChangeSet }[] = [];
 
   constructor(
-    { fileId, loadId, text, cursor }: LoadCommand,
+    { fileId, loadId, language, text, cursor }: LoadCommand,
     extensions: Extension,
     private readonly app: AppConnection,
   ) {
@@ -62,7 +62,11 @@ export class FileSession {
     this.loadId = loadId;
     const state = EditorState.create({
       doc: text,
-      extensions: [fileContextFacet.of({ fileId, app }), indentUnit.of(detectIndentUnit(text)), extensions],
+      extensions: [
+        fileContextFacet.of({ fileId, app }),
+        indentUnit.of(detectIndentUnit(text, language)),
+        extensions,
+      ],
     });
     this.state = state.update({ selection: { anchor: toOffset(state.doc, cursor) } }).state;
   }
