@@ -265,3 +265,28 @@ test('with wrapping, tabs indent as far as spaces do', async ({ page }) => {
   const offsets = await keywords.evaluateAll((spans) => spans.map((span) => span.getBoundingClientRect().x));
   expect(offsets.slice(0, 3)).toEqual(offsets.slice(3).map((offset) => expect.closeTo(offset, 0)));
 });
+
+test('a slow drag takes a number below zero, and is one undo step', async ({ page }) => {
+  await page.clock.install();
+  const { app } = await openFile(page, 'let b = a+1', { language: 'fsharp' });
+  await page.locator('.syntax-number').click();
+  const { x, y } = await page.locator('.number-ruler').boundingBox();
+  await page.mouse.move(x + 30, y + 10);
+  await page.mouse.down();
+  for (const distance of [8, 16, 24]) {
+    await page.mouse.move(x + 30 - distance, y + 10);
+    await page.clock.fastForward(1000);
+  }
+  await page.mouse.up();
+  await expect.poll(() => app.getSavedText('a')).toBe('let b = a+ -2');
+
+  await page.keyboard.press('ControlOrMeta+z');
+  await expect.poll(() => app.getSavedText('a')).toBe('let b = a+1');
+});
+
+test('a regular expression may escape any punctuation', async ({ page }) => {
+  const { app } = await openFile(page, 'a = "b" - c.d\\;');
+  const options = { text: String.raw`\"|\=|[\-\.]|\\;`, replacement: '', isRegularExpression: true };
+  await app.send({ type: 'setSearch', options });
+  await expect.poll(async () => (await app.getEvents('searchResult')).at(-1)?.matchCount).toBe(6);
+});

@@ -40,6 +40,11 @@ function countMatches(state: EditorState): EditorEventOf<'searchResult'> {
   };
 }
 
+/** .NET lets any punctuation be escaped, as in `\"`. CodeMirror's Unicode mode accepts it only as a code point. */
+function encodeEscapedPunctuation(pattern: string): string {
+  return pattern.replace(/\\(\W)/g, (_, character: string) => `\\u{${character.charCodeAt(0).toString(16)}}`);
+}
+
 /** Searches as the user types: the match at or after the selection's start becomes the selection. */
 export function setSearch(view: EditorView, options: SearchOptions | null): void {
   if (!options) {
@@ -48,7 +53,7 @@ export function setSearch(view: EditorView, options: SearchOptions | null): void
   }
   openSearchPanel(view);
   const query = new SearchQuery({
-    search: options.text,
+    search: options.isRegularExpression ? encodeEscapedPunctuation(options.text) : options.text,
     replace: options.replacement,
     caseSensitive: options.isCaseSensitive,
     wholeWord: options.isWholeWord,

@@ -1,10 +1,10 @@
-import { Annotation, StateField } from '@codemirror/state';
+import { Annotation, StateField, Transaction } from '@codemirror/state';
 import { Decoration, EditorView, showTooltip } from '@codemirror/view';
 import type { Tooltip } from '@codemirror/view';
 
 import { createButton, createElement } from '../dom';
 import { endComposition } from './composition';
-import { findNumberLiteral, stepNumberLiteral } from './number-literal';
+import { findNumberLiteral, separateSign, stepNumberLiteral } from './number-literal';
 
 const PIXELS_PER_STEP = 8;
 const SELECTION_DELAY_MS = 50;
@@ -19,8 +19,10 @@ const activeNumberField = StateField.define<{ from: number; to: number } | null>
   create: () => null,
   update(range, transaction) {
     const { changes, state } = transaction;
-    if (range && transaction.annotation(liveEdit))
-      return { from: range.from, to: changes.mapPos(range.to, 1) };
+    if (range && transaction.annotation(liveEdit)) {
+      const to = changes.mapPos(range.to, 1);
+      return { from: to - state.sliceDoc(range.from, to).trimStart().length, to };
+    }
     if (transaction.annotation(tap)) return findNumberLiteral(state, state.selection.main.head);
     const isCursorInside =
       range &&
@@ -47,15 +49,14 @@ function getActiveLiteral({ state }: EditorView): string | null {
   return range && state.sliceDoc(range.from, range.to);
 }
 
-function setActiveLiteral(view: EditorView, literal: string): void {
+/** Edits with the same `time` are one undo step. */
+function setActiveLiteral(view: EditorView, literal: string, time = Date.now()): void {
   const range = view.state.field(activeNumberField);
   if (!range || literal === getActiveLiteral(view)) return;
-  // In `a-1` the minus is an operator. A negative operand would read `a--1`, which is another operator.
-  if (literal.startsWith('-') && view.state.sliceDoc(range.from - 1, range.from) === '-') return;
   endComposition(view);
   view.dispatch({
-    changes: { ...range, insert: literal },
-    annotations: liveEdit.of(true),
+    changes: { ...range, insert: separateSign(view.state, range.from, literal) },
+    annotations: [liveEdit.of(true), Transaction.time.of(time)],
   });
 }
 
@@ -69,12 +70,14 @@ function startDrag(view: EditorView, start: PointerEvent): void {
   if (!literal || start.button !== 0) return;
   // Each step redraws the number's element, so a stable element holds the pointer.
   view.dom.setPointerCapture(start.pointerId);
+  const startTime = Date.now();
   const listeners = new AbortController();
   const options = { signal: listeners.signal };
   const drag = ({ clientX }: PointerEvent) =>
     setActiveLiteral(
       view,
       stepNumberLiteral(literal, Math.trunc((clientX - start.clientX) / PIXELS_PER_STEP)),
+      startTime,
     );
   view.dom.addEventListener('pointermove', drag, options);
   view.dom.addEventListener('pointerup', () => listeners.abort(), options);

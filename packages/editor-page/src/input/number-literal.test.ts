@@ -2,7 +2,7 @@ import { EditorState } from '@codemirror/state';
 import { expect, test } from 'vitest';
 
 import { LANGUAGE_SUPPORT } from '../languages/language-support';
-import { findNumberLiteral, stepNumberLiteral } from './number-literal';
+import { findNumberLiteral, separateSign, stepNumberLiteral } from './number-literal';
 
 test.each([
   ['9', 1, '10'],
@@ -30,4 +30,25 @@ test.each([
   const state = EditorState.create({ doc: source.replace('|', ''), extensions: LANGUAGE_SUPPORT.csharp });
   const range = findNumberLiteral(state, source.indexOf('|'));
   expect(range && state.sliceDoc(range.from, range.to)).toBe(expected);
+});
+
+test.each([
+  ['max a -|1', '-1'],
+  ['a-|1', '1'],
+  ['a - |1', '1'],
+])('in F#, the literal at the cursor of %j is %j', (source, expected) => {
+  const state = EditorState.create({ doc: source.replace('|', ''), extensions: LANGUAGE_SUPPORT.fsharp });
+  const { from, to } = findNumberLiteral(state, source.indexOf('|'));
+  expect(state.sliceDoc(from, to)).toBe(expected);
+});
+
+test.each([
+  ['a+', '-1', ' -1'],
+  ['let n=', '-1', ' -1'],
+  ['a-', '-1', ' -1'],
+  ['a+', '1', '1'],
+  ['f(', '-1', '-1'],
+  ['', '-1', '-1'],
+])('after %j, %s is written as %j', (textBefore, literal, expected) => {
+  expect(separateSign(EditorState.create({ doc: textBefore }), textBefore.length, literal)).toBe(expected);
 });

@@ -10,6 +10,8 @@ function isMinusSign(state: EditorState, offset: number): boolean {
   const { from, text } = state.doc.lineAt(offset);
   const textBefore = text.slice(0, offset - from).trimEnd();
   if (textBefore === '' || getTokenAt(state, from + textBefore.length, -1).name === 'keyword') return true;
+  const hasSpaceBefore = from + textBefore.length < offset;
+  if (hasSpaceBefore && state.languageDataAt<boolean>('isSpacedMinusSign', offset)[0]) return true;
   return /[=([{,;:<>+*/%?|&]$/.test(textBefore);
 }
 
@@ -32,4 +34,10 @@ export function stepNumberLiteral(literal: string, stepCount: number): string {
   const pointIndex = digits.length - fraction.length;
   const number = fraction ? `${digits.slice(0, pointIndex)}.${digits.slice(pointIndex)}` : digits;
   return `${value < 0n ? '-' : ''}${number}${suffix}`;
+}
+
+/** Returns the text that writes `literal` at `offset`. A sign would merge with an operator, as in `a--1` or F#'s `a+-1`. */
+export function separateSign(state: EditorState, offset: number, literal: string): string {
+  const followsOperator = /[-+*/%=<>|&^!.?@]/.test(state.sliceDoc(offset - 1, offset));
+  return literal.startsWith('-') && followsOperator ? ` ${literal}` : literal;
 }

@@ -50,6 +50,7 @@ export const csharp: LanguageDefinition = {
   pairedCharacters: ['(', '[', '{', '"', "'"],
   reindentPattern: /^\s*(?:[{})\]]|case |default:)$/,
   getIndent,
+  isSpacedMinusSign: false,
   placeholder: 'Try: var x = 2 + 3;',
   snippets: {
     cw: 'Console.WriteLine(${});',

@@ -48,6 +48,7 @@ export const fsharp: LanguageDefinition = {
   pairedCharacters: ['(', '[', '{', '"'],
   reindentPattern: /^\s*(?:\|?[})\]]|\| |else|elif |with|finally)$/,
   getIndent,
+  isSpacedMinusSign: true,
   placeholder: 'Try: let x = 2 + 3',
   snippets: {
     printfn: 'printfn $"${}"',

@@ -17,6 +17,8 @@ export interface LanguageDefinition {
   /** A line whose text up to the cursor matches is indented again. */
   reindentPattern: RegExp;
   getIndent: (input: IndentationInput) => number;
+  /** Whether the minus of `f -1` is the number's sign, and not a subtraction. */
+  isSpacedMinusSign: boolean;
   /** Shown in an empty script. */
   placeholder: string;
   /** Templates in CodeMirror's snippet syntax, by label. */
@@ -37,6 +39,7 @@ function createSupport(definition: LanguageDefinition): Extension {
     token: (stream, state) => readToken(definition.grammar, stream, state),
     tokenTable: TOKEN_TAGS,
     languageData: {
+      isSpacedMinusSign: definition.isSpacedMinusSign,
       commentTokens: { line: '//' },
       closeBrackets: { brackets: definition.pairedCharacters, before: ')]}:;>,|' },
       indentOnInput: definition.reindentPattern,
