@@ -27,7 +27,7 @@ function renderConsole() {
     return scrollToEnd.mock.calls.length > 0;
   }
   scrollTo(900);
-  return { clear: store.getState().clear, scrollTo, isFollowing };
+  return { output, store, scrollTo, isFollowing };
 }
 
 test('a scroll upwards stops following the output', () => {
@@ -37,8 +37,24 @@ test('a scroll upwards stops following the output', () => {
 });
 
 test('the lower offset after a clear keeps following the output', () => {
-  const { clear, scrollTo, isFollowing } = renderConsole();
-  act(clear);
+  const { store, scrollTo, isFollowing } = renderConsole();
+  act(store.getState().clear);
   scrollTo(200);
   expect(isFollowing()).toBe(true);
+});
+
+test('the lower offset after the oldest line is dropped keeps following the output', () => {
+  const { store, scrollTo, isFollowing } = renderConsole();
+  act(() => store.setState({ lines: [{ id: 1, spans: [] }] }));
+  scrollTo(200);
+  expect(isFollowing()).toBe(true);
+});
+
+test('a drag stops following, even while lines are dropped', () => {
+  const { output, store, scrollTo, isFollowing } = renderConsole();
+  fireEvent(output, 'scrollBeginDrag');
+  act(() => store.setState({ lines: [{ id: 1, spans: [] }] }));
+  scrollTo(200);
+  fireEvent(output, 'scrollEndDrag');
+  expect(isFollowing()).toBe(false);
 });

@@ -53,26 +53,30 @@ export function ConsoleOutput({ onHeightChange }: { onHeightChange?: (contentHei
   const action = useConsoleStore((state) => state.action);
   const scrollRef = useRef<ScrollView>(null);
   const scrollState = useRef({ isFollowing: true, offset: 0 });
-  const lineCountRef = useRef(0);
+  const isDraggingRef = useRef(false);
+  const previousLinesRef = useRef(lines);
 
   // Removing lines lowers the offset too, which must not count as a scroll upwards.
   useLayoutEffect(() => {
-    if (lines.length < lineCountRef.current) scrollState.current.offset = 0;
-    lineCountRef.current = lines.length;
-  }, [lines.length]);
+    const previousLines = previousLinesRef.current;
+    if (lines.length < previousLines.length || lines[0]?.id !== previousLines[0]?.id)
+      scrollState.current.offset = 0;
+    previousLinesRef.current = lines;
+  }, [lines]);
 
   function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
     const isAtEnd = contentSize.height - contentOffset.y - layoutMeasurement.height < FOLLOW_DISTANCE;
-    // Output can grow faster than the view scrolls, so only a scroll upwards stops the following.
+    // Output can grow faster than the view scrolls, so only a drag or a scroll upwards stops the following.
     const { isFollowing, offset } = scrollState.current;
     scrollState.current = {
-      isFollowing: isAtEnd || (isFollowing && contentOffset.y >= offset),
+      isFollowing: isAtEnd || (isFollowing && !isDraggingRef.current && contentOffset.y >= offset),
       offset: contentOffset.y,
     };
   }
 
   function followOutput(): void {
-    if (scrollState.current.isFollowing) scrollRef.current?.scrollToEnd({ animated: false });
+    if (scrollState.current.isFollowing && !isDraggingRef.current)
+      scrollRef.current?.scrollToEnd({ animated: false });
   }
 
   return (
@@ -84,6 +88,8 @@ export function ConsoleOutput({ onHeightChange }: { onHeightChange?: (contentHei
       contentContainerStyle={styles.content}
       scrollEventThrottle={50}
       onScroll={(event) => handleScroll(event.nativeEvent)}
+      onScrollBeginDrag={() => (isDraggingRef.current = true)}
+      onScrollEndDrag={() => (isDraggingRef.current = false)}
       onContentSizeChange={(_width, height) => {
         onHeightChange?.(height);
         followOutput();
