@@ -27,7 +27,7 @@ export function EditorHeader({ editor }: { editor: EditorController }) {
 
   function play() {
     playImpactHaptic();
-    if (!isAutoRunOn) runIfOutdated();
+    runIfOutdated();
     editor.openRoute(`/run/${editor.projectId}`);
   }
 

@@ -61,7 +61,7 @@ function ConsoleOrStatus({ onClose }: { onClose: () => void }) {
   if (!hasSession) return <LoadingState label="Opening project" />;
   // The banner above says why nothing runs.
   if (status === 'unavailable' && !hasOutput) return null;
-  if (!hasRun && firstError && status === 'error') {
+  if (!(hasRun && hasOutput) && firstError && status === 'error') {
     const message = `${firstError.path}, line ${firstError.line}\n${firstError.message}`;
     return (
       <EmptyState icon="alert-circle-outline" title="The code has an error" message={message}>

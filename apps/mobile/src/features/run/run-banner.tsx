@@ -19,7 +19,8 @@ const ENGINE_ADVICE: Record<MessageOf<'engineUnavailable'>['reason'], string> = 
 };
 
 function getBanner(state: RunStoreState, isFullScreen: boolean, hasView: boolean): BannerProps | null {
-  const { engineFailure, runState, runFault, run, rerun, stop } = state;
+  const { engineFailure, runState, run, rerun, stop } = state;
+  const runFault = state.isStale ? null : state.runFault;
   const location =
     runFault?.path && runFault.line ? `${getBaseName(runFault.path)}, line ${runFault.line}` : undefined;
   if (engineFailure) {

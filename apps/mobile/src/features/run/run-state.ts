@@ -49,12 +49,16 @@ export const EMPTY_SESSION: Omit<RunSession, 'engineFailure'> = {
 export type RunStatus =
   'unavailable' | 'starting' | 'building' | 'error' | 'paused' | 'running' | 'stopped' | 'idle';
 
+export function hasErrors({ diagnostics }: RunSession): boolean {
+  return diagnostics.some(({ severity }) => severity === 'error');
+}
+
 /** Summarises a session for the state indicator. */
 export function getRunStatus(session: RunSession): RunStatus {
   if (session.engineFailure) return 'unavailable';
   if (session.isBuilding) return session.isCompilerStarting ? 'starting' : 'building';
-  if (session.diagnostics.some(({ severity }) => severity === 'error')) return 'error';
-  // A stale crash belongs to code that has changed since.
-  if (session.runState === 'crashed') return session.isStale ? 'stopped' : 'error';
-  return session.runState;
+  if (hasErrors(session)) return 'error';
+  // A stale crash or pause belongs to code that has changed since.
+  if (session.isStale && session.runFault) return 'idle';
+  return session.runState === 'crashed' ? 'error' : session.runState;
 }

@@ -71,7 +71,24 @@ it('with auto-run off, stops reporting a crash once the code has changed', async
   expect(getRunStatus(getRun())).toBe('error');
   edit('fixed');
   await jest.advanceTimersByTimeAsync(500);
-  expect(getRunStatus(getRun())).toBe('stopped');
+  expect(getRunStatus(getRun())).toBe('idle');
+});
+
+it('runs a stopped program when it is played', async () => {
+  const { getRun, getCompiles } = await startProject();
+  getRun().stop();
+  getRun().runIfOutdated();
+  expect(getCompiles()).toMatchObject([{ run: true }, { run: true }]);
+});
+
+it('with auto-run off, restarts the code as it is now', async () => {
+  const { services, edit, getRun } = await startProject();
+  await getSettingsStore(services).getState().updateSettings({ autoRun: false });
+  edit('fixed');
+  await jest.advanceTimersByTimeAsync(500);
+  getRun().rerun();
+  await jest.advanceTimersByTimeAsync(100);
+  expect([...getRun().runSources.values()]).toEqual(['fixed']);
 });
 
 it('keeps the previous program, marked stale, after a failed build', async () => {

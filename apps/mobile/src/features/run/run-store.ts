@@ -5,7 +5,7 @@ import { getWorkspaceStore } from '@/features/projects/workspace-store';
 import { getSettingsStore } from '@/features/settings/settings-store';
 import { defineStore } from '@/state/define-store';
 
-import { EMPTY_SESSION, type RunSession, type Sources } from './run-state';
+import { EMPTY_SESSION, hasErrors, type RunSession, type Sources } from './run-state';
 
 export interface RunStoreState extends RunSession {
   /** Builds the workspace's project now and after each edit. `restored` is shown until then. */
@@ -15,7 +15,7 @@ export interface RunStoreState extends RunSession {
   buildNow: () => void;
   /** Builds and runs, whatever the auto-run setting. */
   run: () => void;
-  /** Runs unless the latest run is of the code as it is now. */
+  /** Runs the code as it is now, unless that was already asked for and has not been stopped. */
   runIfOutdated: () => void;
   rerun: (options?: RerunOptions) => void;
   stop: () => void;
@@ -181,7 +181,8 @@ export const [useRunStore, getRunStore] = defineStore<RunStoreState>((services) 
   }
 
   function rerun(options: RerunOptions = {}): void {
-    if (runningBuild) {
+    // Changed code is built first. While it has errors, only the previous build can run.
+    if (runningBuild && (runningBuild.program === getSessionProgram() || hasErrors(get()))) {
       isNextRunUnlimited = options.withoutTimeLimit === true;
       engine.send({ type: 'rerun', ...options });
     } else {
@@ -224,7 +225,7 @@ export const [useRunStore, getRunStore] = defineStore<RunStoreState>((services) 
     },
     run,
     runIfOutdated() {
-      if (getSessionProgram() !== runningBuild?.program) run();
+      if (getSessionProgram() !== latestBuild?.program || !latestBuild.shouldRun) run();
     },
     rerun,
     stop() {
