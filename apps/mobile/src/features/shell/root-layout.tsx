@@ -17,6 +17,7 @@ import { useServices } from '@/services/services';
 import { MONOSPACE_FONT, ThemeProvider, useTheme } from '@/theme';
 import codeFont from '@/theme/generated/code-font.ttf';
 
+import { pruneRoutes } from './prune-routes';
 import { useEngineLifecycle } from './use-engine-lifecycle';
 
 export function RootLayout() {
@@ -54,6 +55,14 @@ function Navigator() {
       <StatusBar style={statusBarStyle} />
       <Stack
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.windowBackground } }}
+        screenListeners={({ navigation }) => ({
+          state() {
+            const state = navigation.getState();
+            const routes = pruneRoutes(state.routes);
+            if (routes.length < state.routes.length)
+              navigation.reset({ ...state, routes, index: routes.length - 1 });
+          },
+        })}
       />
     </>
   );
