@@ -103,6 +103,8 @@ function WatchPane({ children }: { children: ReactNode }) {
 const useStyles = createStyles(({ colors }) => ({
   content: { flex: 1 },
   pane: {
+    // Fills the column while Docs widens it.
+    flexGrow: 1,
     margin: 10,
     paddingVertical: 6,
     borderRadius: radius.pane,
