@@ -2,8 +2,8 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './scripts/find-chromium';
 
-const PORT = 8099;
-const externalBaseUrl = process.env.E2E_BASE_URL;
+// Playwright sets this variable for its workers from the named group in `webServer.wait`.
+const baseURL = process.env.E2E_BASE_URL;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -15,7 +15,7 @@ export default defineConfig({
   workers: 2,
   reporter: 'list',
   use: {
-    baseURL: externalBaseUrl ?? `http://localhost:${PORT}`,
+    baseURL,
     actionTimeout: 45_000,
     colorScheme: 'dark',
     hasTouch: true,
@@ -37,7 +37,12 @@ export default defineConfig({
       use: { contextOptions: { reducedMotion: 'reduce' } },
     },
   ],
-  webServer: externalBaseUrl
+  webServer: baseURL
     ? undefined
-    : { command: `npm run preview -- ${PORT}`, port: PORT, timeout: 900_000 },
+    : {
+        // Port 0 is any free port.
+        command: 'npx tsx scripts/serve-preview.ts 0',
+        wait: { stdout: /Twosharp preview: (?<E2E_BASE_URL>\S+)/ },
+        timeout: 900_000,
+      },
 });
