@@ -116,32 +116,44 @@ function getAssemblyLibraryName(assemblyPath: string): LibraryName {
   return basename(assemblyPath).startsWith('Twosharp.') ? 'twosharp' : 'dotnet';
 }
 
-/** Turns the XML documentation beside each of `referencePaths` into the JSON files that the engine host reads. */
-export async function buildDocumentation(
-  engineDirectory: string,
+/**
+ * Turns the XML documentation beside each of `referencePaths` into the JSON files that the engine host reads.
+ * Returns the directory of each library's files.
+ */
+export async function ensureDocumentation(
   referencePaths: string[],
   standardLibraryDirectory: string,
-): Promise<void> {
+): Promise<Map<LibraryName, string>> {
   const generatorPaths = await glob(GENERATOR_SOURCES, { cwd: ROOT_DIRECTORY, absolute: true });
+  const partDirectories = new Map<LibraryName, string>();
   for (const libraryName of Object.keys(SHARD_COUNTS) as LibraryName[]) {
     const assemblyPaths = referencePaths.filter(
       (path) => getAssemblyLibraryName(path) === libraryName && existsSync(getXmlPath(path)),
     );
     const xmlHash = createHash('sha1');
     for (const path of assemblyPaths) xmlHash.update(await readFile(getXmlPath(path)));
-    const key = await computeKey(generatorPaths, [xmlHash.digest('hex')]);
-
-    const directory = join(engineDirectory, DOCUMENTATION_DIRECTORY, libraryName);
-    const stampPath = join(directory, `${key}.key`);
-    if (existsSync(stampPath)) continue;
     const partDirectory = await ensurePart({
       name: `documentation-${libraryName}`,
-      key,
+      key: await computeKey(generatorPaths, [xmlHash.digest('hex')]),
       async build(outputDirectory) {
         const symbols = await exportSymbols(assemblyPaths, standardLibraryDirectory, outputDirectory);
         await writeLibrary(libraryName, await readEntries(assemblyPaths, symbols), outputDirectory);
       },
     });
+    partDirectories.set(libraryName, partDirectory);
+  }
+  return partDirectories;
+}
+
+/** Copies each of `partDirectories` into `engineDirectory`, unless that version is already there. */
+export async function copyDocumentation(
+  engineDirectory: string,
+  partDirectories: Map<LibraryName, string>,
+): Promise<void> {
+  for (const [libraryName, partDirectory] of partDirectories) {
+    const directory = join(engineDirectory, DOCUMENTATION_DIRECTORY, libraryName);
+    const stampPath = join(directory, `${basename(partDirectory)}.key`);
+    if (existsSync(stampPath)) continue;
     await rm(directory, { recursive: true, force: true });
     await cp(partDirectory, directory, { recursive: true });
     await writeFile(stampPath, '');

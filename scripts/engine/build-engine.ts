@@ -6,7 +6,7 @@ import { languageSchema, type Language } from '@twosharp/protocol';
 import { ENGINE_DIRECTORY } from '../../packages/engine-host/src/node/engine-paths';
 import { ROOT_DIRECTORY } from '../support/root-directory';
 import { assembleEngine, listFiles, type EngineInputs } from './assemble-engine';
-import { buildDocumentation } from './build-documentation';
+import { copyDocumentation, ensureDocumentation } from './build-documentation';
 import { bundleHost } from './bundle-host';
 import {
   createLibraryPart,
@@ -110,15 +110,18 @@ async function updateEngine(selectedPartNames: string[]): Promise<void> {
   const assemblyPaths = await listFiles([...libraryDirectories.values(), runtimeDirectory], '.dll');
   const standardReferencePaths = [...(await listFiles([targetingPackDirectory], '.dll')).values()];
   const libraryReferencePaths = LIBRARY_REFERENCE_NAMES.flatMap((name) => assemblyPaths.get(name) ?? []);
-  const snapshotDirectories = await ensureSnapshots(ensureOptionalPart, libraryDirectories, {
-    runtimeDirectory,
-    standardReferencePaths,
-    libraryReferenceNames: LIBRARY_REFERENCE_NAMES,
-  });
-
   const referencePaths = [...standardReferencePaths, ...libraryReferencePaths];
+  const [snapshotDirectories, documentationDirectories] = await Promise.all([
+    ensureSnapshots(ensureOptionalPart, libraryDirectories, {
+      runtimeDirectory,
+      standardReferencePaths,
+      libraryReferenceNames: LIBRARY_REFERENCE_NAMES,
+    }),
+    ensureDocumentation(referencePaths, targetingPackDirectory),
+  ]);
+
   await assembleIfStale({ runtimeDirectory, assemblyPaths, referencePaths, snapshotDirectories });
-  await buildDocumentation(ENGINE_DIRECTORY, referencePaths, targetingPackDirectory);
+  await copyDocumentation(ENGINE_DIRECTORY, documentationDirectories);
   await bundleHost(ENGINE_DIRECTORY);
   await linkPreview();
 }
