@@ -1,6 +1,7 @@
 // The features that ask the real compilers about the code.
 import { expect, test } from './support/app';
 import { getEditor } from './support/editor';
+import { pressUntil } from './support/long-press';
 import { openSeededProject } from './support/projects';
 
 const PROJECT_FILES = {
@@ -53,8 +54,9 @@ test('the compiler colours names, explains them and marks the current parameter'
   await editor.type('2);');
   await expect(editor.frame.getByRole('tooltip')).toHaveCount(0);
 
-  await editor.getToken('Scale', 1).click({ delay: 1000 });
-  await expect(page.getByTestId('docs-panel')).toContainText('Scales a size.');
+  const docs = page.getByTestId('docs-panel');
+  await pressUntil(editor.getToken('Scale', 1), () => expect(docs).toBeVisible());
+  await expect(docs).toContainText('Scales a size.');
 });
 
 test('one tap adds a missing using, and another raises the language version', async ({ page }) => {

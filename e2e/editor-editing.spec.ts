@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/app';
 import { getEditor } from './support/editor';
+import { pressUntil } from './support/long-press';
 import { openSeededProject } from './support/projects';
 
 async function openEditor(page: Page, files: Record<string, string>, engine = 'silent') {
@@ -43,8 +44,8 @@ test('the key row types symbols and their alternates, and moves the cursor', asy
   const { editor, getButton } = await openEditor(page, { 'Main.csx': '' });
   await getButton('Opening parenthesis').tap();
   await editor.expectText('()');
-  await getButton('Opening parenthesis').click({ delay: 600 });
-  await drag(page, await getButton('Equals').boundingBox(), 0, -40);
+  await drag(page, await getButton('Opening parenthesis').boundingBox(), 0, -40);
+  await pressUntil(getButton('Equals'), () => editor.expectText('()=>'));
   await getButton('Opening brace').tap();
   await editor.expectText('()=>{}');
 

@@ -1,6 +1,7 @@
 // From keystroke to result, on the real engine.
 import { expect, test } from './support/app';
 import { getEditor } from './support/editor';
+import { pressUntil } from './support/long-press';
 import { createProject, openSeededProject } from './support/projects';
 import { getWatch } from './support/watch';
 
@@ -99,12 +100,13 @@ test('acceptance 12: completion lists Math.Max with its signature and summary', 
   await openSeededProject(page, { files: { 'Main.csx': '' } });
   const editor = getEditor(page);
   await editor.type('Math.');
-  const max = editor.completions.filter({ has: editor.frame.getByText('Max', { exact: true }) });
+  const max = editor.getCompletion('Max');
   await expect(max).toContainText(/Max\(\w+ val1, \w+ val2\)/);
   await expect(max).toContainText('Returns the larger of two');
 
-  await max.click({ delay: 800 });
-  await expect(page.getByTestId('docs-panel')).toContainText('Returns the larger of two');
+  const docs = page.getByTestId('docs-panel');
+  await pressUntil(max, () => expect(docs).toBeVisible());
+  await expect(docs).toContainText('Returns the larger of two');
   await editor.expectText('Math.');
 });
 
@@ -112,7 +114,7 @@ test('completion lists List.map in F#, and Return accepts it', async ({ page }) 
   await openSeededProject(page, { files: { 'Main.fsx': '' } });
   const editor = getEditor(page);
   await editor.type('List.');
-  const map = editor.completions.filter({ has: editor.frame.getByText('map', { exact: true }) });
+  const map = editor.getCompletion('map');
   await expect(map).toContainText('mapping');
   await expect(map).toContainText('Builds a new collection');
 

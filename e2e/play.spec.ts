@@ -115,16 +115,19 @@ test('an exception in a handler and an oversized view each show their cause, and
     createFrameworkSeed(`
       var stack = new VerticalStackLayout(new Button("Throw", () => throw new Exception("No luck")));
       stack.Add(new Button("Flood", () => { for (var index = 0; index < 5000; index++) stack.Add(new Card()); }));
+      stack.Add(new Label($"Run {Guid.NewGuid()}"));
       App.Show(stack);`),
   );
+  const runLabel = view.getByText(/^Run /);
+  const firstRunText = await runLabel.textContent();
   await view.getByRole('button', { name: 'Throw' }).click();
   await expect(page.getByTestId('run-banner')).toContainText(/No luck.*line 10/);
 
+  // The crashed run's views stay on screen until the next run replaces them.
   await page.getByRole('button', { name: 'Run again' }).click();
-  await expect(async () => {
-    await view.getByRole('button', { name: 'Flood' }).click({ timeout: 1000 });
-    await expect(view.getByRole('alert')).toContainText('more than 5,000 views', { timeout: 20_000 });
-  }).toPass();
+  await expect(runLabel).not.toHaveText(firstRunText);
+  await view.getByRole('button', { name: 'Flood' }).click();
+  await expect(view.getByRole('alert')).toContainText('more than 5,000 views');
   await page.getByRole('button', { name: 'Close', exact: true }).click();
   await expect(page.getByTestId('editor-screen')).toBeVisible();
 });

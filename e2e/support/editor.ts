@@ -1,7 +1,6 @@
 import { expect, type FrameLocator, type Locator, type Page } from '@playwright/test';
 
-export type RunStateLabel =
-  'Starting' | 'Building' | 'Running' | 'Error' | 'Paused' | 'Stopped' | 'Not running';
+type RunStateLabel = 'Starting' | 'Building' | 'Running' | 'Error' | 'Paused' | 'Stopped' | 'Not running';
 
 /** Drives the editor page, which is `frame`. The locators work with Playwright's waiting assertions. */
 export function getCodeEditor(page: Page, frame: FrameLocator | Page) {
@@ -61,9 +60,9 @@ export function getCodeEditor(page: Page, frame: FrameLocator | Page) {
       await page.keyboard.type(text);
     },
 
-    /** Replaces the file's text with exactly `text`, and leaves the cursor at its end. */
+    /** Replaces the file's text with exactly `text`, in one edit, and leaves the cursor at its end. */
     async setText(text: string) {
-      await pressKeys('ControlOrMeta+a', 'Backspace');
+      await pressKeys('ControlOrMeta+a');
       await paste(text);
     },
 
@@ -100,6 +99,9 @@ export function getCodeEditor(page: Page, frame: FrameLocator | Page) {
 
     /** Returns the element of the `index`th token whose text is `text`. */
     getToken: (text: string, index = 0): Locator => lines.getByText(text, { exact: true }).nth(index),
+
+    getCompletion: (label: string): Locator =>
+      frame.getByRole('option').filter({ has: frame.getByText(label, { exact: true }) }),
 
     expectText: (text: string) => expect.poll(getText).toBe(text),
 
