@@ -28,7 +28,7 @@ export class AppConnection {
   }
 }
 
-export interface FileContext {
+interface FileContext {
   fileId: string;
   app: AppConnection;
 }

@@ -10,7 +10,7 @@ export interface BubbleAction {
   run: (view: EditorView, offset: number) => void;
 }
 
-export interface BubbleContent {
+interface BubbleContent {
   severity: Diagnostic['severity'];
   message: string;
   code: string;

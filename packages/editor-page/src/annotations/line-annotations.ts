@@ -15,7 +15,7 @@ class LineAnchor<Item> extends RangeValue {
   }
 }
 
-export type AnchorSet<Item> = RangeSet<LineAnchor<Item>>;
+type AnchorSet<Item> = RangeSet<LineAnchor<Item>>;
 
 /** Anchors each item to its line of `doc`, and maps the anchors through the `changes` made to `doc` since. */
 export function createAnchors<Item extends { line: number }>(

@@ -1,7 +1,7 @@
 import { syntaxTree } from '@codemirror/language';
 import type { EditorState } from '@codemirror/state';
 
-export interface Token {
+interface Token {
   name: string;
   from: number;
   to: number;
