@@ -5,7 +5,8 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { createTemporaryDirectory, runExpoCommand } from './support';
 
-const EXPORT_TIMEOUT_MS = 900_000;
+/** With an empty cache, Metro transforms every module for each platform, and in CI it shares the cores. */
+const EXPORT_TIMEOUT_MS = 1_800_000;
 
 // Hermes's compiler is published for x64 only.
 const BYTECODE_OPTIONS = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
