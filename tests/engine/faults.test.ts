@@ -114,10 +114,11 @@ describe('infinite recursion', () => {
   });
 
   it('that ends the runtime still crashes with a plain message', async () => {
-    const { runState } = await runCSharp(
-      'void F() { try { throw new Exception(); } finally { F(); } }\ntry { F(); } catch { }',
-    );
-    expect(runState).toMatchObject({ state: 'crashed', error: expect.stringMatching(/recurs/) });
+    await runCSharp('void F() { try { throw new Exception(); } finally { F(); } }\ntry { F(); } catch { }');
+    // On a slow machine, the time limit pauses the first run before it gets that deep.
+    const fault = engine.waitForMessage('runState', ({ error }) => error !== null);
+    await engine.send({ type: 'rerun', withoutTimeLimit: true });
+    expect(await fault).toMatchObject({ state: 'crashed', error: expect.stringMatching(/recurs/) });
   });
 });
 
