@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useImperativeHandle, useRef } from 'react';
 import { Appearance, AppState, Linking, StyleSheet } from 'react-native';
-import { WebView } from 'react-native-webview';
+import { WebView, type WebViewProps } from 'react-native-webview';
 
 import type { CoreServices, PageViewProps } from './core-services';
 
@@ -9,6 +9,9 @@ const PAGE_URL = 'https://page.invalid/';
 
 // react-native-webview opens a URL outside this list in the browser, so every URL must reach our own check.
 const ALL_ORIGINS = ['*'];
+
+// On iOS, react-native-webview warns when this prop's identity changes.
+const NO_DATA_DETECTORS: WebViewProps['dataDetectorTypes'] = ['none'];
 
 function WebPageView({ html, label, testID, onMessage, onTerminated, ref }: PageViewProps) {
   const webViewRef = useRef<WebView>(null);
@@ -43,7 +46,7 @@ function WebPageView({ html, label, testID, onMessage, onTerminated, ref }: Page
       setBuiltInZoomControls={false}
       setSupportMultipleWindows={false}
       allowsLinkPreview={false}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={NO_DATA_DETECTORS}
       fraudulentWebsiteWarningEnabled={false}
       automaticallyAdjustContentInsets={false}
       hideKeyboardAccessoryView
