@@ -10,21 +10,6 @@ import { CONTROL_COLOR, useColorResolver } from '../view-colors';
 import { IsDisabledContext, type RendererProps, useInputValue, useTapEvent } from '../view-context';
 import { ControlRow } from './control-row';
 
-export function NativeSelectionRenderer({ node }: RendererProps<'nativePicker' | 'segmentedControl'>) {
-  const { Picker, SegmentedControl } = useServices().nativeControls;
-  const [selectedIndex, sendIndex] = useInputValue(node, 'select', node.properties.selectedIndex);
-  const Control = node.type === 'nativePicker' ? Picker : SegmentedControl;
-  return (
-    <Control
-      label={node.style.accessibilityLabel ?? 'Choose'}
-      items={node.properties.items}
-      value={selectedIndex}
-      isDisabled={use(IsDisabledContext)}
-      onChange={sendIndex}
-    />
-  );
-}
-
 /** Dates and times travel as local calendar fields, so that no time zone is involved. */
 const calendarFields = {
   date: {

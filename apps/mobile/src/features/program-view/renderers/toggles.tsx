@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { use } from 'react';
+import { type ReactNode, use } from 'react';
 import { View } from 'react-native';
 
 import { Touchable } from '@/components/touchable';
@@ -19,23 +19,34 @@ function useToggle(node: RendererProps<'switch' | 'nativeSwitch' | 'checkBox'>['
   return { label, isOn, isDisabled, onChange, color: isOn ? color : checkboxBorderColor };
 }
 
-export function SwitchRenderer({ node }: RendererProps<'switch'>) {
-  const styles = useStyles();
-  const { label, isOn, isDisabled, onChange, color } = useToggle(node);
+type ToggleRowProps = ReturnType<typeof useToggle> & { role: 'switch' | 'checkbox'; children: ReactNode };
+
+function ToggleRow({ role, label, isOn, isDisabled, onChange, children }: ToggleRowProps) {
   return (
     <Touchable
-      role="switch"
+      role={role}
       aria-label={label}
       aria-checked={isOn}
       disabled={isDisabled}
       style={controlRowStyle}
       onPress={() => onChange(!isOn)}
     >
+      {children}
+    </Touchable>
+  );
+}
+
+export function SwitchRenderer({ node }: RendererProps<'switch'>) {
+  const styles = useStyles();
+  const toggle = useToggle(node);
+  const { isOn, color } = toggle;
+  return (
+    <ToggleRow role="switch" {...toggle}>
       <ControlText>{node.properties.text}</ControlText>
       <View style={[styles.track, { backgroundColor: color, alignItems: isOn ? 'flex-end' : 'flex-start' }]}>
         <View style={styles.thumb} />
       </View>
-    </Touchable>
+    </ToggleRow>
   );
 }
 
@@ -50,19 +61,13 @@ export function NativeSwitchRenderer({ node }: RendererProps<'nativeSwitch'>) {
 }
 
 export function CheckBoxRenderer({ node }: RendererProps<'checkBox'>) {
-  const { label, isOn, isDisabled, onChange, color } = useToggle(node);
+  const toggle = useToggle(node);
+  const { isOn, color } = toggle;
   return (
-    <Touchable
-      role="checkbox"
-      aria-label={label}
-      aria-checked={isOn}
-      disabled={isDisabled}
-      style={controlRowStyle}
-      onPress={() => onChange(!isOn)}
-    >
+    <ToggleRow role="checkbox" {...toggle}>
       <Ionicons name={isOn ? 'checkmark-circle' : 'ellipse-outline'} size={28} color={color} aria-hidden />
       <ControlText>{node.properties.text}</ControlText>
-    </Touchable>
+    </ToggleRow>
   );
 }
 
