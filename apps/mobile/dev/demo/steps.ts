@@ -73,7 +73,11 @@ export function waitFor(name: Name): DemoStep {
 }
 
 export function press(name: Name): DemoStep {
-  return async () => (await findByName(CONTROL_SELECTOR, name)).click();
+  return async () => {
+    // A control that has just been enabled ignores a click until its effects have run, so it is found twice.
+    await findByName(CONTROL_SELECTOR, name);
+    (await findByName(CONTROL_SELECTOR, name)).click();
+  };
 }
 
 /** Drags a row to the left, which reveals its actions. */

@@ -64,8 +64,8 @@ export const WATCH_STATES = {
   'watch-game-object': {
     ...REAL,
     example: 'first-sprite',
-    watchExpressions: ['rocket'],
-    steps: [press(/^SpriteNode/), waitFor('X = 180'), scrollTo('Actions for rocket')],
+    watchExpressions: ['scene.Camera'],
+    steps: [press('CameraNode'), waitFor('Zoom = 1'), scrollTo('Actions for scene.Camera')],
   },
   'watch-suggestions': {
     ...BANK,
