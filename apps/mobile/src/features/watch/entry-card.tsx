@@ -28,7 +28,7 @@ export function EntryCard({ entry, onLayout }: { entry: WatchEntry; onLayout: Vi
           numberOfLines={3}
           style={styles.expression}
         />
-        {!!root?.typeName && entry.kind !== 'instance' && (
+        {!!root?.typeName && entry.kind === 'expression' && (
           <Text variant="codeSmall" color="tertiaryForeground" numberOfLines={1} style={styles.typeName}>
             {root.typeName}
           </Text>
