@@ -15,8 +15,11 @@ public static class Guard
     private const string StackOverflowMessage =
         "Stack overflow: the calls are nested too deeply. Check that the recursion has a base case and reaches it.";
 
-    /// <summary>At most 16 calls pass between two polls, which the runtime's stack reserve covers.</summary>
-    private const int CallCost = MaximumInterval / 16;
+    /// <summary>
+    /// At most 8 calls pass between two polls. The runtime's stack reserve of 56 KB must cover them, and with inlined
+    /// library code, such as an interpolated string's, one call takes nearly 4 KB.
+    /// </summary>
+    private const int CallCost = MaximumInterval / 8;
     private const int MaximumInterval = 4096;
     private const int MaximumLoopBatch = 256;
 
